@@ -1,0 +1,119 @@
+"""Approved requests. Later seed steps take each event to its `final_status`."""
+
+from dataclasses import dataclass
+from datetime import time, timedelta
+from typing import Any
+
+import time_machine
+from django.utils import timezone
+from django.utils.text import slugify
+
+from dev.demo.business import Demo
+from tureen.accounts.models import Role
+from tureen.accounts.sequences import allocate_number
+from tureen.core.local_time import get_local_today
+from tureen.events.models import Event
+from tureen.orders.approval import approve_request
+from tureen.orders.models import QuoteRequest, RequestDish
+
+Status = Event.Status
+SERVICE_TIMES = {"Winter Table": time(19), "Canapé Hour": time(18), "Working Lunch": time(12, 30)}
+
+
+@dataclass(frozen=True)
+class Booking:
+    end_client: str
+    occasion: str
+    contact_name: str
+    package_name: str
+    headcount: int
+    day_offset: int
+    venue: str
+    final_status: Event.Status
+    dietary: str = ""
+    has_booker: bool = False
+
+
+# fmt: off
+BOOKINGS = [
+    Booking("Brightwell Capital", "partners’ dinner", "Sam Adeyemi", "Winter Table", 90, -75, "Cooper’s Hall",
+            Status.COMPLETED),
+    Booking("Larkfield Choir", "reception", "Ruth Kavanagh", "Canapé Hour", 110, -44, "St Anne’s Rooms",
+            Status.COMPLETED),
+    Booking("Northquay Legal", "team lunch", "", "Working Lunch", 28, -24, "Northquay House",
+            Status.COMPLETED, has_booker=True),
+    Booking("Ashgrove Rowing Club", "supper", "Conor Walsh", "Winter Table", 70, -5, "The Boathouse", Status.COMPLETED),
+    Booking("Tolka Studios", "board lunch", "Eva Lindqvist", "Working Lunch", 30, 0, "Tolka Studios, Dublin 3",
+            Status.CONFIRMED, dietary="One guest has an egg allergy."),
+    Booking("Halden Labs", "awards dinner", "Maeve Doran", "Winter Table", 120, 2, "Cooper’s Hall, Dublin 8",
+            Status.CONFIRMED),
+    Booking("Marlowe Gallery", "opening", "", "Canapé Hour", 90, 4, "Marlowe Gallery, Dublin 2",
+            Status.CONTRACTED, has_booker=True),
+    Booking("Okafor–Byrne", "wedding", "Amara Okafor", "Winter Table", 140, 11, "Kilbride House", Status.CONFIRMED),
+    Booking("Saltmarsh Press", "book launch", "Iris Moloney", "Canapé Hour", 60, 16, "The Print Loft", Status.QUOTED),
+    Booking("Pembrook Dental", "training day", "Lena Fischer", "Working Lunch", 40, 24, "Pembrook Road", Status.DRAFT),
+]
+# fmt: on
+
+
+def create_demo_request(
+    demo: Demo, *, package_name: str, day_offset: int, has_booker: bool = False, **attributes: Any
+) -> QuoteRequest:
+    """Create a pending request with the first dishes of each course."""
+    package = demo.packages[package_name]
+    if has_booker:
+        booker = demo.get_user(Role.BOOKER)
+        attributes |= {
+            "booker": booker,
+            "channel": QuoteRequest.Channel.BOOKER,
+            "contact_name": booker.name,
+            "contact_email": booker.email,
+        }
+    else:
+        mailbox = slugify(attributes["contact_name"].split()[0])
+        domain = slugify(attributes["end_client"]).replace("-", "")
+        attributes |= {"contact_email": f"{mailbox}@{domain}.example", "contact_phone": "+353 20 912 0177"}
+    quote_request = QuoteRequest.objects.create(
+        business=demo.business,
+        number=f"R-{1000 + allocate_number(business=demo.business, series='R')}",
+        package=package,
+        price_per_head=package.price_per_head,
+        date=get_local_today(demo.business.time_zone) + timedelta(days=day_offset),
+        service_time=SERVICE_TIMES[package_name],
+        **attributes,
+    )
+    dishes = [dish for course in package.courses.all() for dish in course.dishes.all()[: course.selection_count]]
+    RequestDish.objects.bulk_create(
+        RequestDish(
+            business=demo.business,
+            quote_request=quote_request,
+            recipe_id=dish.recipe_id,
+            course_name=dish.course.name,
+            is_meal_choice=dish.course.is_meal_choice,
+            position=position,
+        )
+        for position, dish in enumerate(dishes)
+    )
+    return quote_request
+
+
+def seed_bookings(demo: Demo) -> None:
+    notice_days = 40
+    for booking in BOOKINGS:
+        title = f"{booking.end_client} {booking.occasion}"
+        with time_machine.travel(timezone.now() + timedelta(days=booking.day_offset - notice_days)):
+            quote_request = create_demo_request(
+                demo,
+                package_name=booking.package_name,
+                day_offset=notice_days,
+                has_booker=booking.has_booker,
+                end_client=booking.end_client,
+                contact_name=booking.contact_name,
+                headcount=booking.headcount,
+                venue=booking.venue,
+                dietary=booking.dietary,
+            )
+            demo.events[title] = approve_request(
+                user=demo.get_user(Role.OWNER), request_id=quote_request.id, title=title
+            )
+        demo.final_statuses[title] = booking.final_status

@@ -1,0 +1,27 @@
+"""Development settings: the production settings with loopback defaults and the stand-in services."""
+
+import os
+
+os.environ.setdefault("SECRET_KEY", "development-secret-key-that-protects-nothing")
+os.environ.setdefault("SALT_KEY", "development-salt-key")
+os.environ.setdefault("PUBLIC_URL", "http://127.0.0.1:8000")
+os.environ.setdefault("DATABASE_URL", "postgres://127.0.0.1:5432/tureen")
+os.environ.setdefault("EMAIL_URL", "smtp://127.0.0.1:1025")
+os.environ.setdefault("EMAIL_FROM", "no-reply@tureen.example")
+os.environ.setdefault("ALLOWED_HOSTS", "127.0.0.1,localhost")
+
+from config.settings import *  # noqa: F403
+from config.settings import CONTENT_SECURITY_POLICY, INSTALLED_APPS, MIDDLEWARE, STORAGES
+
+DEBUG = True
+SECURE_SSL_REDIRECT = False
+CSRF_COOKIE_SECURE = False
+STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
+STATIC_ROOT = None
+INSTALLED_APPS += ["corsheaders", "dev"]
+
+# The browser preview runs on another loopback port. It calls the API and embeds the order page.
+MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost):\d+$"]
+CORS_ALLOW_HEADERS = ["accept", "accept-language", "authorization", "content-type", "idempotency-key"]
+CONTENT_SECURITY_POLICY["DIRECTIVES"]["frame-ancestors"] = ["http://127.0.0.1:*", "http://localhost:*"]

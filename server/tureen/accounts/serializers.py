@@ -1,0 +1,20 @@
+from rest_framework import serializers
+
+from tureen.accounts.models import Business, User
+
+
+class BusinessSummarySerializer(serializers.ModelSerializer[Business]):
+    """What every role needs to format dates and amounts. It holds no rate or price."""
+
+    class Meta:
+        model = Business
+        fields = ["id", "name", "country", "currency", "time_zone", "tax_label", "registration_label"]
+
+
+class AccountSerializer(serializers.ModelSerializer[User]):
+    business = BusinessSummarySerializer(read_only=True)
+
+    class Meta:
+        model = User
+        fields = ["id", "role", "name", "email", "phone", "company", "locale", "business"]
+        read_only_fields = ["role", "email"]

@@ -1,0 +1,29 @@
+from typing import cast
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from tureen.accounts.api import BusinessViewSet
+from tureen.accounts.models import ALL_ROLES, DeviceSession, User
+from tureen.accounts.serializers import AccountSerializer
+
+
+class AccountViewSet(BusinessViewSet[User]):
+    allowed_roles = ALL_ROLES
+    serializer_class = AccountSerializer
+
+    def get_account(self, request: Request) -> Response:
+        return self.build_response(AccountSerializer, self.user)
+
+    def update_account(self, request: Request) -> Response:
+        serializer = self.get_serializer(self.user, data=request.data, partial=True)
+        serializer.is_valid(raise_exception=True)
+        serializer.save()
+        return Response(serializer.data)
+
+    @extend_schema(request=None, responses={204: None})
+    def sign_out(self, request: Request) -> Response:
+        cast(DeviceSession, request.auth).delete()
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -1,0 +1,27 @@
+from typing import Any
+from urllib.parse import parse_qs, urlsplit
+
+from rest_framework import pagination
+from rest_framework.response import Response
+
+
+class CursorPagination(pagination.CursorPagination):
+    """Pages by the view's `get_ordering()`. Its first field must be nearly unique: over 1,000 ties never advance."""
+
+    page_size = 50
+    page_size_query_param = "page_size"
+    max_page_size = 200
+
+    def get_ordering(self, request: Any, queryset: Any, view: Any) -> tuple[str, ...]:
+        return tuple(view.get_ordering())
+
+    def get_paginated_response(self, data: Any) -> Response:
+        next_link = self.get_next_link()
+        next_cursor = parse_qs(urlsplit(next_link).query)[self.cursor_query_param][0] if next_link else None
+        return Response({"next_cursor": next_cursor, "results": data})
+
+    def get_paginated_response_schema(self, schema: Any) -> dict[str, Any]:
+        return {
+            "type": "object",
+            "properties": {"next_cursor": {"type": "string", "nullable": True}, "results": schema},
+        }

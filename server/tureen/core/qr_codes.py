@@ -1,0 +1,6 @@
+import segno
+
+
+def render_qr_code(text: str) -> str:
+    """Return a PNG data URI of the QR code for `text`."""
+    return segno.make_qr(text, error="m").png_data_uri(scale=16, border=2, dark="#0D1E19")

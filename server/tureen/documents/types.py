@@ -1,0 +1,42 @@
+"""The extension point for document kinds. An app registers its type in `AppConfig.ready`."""
+
+from abc import ABC, abstractmethod
+
+from tureen.documents.models import Document
+from tureen.mail.content import EmailContent
+from tureen.pdf.rendering import render_pdf
+
+
+class DocumentType(ABC):
+    """Rendering and sending rules of one Document.Kind. Methods run with `get_language(document)` active."""
+
+    def get_language(self, document: Document) -> str:
+        return document.event.client.language
+
+    def get_default_recipients(self, document: Document) -> list[str]:
+        email = document.event.contact_email or document.event.client.email
+        return [email] if email else []
+
+    @abstractmethod
+    def get_file_name(self, document: Document) -> str: ...
+
+    @abstractmethod
+    def render_html(self, document: Document) -> str:
+        """Render from current data. Equal data must give equal HTML, because its hash is the content version."""
+
+    def render_pdf(self, document: Document) -> bytes:
+        return render_pdf(self.render_html(document))
+
+    def prepare_send(self, document: Document) -> None:  # noqa: B027
+        """Raise a DomainError to block the send. Runs in its transaction, before the PDF is stored."""
+
+    def is_frozen_after_failed_send(self) -> bool:
+        """If False, a document that was never delivered renders from current data again."""
+        return False
+
+    @abstractmethod
+    def build_email(self, document: Document) -> EmailContent:
+        """Return the covering email. The caller attaches the PDF."""
+
+
+DOCUMENT_TYPES: dict[str, DocumentType] = {}

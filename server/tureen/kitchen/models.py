@@ -1,0 +1,21 @@
+from django.db import models
+
+from tureen.accounts.models import BusinessOwnedModel
+from tureen.events.models import Event
+from tureen.library.models import Recipe, Station
+
+
+class PrepTask(BusinessOwnedModel):
+    event = models.ForeignKey(Event, on_delete=models.CASCADE, related_name="prep_tasks")
+    recipe = models.ForeignKey(Recipe, on_delete=models.RESTRICT, related_name="prep_tasks")
+    station = models.CharField(max_length=10, choices=Station)
+    start_at = models.DateTimeField()
+    duration_min = models.PositiveIntegerField()
+    is_duration_edited = models.BooleanField(default=False)
+    overnight = models.BooleanField()
+    done = models.BooleanField(default=False)
+    done_portions = models.PositiveIntegerField(null=True, help_text="The projected portions when it was ticked.")
+
+    class Meta:
+        indexes = [models.Index(fields=["business", "start_at"])]
+        constraints = [models.UniqueConstraint(fields=["event", "recipe"], name="one_prep_task_per_dish")]

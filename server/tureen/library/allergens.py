@@ -1,0 +1,40 @@
+from collections.abc import Iterable
+
+from django.db import models
+from django.utils.translation import gettext_lazy as _
+
+
+class Allergen(models.TextChoices):
+    """The nine major allergens of the US FDA, then the remainder of the EU and UK fourteen."""
+
+    MILK = "milk", _("Milk")
+    EGG = "egg", _("Eggs")
+    FISH = "fish", _("Fish")
+    SHELLFISH = "shellfish", _("Shellfish")
+    TREE_NUT = "tree_nut", _("Tree nuts")
+    PEANUT = "peanut", _("Peanuts")
+    WHEAT = "wheat", _("Wheat")
+    SOY = "soy", _("Soy")
+    SESAME = "sesame", _("Sesame")
+    GLUTEN = "gluten", _("Gluten")
+    CELERY = "celery", _("Celery")
+    MUSTARD = "mustard", _("Mustard")
+    LUPIN = "lupin", _("Lupin")
+    MOLLUSC = "mollusc", _("Molluscs")
+    SULPHITE = "sulphite", _("Sulphites")
+
+
+ALLERGEN_CODES: list[str] = Allergen.values
+FDA_ALLERGEN_CODES = ALLERGEN_CODES[:9]
+
+
+def normalize_allergens(codes: Iterable[str]) -> list[str]:
+    """Return `codes` without duplicates, in display order, with gluten added when wheat is present."""
+    code_set = set(codes)
+    if "wheat" in code_set:
+        code_set.add("gluten")
+    return [code for code in ALLERGEN_CODES if code in code_set]
+
+
+def get_allergen_labels(codes: Iterable[str]) -> list[str]:
+    return [str(Allergen(code).label) for code in codes]

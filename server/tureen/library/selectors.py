@@ -1,0 +1,33 @@
+from collections import defaultdict
+from collections.abc import Iterable
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from tureen.library.costing import CostLine, RecipeCosting, calculate_recipe_costing
+from tureen.library.models import Recipe, RecipeLine
+
+
+class IngredientColumns(NamedTuple):
+    """The Ingredient fields that costing reads. Tuples load several times faster than model instances."""
+
+    unit: str
+    unit_cost: Decimal | None
+    grams_per_ml: Decimal | None
+    grams_per_each: Decimal | None
+    allergens: list[str]
+    allergens_verified: bool
+
+
+def get_recipe_costings(recipes: Iterable[Recipe]) -> dict[UUID, RecipeCosting]:
+    """Return the cost and allergens of `recipes` by recipe ID, in one query."""
+    yields_by_recipe_id = {recipe.id: recipe.yield_portions for recipe in recipes}
+    ingredient_columns = [f"ingredient__{name}" for name in IngredientColumns._fields]
+    rows = RecipeLine.objects.filter(recipe_id__in=yields_by_recipe_id).order_by()
+    lines_by_recipe_id: defaultdict[UUID, list[CostLine]] = defaultdict(list)
+    for recipe_id, qty, unit, *ingredient_values in rows.values_list("recipe_id", "qty", "unit", *ingredient_columns):
+        lines_by_recipe_id[recipe_id].append(CostLine(qty, unit, IngredientColumns(*ingredient_values)))
+    return {
+        recipe_id: calculate_recipe_costing(lines_by_recipe_id[recipe_id], yield_portions)
+        for recipe_id, yield_portions in yields_by_recipe_id.items()
+    }

@@ -1,0 +1,27 @@
+from django.db import models
+
+from tureen.accounts.models import BusinessOwnedModel, User
+
+
+class Notification(BusinessOwnedModel):
+    class Kind(models.TextChoices):
+        REQUEST_RECEIVED = "request_received"
+        REQUEST_DECIDED = "request_decided"
+        CONTRACT_SIGNED = "contract_signed"
+        PAYMENT_RECEIVED = "payment_received"
+        SEND_FAILED = "send_failed"
+        ALLERGY_ALERT = "allergy_alert"
+        EVENT_CANCELLED = "event_cancelled"
+        SHIFT_ASSIGNED = "shift_assigned"
+        SHIFT_CHANGED = "shift_changed"
+        SHIFT_CANCELLED = "shift_cancelled"
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="notifications", db_index=False)
+    kind = models.CharField(max_length=30, choices=Kind)
+    title = models.TextField()
+    body = models.TextField()
+    target_id = models.UUIDField(help_text="The request's ID for the `request_*` kinds, otherwise the event's ID.")
+    read_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["user", "-created_at"])]

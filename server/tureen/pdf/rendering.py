@@ -1,0 +1,58 @@
+"""HTML to PDF, and PDF pages to images. The libraries load on first use, so processes without PDFs stay small."""
+
+import io
+import threading
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+import fontpkg_figtree
+
+STYLESHEET_PATH = Path(__file__).parent / "document.css"
+FONT_PATH = fontpkg_figtree.ROOT / "files" / "Figtree[wght].ttf"
+PAGE_IMAGE_SCALE = 2  # 144 dots per inch.
+
+# PDFium and the shared Pango font map are not thread-safe.
+RENDER_LOCK = threading.Lock()
+
+
+@cache
+def load_stylesheet() -> tuple[Any, Any]:
+    """Return the parsed stylesheet and its font configuration."""
+    from weasyprint import CSS
+    from weasyprint.text.fonts import FontConfiguration
+
+    font_config = FontConfiguration()
+    font_faces = "".join(
+        f'@font-face {{ font-family: Figtree; font-weight: {weight}; src: url("{FONT_PATH.as_uri()}") }}'
+        for weight in (400, 600, 700)
+    )
+    return CSS(string=font_faces + STYLESHEET_PATH.read_text(encoding="utf-8"), font_config=font_config), font_config
+
+
+def render_pdf(html: str, **options: Any) -> bytes:
+    """Render `html`, which extends `pdf/base.html` and can load only `data:` URLs. `options` go to `write_pdf`."""
+    from weasyprint import HTML
+    from weasyprint.urls import URLFetcher
+
+    with RENDER_LOCK:
+        stylesheet, font_config = load_stylesheet()
+        document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
+        return bytes(document.write_pdf(stylesheets=[stylesheet], font_config=font_config, **options))
+
+
+def count_pages(pdf: bytes) -> int:
+    import pypdfium2
+
+    with RENDER_LOCK, pypdfium2.PdfDocument(pdf) as document:
+        return len(document)
+
+
+def render_page_image(pdf: bytes, page_index: int) -> bytes:
+    """Return the page at the zero-based `page_index` as a PNG image."""
+    import pypdfium2
+
+    output = io.BytesIO()
+    with RENDER_LOCK, pypdfium2.PdfDocument(pdf) as document:
+        document[page_index].render(scale=PAGE_IMAGE_SCALE).to_pil().save(output, "PNG", compress_level=3)
+    return output.getvalue()
