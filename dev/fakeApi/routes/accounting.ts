@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createAccountingState() {
+  return {};
+}
+
+export const accountingRoutes: FakeRoutes = {};

@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createBillingState() {
+  return {};
+}
+
+export const billingRoutes: FakeRoutes = {};

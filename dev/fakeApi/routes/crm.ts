@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createCrmState() {
+  return {};
+}
+
+export const crmRoutes: FakeRoutes = {};

@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createEventsState() {
+  return {};
+}
+
+export const eventsRoutes: FakeRoutes = {};

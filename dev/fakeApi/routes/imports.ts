@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createImportsState() {
+  return {};
+}
+
+export const importsRoutes: FakeRoutes = {};

@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createKitchenState() {
+  return {};
+}
+
+export const kitchenRoutes: FakeRoutes = {};

@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createProfitState() {
+  return {};
+}
+
+export const profitRoutes: FakeRoutes = {};

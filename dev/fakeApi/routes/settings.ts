@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createSettingsState() {
+  return {};
+}
+
+export const settingsRoutes: FakeRoutes = {};

@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createStaffingState() {
+  return {};
+}
+
+export const staffingRoutes: FakeRoutes = {};

@@ -1,0 +1,7 @@
+import type { FakeRoutes } from '../routing';
+
+export function createTeamState() {
+  return {};
+}
+
+export const teamRoutes: FakeRoutes = {};

@@ -1,0 +1,31 @@
+import { createFakeApi } from '@dev/fakeApi';
+
+import { api } from '@/api';
+import { restoreSession, startSession } from '@/state/sessionThunks';
+import { createStore } from '@/state/store';
+
+import { createTestDevice } from './createTestDevice';
+
+const openStores = [];
+
+afterEach(() => {
+  // Resetting the API state cancels its polling and cache eviction timers.
+  openStores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState()));
+});
+
+/** Creates the real store on stand-ins. Pass the `deviceServices` of an earlier store to simulate a restart. */
+export async function createTestStore({
+  fakeApi = createFakeApi(),
+  deviceServices = createTestDevice(),
+  role = fakeApi.state.account.role,
+  isSignedIn = true,
+} = {}) {
+  const options = { deviceServices, serverUrl: 'http://127.0.0.1', fetch: fakeApi.fetch };
+  const { store, persistor } = createStore(options);
+  openStores.push(store);
+  await new Promise((resolve) => persistor.subscribe(() => persistor.getState().bootstrapped && resolve()));
+  fakeApi.state.account = { ...fakeApi.state.account, role };
+  const account = JSON.parse(JSON.stringify(fakeApi.state.account));
+  await store.dispatch(isSignedIn ? startSession({ ...fakeApi.state.tokens, account }) : restoreSession());
+  return { ...options, store, persistor, fakeApi };
+}

@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './generated';
+export { generatedApi as api } from './generated';
+export * from './pagination';

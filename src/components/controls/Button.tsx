@@ -1,0 +1,111 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { borderWidth, type ColorName, radius, size, spacing, type Theme, useColor, useTheme } from '@/theme';
+
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { Gradient } from '../primitives/Gradient';
+import { Icon, type LucideIcon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+export type ButtonVariant =
+  'primary' | 'secondary' | 'neutral' | 'surface' | 'outline' | 'danger' | 'plain' | 'header' | 'headerSubtle';
+type Appearance = { content: ColorName; backgroundColor?: string; borderColor?: string; boxShadow?: string };
+
+export function getButtonAppearance({ color, shadow, tone }: Theme, variant: ButtonVariant): Appearance {
+  const appearances: Record<ButtonVariant, Appearance> = {
+    primary: { content: 'textOnPrimary', backgroundColor: color.primary, boxShadow: shadow.buttonPrimary },
+    secondary: { content: 'textLink', backgroundColor: color.primarySubtle },
+    neutral: { content: 'neutral', backgroundColor: tone.neutral.background },
+    surface: { content: 'textPrimary', backgroundColor: color.surfaceRaised, boxShadow: shadow.card },
+    outline: { content: 'textPrimary', backgroundColor: color.surface, borderColor: color.border },
+    danger: { content: 'danger', backgroundColor: color.surface, borderColor: color.border },
+    plain: { content: 'textLink' },
+    header: { content: 'textOnHeaderButton', backgroundColor: color.headerButton },
+    headerSubtle: { content: 'textOnHeader', backgroundColor: color.headerControl },
+  };
+  return appearances[variant];
+}
+
+export type ButtonProps = {
+  label: string;
+  /** While a returned promise is pending, the button shows progress and ignores presses. A rejection shows a toast. */
+  onPress: () => unknown;
+  /** `primary` is the gradient. Use it once per screen. */
+  variant?: ButtonVariant;
+  icon?: LucideIcon;
+  isSmall?: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  /** Takes the remaining width of a `Row`. */
+  fill?: boolean;
+  accessibilityLabel?: string;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isSmall,
+  isDisabled,
+  isLoading,
+  fill,
+  accessibilityLabel,
+}: ButtonProps) {
+  const theme = useTheme();
+  const [runAction, isRunning] = useAsyncAction(onPress);
+  const isBusy = Boolean(isLoading) || isRunning;
+  const { content, ...surface } = getButtonAppearance(theme, isDisabled ? 'neutral' : variant);
+  const contentColor = useColor(content);
+  const isCompact = isSmall || variant === 'plain' || variant.startsWith('header');
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={runAction}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        variant === 'plain' && styles.plain,
+        fill && styles.fill,
+        surface,
+        Boolean(surface.borderColor) && styles.bordered,
+      ]}
+    >
+      {variant === 'primary' && !isDisabled && (
+        <View style={styles.gradient}>
+          <Gradient name="buttonPrimary" />
+        </View>
+      )}
+      {isBusy ? (
+        <ActivityIndicator color={contentColor} />
+      ) : (
+        icon && <Icon icon={icon} color={content} size={isCompact ? 'inline' : 'default'} />
+      )}
+      <Text variant={isCompact ? 'buttonSmall' : 'button'} color={content} isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: size.button,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  compact: { minHeight: size.buttonSmall, paddingHorizontal: spacing.lg },
+  plain: { minWidth: size.touchTargetMin, paddingHorizontal: spacing.xs },
+  fill: { flexGrow: 1 },
+  bordered: { borderWidth: borderWidth.emphasis },
+  gradient: { position: 'absolute', inset: 0, borderRadius: radius.pill, overflow: 'hidden' },
+});

@@ -1,0 +1,82 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useLocale } from '@/i18n';
+import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
+
+import { Icon, type LucideIcon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+export type Option<Value> = { value: Value; label: string; description?: string; icon?: LucideIcon; count?: number };
+export type SelectionProps<Value> = {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+type ChipProps = Pick<Option<unknown>, 'label' | 'icon' | 'count'> & {
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+};
+
+export function Chip({ label, icon, count, isSelected, onPress, role = 'radio' }: ChipProps) {
+  const { color } = useTheme();
+  const { formatNumber } = useLocale();
+  const contentColor = isSelected ? 'textOnSelected' : 'textSecondary';
+  const surface = isSelected
+    ? { backgroundColor: color.selected, borderColor: color.selected }
+    : { backgroundColor: color.surface, borderColor: color.border };
+  return (
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={[styles.chip, surface]}>
+      {icon && <Icon icon={icon} color={contentColor} size="inline" />}
+      <Text variant="bodyStrong" color={contentColor}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="buttonSmall" color={contentColor} isNumeric>
+          {formatNumber(count)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** A single-choice filter. It scrolls sideways through the screen's gutters. */
+export function ChipRow<Value>({ options, value, onChange }: SelectionProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          {...option}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: size.chip,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+    borderWidth: borderWidth.default,
+  },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screenGutter },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screenGutter },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../primitives/Text';
+
+export type FieldProps = {
+  label: string;
+  help?: string;
+  /** Shares the width of a `Row` with other fields. Give the row `align="flex-start"`. */
+  fill?: boolean;
+};
+
+export function FieldFrame({
+  label,
+  help,
+  error,
+  fill,
+  children,
+}: FieldProps & { error?: string; children: ReactNode }) {
+  return (
+    <View style={[{ gap: 6 }, fill && { flex: 1 }]}>
+      <Text variant="label" color="textSecondary" aria-hidden>
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text variant="label" color="danger" role="alert">
+          {error}
+        </Text>
+      ) : (
+        Boolean(help) && (
+          <Text variant="bodySmall" color="textTertiary">
+            {help}
+          </Text>
+        )
+      )}
+    </View>
+  );
+}

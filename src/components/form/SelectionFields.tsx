@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import { Chip, type Option } from '../controls/Chip';
+import { PickerButton } from '../controls/PickerButton';
+import { Switch } from '../controls/Switch';
+import { SelectSheet } from '../overlays/SelectSheet';
+import { Column, Row } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useField } from './formContext';
+
+type OptionFieldProps<Value> = FieldProps & { options: readonly Option<Value>[] };
+
+/** One of many options, chosen in a sheet. */
+export function SelectField<Value>({ options, ...frameProps }: OptionFieldProps<Value>) {
+  const { value, setValue, error } = useField<Value>();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  return (
+    <FieldFrame {...frameProps} error={error}>
+      <PickerButton
+        label={frameProps.label}
+        valueText={selectedOption?.label}
+        hasError={Boolean(error)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SelectSheet
+          title={frameProps.label}
+          options={options}
+          value={value}
+          onChange={setValue}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+/** One of a few options, all visible. */
+export function ChipField<Value>({ options, ...frameProps }: OptionFieldProps<Value>) {
+  const { value, setValue, error } = useField<Value>();
+  return (
+    <FieldFrame {...frameProps} error={error}>
+      <Row gap="sm" wrap role="radiogroup" aria-label={frameProps.label}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            {...option}
+            isSelected={option.value === value}
+            onPress={() => setValue(option.value)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+export function SwitchField({ label, help, fill }: FieldProps) {
+  const { value, setValue, error } = useField<boolean>();
+  return (
+    <Row fill={fill}>
+      <Column gap="xxs" fill>
+        <Text variant="title">{label}</Text>
+        {Boolean(error ?? help) && (
+          <Text variant="bodySmall" color={error ? 'danger' : 'textSecondary'}>
+            {error ?? help}
+          </Text>
+        )}
+      </Column>
+      <Switch label={label} value={value} onChange={setValue} />
+    </Row>
+  );
+}

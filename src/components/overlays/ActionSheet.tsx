@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { IconTile } from '../display/IconTile';
+import { ListRow } from '../display/ListRow';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import type { LucideIcon } from '../primitives/Icon';
+import { Column } from '../primitives/Stack';
+import { Sheet } from './Sheet';
+
+export type SheetAction = {
+  label: string;
+  description?: string;
+  icon: LucideIcon;
+  isDestructive?: boolean;
+  onPress: () => unknown;
+};
+type ActionSheetProps = { title: string; actions: (SheetAction | false)[]; onClose: () => void };
+
+/** Runs the chosen action after the sheet has closed, because iOS cannot present a picker during a dismissal. */
+export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
+  const [chosenAction, setChosenAction] = useState<SheetAction | null>(null);
+  const [finishAction] = useAsyncAction(() => {
+    onClose();
+    return chosenAction?.onPress();
+  });
+  return (
+    <Sheet title={title} isDismissed={chosenAction !== null} onClose={finishAction}>
+      <Column gap="none">
+        {actions
+          .filter((action) => action !== false)
+          .map((action) => (
+            <ListRow
+              key={action.label}
+              title={action.label}
+              titleColor={action.isDestructive ? 'danger' : undefined}
+              subtitle={action.description}
+              leading={<IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : 'success'} />}
+              hasChevron={false}
+              onPress={() => setChosenAction(action)}
+            />
+          ))}
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,114 @@
+import X from 'lucide-react-native/icons/x';
+import { createContext, type ReactNode, use, useEffect, useId, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing, useTheme } from '@/theme';
+
+import { IconButton } from '../controls/IconButton';
+import { Column, Row } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Modal } from './Modal';
+import { OverlayStateContext, useOverlays } from './OverlayContext';
+import { OverlayHost } from './OverlayHost';
+
+export type SheetProps = {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Resolving to false keeps the sheet open. */
+  shouldClose?: () => Promise<boolean>;
+  /** Starts the closing animation, after which `onClose` is called. */
+  isDismissed?: boolean;
+  footer?: ReactNode;
+  /** For a child that scrolls by itself, such as a `QueryList`. The sheet then takes the full height. */
+  hasList?: boolean;
+  children?: ReactNode;
+};
+
+const SheetDepthContext = createContext(0);
+
+/** A bottom sheet, open while it is mounted. To open a sheet over another, render it among that one's children. */
+export function Sheet({ title, message, onClose, shouldClose, isDismissed, footer, hasList, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { color } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetId = useId();
+  const depth = use(SheetDepthContext);
+  const { setSheetIds } = useOverlays();
+  const [isClosing, setIsClosing] = useState(false);
+  // iOS cannot present two sibling modals, so a second sheet at the same depth waits for the first to unmount.
+  const canPresent = use(OverlayStateContext).sheetIds[depth] === sheetId;
+
+  useEffect(() => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [setSheetIds, sheetId]);
+
+  async function closeSheet(): Promise<void> {
+    setIsClosing(!shouldClose || (await shouldClose()));
+  }
+
+  const surface = {
+    marginTop: insets.top + spacing.xl,
+    paddingBottom: hasList && !footer ? 0 : insets.bottom + spacing.sm,
+    backgroundColor: hasList ? color.background : color.surface,
+  };
+  return (
+    <Modal
+      position="bottom"
+      isVisible={canPresent && !isClosing && !isDismissed}
+      onDismiss={closeSheet}
+      onHidden={onClose}
+    >
+      <SheetDepthContext value={depth + 1}>
+        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+          <View
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={closeSheet}
+            style={[styles.sheet, hasList && styles.fill, surface]}
+          >
+            <View style={[styles.handle, { backgroundColor: color.border }]} />
+            <Row style={styles.gutters}>
+              <Text variant="heading2" role="heading" fill>
+                {title}
+              </Text>
+              <IconButton icon={X} variant="neutral" label={t('common.close')} onPress={() => void closeSheet()} />
+            </Row>
+            {hasList ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.gutters, styles.content]}>
+                {Boolean(message) && (
+                  <Text variant="bodyLarge" color="textSecondary">
+                    {message}
+                  </Text>
+                )}
+                {children}
+              </ScrollView>
+            )}
+            {Boolean(footer) && (
+              <Column gap="sm" style={[styles.gutters, styles.footer]}>
+                {footer}
+              </Column>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+        <OverlayHost sheetId={sheetId} />
+      </SheetDepthContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { flexShrink: 1, borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet },
+  fill: { flex: 1 },
+  handle: { alignSelf: 'center', width: 48, height: 5, marginVertical: spacing.md, borderRadius: radius.pill },
+  gutters: { paddingHorizontal: spacing.screenGutter },
+  content: { gap: spacing.md, paddingVertical: spacing.sm },
+  footer: { paddingTop: spacing.md },
+});

@@ -1,0 +1,16 @@
+import { Image, type ImageProps } from 'expo-image';
+
+import { API_PATH } from '@/api/baseQuery';
+import { useAppSelector, useServerUrl } from '@/state/hooks';
+
+/** Shows an image from a server URL, or from a path relative to the API's base. API images get the bearer token. */
+export function RemoteImage({ url, ...props }: Omit<ImageProps, 'source'> & { url: string }) {
+  const apiUrl = useServerUrl() + API_PATH;
+  const accessToken = useAppSelector((state) => state.session.tokens?.accessToken);
+  const apiPath = url.startsWith('/') ? url : url.split(API_PATH)[1];
+  if (!apiPath) {
+    return <Image transition={150} {...props} source={{ uri: url }} />;
+  }
+  const source = { uri: apiUrl + apiPath, headers: { Authorization: `Bearer ${accessToken}` } };
+  return <Image transition={150} cachePolicy="memory" {...props} source={source} />;
+}

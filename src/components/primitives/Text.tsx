@@ -1,0 +1,49 @@
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { useDeviceServices } from '@/device/DeviceServices';
+import { SYSTEM_FONT_LANGUAGES, useLocale } from '@/i18n';
+import { type ColorName, type TextVariant, typeScale, useColor } from '@/theme';
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Tabular figures, for amounts and columns. */
+  isNumeric?: boolean;
+  /** Takes the remaining width of a `Row`. */
+  fill?: boolean;
+};
+
+export function useTextStyle(variant: TextVariant): TextStyle {
+  const { language } = useLocale();
+  const { direction } = useDeviceServices();
+  const { fontWeight, letterSpacing, ...metrics } = typeScale[variant];
+  const font = SYSTEM_FONT_LANGUAGES.includes(language)
+    ? { fontWeight }
+    : { fontFamily: `Figtree${fontWeight}`, letterSpacing };
+  return { ...metrics, ...font, writingDirection: direction };
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  isCentered,
+  isNumeric,
+  fill,
+  style,
+  ...props
+}: TextProps) {
+  return (
+    <NativeText
+      {...props}
+      style={[
+        useTextStyle(variant),
+        { color: useColor(color), flexShrink: 1 },
+        isCentered && { textAlign: 'center' },
+        isNumeric && { fontVariant: ['tabular-nums'] },
+        fill && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}

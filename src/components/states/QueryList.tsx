@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { QueryState } from '@/api';
+import { radius, spacing, useTheme } from '@/theme';
+
+import { Divider } from '../display/Card';
+import { useContentPadding, useRefreshControl } from '../layout/ScrollBody';
+import { Column } from '../primitives/Stack';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { RefreshErrorNotice } from './ErrorState';
+import { getVisibleData, QueryPlaceholder } from './QueryView';
+
+type QueryListProps<Item> = {
+  query: QueryState<readonly Item[]>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  emptyState: EmptyStateProps;
+  /** When it is not empty, a list without rows says that nothing matches it. */
+  search?: string;
+  /** `cards` spaces the items apart. `rows` joins them in one card with dividers. */
+  variant?: 'cards' | 'rows';
+  header?: ReactNode;
+  footer?: ReactNode;
+};
+
+function CardSegment({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }) {
+  const { color, cardBorderWidth } = useTheme();
+  const surface = {
+    backgroundColor: color.surface,
+    borderColor: color.border,
+    borderWidth: cardBorderWidth,
+    borderTopWidth: isFirst ? cardBorderWidth : 0,
+    borderBottomWidth: isLast ? cardBorderWidth : 0,
+  };
+  return (
+    <View style={[styles.segment, surface, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+/** A virtualized list with the loading, empty and error states, pull to refresh and paging. */
+export function QueryList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  search,
+  variant = 'cards',
+  header,
+  footer,
+}: QueryListProps<Item>) {
+  const { t } = useTranslation();
+  const { color } = useTheme();
+  const items = getVisibleData(query);
+  const noMatchesState = { icon: Search, title: t('common.noMatches'), message: t('common.noMatchesFor', { search }) };
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) =>
+        variant === 'cards' ? (
+          <View style={styles.gapBelow}>{renderItem(item, index)}</View>
+        ) : (
+          <CardSegment isFirst={index === 0} isLast={index + 1 === items?.length}>
+            {renderItem(item, index)}
+          </CardSegment>
+        )
+      }
+      ListHeaderComponent={
+        <Column style={Boolean(header || query.error) && styles.gapBelow}>
+          {header}
+          {items && <RefreshErrorNotice error={query.error} onRetry={query.refetch} />}
+        </Column>
+      }
+      ListEmptyComponent={
+        items ? (
+          <EmptyState {...(search ? noMatchesState : emptyState)} />
+        ) : (
+          <QueryPlaceholder query={query} skeleton={variant} />
+        )
+      }
+      ListFooterComponent={
+        <Column style={variant === 'rows' && styles.gapAbove}>
+          {query.fetchNextPage && query.isFetching && <ActivityIndicator color={color.primary} />}
+          {footer}
+        </Column>
+      }
+      onEndReached={() => query.fetchNextPage?.()}
+      refreshControl={useRefreshControl(query.refetch)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={useContentPadding()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gapBelow: { paddingBottom: spacing.cardGap },
+  gapAbove: { paddingTop: spacing.cardGap },
+  segment: { paddingHorizontal: spacing.cardPadding },
+  firstSegment: { paddingTop: spacing.xs, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
+  lastSegment: { paddingBottom: spacing.xs, borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
+});

@@ -1,0 +1,7 @@
+import type { FeatureScreens } from '@/navigation';
+
+export type DocumentsRoutes = {
+  SendDocument: { documentId: string };
+};
+
+export const documentsScreens: FeatureScreens = {};

@@ -1,0 +1,8 @@
+import type { FeatureScreens } from '@/navigation';
+
+export type ImportsRoutes = {
+  RecipeImport: undefined;
+  PriceListImport: undefined;
+};
+
+export const importsScreens: FeatureScreens = {};

@@ -1,0 +1,7 @@
+import type { FeatureScreens } from '@/navigation';
+
+export type TeamRoutes = {
+  Team: undefined;
+};
+
+export const teamScreens: FeatureScreens = {};

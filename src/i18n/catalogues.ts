@@ -1,0 +1,11 @@
+import type { Language } from './languages';
+
+/** `require` defers the evaluation of a catalogue until its language is activated. */
+const catalogueLoaders: Partial<Record<Language, () => object>> = {
+  en: () => require('./locales/en').default,
+  ar: () => require('./locales/ar').default,
+};
+
+export function loadCatalogue(language: Language): object {
+  return (catalogueLoaders[language] ?? catalogueLoaders.en!)();
+}

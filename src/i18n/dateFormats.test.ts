@@ -1,0 +1,16 @@
+import { createDateFormats } from './dateFormats';
+
+const createFormats = (timeZone) =>
+  createDateFormats({ localeTag: 'en-GB', timeZone, uses24HourClock: true, t: (key) => key });
+
+it('takes the calendar day from the time zone of the business', () => {
+  expect(createFormats('Pacific/Auckland').toLocalDate('2027-01-14T19:00:00Z')).toBe('2027-01-15');
+});
+
+it('shows an instant on the clock of the business', () => {
+  expect(createFormats('Europe/Berlin').formatTime('2027-03-28T10:00:00Z')).toBe('12:00');
+});
+
+it('does not shift a date without a time', () => {
+  expect(createFormats('America/Los_Angeles').formatDate('2027-01-14', 'medium')).toBe('14 Jan 2027');
+});

@@ -1,0 +1,4 @@
+export * from './calendarDates';
+export * from './languages';
+export * from './LocaleProvider';
+export * from './text';

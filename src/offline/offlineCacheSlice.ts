@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { clearUserData } from '@/state/sessionSlice';
+
+const MAX_ENTRY_COUNT = 1000;
+
+type OfflineCacheState = {
+  /** The last successful data by query cache key, least recently stored first. */
+  entries: Record<string, unknown>;
+  lastSyncAt: string | null;
+};
+
+const initialState: OfflineCacheState = { entries: {}, lastSyncAt: null };
+
+export const offlineCacheSlice = createSlice({
+  name: 'offlineCache',
+  initialState,
+  reducers: {
+    storeResponse(state, { payload }: PayloadAction<{ cacheKey: string; data: unknown; receivedAt: string }>) {
+      delete state.entries[payload.cacheKey];
+      state.entries[payload.cacheKey] = payload.data;
+      state.lastSyncAt = payload.receivedAt;
+      for (const oldKey of Object.keys(state.entries).slice(0, -MAX_ENTRY_COUNT)) {
+        delete state.entries[oldKey];
+      }
+    },
+  },
+  extraReducers: (builder) => builder.addCase(clearUserData, () => initialState),
+});
+
+export const { storeResponse } = offlineCacheSlice.actions;

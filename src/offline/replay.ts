@@ -1,0 +1,87 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { api, isRefusal } from '@/api';
+import type { AppThunk } from '@/state/store';
+
+import {
+  acceptAction,
+  appendAction,
+  type QueuedAction,
+  type QueuedRequest,
+  refuseAction,
+  removeAcceptedActions,
+  selectNextAction,
+  setReplaying,
+} from './actionQueueSlice';
+import { invalidateAllQueries } from './cacheMiddleware';
+import { selectIsOffline } from './connectionSlice';
+
+const { replayAction } = api.injectEndpoints({
+  endpoints: (build) => ({
+    replayAction: build.mutation<unknown, QueuedAction>({
+      query: ({ url, method, body, idempotencyKey }) => ({
+        url,
+        method,
+        body,
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
+    }),
+  }),
+}).endpoints;
+
+/** Persists `request`, then sends it as soon as the server can be reached. */
+export function enqueueAction(request: QueuedRequest): AppThunk {
+  return async (dispatch, _getState, { flushStorage }) => {
+    dispatch(appendAction({ ...request, idempotencyKey: nanoid(), isAccepted: false }));
+    await flushStorage();
+    await dispatch(syncWithServer());
+  };
+}
+
+/** Replays the queue in order, then refetches the queries on screen. */
+export function syncWithServer(): AppThunk {
+  return async (dispatch, getState) => {
+    const { actionQueue, connection, session } = getState();
+    if (actionQueue.isReplaying || !connection.hasNetwork || !session.tokens) {
+      return;
+    }
+    dispatch(setReplaying(true));
+    const isQueueDrained = await dispatch(sendQueuedActions());
+    if (isQueueDrained) {
+      await dispatch(refetchQueries());
+      if (!selectIsOffline(getState())) {
+        dispatch(removeAcceptedActions());
+      }
+    }
+    dispatch(setReplaying(false));
+    if (isQueueDrained && selectNextAction(getState())) {
+      await dispatch(syncWithServer()); // An action was queued during the refetch.
+    }
+  };
+}
+
+/** Returns false if an action failed with a retryable error and is still queued. */
+function sendQueuedActions(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    for (let action = selectNextAction(getState()); action; action = selectNextAction(getState())) {
+      const { error } = await dispatch(replayAction.initiate(action, { track: false }));
+      if (!error) {
+        dispatch(acceptAction(action.idempotencyKey));
+      } else if (isRefusal(error)) {
+        dispatch(refuseAction({ idempotencyKey: action.idempotencyKey, message: error.message }));
+      } else {
+        return false;
+      }
+    }
+    return true;
+  };
+}
+
+function refetchQueries(): AppThunk {
+  return async (dispatch) => {
+    const waitForQueries = () => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    await waitForQueries(); // A response in flight may predate the replayed writes.
+    dispatch(invalidateAllQueries());
+    await waitForQueries();
+  };
+}
