@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { I18nManager, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
@@ -13,14 +13,18 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Sel
   const { color } = useTheme();
   const windowWidth = useWindowDimensions().width;
   const scrollRef = useRef<ScrollView>(null);
-  const [tabLayouts, setTabLayouts] = useState<Record<string, LayoutRectangle>>({});
-  const selectedLayout = tabLayouts[value];
+  const scrollOffsetRef = useRef<number>(null);
+  const indicatorRef = useRef<View>(null);
 
-  useEffect(() => {
-    if (selectedLayout) {
-      scrollRef.current?.scrollTo({ x: selectedLayout.x + (selectedLayout.width - windowWidth) / 2 });
-    }
-  }, [selectedLayout, windowWidth]);
+  function centerSelectedTab(): void {
+    indicatorRef.current?.measureInWindow((x, _y, width) => {
+      if (scrollOffsetRef.current !== null) {
+        scrollRef.current?.scrollTo({ x: scrollOffsetRef.current + x + (width - windowWidth) / 2 });
+      }
+    });
+  }
+
+  useEffect(centerSelectedTab, [value, windowWidth]);
 
   return (
     <ScrollView
@@ -28,6 +32,15 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Sel
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.x;
+      }}
+      onContentSizeChange={(contentWidth) => {
+        // A right-to-left scroll view starts at its largest offset, without a scroll event.
+        scrollOffsetRef.current ??= I18nManager.isRTL ? contentWidth - windowWidth : 0;
+        centerSelectedTab();
+      }}
       style={[styles.strip, { borderColor: color.border }]}
       contentContainerStyle={styles.content}
     >
@@ -40,16 +53,15 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Sel
             aria-selected={isSelected}
             accessibilityHint={option.description}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setTabLayouts((layouts) => ({ ...layouts, [option.value]: layout }))
-            }
             style={styles.tab}
           >
             <Text variant="title" color={isSelected ? 'textLink' : 'textSecondary'}>
               {option.label}
             </Text>
             {option.icon && <Icon icon={option.icon} color="danger" size="inline" />}
-            {isSelected && <View style={[styles.indicator, { backgroundColor: color.borderFocus }]} />}
+            {isSelected && (
+              <View ref={indicatorRef} style={[styles.indicator, { backgroundColor: color.borderFocus }]} />
+            )}
           </Touchable>
         );
       })}
