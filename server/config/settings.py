@@ -60,6 +60,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "tureen.core.structured_logs.RequestLogMiddleware",
     "csp.middleware.CSPMiddleware",
     "tureen.core.middleware.LanguageMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -90,6 +91,7 @@ SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=15)}
 NUM_PROXIES: int = env.int("NUM_PROXIES", default=0)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if NUM_PROXIES else None
 SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
@@ -123,6 +125,15 @@ STORAGES: dict[str, dict[str, Any]] = {
 vars().update(env.email("EMAIL_URL"))
 DEFAULT_FROM_EMAIL: str = env.str("EMAIL_FROM")
 EMAIL_TIMEOUT = env.int("EMAIL_TIMEOUT", default=30)
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"json": {"()": "tureen.core.structured_logs.JsonFormatter"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    "loggers": {"tureen": {"level": "INFO"}, "procrastinate": {"level": "INFO"}, "django.request": {"level": "ERROR"}},
+}
 
 PAYMENT_GATEWAY: str = env.str("PAYMENT_GATEWAY", default="")
 

@@ -20,7 +20,7 @@ API_APPS = [
     "imports",
     "operations",
 ]
-PAGE_APPS = ["accounts", "media", "orders", "client_portal", "workflows", "accounting"]
+PAGE_APPS = ["accounts", "media", "orders", "client_portal", "workflows", "accounting", "operations"]
 
 urlpatterns = [
     *(path("api/v1/", include(f"tureen.{app}.urls")) for app in API_APPS),

@@ -14,6 +14,7 @@ from config.settings import *  # noqa: F403
 from config.settings import CONTENT_SECURITY_POLICY, INSTALLED_APPS, MIDDLEWARE, STORAGES
 
 DEBUG = True
+LOGGING = {}  # Django's default console output includes paths and exception messages.
 SECURE_SSL_REDIRECT = False
 CSRF_COOKIE_SECURE = False
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
