@@ -159,6 +159,281 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /business:
+    get:
+      operationId: getBusiness
+      tags:
+      - business
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateBusiness
+      tags:
+      - business
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBusinessRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /business/bank-details:
+    get:
+      operationId: getBankDetails
+      tags:
+      - business
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankDetails'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateBankDetails
+      tags:
+      - business
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBankDetailsRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankDetails'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /business/export:
+    get:
+      operationId: exportBusinessData
+      tags:
+      - business
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /countries:
+    get:
+      operationId: listCountries
+      tags:
+      - countries
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RegionOption'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /currencies:
+    get:
+      operationId: listCurrencies
+      tags:
+      - currencies
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RegionOption'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices:
+    get:
+      operationId: listDeviceSessions
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - devices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceSessionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices/{id}:
+    delete:
+      operationId: deleteDeviceSession
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /event-activities:
+    get:
+      operationId: listEventActivities
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - event-activities
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEventActivityList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/roster:
+    get:
+      operationId: getEventRoster
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventRoster'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /media:
     post:
       operationId: uploadMedia
@@ -206,6 +481,571 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/unread:
+    get:
+      operationId: getUnreadNotifications
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadNotifications'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /shifts:
+    get:
+      operationId: listShifts
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - shifts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShiftList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createShift
+      description: Create `count` equal shifts and return them.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftCreationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Roster'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /shifts/{id}:
+    put:
+      operationId: updateShift
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftDetailsRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CostedShift'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteShift
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shifts
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /shifts/roster:
+    get:
+      operationId: getWeekRoster
+      parameters:
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: The first of seven days. Defaults to today.
+      tags:
+      - shifts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Roster'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /supply-costs:
+    post:
+      operationId: createSupplyCost
+      tags:
+      - supply-costs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSupplyCostRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewSupplyCost'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /supply-costs/{id}:
+    patch:
+      operationId: updateSupplyCost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supply-costs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSupplyCostRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupplyCost'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteSupplyCost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supply-costs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /team-members:
+    get:
+      operationId: listTeamMembers
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isActive
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: role
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 15cd7f8af325d287
+            enum:
+            - booker
+            - crew
+            - manager
+            - owner
+        description: |-
+          Multiple values may be separated by commas.
+
+          * `owner` - Owner
+          * `manager` - Manager
+          * `crew` - Crew
+          * `booker` - Booker
+        explode: false
+        style: form
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - team-members
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTeamMemberList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: inviteTeamMember
+      tags:
+      - team-members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /team-members/{id}:
+    patch:
+      operationId: updateTeamMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team-members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTeamMemberRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /team-members/{id}/deactivate:
+    post:
+      operationId: deactivateTeamMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team-members
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /team-members/{id}/invitation:
+    post:
+      operationId: resendInvitation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team-members
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: cancelInvitation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team-members
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /team-members/{id}/reactivate:
+    post:
+      operationId: reactivateTeamMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team-members
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamMember'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /time-zones:
+    get:
+      operationId: listTimeZones
+      tags:
+      - time-zones
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RegionOption'
           description: ''
         4XX:
           description: The request was refused.
@@ -298,6 +1138,211 @@ components:
       - name
       - phone
       - role
+    BankDetails:
+      type: object
+      properties:
+        bankAccountName:
+          type: string
+          maxLength: 70
+        bankAccountNumber:
+          type: string
+          description: An IBAN or a domestic number.
+          maxLength: 50
+        bankCode:
+          type: string
+          description: A BIC or a domestic routing code.
+          maxLength: 30
+        paymentLinkUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+      required:
+      - bankAccountName
+      - bankAccountNumber
+      - bankCode
+      - paymentLinkUrl
+    Business:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        logo:
+          allOf:
+          - $ref: '#/components/schemas/BusinessLogo'
+          nullable: true
+        contactEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        contactPhone:
+          type: string
+          maxLength: 40
+        addressLine1:
+          type: string
+          maxLength: 200
+        addressLine2:
+          type: string
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 100
+        region:
+          type: string
+          maxLength: 100
+        postalCode:
+          type: string
+          maxLength: 20
+        country:
+          type: string
+          maxLength: 2
+        timeZone:
+          type: string
+          maxLength: 64
+        locale:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        currency:
+          type: string
+          maxLength: 3
+        isCurrencyLocked:
+          type: boolean
+        taxLabel:
+          type: string
+          maxLength: 40
+        registrationLabel:
+          type: string
+          maxLength: 60
+        taxRegNo:
+          type: string
+          maxLength: 40
+        isTaxRegNoUnusual:
+          type: boolean
+        reducedTaxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        standardTaxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        orderSlug:
+          type: string
+          maxLength: 60
+          pattern: ^[-a-zA-Z0-9_]+$
+        depositPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        paymentTermDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+        hasPaymentMethod:
+          type: boolean
+        contractTerms:
+          type: string
+          description: Empty selects the default terms.
+          maxLength: 20000
+      required:
+      - addressLine1
+      - addressLine2
+      - city
+      - contactEmail
+      - contactPhone
+      - contractTerms
+      - country
+      - currency
+      - depositPercent
+      - hasPaymentMethod
+      - id
+      - isCurrencyLocked
+      - isTaxRegNoUnusual
+      - locale
+      - logo
+      - name
+      - orderSlug
+      - paymentTermDays
+      - postalCode
+      - reducedTaxRate
+      - region
+      - registrationLabel
+      - standardTaxRate
+      - taxLabel
+      - taxRegNo
+      - timeZone
+    BusinessLogo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+      required:
+      - id
+      - url
+    BusinessLogoRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+          minLength: 1
+      required:
+      - id
+      - url
     BusinessSummary:
       type: object
       description: What every role needs to format dates and amounts. It holds no
@@ -398,6 +1443,52 @@ components:
       - challengeId
       - code
       - device
+    CostedShift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        event:
+          $ref: '#/components/schemas/EventReference'
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        userName:
+          type: string
+          nullable: true
+        duty:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        hours:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - cost
+      - duty
+      - end
+      - event
+      - hourlyRate
+      - hours
+      - id
+      - start
+      - userId
+      - userName
     CredentialsRequest:
       type: object
       properties:
@@ -431,6 +1522,33 @@ components:
       - appVersion
       - deviceName
       - operatingSystem
+    DeviceSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+          maxLength: 200
+        operatingSystem:
+          type: string
+          maxLength: 100
+        appVersion:
+          type: string
+          maxLength: 50
+        refreshedAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
+      required:
+      - appVersion
+      - deviceName
+      - id
+      - isCurrent
+      - operatingSystem
+      - refreshedAt
     ErrorBody:
       type: object
       properties:
@@ -446,6 +1564,106 @@ components:
       - code
       - fieldErrors
       - message
+    EventActivity:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - status
+          - headcount
+          - price_per_head
+          - service_at
+          type: string
+          description: |-
+            * `status` - Status
+            * `headcount` - Headcount
+            * `price_per_head` - Price Per Head
+            * `service_at` - Service At
+          x-spec-enum-id: 207363da110a639f
+        oldValue:
+          type: string
+          maxLength: 50
+        newValue:
+          type: string
+          maxLength: 50
+        userName:
+          type: string
+          nullable: true
+          description: Null for a client's action.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - kind
+      - newValue
+      - oldValue
+      - userName
+    EventReference:
+      type: object
+      description: The event of a shift or a prep task.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          enum:
+          - draft
+          - quoted
+          - contracted
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `quoted` - Quoted
+            * `contracted` - Contracted
+            * `confirmed` - Confirmed
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 1b15825e11ecc283
+        serviceAt:
+          type: string
+          format: date-time
+        venue:
+          type: string
+      required:
+      - id
+      - serviceAt
+      - status
+      - title
+      - venue
+    EventRoster:
+      type: object
+      properties:
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostedShift'
+        totalHours:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        totalCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        event:
+          $ref: '#/components/schemas/EventReference'
+      required:
+      - event
+      - shifts
+      - totalCost
+      - totalHours
     FieldError:
       type: object
       properties:
@@ -458,6 +1676,88 @@ components:
       required:
       - field
       - message
+    InvitationRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        role:
+          enum:
+          - owner
+          - manager
+          - crew
+          - booker
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `manager` - Manager
+            * `crew` - Crew
+            * `booker` - Booker
+          x-spec-enum-id: 15cd7f8af325d287
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        phone:
+          type: string
+          maxLength: 40
+        company:
+          type: string
+          description: A booker's agency, employer or venue.
+          maxLength: 200
+        locale:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - email
+      - name
+      - role
     MediaFile:
       type: object
       properties:
@@ -492,6 +1792,169 @@ components:
       required:
       - file
       - purpose
+    NewSupplyCost:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - eventId
+      - id
+      - label
+    NewSupplyCostRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - eventId
+      - label
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - request_received
+          - request_decided
+          - contract_signed
+          - payment_received
+          - send_failed
+          - allergy_alert
+          - event_cancelled
+          - shift_assigned
+          - shift_changed
+          - shift_cancelled
+          type: string
+          description: |-
+            * `request_received` - Request Received
+            * `request_decided` - Request Decided
+            * `contract_signed` - Contract Signed
+            * `payment_received` - Payment Received
+            * `send_failed` - Send Failed
+            * `allergy_alert` - Allergy Alert
+            * `event_cancelled` - Event Cancelled
+            * `shift_assigned` - Shift Assigned
+            * `shift_changed` - Shift Changed
+            * `shift_cancelled` - Shift Cancelled
+          x-spec-enum-id: 24704dff193c9526
+        title:
+          type: string
+        body:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+          description: The request's ID for the `request_*` kinds, otherwise the event's
+            ID.
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - createdAt
+      - id
+      - kind
+      - readAt
+      - targetId
+      - title
+    PaginatedDeviceSessionList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceSession'
+      required:
+      - nextCursor
+      - results
+    PaginatedEventActivityList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventActivity'
+      required:
+      - nextCursor
+      - results
+    PaginatedNotificationList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - nextCursor
+      - results
+    PaginatedShiftList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+      required:
+      - nextCursor
+      - results
+    PaginatedTeamMemberList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMember'
+      required:
+      - nextCursor
+      - results
     PatchedAccountRequest:
       type: object
       properties:
@@ -545,6 +2008,239 @@ components:
             * `tr` - Türkçe
             * `zh-Hans` - 简体中文
           x-spec-enum-id: 24ac4d4b16c63906
+    PatchedBankDetailsRequest:
+      type: object
+      properties:
+        bankAccountName:
+          type: string
+          maxLength: 70
+        bankAccountNumber:
+          type: string
+          description: An IBAN or a domestic number.
+          maxLength: 50
+        bankCode:
+          type: string
+          description: A BIC or a domestic routing code.
+          maxLength: 30
+        paymentLinkUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+    PatchedBusinessRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        logoId:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        contactEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        contactPhone:
+          type: string
+          maxLength: 40
+        addressLine1:
+          type: string
+          maxLength: 200
+        addressLine2:
+          type: string
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 100
+        region:
+          type: string
+          maxLength: 100
+        postalCode:
+          type: string
+          maxLength: 20
+        country:
+          type: string
+          minLength: 1
+          maxLength: 2
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        locale:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        taxLabel:
+          type: string
+          minLength: 1
+          maxLength: 40
+        registrationLabel:
+          type: string
+          minLength: 1
+          maxLength: 60
+        taxRegNo:
+          type: string
+          maxLength: 40
+        reducedTaxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        standardTaxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        orderSlug:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^[-a-zA-Z0-9_]+$
+        depositPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        paymentTermDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+        contractTerms:
+          type: string
+          description: Empty selects the default terms.
+          maxLength: 20000
+    PatchedSupplyCostRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+    PatchedTeamMemberRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        role:
+          enum:
+          - owner
+          - manager
+          - crew
+          - booker
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `manager` - Manager
+            * `crew` - Crew
+            * `booker` - Booker
+          x-spec-enum-id: 15cd7f8af325d287
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 40
+        company:
+          type: string
+          description: A booker's agency, employer or venue.
+          maxLength: 200
+        locale:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
     RefreshTokenRequest:
       type: object
       properties:
@@ -554,6 +2250,146 @@ components:
           maxLength: 200
       required:
       - refreshToken
+    RegionOption:
+      type: object
+      properties:
+        value:
+          type: string
+        label:
+          type: string
+      required:
+      - label
+      - value
+    Roster:
+      type: object
+      properties:
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostedShift'
+        totalHours:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        totalCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - shifts
+      - totalCost
+      - totalHours
+    Shift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        event:
+          $ref: '#/components/schemas/EventReference'
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        userName:
+          type: string
+          nullable: true
+        duty:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        hours:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - duty
+      - end
+      - event
+      - hours
+      - id
+      - start
+      - userId
+      - userName
+    ShiftCreationRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        duty:
+          type: string
+          maxLength: 100
+        date:
+          type: string
+          format: date
+        startTime:
+          type: string
+          format: time
+        endTime:
+          type: string
+          format: time
+          description: A time before `startTime` is on the next day.
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Defaults to the user's rate.
+        allowOverlap:
+          type: boolean
+          description: Confirms a `shift_overlap` refusal.
+        eventId:
+          type: string
+          format: uuid
+        count:
+          type: integer
+          maximum: 50
+          minimum: 1
+          default: 1
+      required:
+      - date
+      - endTime
+      - eventId
+      - startTime
+    ShiftDetailsRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        duty:
+          type: string
+          maxLength: 100
+        date:
+          type: string
+          format: date
+        startTime:
+          type: string
+          format: time
+        endTime:
+          type: string
+          format: time
+          description: A time before `startTime` is on the next day.
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Defaults to the user's rate.
+        allowOverlap:
+          type: boolean
+          description: Confirms a `shift_overlap` refusal.
+      required:
+      - date
+      - endTime
+      - startTime
     SignInResult:
       type: object
       properties:
@@ -568,6 +2404,128 @@ components:
       - accessToken
       - account
       - refreshToken
+    SupplyCost:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - amount
+      - id
+      - label
+    TeamMember:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - owner
+          - manager
+          - crew
+          - booker
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `manager` - Manager
+            * `crew` - Crew
+            * `booker` - Booker
+          x-spec-enum-id: 15cd7f8af325d287
+        name:
+          type: string
+          maxLength: 200
+        email:
+          type: string
+          format: email
+        phone:
+          type: string
+          maxLength: 40
+        company:
+          type: string
+          description: A booker's agency, employer or venue.
+          maxLength: 200
+        locale:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        status:
+          enum:
+          - active
+          - invited
+          - deactivated
+          type: string
+          description: |-
+            * `active` - Active
+            * `invited` - Invited
+            * `deactivated` - Deactivated
+          x-spec-enum-id: cf988fa76c8bd24b
+        canManage:
+          type: boolean
+          description: Whether the caller may edit or deactivate this member.
+      required:
+      - canManage
+      - company
+      - email
+      - hourlyRate
+      - id
+      - locale
+      - name
+      - phone
+      - role
+      - status
     TokenPair:
       type: object
       properties:
@@ -579,6 +2537,18 @@ components:
       required:
       - accessToken
       - refreshToken
+    UnreadNotifications:
+      type: object
+      properties:
+        count:
+          type: integer
+        newest:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - count
+      - newest
   securitySchemes:
     bearerToken:
       type: http

@@ -1,5 +1,20 @@
-import { baseApi as api } from './baseApi';
-export const addTagTypes = ['account', 'auth', 'media'] as const;
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "account",
+  "auth",
+  "business",
+  "countries",
+  "currencies",
+  "devices",
+  "event-activities",
+  "events",
+  "media",
+  "notifications",
+  "shifts",
+  "supply-costs",
+  "team-members",
+  "time-zones",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -8,64 +23,368 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/account` }),
-        providesTags: ['account'],
+        providesTags: ["account"],
       }),
-      updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
         query: (queryArg) => ({
           url: `/account`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.patchedAccountRequest,
         }),
-        invalidatesTags: ['account'],
+        invalidatesTags: ["account"],
       }),
       startSignIn: build.mutation<StartSignInApiResponse, StartSignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.credentialsRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: 'POST' }),
-        invalidatesTags: ['auth'],
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
       }),
-      refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      refreshTokens: build.mutation<
+        RefreshTokensApiResponse,
+        RefreshTokensApiArg
+      >({
         query: (queryArg) => ({
           url: `/auth/refresh`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.refreshTokenRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       resendCode: build.mutation<ResendCodeApiResponse, ResendCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/resend`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.challengeRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeVerificationRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
+      }),
+      getBusiness: build.query<GetBusinessApiResponse, GetBusinessApiArg>({
+        query: () => ({ url: `/business` }),
+        providesTags: ["business"],
+      }),
+      updateBusiness: build.mutation<
+        UpdateBusinessApiResponse,
+        UpdateBusinessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/business`,
+          method: "PATCH",
+          body: queryArg.patchedBusinessRequest,
+        }),
+        invalidatesTags: ["business"],
+      }),
+      getBankDetails: build.query<
+        GetBankDetailsApiResponse,
+        GetBankDetailsApiArg
+      >({
+        query: () => ({ url: `/business/bank-details` }),
+        providesTags: ["business"],
+      }),
+      updateBankDetails: build.mutation<
+        UpdateBankDetailsApiResponse,
+        UpdateBankDetailsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/business/bank-details`,
+          method: "PATCH",
+          body: queryArg.patchedBankDetailsRequest,
+        }),
+        invalidatesTags: ["business"],
+      }),
+      exportBusinessData: build.query<
+        ExportBusinessDataApiResponse,
+        ExportBusinessDataApiArg
+      >({
+        query: () => ({ url: `/business/export` }),
+        providesTags: ["business"],
+      }),
+      listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>(
+        {
+          query: () => ({ url: `/countries` }),
+          providesTags: ["countries"],
+        },
+      ),
+      listCurrencies: build.query<
+        ListCurrenciesApiResponse,
+        ListCurrenciesApiArg
+      >({
+        query: () => ({ url: `/currencies` }),
+        providesTags: ["currencies"],
+      }),
+      listDeviceSessions: build.query<
+        ListDeviceSessionsApiResponse,
+        ListDeviceSessionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["devices"],
+      }),
+      deleteDeviceSession: build.mutation<
+        DeleteDeviceSessionApiResponse,
+        DeleteDeviceSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      listEventActivities: build.query<
+        ListEventActivitiesApiResponse,
+        ListEventActivitiesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/event-activities`,
+          params: {
+            cursor: queryArg.cursor,
+            eventId: queryArg.eventId,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["event-activities"],
+      }),
+      getEventRoster: build.query<
+        GetEventRosterApiResponse,
+        GetEventRosterApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/roster` }),
+        providesTags: ["events"],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.mediaUploadRequest,
         }),
-        invalidatesTags: ['media'],
+        invalidatesTags: ["media"],
       }),
-      downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>({
-        query: (queryArg) => ({ url: `/media/${queryArg.id}` }),
-        providesTags: ['media'],
+      downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>(
+        {
+          query: (queryArg) => ({ url: `/media/${queryArg.id}` }),
+          providesTags: ["media"],
+        },
+      ),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["notifications"],
       }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${queryArg.id}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: "POST" }),
+        invalidatesTags: ["notifications"],
+      }),
+      getUnreadNotifications: build.query<
+        GetUnreadNotificationsApiResponse,
+        GetUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread` }),
+        providesTags: ["notifications"],
+      }),
+      listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          params: {
+            cursor: queryArg.cursor,
+            eventId: queryArg.eventId,
+            pageSize: queryArg.pageSize,
+            userId: queryArg.userId,
+          },
+        }),
+        providesTags: ["shifts"],
+      }),
+      createShift: build.mutation<CreateShiftApiResponse, CreateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          method: "POST",
+          body: queryArg.shiftCreationRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      updateShift: build.mutation<UpdateShiftApiResponse, UpdateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.shiftDetailsRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      deleteShift: build.mutation<DeleteShiftApiResponse, DeleteShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      getWeekRoster: build.query<GetWeekRosterApiResponse, GetWeekRosterApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shifts/roster`,
+            params: {
+              startDate: queryArg.startDate,
+            },
+          }),
+          providesTags: ["shifts"],
+        },
+      ),
+      createSupplyCost: build.mutation<
+        CreateSupplyCostApiResponse,
+        CreateSupplyCostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supply-costs`,
+          method: "POST",
+          body: queryArg.newSupplyCostRequest,
+        }),
+        invalidatesTags: ["supply-costs"],
+      }),
+      updateSupplyCost: build.mutation<
+        UpdateSupplyCostApiResponse,
+        UpdateSupplyCostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supply-costs/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedSupplyCostRequest,
+        }),
+        invalidatesTags: ["supply-costs"],
+      }),
+      deleteSupplyCost: build.mutation<
+        DeleteSupplyCostApiResponse,
+        DeleteSupplyCostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supply-costs/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["supply-costs"],
+      }),
+      listTeamMembers: build.query<
+        ListTeamMembersApiResponse,
+        ListTeamMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-members`,
+          params: {
+            cursor: queryArg.cursor,
+            isActive: queryArg.isActive,
+            pageSize: queryArg.pageSize,
+            role: queryArg.role,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["team-members"],
+      }),
+      inviteTeamMember: build.mutation<
+        InviteTeamMemberApiResponse,
+        InviteTeamMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-members`,
+          method: "POST",
+          body: queryArg.invitationRequest,
+        }),
+        invalidatesTags: ["team-members"],
+      }),
+      updateTeamMember: build.mutation<
+        UpdateTeamMemberApiResponse,
+        UpdateTeamMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-members/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedTeamMemberRequest,
+        }),
+        invalidatesTags: ["team-members"],
+      }),
+      deactivateTeamMember: build.mutation<
+        DeactivateTeamMemberApiResponse,
+        DeactivateTeamMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-members/${queryArg.id}/deactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["team-members"],
+      }),
+      resendInvitation: build.mutation<
+        ResendInvitationApiResponse,
+        ResendInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-members/${queryArg.id}/invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["team-members"],
+      }),
+      cancelInvitation: build.mutation<
+        CancelInvitationApiResponse,
+        CancelInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-members/${queryArg.id}/invitation`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["team-members"],
+      }),
+      reactivateTeamMember: build.mutation<
+        ReactivateTeamMemberApiResponse,
+        ReactivateTeamMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-members/${queryArg.id}/reactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["team-members"],
+      }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>(
+        {
+          query: () => ({ url: `/time-zones` }),
+          providesTags: ["time-zones"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -94,6 +413,49 @@ export type VerifyCodeApiResponse = /** status 200  */ SignInResult;
 export type VerifyCodeApiArg = {
   codeVerificationRequest: CodeVerificationRequest;
 };
+export type GetBusinessApiResponse = /** status 200  */ Business;
+export type GetBusinessApiArg = void;
+export type UpdateBusinessApiResponse = /** status 200  */ Business;
+export type UpdateBusinessApiArg = {
+  patchedBusinessRequest: PatchedBusinessRequestWrite;
+};
+export type GetBankDetailsApiResponse = /** status 200  */ BankDetails;
+export type GetBankDetailsApiArg = void;
+export type UpdateBankDetailsApiResponse = /** status 200  */ BankDetails;
+export type UpdateBankDetailsApiArg = {
+  patchedBankDetailsRequest: PatchedBankDetailsRequest;
+};
+export type ExportBusinessDataApiResponse = /** status 200  */ Blob;
+export type ExportBusinessDataApiArg = void;
+export type ListCountriesApiResponse = /** status 200  */ RegionOption[];
+export type ListCountriesApiArg = void;
+export type ListCurrenciesApiResponse = /** status 200  */ RegionOption[];
+export type ListCurrenciesApiArg = void;
+export type ListDeviceSessionsApiResponse =
+  /** status 200  */ PaginatedDeviceSessionList;
+export type ListDeviceSessionsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
+export type DeleteDeviceSessionApiResponse = unknown;
+export type DeleteDeviceSessionApiArg = {
+  id: string;
+};
+export type ListEventActivitiesApiResponse =
+  /** status 200  */ PaginatedEventActivityList;
+export type ListEventActivitiesApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  eventId: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
+export type GetEventRosterApiResponse = /** status 200  */ EventRoster;
+export type GetEventRosterApiArg = {
+  id: string;
+};
 export type UploadMediaApiResponse = /** status 201  */ MediaFile;
 export type UploadMediaApiArg = {
   mediaUploadRequest: MediaUploadRequest;
@@ -102,6 +464,108 @@ export type DownloadMediaApiResponse = /** status 200  */ Blob;
 export type DownloadMediaApiArg = {
   id: string;
 };
+export type ListNotificationsApiResponse =
+  /** status 200  */ PaginatedNotificationList;
+export type ListNotificationsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  id: string;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type GetUnreadNotificationsApiResponse =
+  /** status 200  */ UnreadNotifications;
+export type GetUnreadNotificationsApiArg = void;
+export type ListShiftsApiResponse = /** status 200  */ PaginatedShiftList;
+export type ListShiftsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  eventId?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  userId?: string;
+};
+export type CreateShiftApiResponse = /** status 201  */ Roster;
+export type CreateShiftApiArg = {
+  shiftCreationRequest: ShiftCreationRequest;
+};
+export type UpdateShiftApiResponse = /** status 200  */ CostedShift;
+export type UpdateShiftApiArg = {
+  id: string;
+  shiftDetailsRequest: ShiftDetailsRequest;
+};
+export type DeleteShiftApiResponse = unknown;
+export type DeleteShiftApiArg = {
+  id: string;
+};
+export type GetWeekRosterApiResponse = /** status 200  */ Roster;
+export type GetWeekRosterApiArg = {
+  /** The first of seven days. Defaults to today. */
+  startDate?: string;
+};
+export type CreateSupplyCostApiResponse = /** status 201  */ NewSupplyCost;
+export type CreateSupplyCostApiArg = {
+  newSupplyCostRequest: NewSupplyCostRequest;
+};
+export type UpdateSupplyCostApiResponse = /** status 200  */ SupplyCost;
+export type UpdateSupplyCostApiArg = {
+  id: string;
+  patchedSupplyCostRequest: PatchedSupplyCostRequest;
+};
+export type DeleteSupplyCostApiResponse = unknown;
+export type DeleteSupplyCostApiArg = {
+  id: string;
+};
+export type ListTeamMembersApiResponse =
+  /** status 200  */ PaginatedTeamMemberList;
+export type ListTeamMembersApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  isActive?: boolean;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** Multiple values may be separated by commas.
+    
+    * `owner` - Owner
+    * `manager` - Manager
+    * `crew` - Crew
+    * `booker` - Booker */
+  role?: ("booker" | "crew" | "manager" | "owner")[];
+  /** A search term. */
+  search?: string;
+};
+export type InviteTeamMemberApiResponse = /** status 201  */ TeamMember;
+export type InviteTeamMemberApiArg = {
+  invitationRequest: InvitationRequest;
+};
+export type UpdateTeamMemberApiResponse = /** status 200  */ TeamMember;
+export type UpdateTeamMemberApiArg = {
+  id: string;
+  patchedTeamMemberRequest: PatchedTeamMemberRequest;
+};
+export type DeactivateTeamMemberApiResponse = /** status 200  */ TeamMember;
+export type DeactivateTeamMemberApiArg = {
+  id: string;
+};
+export type ResendInvitationApiResponse = unknown;
+export type ResendInvitationApiArg = {
+  id: string;
+};
+export type CancelInvitationApiResponse = unknown;
+export type CancelInvitationApiArg = {
+  id: string;
+};
+export type ReactivateTeamMemberApiResponse = /** status 200  */ TeamMember;
+export type ReactivateTeamMemberApiArg = {
+  id: string;
+};
+export type ListTimeZonesApiResponse = /** status 200  */ RegionOption[];
+export type ListTimeZonesApiArg = void;
 export type BusinessSummary = {
   id: string;
   name: string;
@@ -117,7 +581,7 @@ export type Account = {
    * `manager` - Manager
    * `crew` - Crew
    * `booker` - Booker */
-  role: 'owner' | 'manager' | 'crew' | 'booker';
+  role: "owner" | "manager" | "crew" | "booker";
   name: string;
   email: string;
   phone: string;
@@ -141,23 +605,23 @@ export type Account = {
    * `tr` - Türkçe
    * `zh-Hans` - 简体中文 */
   locale:
-    | 'en'
-    | 'ar'
-    | 'da'
-    | 'de'
-    | 'es'
-    | 'fr'
-    | 'hi'
-    | 'it'
-    | 'ja'
-    | 'ko'
-    | 'nl'
-    | 'pl'
-    | 'pt'
-    | 'ru'
-    | 'sv'
-    | 'tr'
-    | 'zh-Hans';
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
   business: BusinessSummary;
 };
 export type FieldError = {
@@ -193,23 +657,23 @@ export type PatchedAccountRequest = {
    * `tr` - Türkçe
    * `zh-Hans` - 简体中文 */
   locale?:
-    | 'en'
-    | 'ar'
-    | 'da'
-    | 'de'
-    | 'es'
-    | 'fr'
-    | 'hi'
-    | 'it'
-    | 'ja'
-    | 'ko'
-    | 'nl'
-    | 'pl'
-    | 'pt'
-    | 'ru'
-    | 'sv'
-    | 'tr'
-    | 'zh-Hans';
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
 };
 export type Challenge = {
   challengeId: string;
@@ -243,6 +707,271 @@ export type CodeVerificationRequest = {
   code: string;
   device: DeviceRequest;
 };
+export type BusinessLogo = {
+  id: string;
+  url: string;
+};
+export type Business = {
+  id: string;
+  name: string;
+  logo: BusinessLogo | null;
+  contactEmail: string;
+  contactPhone: string;
+  addressLine1: string;
+  addressLine2: string;
+  city: string;
+  region: string;
+  postalCode: string;
+  country: string;
+  timeZone: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  locale:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  currency: string;
+  isCurrencyLocked: boolean;
+  taxLabel: string;
+  registrationLabel: string;
+  taxRegNo: string;
+  isTaxRegNoUnusual: boolean;
+  reducedTaxRate: string;
+  standardTaxRate: string;
+  orderSlug: string;
+  depositPercent: string;
+  paymentTermDays: number;
+  hasPaymentMethod: boolean;
+  /** Empty selects the default terms. */
+  contractTerms: string;
+};
+export type PatchedBusinessRequest = {
+  name?: string;
+  contactEmail?: string;
+  contactPhone?: string;
+  addressLine1?: string;
+  addressLine2?: string;
+  city?: string;
+  region?: string;
+  postalCode?: string;
+  country?: string;
+  timeZone?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  locale?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  currency?: string;
+  taxLabel?: string;
+  registrationLabel?: string;
+  taxRegNo?: string;
+  reducedTaxRate?: string;
+  standardTaxRate?: string;
+  orderSlug?: string;
+  depositPercent?: string;
+  paymentTermDays?: number;
+  /** Empty selects the default terms. */
+  contractTerms?: string;
+};
+export type PatchedBusinessRequestWrite = {
+  name?: string;
+  logoId?: string | null;
+  contactEmail?: string;
+  contactPhone?: string;
+  addressLine1?: string;
+  addressLine2?: string;
+  city?: string;
+  region?: string;
+  postalCode?: string;
+  country?: string;
+  timeZone?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  locale?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  currency?: string;
+  taxLabel?: string;
+  registrationLabel?: string;
+  taxRegNo?: string;
+  reducedTaxRate?: string;
+  standardTaxRate?: string;
+  orderSlug?: string;
+  depositPercent?: string;
+  paymentTermDays?: number;
+  /** Empty selects the default terms. */
+  contractTerms?: string;
+};
+export type BankDetails = {
+  bankAccountName: string;
+  /** An IBAN or a domestic number. */
+  bankAccountNumber: string;
+  /** A BIC or a domestic routing code. */
+  bankCode: string;
+  paymentLinkUrl: string;
+};
+export type PatchedBankDetailsRequest = {
+  bankAccountName?: string;
+  /** An IBAN or a domestic number. */
+  bankAccountNumber?: string;
+  /** A BIC or a domestic routing code. */
+  bankCode?: string;
+  paymentLinkUrl?: string;
+};
+export type RegionOption = {
+  value: string;
+  label: string;
+};
+export type DeviceSession = {
+  id: string;
+  deviceName: string;
+  operatingSystem: string;
+  appVersion: string;
+  refreshedAt: string;
+  isCurrent: boolean;
+};
+export type PaginatedDeviceSessionList = {
+  nextCursor: string | null;
+  results: DeviceSession[];
+};
+export type EventActivity = {
+  id: string;
+  /** * `status` - Status
+   * `headcount` - Headcount
+   * `price_per_head` - Price Per Head
+   * `service_at` - Service At */
+  kind: "status" | "headcount" | "price_per_head" | "service_at";
+  oldValue: string;
+  newValue: string;
+  /** Null for a client's action. */
+  userName: string | null;
+  createdAt: string;
+};
+export type PaginatedEventActivityList = {
+  nextCursor: string | null;
+  results: EventActivity[];
+};
+export type EventReference = {
+  id: string;
+  title: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+  serviceAt: string;
+  venue: string;
+};
+export type CostedShift = {
+  id: string;
+  event: EventReference;
+  userId: string | null;
+  userName: string | null;
+  duty: string;
+  start: string;
+  end: string;
+  hours: string;
+  hourlyRate: string;
+  cost: string;
+};
+export type EventRoster = {
+  shifts: CostedShift[];
+  totalHours: string;
+  totalCost: string;
+  event: EventReference;
+};
 export type MediaFile = {
   id: string;
   url: string;
@@ -253,7 +982,264 @@ export type MediaUploadRequest = {
    * `package_photo` - Package Photo
    * `recipe_photo` - Recipe Photo
    * `attachment` - Attachment */
-  purpose: 'logo' | 'package_photo' | 'recipe_photo' | 'attachment';
+  purpose: "logo" | "package_photo" | "recipe_photo" | "attachment";
+};
+export type Notification = {
+  id: string;
+  /** * `request_received` - Request Received
+   * `request_decided` - Request Decided
+   * `contract_signed` - Contract Signed
+   * `payment_received` - Payment Received
+   * `send_failed` - Send Failed
+   * `allergy_alert` - Allergy Alert
+   * `event_cancelled` - Event Cancelled
+   * `shift_assigned` - Shift Assigned
+   * `shift_changed` - Shift Changed
+   * `shift_cancelled` - Shift Cancelled */
+  kind:
+    | "request_received"
+    | "request_decided"
+    | "contract_signed"
+    | "payment_received"
+    | "send_failed"
+    | "allergy_alert"
+    | "event_cancelled"
+    | "shift_assigned"
+    | "shift_changed"
+    | "shift_cancelled";
+  title: string;
+  body: string;
+  /** The request's ID for the `request_*` kinds, otherwise the event's ID. */
+  targetId: string;
+  createdAt: string;
+  readAt: string | null;
+};
+export type PaginatedNotificationList = {
+  nextCursor: string | null;
+  results: Notification[];
+};
+export type UnreadNotifications = {
+  count: number;
+  newest: Notification[];
+};
+export type Shift = {
+  id: string;
+  event: EventReference;
+  userId: string | null;
+  userName: string | null;
+  duty: string;
+  start: string;
+  end: string;
+  hours: string;
+};
+export type PaginatedShiftList = {
+  nextCursor: string | null;
+  results: Shift[];
+};
+export type Roster = {
+  shifts: CostedShift[];
+  totalHours: string;
+  totalCost: string;
+};
+export type ShiftCreationRequest = {
+  userId?: string | null;
+  duty?: string;
+  date: string;
+  startTime: string;
+  /** A time before `startTime` is on the next day. */
+  endTime: string;
+  /** Defaults to the user's rate. */
+  hourlyRate?: string | null;
+  /** Confirms a `shift_overlap` refusal. */
+  allowOverlap?: boolean;
+  eventId: string;
+  count?: number;
+};
+export type ShiftDetailsRequest = {
+  userId?: string | null;
+  duty?: string;
+  date: string;
+  startTime: string;
+  /** A time before `startTime` is on the next day. */
+  endTime: string;
+  /** Defaults to the user's rate. */
+  hourlyRate?: string | null;
+  /** Confirms a `shift_overlap` refusal. */
+  allowOverlap?: boolean;
+};
+export type NewSupplyCost = {
+  id: string;
+  label: string;
+  amount: string;
+  eventId: string;
+};
+export type NewSupplyCostRequest = {
+  label: string;
+  amount: string;
+  eventId: string;
+};
+export type SupplyCost = {
+  id: string;
+  label: string;
+  amount: string;
+};
+export type PatchedSupplyCostRequest = {
+  label?: string;
+  amount?: string;
+};
+export type TeamMember = {
+  id: string;
+  /** * `owner` - Owner
+   * `manager` - Manager
+   * `crew` - Crew
+   * `booker` - Booker */
+  role: "owner" | "manager" | "crew" | "booker";
+  name: string;
+  email: string;
+  phone: string;
+  /** A booker's agency, employer or venue. */
+  company: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  locale:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  hourlyRate: string | null;
+  /** * `active` - Active
+   * `invited` - Invited
+   * `deactivated` - Deactivated */
+  status: "active" | "invited" | "deactivated";
+  /** Whether the caller may edit or deactivate this member. */
+  canManage: boolean;
+};
+export type PaginatedTeamMemberList = {
+  nextCursor: string | null;
+  results: TeamMember[];
+};
+export type InvitationRequest = {
+  /** * `owner` - Owner
+   * `manager` - Manager
+   * `crew` - Crew
+   * `booker` - Booker */
+  role: "owner" | "manager" | "crew" | "booker";
+  name: string;
+  email: string;
+  phone?: string;
+  /** A booker's agency, employer or venue. */
+  company?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  locale?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  hourlyRate?: string | null;
+};
+export type PatchedTeamMemberRequest = {
+  /** * `owner` - Owner
+   * `manager` - Manager
+   * `crew` - Crew
+   * `booker` - Booker */
+  role?: "owner" | "manager" | "crew" | "booker";
+  name?: string;
+  phone?: string;
+  /** A booker's agency, employer or venue. */
+  company?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  locale?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  hourlyRate?: string | null;
 };
 export const {
   useGetAccountQuery,
@@ -263,6 +1249,37 @@ export const {
   useRefreshTokensMutation,
   useResendCodeMutation,
   useVerifyCodeMutation,
+  useGetBusinessQuery,
+  useUpdateBusinessMutation,
+  useGetBankDetailsQuery,
+  useUpdateBankDetailsMutation,
+  useExportBusinessDataQuery,
+  useListCountriesQuery,
+  useListCurrenciesQuery,
+  useListDeviceSessionsQuery,
+  useDeleteDeviceSessionMutation,
+  useListEventActivitiesQuery,
+  useGetEventRosterQuery,
   useUploadMediaMutation,
   useDownloadMediaQuery,
+  useListNotificationsQuery,
+  useMarkNotificationReadMutation,
+  useMarkAllNotificationsReadMutation,
+  useGetUnreadNotificationsQuery,
+  useListShiftsQuery,
+  useCreateShiftMutation,
+  useUpdateShiftMutation,
+  useDeleteShiftMutation,
+  useGetWeekRosterQuery,
+  useCreateSupplyCostMutation,
+  useUpdateSupplyCostMutation,
+  useDeleteSupplyCostMutation,
+  useListTeamMembersQuery,
+  useInviteTeamMemberMutation,
+  useUpdateTeamMemberMutation,
+  useDeactivateTeamMemberMutation,
+  useResendInvitationMutation,
+  useCancelInvitationMutation,
+  useReactivateTeamMemberMutation,
+  useListTimeZonesQuery,
 } = injectedRtkApi;
