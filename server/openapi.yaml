@@ -580,6 +580,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /prep-tasks:
+    get:
+      operationId: listPrepTasks
+      description: The tasks of the next seven days and the overdue ones, by start
+        time.
+      tags:
+      - prep-tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PrepTask'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /prep-tasks/{id}:
+    put:
+      operationId: updatePrepTask
+      description: Tick or untick a task. The last write wins.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prep-tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrepTaskTickRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrepTask'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /prep-tasks/{id}/duration:
+    put:
+      operationId: setPrepTaskDuration
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prep-tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrepTaskDurationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrepTask'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests:
+    post:
+      operationId: createQuoteRequest
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionnaireSubmissionRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestReceipt'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/{id}/approve:
+    post:
+      operationId: approveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApprovalResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /shifts:
     get:
       operationId: listShifts
@@ -1138,6 +1287,25 @@ components:
       - name
       - phone
       - role
+    ApprovalRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null creates a client named after the request's end client.
+        title:
+          type: string
+          maxLength: 200
+    ApprovalResult:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - eventId
     BankDetails:
       type: object
       properties:
@@ -1489,6 +1657,24 @@ components:
       - start
       - userId
       - userName
+    CourseChoiceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        isMealChoice:
+          type: boolean
+          default: false
+        recipeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+      required:
+      - name
+      - recipeIds
     CredentialsRequest:
       type: object
       properties:
@@ -1758,6 +1944,88 @@ components:
       - email
       - name
       - role
+    KitchenDish:
+      type: object
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        courseName:
+          type: string
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        portions:
+          type: integer
+        chosenCount:
+          type: integer
+        undecidedCount:
+          type: integer
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        allergensVerified:
+          type: boolean
+      required:
+      - allergens
+      - allergensVerified
+      - chosenCount
+      - courseName
+      - name
+      - portions
+      - recipeId
+      - station
+      - undecidedCount
     MediaFile:
       type: object
       properties:
@@ -2241,6 +2509,189 @@ components:
           format: decimal
           pattern: ^-?\d+(\.\d+)?$
           nullable: true
+    PrepTask:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        event:
+          $ref: '#/components/schemas/EventReference'
+        dish:
+          $ref: '#/components/schemas/KitchenDish'
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        startAt:
+          type: string
+          format: date-time
+        firstListedDate:
+          type: string
+          format: date
+          description: The task is listed from this day until the day of its start.
+        durationMin:
+          type: integer
+        overnight:
+          type: boolean
+        done:
+          type: boolean
+        doneAt:
+          type: string
+          format: date-time
+          nullable: true
+        missingPortions:
+          type: integer
+          description: Portions that were added after the task was done.
+      required:
+      - dish
+      - done
+      - doneAt
+      - durationMin
+      - event
+      - firstListedDate
+      - id
+      - missingPortions
+      - overnight
+      - startAt
+      - station
+    PrepTaskDurationRequest:
+      type: object
+      properties:
+        durationMin:
+          type: integer
+          maximum: 1440
+          minimum: 0
+      required:
+      - durationMin
+    PrepTaskTickRequest:
+      type: object
+      properties:
+        done:
+          type: boolean
+        portions:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          description: The portions made. Defaults to all of them.
+      required:
+      - done
+    QuestionnaireSubmissionRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        packageId:
+          type: string
+          format: uuid
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: The price that the client saw.
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseChoiceRequest'
+          description: Defaults to the first dishes of each of the package's courses.
+          maxItems: 200
+        date:
+          type: string
+          format: date
+        serviceTime:
+          type: string
+          format: time
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        dietary:
+          type: string
+          maxLength: 500
+        endClient:
+          type: string
+          minLength: 1
+          maxLength: 200
+        venue:
+          type: string
+          maxLength: 300
+        contactName:
+          type: string
+          maxLength: 200
+        contactEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        contactPhone:
+          type: string
+          maxLength: 40
+        language:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        leadId:
+          type: string
+          format: uuid
+        sourceEventId:
+          type: string
+          format: uuid
+      required:
+      - date
+      - endClient
+      - headcount
+      - packageId
+      - serviceTime
     RefreshTokenRequest:
       type: object
       properties:
@@ -2260,6 +2711,30 @@ components:
       required:
       - label
       - value
+    RequestReceipt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+          maxLength: 20
+        status:
+          enum:
+          - pending
+          - approved
+          - declined
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `declined` - Declined
+          x-spec-enum-id: 32b32004057a651c
+      required:
+      - id
+      - number
+      - status
     Roster:
       type: object
       properties:

@@ -10,6 +10,8 @@ export const addTagTypes = [
   "events",
   "media",
   "notifications",
+  "prep-tasks",
+  "requests",
   "shifts",
   "supply-costs",
   "team-members",
@@ -222,6 +224,56 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/notifications/unread` }),
         providesTags: ["notifications"],
+      }),
+      listPrepTasks: build.query<ListPrepTasksApiResponse, ListPrepTasksApiArg>(
+        {
+          query: () => ({ url: `/prep-tasks` }),
+          providesTags: ["prep-tasks"],
+        },
+      ),
+      updatePrepTask: build.mutation<
+        UpdatePrepTaskApiResponse,
+        UpdatePrepTaskApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/prep-tasks/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.prepTaskTickRequest,
+        }),
+        invalidatesTags: ["prep-tasks"],
+      }),
+      setPrepTaskDuration: build.mutation<
+        SetPrepTaskDurationApiResponse,
+        SetPrepTaskDurationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/prep-tasks/${queryArg.id}/duration`,
+          method: "PUT",
+          body: queryArg.prepTaskDurationRequest,
+        }),
+        invalidatesTags: ["prep-tasks"],
+      }),
+      createQuoteRequest: build.mutation<
+        CreateQuoteRequestApiResponse,
+        CreateQuoteRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests`,
+          method: "POST",
+          body: queryArg.questionnaireSubmissionRequest,
+        }),
+        invalidatesTags: ["requests"],
+      }),
+      approveRequest: build.mutation<
+        ApproveRequestApiResponse,
+        ApproveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${queryArg.id}/approve`,
+          method: "POST",
+          body: queryArg.approvalRequest,
+        }),
+        invalidatesTags: ["requests"],
       }),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: (queryArg) => ({
@@ -481,6 +533,27 @@ export type MarkAllNotificationsReadApiArg = void;
 export type GetUnreadNotificationsApiResponse =
   /** status 200  */ UnreadNotifications;
 export type GetUnreadNotificationsApiArg = void;
+export type ListPrepTasksApiResponse = /** status 200  */ PrepTask[];
+export type ListPrepTasksApiArg = void;
+export type UpdatePrepTaskApiResponse = /** status 200  */ PrepTask;
+export type UpdatePrepTaskApiArg = {
+  id: string;
+  prepTaskTickRequest: PrepTaskTickRequest;
+};
+export type SetPrepTaskDurationApiResponse = /** status 200  */ PrepTask;
+export type SetPrepTaskDurationApiArg = {
+  id: string;
+  prepTaskDurationRequest: PrepTaskDurationRequest;
+};
+export type CreateQuoteRequestApiResponse = /** status 201  */ RequestReceipt;
+export type CreateQuoteRequestApiArg = {
+  questionnaireSubmissionRequest: QuestionnaireSubmissionRequest;
+};
+export type ApproveRequestApiResponse = /** status 200  */ ApprovalResult;
+export type ApproveRequestApiArg = {
+  id: string;
+  approvalRequest: ApprovalRequest;
+};
 export type ListShiftsApiResponse = /** status 200  */ PaginatedShiftList;
 export type ListShiftsApiArg = {
   /** The pagination cursor value. */
@@ -1022,6 +1095,142 @@ export type UnreadNotifications = {
   count: number;
   newest: Notification[];
 };
+export type KitchenDish = {
+  recipeId: string;
+  name: string;
+  courseName: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  portions: number;
+  chosenCount: number;
+  undecidedCount: number;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+};
+export type PrepTask = {
+  id: string;
+  event: EventReference;
+  dish: KitchenDish;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  startAt: string;
+  /** The task is listed from this day until the day of its start. */
+  firstListedDate: string;
+  durationMin: number;
+  overnight: boolean;
+  done: boolean;
+  doneAt: string | null;
+  /** Portions that were added after the task was done. */
+  missingPortions: number;
+};
+export type PrepTaskTickRequest = {
+  done: boolean;
+  /** The portions made. Defaults to all of them. */
+  portions?: number;
+};
+export type PrepTaskDurationRequest = {
+  durationMin: number;
+};
+export type RequestReceipt = {
+  id: string;
+  number: string;
+  /** * `pending` - Pending
+   * `approved` - Approved
+   * `declined` - Declined */
+  status: "pending" | "approved" | "declined";
+};
+export type CourseChoiceRequest = {
+  name: string;
+  isMealChoice?: boolean;
+  recipeIds: string[];
+};
+export type QuestionnaireSubmissionRequest = {
+  packageId: string;
+  /** The price that the client saw. */
+  pricePerHead?: string;
+  /** Defaults to the first dishes of each of the package's courses. */
+  courses?: CourseChoiceRequest[];
+  date: string;
+  serviceTime: string;
+  headcount: number;
+  dietary?: string;
+  endClient: string;
+  venue?: string;
+  contactName?: string;
+  contactEmail?: string;
+  contactPhone?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  language?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  leadId?: string;
+  sourceEventId?: string;
+};
+export type ApprovalResult = {
+  eventId: string;
+};
+export type ApprovalRequest = {
+  /** Null creates a client named after the request's end client. */
+  clientId?: string | null;
+  title?: string;
+};
 export type Shift = {
   id: string;
   event: EventReference;
@@ -1266,6 +1475,11 @@ export const {
   useMarkNotificationReadMutation,
   useMarkAllNotificationsReadMutation,
   useGetUnreadNotificationsQuery,
+  useListPrepTasksQuery,
+  useUpdatePrepTaskMutation,
+  useSetPrepTaskDurationMutation,
+  useCreateQuoteRequestMutation,
+  useApproveRequestMutation,
   useListShiftsQuery,
   useCreateShiftMutation,
   useUpdateShiftMutation,
