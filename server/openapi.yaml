@@ -434,6 +434,249 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /ingredients:
+    get:
+      operationId: listIngredients
+      parameters:
+      - in: query
+        name: allergen
+        schema:
+          type: string
+          enum:
+          - celery
+          - egg
+          - fish
+          - gluten
+          - lupin
+          - milk
+          - mollusc
+          - mustard
+          - peanut
+          - sesame
+          - shellfish
+          - soy
+          - sulphite
+          - tree_nut
+          - wheat
+        description: |-
+          * `milk` - Milk
+          * `egg` - Eggs
+          * `fish` - Fish
+          * `shellfish` - Shellfish
+          * `tree_nut` - Tree nuts
+          * `peanut` - Peanuts
+          * `wheat` - Wheat
+          * `soy` - Soy
+          * `sesame` - Sesame
+          * `gluten` - Gluten
+          * `celery` - Celery
+          * `mustard` - Mustard
+          * `lupin` - Lupin
+          * `mollusc` - Molluscs
+          * `sulphite` - Sulphites
+      - in: query
+        name: allergensVerified
+        schema:
+          type: boolean
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: hasPrice
+        schema:
+          type: boolean
+      - in: query
+        name: isArchived
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: supplier
+        schema:
+          type: string
+      tags:
+      - ingredients
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIngredientList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createIngredient
+      tags:
+      - ingredients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IngredientRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ingredient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ingredients/{id}:
+    get:
+      operationId: getIngredient
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ingredients
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ingredient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateIngredient
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ingredients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedIngredientRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ingredient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteIngredient
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ingredients
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ingredients/{id}/duplicate:
+    post:
+      operationId: duplicateIngredient
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ingredients
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ingredient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /library-summary:
+    get:
+      operationId: getLibrarySummary
+      tags:
+      - library-summary
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LibrarySummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /media:
     post:
       operationId: uploadMedia
@@ -580,6 +823,231 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /order-link:
+    get:
+      operationId: getOrderLink
+      tags:
+      - order-link
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages:
+    get:
+      operationId: listPackages
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isArchived
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: published
+        schema:
+          type: boolean
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - packages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPackageSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createPackage
+      tags:
+      - packages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackageInputRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}:
+    get:
+      operationId: getPackage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updatePackage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPackageInputRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deletePackage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}/duplicate:
+    post:
+      operationId: duplicatePackage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/cost-preview:
+    post:
+      operationId: previewPackageCost
+      tags:
+      - packages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackageCostInputRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PackageCost'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /prep-tasks:
     get:
       operationId: listPrepTasks
@@ -664,6 +1132,226 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PrepTask'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes:
+    get:
+      operationId: listRecipes
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isArchived
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: station
+        schema:
+          type: string
+          x-spec-enum-id: 7c503863dc55db67
+          enum:
+          - bakery
+          - butchery
+          - cold
+          - hot
+          - other
+          - pastry
+        description: |-
+          * `cold` - Cold
+          * `hot` - Hot
+          * `pastry` - Pastry
+          * `bakery` - Bakery
+          * `butchery` - Butchery
+          * `other` - Other
+      tags:
+      - recipes
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRecipeSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createRecipe
+      tags:
+      - recipes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipeInputRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/{id}:
+    get:
+      operationId: getRecipe
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipes
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateRecipe
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecipeInputRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteRecipe
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipes
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/{id}/duplicate:
+    post:
+      operationId: duplicateRecipe
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipes
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/cost-preview:
+    post:
+      operationId: previewRecipeCost
+      tags:
+      - recipes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipeCostInputRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipeCost'
           description: ''
         4XX:
           description: The request was refused.
@@ -1611,6 +2299,75 @@ components:
       - challengeId
       - code
       - device
+    CostedCourse:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        selectionCount:
+          type: integer
+          nullable: true
+        isMealChoice:
+          type: boolean
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeSummary'
+      required:
+      - dishes
+      - id
+      - isMealChoice
+      - name
+      - selectionCount
+    CostedLine:
+      type: object
+      properties:
+        ingredient:
+          $ref: '#/components/schemas/Ingredient'
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        incompleteReason:
+          enum:
+          - no_price
+          - unconvertible_unit
+          - null
+          type: string
+          description: |-
+            * `no_price` - No Price
+            * `unconvertible_unit` - Unconvertible Unit
+          x-spec-enum-id: 55cf9b6975d33776
+          nullable: true
+      required:
+      - cost
+      - incompleteReason
+      - ingredient
+      - qty
+      - unit
     CostedShift:
       type: object
       properties:
@@ -1675,6 +2432,53 @@ components:
       required:
       - name
       - recipeIds
+    CourseDraftRequest:
+      type: object
+      description: A row of a list that is replaced whole. DRF skips the required
+        check of nested fields in a PATCH.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        selectionCount:
+          type: integer
+          maximum: 200
+          minimum: 1
+          nullable: true
+        isMealChoice:
+          type: boolean
+        recipeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - recipeIds
+    CourseInputRequest:
+      type: object
+      description: A row of a list that is replaced whole. DRF skips the required
+        check of nested fields in a PATCH.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        selectionCount:
+          type: integer
+          maximum: 200
+          minimum: 1
+          nullable: true
+        isMealChoice:
+          type: boolean
+        recipeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - name
+      - recipeIds
     CredentialsRequest:
       type: object
       properties:
@@ -1735,6 +2539,27 @@ components:
       - isCurrent
       - operatingSystem
       - refreshedAt
+    DishFoodCost:
+      type: object
+      properties:
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        level:
+          enum:
+          - on_target
+          - warning
+          - high
+          type: string
+          description: |-
+            * `on_target` - On Target
+            * `warning` - Warning
+            * `high` - High
+          x-spec-enum-id: 31be73bc94c4b1e9
+      required:
+      - level
+      - percent
     ErrorBody:
       type: object
       properties:
@@ -1862,6 +2687,212 @@ components:
       required:
       - field
       - message
+    Ingredient:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        supplier:
+          type: string
+          maxLength: 200
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        unitCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        packSize:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: In the ingredient's unit.
+        packPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        gramsPerMl:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        gramsPerEach:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        allergensVerified:
+          type: boolean
+        isArchived:
+          type: boolean
+      required:
+      - allergens
+      - allergensVerified
+      - gramsPerEach
+      - gramsPerMl
+      - id
+      - isArchived
+      - name
+      - packPrice
+      - packSize
+      - supplier
+      - unit
+      - unitCost
+    IngredientRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        supplier:
+          type: string
+          maxLength: 200
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        unitCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        packSize:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: In the ingredient's unit.
+        packPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        gramsPerMl:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        gramsPerEach:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        allergensVerified:
+          type: boolean
+        isArchived:
+          type: boolean
+      required:
+      - name
+      - unit
     InvitationRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -2026,6 +3057,27 @@ components:
       - recipeId
       - station
       - undecidedCount
+    LibrarySummary:
+      type: object
+      properties:
+        ingredientCount:
+          type: integer
+        recipeCount:
+          type: integer
+        publishedPackageCount:
+          type: integer
+        draftPackageCount:
+          type: integer
+        suppliers:
+          type: array
+          items:
+            type: string
+      required:
+      - draftPackageCount
+      - ingredientCount
+      - publishedPackageCount
+      - recipeCount
+      - suppliers
     MediaFile:
       type: object
       properties:
@@ -2158,6 +3210,224 @@ components:
       - readAt
       - targetId
       - title
+    OrderLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+        qrCode:
+          type: string
+          description: A PNG data URI.
+      required:
+      - qrCode
+      - url
+    Package:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        icon:
+          enum:
+          - utensils
+          - martini
+          - sandwich
+          - salad
+          - flame
+          - beef
+          type: string
+          description: |-
+            * `utensils` - Utensils
+            * `martini` - Martini
+            * `sandwich` - Sandwich
+            * `salad` - Salad
+            * `flame` - Flame
+            * `beef` - Beef
+          x-spec-enum-id: 643916b10f7a0d3c
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
+          nullable: true
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        minGuests:
+          type: integer
+        published:
+          type: boolean
+        isArchived:
+          type: boolean
+        dishCount:
+          type: integer
+        description:
+          type: string
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostedCourse'
+        cost:
+          $ref: '#/components/schemas/PackageCost'
+      required:
+      - cost
+      - courses
+      - description
+      - dishCount
+      - icon
+      - id
+      - isArchived
+      - minGuests
+      - name
+      - photo
+      - pricePerHead
+      - published
+    PackageCost:
+      type: object
+      properties:
+        minCostPerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        maxCostPerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        foodCost:
+          allOf:
+          - $ref: '#/components/schemas/DishFoodCost'
+          nullable: true
+          description: Of `maxCostPerHead`.
+        incompleteDishNames:
+          type: array
+          items:
+            type: string
+      required:
+      - foodCost
+      - incompleteDishNames
+      - maxCostPerHead
+      - minCostPerHead
+    PackageCostInputRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseDraftRequest'
+      required:
+      - courses
+    PackageInputRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseInputRequest'
+        description:
+          type: string
+          maxLength: 1000
+        icon:
+          enum:
+          - utensils
+          - martini
+          - sandwich
+          - salad
+          - flame
+          - beef
+          type: string
+          x-spec-enum-id: 643916b10f7a0d3c
+          description: |-
+            Shown without a photo.
+
+            * `utensils` - Utensils
+            * `martini` - Martini
+            * `sandwich` - Sandwich
+            * `salad` - Salad
+            * `flame` - Flame
+            * `beef` - Beef
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+        minGuests:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        published:
+          type: boolean
+        isArchived:
+          type: boolean
+      required:
+      - name
+    PackageSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        icon:
+          enum:
+          - utensils
+          - martini
+          - sandwich
+          - salad
+          - flame
+          - beef
+          type: string
+          description: |-
+            * `utensils` - Utensils
+            * `martini` - Martini
+            * `sandwich` - Sandwich
+            * `salad` - Salad
+            * `flame` - Flame
+            * `beef` - Beef
+          x-spec-enum-id: 643916b10f7a0d3c
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
+          nullable: true
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        minGuests:
+          type: integer
+        published:
+          type: boolean
+        isArchived:
+          type: boolean
+        dishCount:
+          type: integer
+      required:
+      - dishCount
+      - icon
+      - id
+      - isArchived
+      - minGuests
+      - name
+      - photo
+      - pricePerHead
+      - published
     PaginatedDeviceSessionList:
       type: object
       properties:
@@ -2184,6 +3454,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedIngredientList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ingredient'
+      required:
+      - nextCursor
+      - results
     PaginatedNotificationList:
       type: object
       properties:
@@ -2194,6 +3477,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+      required:
+      - nextCursor
+      - results
+    PaginatedPackageSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PackageSummary'
+      required:
+      - nextCursor
+      - results
+    PaginatedRecipeSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeSummary'
       required:
       - nextCursor
       - results
@@ -2423,6 +3732,215 @@ components:
           type: string
           description: Empty selects the default terms.
           maxLength: 20000
+    PatchedIngredientRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        supplier:
+          type: string
+          maxLength: 200
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        unitCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        packSize:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: In the ingredient's unit.
+        packPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        gramsPerMl:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        gramsPerEach:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        allergensVerified:
+          type: boolean
+        isArchived:
+          type: boolean
+    PatchedPackageInputRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseInputRequest'
+        description:
+          type: string
+          maxLength: 1000
+        icon:
+          enum:
+          - utensils
+          - martini
+          - sandwich
+          - salad
+          - flame
+          - beef
+          type: string
+          x-spec-enum-id: 643916b10f7a0d3c
+          description: |-
+            Shown without a photo.
+
+            * `utensils` - Utensils
+            * `martini` - Martini
+            * `sandwich` - Sandwich
+            * `salad` - Salad
+            * `flame` - Flame
+            * `beef` - Beef
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+        minGuests:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        published:
+          type: boolean
+        isArchived:
+          type: boolean
+    PatchedRecipeInputRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        yieldPortions:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        sellPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeLineInputRequest'
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        activeMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        leadHours:
+          type: integer
+          maximum: 720
+          minimum: 0
+        overnight:
+          type: boolean
+        method:
+          type: string
+          maxLength: 20000
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+        isArchived:
+          type: boolean
     PatchedSupplyCostRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -2692,6 +4210,435 @@ components:
       - headcount
       - packageId
       - serviceTime
+    Recipe:
+      type: object
+      properties:
+        costPerPortion:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Of the lines that have a cost.
+        isCostComplete:
+          type: boolean
+        foodCost:
+          allOf:
+          - $ref: '#/components/schemas/DishFoodCost'
+          nullable: true
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        allergensVerified:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        sellPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        overnight:
+          type: boolean
+        isArchived:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostedLine'
+        yieldPortions:
+          type: integer
+        activeMinutes:
+          type: integer
+        leadHours:
+          type: integer
+        method:
+          type: string
+        sourceUrl:
+          type: string
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
+          nullable: true
+      required:
+      - activeMinutes
+      - allergens
+      - allergensVerified
+      - costPerPortion
+      - foodCost
+      - id
+      - isArchived
+      - isCostComplete
+      - leadHours
+      - lines
+      - method
+      - name
+      - overnight
+      - photo
+      - sellPrice
+      - sourceUrl
+      - station
+      - yieldPortions
+    RecipeCost:
+      type: object
+      properties:
+        costPerPortion:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Of the lines that have a cost.
+        isCostComplete:
+          type: boolean
+        foodCost:
+          allOf:
+          - $ref: '#/components/schemas/DishFoodCost'
+          nullable: true
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        allergensVerified:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostedLine'
+      required:
+      - allergens
+      - allergensVerified
+      - costPerPortion
+      - foodCost
+      - isCostComplete
+      - lines
+    RecipeCostInputRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        yieldPortions:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        sellPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeLineDraftRequest'
+      required:
+      - lines
+      - yieldPortions
+    RecipeInputRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        yieldPortions:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        sellPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeLineInputRequest'
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        activeMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        leadHours:
+          type: integer
+          maximum: 720
+          minimum: 0
+        overnight:
+          type: boolean
+        method:
+          type: string
+          maxLength: 20000
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+        isArchived:
+          type: boolean
+      required:
+      - name
+      - yieldPortions
+    RecipeLineDraftRequest:
+      type: object
+      description: A row of a list that is replaced whole. DRF skips the required
+        check of nested fields in a PATCH.
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Zero until it is entered.
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+      required:
+      - ingredientId
+      - qty
+      - unit
+    RecipeLineInputRequest:
+      type: object
+      description: A row of a list that is replaced whole. DRF skips the required
+        check of nested fields in a PATCH.
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+      required:
+      - ingredientId
+      - qty
+      - unit
+    RecipeSummary:
+      type: object
+      properties:
+        costPerPortion:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Of the lines that have a cost.
+        isCostComplete:
+          type: boolean
+        foodCost:
+          allOf:
+          - $ref: '#/components/schemas/DishFoodCost'
+          nullable: true
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        allergensVerified:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        sellPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        overnight:
+          type: boolean
+        isArchived:
+          type: boolean
+      required:
+      - allergens
+      - allergensVerified
+      - costPerPortion
+      - foodCost
+      - id
+      - isArchived
+      - isCostComplete
+      - name
+      - overnight
+      - sellPrice
+      - station
     RefreshTokenRequest:
       type: object
       properties:

@@ -8,9 +8,14 @@ export const addTagTypes = [
   "devices",
   "event-activities",
   "events",
+  "ingredients",
+  "library-summary",
   "media",
   "notifications",
+  "order-link",
+  "packages",
   "prep-tasks",
+  "recipes",
   "requests",
   "shifts",
   "supply-costs",
@@ -174,6 +179,80 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/events/${queryArg.id}/roster` }),
         providesTags: ["events"],
       }),
+      listIngredients: build.query<
+        ListIngredientsApiResponse,
+        ListIngredientsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ingredients`,
+          params: {
+            allergen: queryArg.allergen,
+            allergensVerified: queryArg.allergensVerified,
+            cursor: queryArg.cursor,
+            hasPrice: queryArg.hasPrice,
+            isArchived: queryArg.isArchived,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+            supplier: queryArg.supplier,
+          },
+        }),
+        providesTags: ["ingredients"],
+      }),
+      createIngredient: build.mutation<
+        CreateIngredientApiResponse,
+        CreateIngredientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ingredients`,
+          method: "POST",
+          body: queryArg.ingredientRequest,
+        }),
+        invalidatesTags: ["ingredients"],
+      }),
+      getIngredient: build.query<GetIngredientApiResponse, GetIngredientApiArg>(
+        {
+          query: (queryArg) => ({ url: `/ingredients/${queryArg.id}` }),
+          providesTags: ["ingredients"],
+        },
+      ),
+      updateIngredient: build.mutation<
+        UpdateIngredientApiResponse,
+        UpdateIngredientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ingredients/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedIngredientRequest,
+        }),
+        invalidatesTags: ["ingredients"],
+      }),
+      deleteIngredient: build.mutation<
+        DeleteIngredientApiResponse,
+        DeleteIngredientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ingredients/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ingredients"],
+      }),
+      duplicateIngredient: build.mutation<
+        DuplicateIngredientApiResponse,
+        DuplicateIngredientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ingredients/${queryArg.id}/duplicate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ingredients"],
+      }),
+      getLibrarySummary: build.query<
+        GetLibrarySummaryApiResponse,
+        GetLibrarySummaryApiArg
+      >({
+        query: () => ({ url: `/library-summary` }),
+        providesTags: ["library-summary"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -225,6 +304,80 @@ const injectedRtkApi = api
         query: () => ({ url: `/notifications/unread` }),
         providesTags: ["notifications"],
       }),
+      getOrderLink: build.query<GetOrderLinkApiResponse, GetOrderLinkApiArg>({
+        query: () => ({ url: `/order-link` }),
+        providesTags: ["order-link"],
+      }),
+      listPackages: build.query<ListPackagesApiResponse, ListPackagesApiArg>({
+        query: (queryArg) => ({
+          url: `/packages`,
+          params: {
+            cursor: queryArg.cursor,
+            isArchived: queryArg.isArchived,
+            pageSize: queryArg.pageSize,
+            published: queryArg.published,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["packages"],
+      }),
+      createPackage: build.mutation<
+        CreatePackageApiResponse,
+        CreatePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages`,
+          method: "POST",
+          body: queryArg.packageInputRequest,
+        }),
+        invalidatesTags: ["packages"],
+      }),
+      getPackage: build.query<GetPackageApiResponse, GetPackageApiArg>({
+        query: (queryArg) => ({ url: `/packages/${queryArg.id}` }),
+        providesTags: ["packages"],
+      }),
+      updatePackage: build.mutation<
+        UpdatePackageApiResponse,
+        UpdatePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedPackageInputRequest,
+        }),
+        invalidatesTags: ["packages"],
+      }),
+      deletePackage: build.mutation<
+        DeletePackageApiResponse,
+        DeletePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["packages"],
+      }),
+      duplicatePackage: build.mutation<
+        DuplicatePackageApiResponse,
+        DuplicatePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages/${queryArg.id}/duplicate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["packages"],
+      }),
+      previewPackageCost: build.query<
+        PreviewPackageCostApiResponse,
+        PreviewPackageCostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages/cost-preview`,
+          method: "POST",
+          body: queryArg.packageCostInputRequest,
+        }),
+        providesTags: ["packages"],
+      }),
       listPrepTasks: build.query<ListPrepTasksApiResponse, ListPrepTasksApiArg>(
         {
           query: () => ({ url: `/prep-tasks` }),
@@ -252,6 +405,73 @@ const injectedRtkApi = api
           body: queryArg.prepTaskDurationRequest,
         }),
         invalidatesTags: ["prep-tasks"],
+      }),
+      listRecipes: build.query<ListRecipesApiResponse, ListRecipesApiArg>({
+        query: (queryArg) => ({
+          url: `/recipes`,
+          params: {
+            cursor: queryArg.cursor,
+            isArchived: queryArg.isArchived,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+            station: queryArg.station,
+          },
+        }),
+        providesTags: ["recipes"],
+      }),
+      createRecipe: build.mutation<CreateRecipeApiResponse, CreateRecipeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/recipes`,
+            method: "POST",
+            body: queryArg.recipeInputRequest,
+          }),
+          invalidatesTags: ["recipes"],
+        },
+      ),
+      getRecipe: build.query<GetRecipeApiResponse, GetRecipeApiArg>({
+        query: (queryArg) => ({ url: `/recipes/${queryArg.id}` }),
+        providesTags: ["recipes"],
+      }),
+      updateRecipe: build.mutation<UpdateRecipeApiResponse, UpdateRecipeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/recipes/${queryArg.id}`,
+            method: "PATCH",
+            body: queryArg.patchedRecipeInputRequest,
+          }),
+          invalidatesTags: ["recipes"],
+        },
+      ),
+      deleteRecipe: build.mutation<DeleteRecipeApiResponse, DeleteRecipeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/recipes/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["recipes"],
+        },
+      ),
+      duplicateRecipe: build.mutation<
+        DuplicateRecipeApiResponse,
+        DuplicateRecipeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipes/${queryArg.id}/duplicate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["recipes"],
+      }),
+      previewRecipeCost: build.query<
+        PreviewRecipeCostApiResponse,
+        PreviewRecipeCostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipes/cost-preview`,
+          method: "POST",
+          body: queryArg.recipeCostInputRequest,
+        }),
+        providesTags: ["recipes"],
       }),
       createQuoteRequest: build.mutation<
         CreateQuoteRequestApiResponse,
@@ -508,6 +728,74 @@ export type GetEventRosterApiResponse = /** status 200  */ EventRoster;
 export type GetEventRosterApiArg = {
   id: string;
 };
+export type ListIngredientsApiResponse =
+  /** status 200  */ PaginatedIngredientList;
+export type ListIngredientsApiArg = {
+  /** * `milk` - Milk
+   * `egg` - Eggs
+   * `fish` - Fish
+   * `shellfish` - Shellfish
+   * `tree_nut` - Tree nuts
+   * `peanut` - Peanuts
+   * `wheat` - Wheat
+   * `soy` - Soy
+   * `sesame` - Sesame
+   * `gluten` - Gluten
+   * `celery` - Celery
+   * `mustard` - Mustard
+   * `lupin` - Lupin
+   * `mollusc` - Molluscs
+   * `sulphite` - Sulphites */
+  allergen?:
+    | "celery"
+    | "egg"
+    | "fish"
+    | "gluten"
+    | "lupin"
+    | "milk"
+    | "mollusc"
+    | "mustard"
+    | "peanut"
+    | "sesame"
+    | "shellfish"
+    | "soy"
+    | "sulphite"
+    | "tree_nut"
+    | "wheat";
+  allergensVerified?: boolean;
+  /** The pagination cursor value. */
+  cursor?: string;
+  hasPrice?: boolean;
+  isArchived?: boolean;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+  supplier?: string;
+};
+export type CreateIngredientApiResponse = /** status 201  */ Ingredient;
+export type CreateIngredientApiArg = {
+  ingredientRequest: IngredientRequest;
+};
+export type GetIngredientApiResponse = /** status 200  */ Ingredient;
+export type GetIngredientApiArg = {
+  id: string;
+};
+export type UpdateIngredientApiResponse = /** status 200  */ Ingredient;
+export type UpdateIngredientApiArg = {
+  id: string;
+  patchedIngredientRequest: PatchedIngredientRequest;
+};
+export type DeleteIngredientApiResponse = unknown;
+export type DeleteIngredientApiArg = {
+  id: string;
+};
+export type DuplicateIngredientApiResponse = /** status 201  */ Ingredient;
+export type DuplicateIngredientApiArg = {
+  id: string;
+};
+export type GetLibrarySummaryApiResponse = /** status 200  */ LibrarySummary;
+export type GetLibrarySummaryApiArg = void;
 export type UploadMediaApiResponse = /** status 201  */ MediaFile;
 export type UploadMediaApiArg = {
   mediaUploadRequest: MediaUploadRequest;
@@ -533,6 +821,45 @@ export type MarkAllNotificationsReadApiArg = void;
 export type GetUnreadNotificationsApiResponse =
   /** status 200  */ UnreadNotifications;
 export type GetUnreadNotificationsApiArg = void;
+export type GetOrderLinkApiResponse = /** status 200  */ OrderLink;
+export type GetOrderLinkApiArg = void;
+export type ListPackagesApiResponse =
+  /** status 200  */ PaginatedPackageSummaryList;
+export type ListPackagesApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  isArchived?: boolean;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  published?: boolean;
+  /** A search term. */
+  search?: string;
+};
+export type CreatePackageApiResponse = /** status 201  */ Package;
+export type CreatePackageApiArg = {
+  packageInputRequest: PackageInputRequest;
+};
+export type GetPackageApiResponse = /** status 200  */ Package;
+export type GetPackageApiArg = {
+  id: string;
+};
+export type UpdatePackageApiResponse = /** status 200  */ Package;
+export type UpdatePackageApiArg = {
+  id: string;
+  patchedPackageInputRequest: PatchedPackageInputRequest;
+};
+export type DeletePackageApiResponse = unknown;
+export type DeletePackageApiArg = {
+  id: string;
+};
+export type DuplicatePackageApiResponse = /** status 201  */ Package;
+export type DuplicatePackageApiArg = {
+  id: string;
+};
+export type PreviewPackageCostApiResponse = /** status 200  */ PackageCost;
+export type PreviewPackageCostApiArg = {
+  packageCostInputRequest: PackageCostInputRequest;
+};
 export type ListPrepTasksApiResponse = /** status 200  */ PrepTask[];
 export type ListPrepTasksApiArg = void;
 export type UpdatePrepTaskApiResponse = /** status 200  */ PrepTask;
@@ -544,6 +871,49 @@ export type SetPrepTaskDurationApiResponse = /** status 200  */ PrepTask;
 export type SetPrepTaskDurationApiArg = {
   id: string;
   prepTaskDurationRequest: PrepTaskDurationRequest;
+};
+export type ListRecipesApiResponse =
+  /** status 200  */ PaginatedRecipeSummaryList;
+export type ListRecipesApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  isArchived?: boolean;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station?: "bakery" | "butchery" | "cold" | "hot" | "other" | "pastry";
+};
+export type CreateRecipeApiResponse = /** status 201  */ Recipe;
+export type CreateRecipeApiArg = {
+  recipeInputRequest: RecipeInputRequest;
+};
+export type GetRecipeApiResponse = /** status 200  */ Recipe;
+export type GetRecipeApiArg = {
+  id: string;
+};
+export type UpdateRecipeApiResponse = /** status 200  */ Recipe;
+export type UpdateRecipeApiArg = {
+  id: string;
+  patchedRecipeInputRequest: PatchedRecipeInputRequest;
+};
+export type DeleteRecipeApiResponse = unknown;
+export type DeleteRecipeApiArg = {
+  id: string;
+};
+export type DuplicateRecipeApiResponse = /** status 201  */ Recipe;
+export type DuplicateRecipeApiArg = {
+  id: string;
+};
+export type PreviewRecipeCostApiResponse = /** status 200  */ RecipeCost;
+export type PreviewRecipeCostApiArg = {
+  recipeCostInputRequest: RecipeCostInputRequest;
 };
 export type CreateQuoteRequestApiResponse = /** status 201  */ RequestReceipt;
 export type CreateQuoteRequestApiArg = {
@@ -1045,6 +1415,123 @@ export type EventRoster = {
   totalCost: string;
   event: EventReference;
 };
+export type Ingredient = {
+  id: string;
+  name: string;
+  supplier: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  unitCost: string | null;
+  /** In the ingredient's unit. */
+  packSize: string | null;
+  packPrice: string | null;
+  gramsPerMl: string | null;
+  gramsPerEach: string | null;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+  isArchived: boolean;
+};
+export type PaginatedIngredientList = {
+  nextCursor: string | null;
+  results: Ingredient[];
+};
+export type IngredientRequest = {
+  name: string;
+  supplier?: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  unitCost?: string | null;
+  /** In the ingredient's unit. */
+  packSize?: string | null;
+  packPrice?: string | null;
+  gramsPerMl?: string | null;
+  gramsPerEach?: string | null;
+  allergens?: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified?: boolean;
+  isArchived?: boolean;
+};
+export type PatchedIngredientRequest = {
+  name?: string;
+  supplier?: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit?: "g" | "kg" | "ml" | "l" | "each";
+  unitCost?: string | null;
+  /** In the ingredient's unit. */
+  packSize?: string | null;
+  packPrice?: string | null;
+  gramsPerMl?: string | null;
+  gramsPerEach?: string | null;
+  allergens?: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified?: boolean;
+  isArchived?: boolean;
+};
+export type LibrarySummary = {
+  ingredientCount: number;
+  recipeCount: number;
+  publishedPackageCount: number;
+  draftPackageCount: number;
+  suppliers: string[];
+};
 export type MediaFile = {
   id: string;
   url: string;
@@ -1094,6 +1581,163 @@ export type PaginatedNotificationList = {
 export type UnreadNotifications = {
   count: number;
   newest: Notification[];
+};
+export type OrderLink = {
+  url: string;
+  /** A PNG data URI. */
+  qrCode: string;
+};
+export type PackageSummary = {
+  id: string;
+  name: string;
+  /** * `utensils` - Utensils
+   * `martini` - Martini
+   * `sandwich` - Sandwich
+   * `salad` - Salad
+   * `flame` - Flame
+   * `beef` - Beef */
+  icon: "utensils" | "martini" | "sandwich" | "salad" | "flame" | "beef";
+  photo: MediaFile | null;
+  pricePerHead: string;
+  minGuests: number;
+  published: boolean;
+  isArchived: boolean;
+  dishCount: number;
+};
+export type PaginatedPackageSummaryList = {
+  nextCursor: string | null;
+  results: PackageSummary[];
+};
+export type DishFoodCost = {
+  percent: string;
+  /** * `on_target` - On Target
+   * `warning` - Warning
+   * `high` - High */
+  level: "on_target" | "warning" | "high";
+};
+export type RecipeSummary = {
+  /** Of the lines that have a cost. */
+  costPerPortion: string;
+  isCostComplete: boolean;
+  foodCost: DishFoodCost | null;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+  id: string;
+  name: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  sellPrice: string;
+  overnight: boolean;
+  isArchived: boolean;
+};
+export type CostedCourse = {
+  id: string;
+  name: string;
+  selectionCount: number | null;
+  isMealChoice: boolean;
+  dishes: RecipeSummary[];
+};
+export type PackageCost = {
+  minCostPerHead: string;
+  maxCostPerHead: string;
+  /** Of `maxCostPerHead`. */
+  foodCost: DishFoodCost | null;
+  incompleteDishNames: string[];
+};
+export type Package = {
+  id: string;
+  name: string;
+  /** * `utensils` - Utensils
+   * `martini` - Martini
+   * `sandwich` - Sandwich
+   * `salad` - Salad
+   * `flame` - Flame
+   * `beef` - Beef */
+  icon: "utensils" | "martini" | "sandwich" | "salad" | "flame" | "beef";
+  photo: MediaFile | null;
+  pricePerHead: string;
+  minGuests: number;
+  published: boolean;
+  isArchived: boolean;
+  dishCount: number;
+  description: string;
+  courses: CostedCourse[];
+  cost: PackageCost;
+};
+export type CourseInputRequest = {
+  name: string;
+  selectionCount?: number | null;
+  isMealChoice?: boolean;
+  recipeIds: string[];
+};
+export type PackageInputRequest = {
+  name: string;
+  pricePerHead?: string;
+  courses?: CourseInputRequest[];
+  description?: string;
+  /** Shown without a photo.
+    
+    * `utensils` - Utensils
+    * `martini` - Martini
+    * `sandwich` - Sandwich
+    * `salad` - Salad
+    * `flame` - Flame
+    * `beef` - Beef */
+  icon?: "utensils" | "martini" | "sandwich" | "salad" | "flame" | "beef";
+  photoId?: string | null;
+  minGuests?: number;
+  published?: boolean;
+  isArchived?: boolean;
+};
+export type PatchedPackageInputRequest = {
+  name?: string;
+  pricePerHead?: string;
+  courses?: CourseInputRequest[];
+  description?: string;
+  /** Shown without a photo.
+    
+    * `utensils` - Utensils
+    * `martini` - Martini
+    * `sandwich` - Sandwich
+    * `salad` - Salad
+    * `flame` - Flame
+    * `beef` - Beef */
+  icon?: "utensils" | "martini" | "sandwich" | "salad" | "flame" | "beef";
+  photoId?: string | null;
+  minGuests?: number;
+  published?: boolean;
+  isArchived?: boolean;
+};
+export type CourseDraftRequest = {
+  name?: string;
+  selectionCount?: number | null;
+  isMealChoice?: boolean;
+  recipeIds: string[];
+};
+export type PackageCostInputRequest = {
+  pricePerHead?: string;
+  courses: CourseDraftRequest[];
 };
 export type KitchenDish = {
   recipeId: string;
@@ -1156,6 +1800,158 @@ export type PrepTaskTickRequest = {
 };
 export type PrepTaskDurationRequest = {
   durationMin: number;
+};
+export type PaginatedRecipeSummaryList = {
+  nextCursor: string | null;
+  results: RecipeSummary[];
+};
+export type CostedLine = {
+  ingredient: Ingredient;
+  qty: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  cost: string | null;
+  /** * `no_price` - No Price
+   * `unconvertible_unit` - Unconvertible Unit */
+  incompleteReason: ("no_price" | "unconvertible_unit" | null) | null;
+};
+export type Recipe = {
+  /** Of the lines that have a cost. */
+  costPerPortion: string;
+  isCostComplete: boolean;
+  foodCost: DishFoodCost | null;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+  id: string;
+  name: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  sellPrice: string;
+  overnight: boolean;
+  isArchived: boolean;
+  lines: CostedLine[];
+  yieldPortions: number;
+  activeMinutes: number;
+  leadHours: number;
+  method: string;
+  sourceUrl: string;
+  photo: MediaFile | null;
+};
+export type RecipeLineInputRequest = {
+  ingredientId: string;
+  qty: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+};
+export type RecipeInputRequest = {
+  name: string;
+  yieldPortions: number;
+  sellPrice?: string;
+  lines?: RecipeLineInputRequest[];
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station?: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  activeMinutes?: number;
+  leadHours?: number;
+  overnight?: boolean;
+  method?: string;
+  sourceUrl?: string;
+  photoId?: string | null;
+  isArchived?: boolean;
+};
+export type PatchedRecipeInputRequest = {
+  name?: string;
+  yieldPortions?: number;
+  sellPrice?: string;
+  lines?: RecipeLineInputRequest[];
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station?: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  activeMinutes?: number;
+  leadHours?: number;
+  overnight?: boolean;
+  method?: string;
+  sourceUrl?: string;
+  photoId?: string | null;
+  isArchived?: boolean;
+};
+export type RecipeCost = {
+  /** Of the lines that have a cost. */
+  costPerPortion: string;
+  isCostComplete: boolean;
+  foodCost: DishFoodCost | null;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+  lines: CostedLine[];
+};
+export type RecipeLineDraftRequest = {
+  ingredientId: string;
+  /** Zero until it is entered. */
+  qty: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+};
+export type RecipeCostInputRequest = {
+  yieldPortions: number;
+  sellPrice?: string;
+  lines: RecipeLineDraftRequest[];
 };
 export type RequestReceipt = {
   id: string;
@@ -1469,15 +2265,37 @@ export const {
   useDeleteDeviceSessionMutation,
   useListEventActivitiesQuery,
   useGetEventRosterQuery,
+  useListIngredientsQuery,
+  useCreateIngredientMutation,
+  useGetIngredientQuery,
+  useUpdateIngredientMutation,
+  useDeleteIngredientMutation,
+  useDuplicateIngredientMutation,
+  useGetLibrarySummaryQuery,
   useUploadMediaMutation,
   useDownloadMediaQuery,
   useListNotificationsQuery,
   useMarkNotificationReadMutation,
   useMarkAllNotificationsReadMutation,
   useGetUnreadNotificationsQuery,
+  useGetOrderLinkQuery,
+  useListPackagesQuery,
+  useCreatePackageMutation,
+  useGetPackageQuery,
+  useUpdatePackageMutation,
+  useDeletePackageMutation,
+  useDuplicatePackageMutation,
+  usePreviewPackageCostQuery,
   useListPrepTasksQuery,
   useUpdatePrepTaskMutation,
   useSetPrepTaskDurationMutation,
+  useListRecipesQuery,
+  useCreateRecipeMutation,
+  useGetRecipeQuery,
+  useUpdateRecipeMutation,
+  useDeleteRecipeMutation,
+  useDuplicateRecipeMutation,
+  usePreviewRecipeCostQuery,
   useCreateQuoteRequestMutation,
   useApproveRequestMutation,
   useListShiftsQuery,
