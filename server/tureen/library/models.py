@@ -81,7 +81,16 @@ class RecipeLine(BusinessOwnedModel):
 
 
 class Package(BusinessOwnedModel):
+    class Icon(models.TextChoices):
+        UTENSILS = "utensils"
+        MARTINI = "martini"
+        SANDWICH = "sandwich"
+        SALAD = "salad"
+        FLAME = "flame"
+        BEEF = "beef"
+
     name = models.CharField(max_length=200)
+    icon = models.CharField(max_length=10, choices=Icon, default=Icon.UTENSILS, help_text="Shown without a photo.")
     description = models.TextField(max_length=1000, blank=True)
     photo = models.ForeignKey(MediaFile, null=True, blank=True, on_delete=models.SET_NULL, related_name="+")
     price_per_head = MoneyField(default=Decimal(0), validators=NON_NEGATIVE)
