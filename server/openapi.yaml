@@ -407,6 +407,450 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /event-charges:
+    post:
+      operationId: createEventCharge
+      tags:
+      - event-charges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEventChargeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewEventCharge'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /event-charges/{id}:
+    patch:
+      operationId: updateEventCharge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - event-charges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventChargeRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventCharge'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteEventCharge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - event-charges
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /event-dishes:
+    post:
+      operationId: createEventDish
+      tags:
+      - event-dishes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEventDishRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewEventDish'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /event-dishes/{id}:
+    patch:
+      operationId: updateEventDish
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - event-dishes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventDishRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDish'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteEventDish
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - event-dishes
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events:
+    get:
+      operationId: listEvents
+      description: Crew get no `revenue`.
+      parameters:
+      - in: query
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isCancelled
+        schema:
+          type: boolean
+      - in: query
+        name: isNewestFirst
+        schema:
+          type: boolean
+          default: false
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 1b15825e11ecc283
+          enum:
+          - cancelled
+          - completed
+          - confirmed
+          - contracted
+          - draft
+          - quoted
+        description: |-
+          * `draft` - Draft
+          * `quoted` - Quoted
+          * `contracted` - Contracted
+          * `confirmed` - Confirmed
+          * `completed` - Completed
+          * `cancelled` - Cancelled
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEventSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}:
+    get:
+      operationId: getEvent
+      description: 'Crew get only the fields from `id` to `dishes`: no money, internal
+        notes or contact details.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventChangesRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventOutline'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/cancel:
+    post:
+      operationId: cancelEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventCancellationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventOutline'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/complete:
+    post:
+      operationId: completeEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventOutline'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/confirm:
+    post:
+      operationId: confirmEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventOutline'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/pricing:
+    get:
+      operationId: getEventPricing
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPricing'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/profit:
+    get:
+      operationId: getEventProfit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventProfit'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/roster:
     get:
       operationId: getEventRoster
@@ -427,6 +871,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EventRoster'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/calendar:
+    get:
+      operationId: listCalendarDays
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CalendarDay'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/upcoming-totals:
+    get:
+      operationId: getUpcomingTotals
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpcomingTotals'
           description: ''
         4XX:
           description: The request was refused.
@@ -1359,6 +1858,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /reports/profit:
+    get:
+      operationId: getProfitReport
+      parameters:
+      - in: query
+        name: isCompletedOnly
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2200
+          minimum: 2000
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfitReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /requests:
     post:
       operationId: createQuoteRequest
@@ -2267,6 +2799,47 @@ components:
       - registrationLabel
       - taxLabel
       - timeZone
+    CalendarDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        eventCount:
+          type: integer
+        guestCount:
+          type: integer
+        confirmedCount:
+          type: integer
+        completedCount:
+          type: integer
+      required:
+      - completedCount
+      - confirmedCount
+      - date
+      - eventCount
+      - guestCount
+    CategoryTaxRate:
+      type: object
+      properties:
+        taxCategory:
+          enum:
+          - reduced
+          - standard
+          - zero
+          type: string
+          description: |-
+            * `reduced` - Reduced
+            * `standard` - Standard
+            * `zero` - Zero
+          x-spec-enum-id: d91ccdf694ac3e24
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - taxCategory
+      - taxRate
     Challenge:
       type: object
       properties:
@@ -2539,6 +3112,33 @@ components:
       - isCurrent
       - operatingSystem
       - refreshedAt
+    DishCost:
+      type: object
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        portions:
+          type: integer
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Null when the recipe's cost is incomplete.
+        costPerPortion:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - cost
+      - costPerPortion
+      - name
+      - portions
+      - recipeId
     DishFoodCost:
       type: object
       properties:
@@ -2616,6 +3216,384 @@ components:
       - newValue
       - oldValue
       - userName
+    EventCancellationRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+    EventCharge:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 200
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxCategory:
+          enum:
+          - reduced
+          - standard
+          - zero
+          type: string
+          description: |-
+            * `reduced` - Reduced
+            * `standard` - Standard
+            * `zero` - Zero
+          x-spec-enum-id: d91ccdf694ac3e24
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+        recipeName:
+          type: string
+          nullable: true
+      required:
+      - id
+      - label
+      - quantity
+      - recipeId
+      - recipeName
+      - taxCategory
+      - unitPrice
+    EventDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          enum:
+          - draft
+          - quoted
+          - contracted
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `quoted` - Quoted
+            * `contracted` - Contracted
+            * `confirmed` - Confirmed
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 1b15825e11ecc283
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+        venue:
+          type: string
+        packageName:
+          type: string
+        clientName:
+          type: string
+        locationName:
+          type: string
+        dietaryNotes:
+          type: string
+        hasAllergyAlert:
+          type: boolean
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServedDish'
+        clientId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        contactEmail:
+          type: string
+        contactPhone:
+          type: string
+        notes:
+          type: string
+        cancelReason:
+          type: string
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        marginPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: On projected portions.
+        incompleteDishNames:
+          type: array
+          items:
+            type: string
+        nextStep:
+          enum:
+          - send_proposal
+          - send_contract
+          - await_signature
+          - request_deposit
+          - await_deposit
+          - confirm
+          - send_deposit_invoice
+          - send_invoice
+          - complete
+          - collect_balance
+          - settle_cancellation
+          - null
+          type: string
+          description: |-
+            * `send_proposal` - Send Proposal
+            * `send_contract` - Send Contract
+            * `await_signature` - Await Signature
+            * `request_deposit` - Request Deposit
+            * `await_deposit` - Await Deposit
+            * `confirm` - Confirm
+            * `send_deposit_invoice` - Send Deposit Invoice
+            * `send_invoice` - Send Invoice
+            * `complete` - Complete
+            * `collect_balance` - Collect Balance
+            * `settle_cancellation` - Settle Cancellation
+          x-spec-enum-id: aeaa79982e3bbf1a
+          nullable: true
+        depositAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        paidAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        balanceDue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - balanceDue
+      - cancelReason
+      - clientId
+      - clientName
+      - contactEmail
+      - contactName
+      - contactPhone
+      - depositAmount
+      - dietaryNotes
+      - dishes
+      - hasAllergyAlert
+      - headcount
+      - id
+      - incompleteDishNames
+      - locationId
+      - locationName
+      - marginPercent
+      - nextStep
+      - notes
+      - packageName
+      - paidAmount
+      - pricePerHead
+      - revenue
+      - serviceAt
+      - status
+      - title
+      - venue
+    EventDish:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipeId:
+          type: string
+          format: uuid
+        courseName:
+          type: string
+          maxLength: 100
+        isMealChoice:
+          type: boolean
+        portionsOverride:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          nullable: true
+          description: Null derives the portions.
+      required:
+      - courseName
+      - id
+      - isMealChoice
+      - portionsOverride
+      - recipeId
+    EventOutline:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          enum:
+          - draft
+          - quoted
+          - contracted
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `quoted` - Quoted
+            * `contracted` - Contracted
+            * `confirmed` - Confirmed
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 1b15825e11ecc283
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+        venue:
+          type: string
+        packageName:
+          type: string
+      required:
+      - headcount
+      - id
+      - packageName
+      - serviceAt
+      - status
+      - title
+      - venue
+    EventPricing:
+      type: object
+      properties:
+        packageNet:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        charges:
+          type: array
+          items:
+            $ref: '#/components/schemas/PricedCharge'
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventTax'
+        gross:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxRates:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryTaxRate'
+        hasReducedRate:
+          type: boolean
+      required:
+      - charges
+      - gross
+      - hasReducedRate
+      - net
+      - packageNet
+      - taxRates
+      - taxes
+    EventProfit:
+      type: object
+      properties:
+        status:
+          enum:
+          - draft
+          - quoted
+          - contracted
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `quoted` - Quoted
+            * `contracted` - Contracted
+            * `confirmed` - Confirmed
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 1b15825e11ecc283
+        headcount:
+          type: integer
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        actual:
+          allOf:
+          - $ref: '#/components/schemas/ProfitAndLoss'
+          description: From the meals chosen, once any guest has chosen.
+        projected:
+          allOf:
+          - $ref: '#/components/schemas/ProfitAndLoss'
+          description: Also feeds the guests who have not chosen.
+        chosenCount:
+          type: integer
+        undecidedCount:
+          type: integer
+          description: The portions that `projected` adds to `actual`.
+        chargeCount:
+          type: integer
+        creditedNet:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        shiftCount:
+          type: integer
+        shiftHours:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        supplyCosts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupplyCost'
+      required:
+      - actual
+      - chargeCount
+      - chosenCount
+      - creditedNet
+      - headcount
+      - pricePerHead
+      - projected
+      - shiftCount
+      - shiftHours
+      - status
+      - supplyCosts
+      - undecidedCount
     EventReference:
       type: object
       description: The event of a shift or a prep task.
@@ -2675,6 +3653,67 @@ components:
       - shifts
       - totalCost
       - totalHours
+    EventSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          enum:
+          - draft
+          - quoted
+          - contracted
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `quoted` - Quoted
+            * `contracted` - Contracted
+            * `confirmed` - Confirmed
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 1b15825e11ecc283
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+        venue:
+          type: string
+        packageName:
+          type: string
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - headcount
+      - id
+      - packageName
+      - revenue
+      - serviceAt
+      - status
+      - title
+      - venue
+    EventTax:
+      type: object
+      properties:
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - tax
+      - taxRate
     FieldError:
       type: object
       properties:
@@ -3112,6 +4151,165 @@ components:
       required:
       - file
       - purpose
+    MonthReport:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+        figures:
+          $ref: '#/components/schemas/ReportFigures'
+      required:
+      - figures
+      - month
+    NewEventCharge:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 200
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxCategory:
+          enum:
+          - reduced
+          - standard
+          - zero
+          type: string
+          description: |-
+            * `reduced` - Reduced
+            * `standard` - Standard
+            * `zero` - Zero
+          x-spec-enum-id: d91ccdf694ac3e24
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+        recipeName:
+          type: string
+          nullable: true
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - eventId
+      - id
+      - label
+      - quantity
+      - recipeId
+      - recipeName
+      - taxCategory
+      - unitPrice
+    NewEventChargeRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxCategory:
+          enum:
+          - reduced
+          - standard
+          - zero
+          type: string
+          description: |-
+            * `reduced` - Reduced
+            * `standard` - Standard
+            * `zero` - Zero
+          x-spec-enum-id: d91ccdf694ac3e24
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - eventId
+      - label
+      - quantity
+      - taxCategory
+      - unitPrice
+    NewEventDish:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipeId:
+          type: string
+          format: uuid
+        courseName:
+          type: string
+          maxLength: 100
+        isMealChoice:
+          type: boolean
+        portionsOverride:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          nullable: true
+          description: Null derives the portions.
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - courseName
+      - eventId
+      - id
+      - isMealChoice
+      - portionsOverride
+      - recipeId
+    NewEventDishRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        courseName:
+          type: string
+          maxLength: 100
+        isMealChoice:
+          type: boolean
+        portionsOverride:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          nullable: true
+          description: Null derives the portions.
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - eventId
+      - recipeId
     NewSupplyCost:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -3377,6 +4575,20 @@ components:
           type: boolean
       required:
       - name
+    PackageReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        figures:
+          $ref: '#/components/schemas/ReportFigures'
+      required:
+      - figures
+      - id
+      - name
     PackageSummary:
       type: object
       properties:
@@ -3451,6 +4663,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/EventActivity'
+      required:
+      - nextCursor
+      - results
+    PaginatedEventSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
       required:
       - nextCursor
       - results
@@ -3732,6 +4957,106 @@ components:
           type: string
           description: Empty selects the default terms.
           maxLength: 20000
+    PatchedEventChangesRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        venue:
+          type: string
+          maxLength: 300
+        serviceDate:
+          type: string
+          format: date
+        serviceTime:
+          type: string
+          format: time
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        notes:
+          type: string
+          description: Seen by owners and managers only.
+          maxLength: 5000
+        dietaryNotes:
+          type: string
+          maxLength: 500
+        locationId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+          maxLength: 200
+        contactEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        contactPhone:
+          type: string
+          maxLength: 40
+    PatchedEventChargeRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxCategory:
+          enum:
+          - reduced
+          - standard
+          - zero
+          type: string
+          description: |-
+            * `reduced` - Reduced
+            * `standard` - Standard
+            * `zero` - Zero
+          x-spec-enum-id: d91ccdf694ac3e24
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedEventDishRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        courseName:
+          type: string
+          maxLength: 100
+        isMealChoice:
+          type: boolean
+        portionsOverride:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          nullable: true
+          description: Null derives the portions.
     PatchedIngredientRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -4107,6 +5432,109 @@ components:
           description: The portions made. Defaults to all of them.
       required:
       - done
+    PricedCharge:
+      type: object
+      properties:
+        charge:
+          $ref: '#/components/schemas/EventCharge'
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - charge
+      - net
+      - taxRate
+    ProfitAndLoss:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        food:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        labour:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        supplies:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        profit:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        marginPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Each percentage is of revenue, and null without any.
+        foodPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        labourPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        suppliesPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DishCost'
+        incompleteDishNames:
+          type: array
+          items:
+            type: string
+      required:
+      - dishes
+      - food
+      - foodPercent
+      - incompleteDishNames
+      - labour
+      - labourPercent
+      - marginPercent
+      - profit
+      - revenue
+      - supplies
+      - suppliesPercent
+    ProfitReport:
+      type: object
+      properties:
+        total:
+          $ref: '#/components/schemas/ReportFigures'
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthReport'
+        packages:
+          type: array
+          items:
+            $ref: '#/components/schemas/PackageReport'
+        incompleteDishNames:
+          type: array
+          items:
+            type: string
+      required:
+      - incompleteDishNames
+      - months
+      - packages
+      - total
     QuestionnaireSubmissionRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -4658,6 +6086,63 @@ components:
       required:
       - label
       - value
+    ReportFigures:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        food:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        labour:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        supplies:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        profit:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        marginPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Each percentage is of revenue, and null without any.
+        foodPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        labourPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        suppliesPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        eventCount:
+          type: integer
+      required:
+      - eventCount
+      - food
+      - foodPercent
+      - labour
+      - labourPercent
+      - marginPercent
+      - profit
+      - revenue
+      - supplies
+      - suppliesPercent
     RequestReceipt:
       type: object
       properties:
@@ -4701,6 +6186,61 @@ components:
       - shifts
       - totalCost
       - totalHours
+    ServedDish:
+      type: object
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        dishId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a recipe that only an extra charge names.
+        courseName:
+          type: string
+          default: ''
+        isMealChoice:
+          type: boolean
+        portionsOverride:
+          type: integer
+          nullable: true
+        portions:
+          type: integer
+        chosenCount:
+          type: integer
+        undecidedCount:
+          type: integer
+      required:
+      - chosenCount
+      - courseName
+      - dishId
+      - isMealChoice
+      - name
+      - portions
+      - portionsOverride
+      - recipeId
+      - station
+      - undecidedCount
     Shift:
       type: object
       properties:
@@ -4971,6 +6511,18 @@ components:
       required:
       - count
       - newest
+    UpcomingTotals:
+      type: object
+      properties:
+        eventCount:
+          type: integer
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - eventCount
+      - revenue
   securitySchemes:
     bearerToken:
       type: http

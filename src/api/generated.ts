@@ -7,6 +7,8 @@ export const addTagTypes = [
   "currencies",
   "devices",
   "event-activities",
+  "event-charges",
+  "event-dishes",
   "events",
   "ingredients",
   "library-summary",
@@ -16,6 +18,7 @@ export const addTagTypes = [
   "packages",
   "prep-tasks",
   "recipes",
+  "reports",
   "requests",
   "shifts",
   "supply-costs",
@@ -172,11 +175,165 @@ const injectedRtkApi = api
         }),
         providesTags: ["event-activities"],
       }),
+      createEventCharge: build.mutation<
+        CreateEventChargeApiResponse,
+        CreateEventChargeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/event-charges`,
+          method: "POST",
+          body: queryArg.newEventChargeRequest,
+        }),
+        invalidatesTags: ["event-charges"],
+      }),
+      updateEventCharge: build.mutation<
+        UpdateEventChargeApiResponse,
+        UpdateEventChargeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/event-charges/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedEventChargeRequest,
+        }),
+        invalidatesTags: ["event-charges"],
+      }),
+      deleteEventCharge: build.mutation<
+        DeleteEventChargeApiResponse,
+        DeleteEventChargeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/event-charges/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["event-charges"],
+      }),
+      createEventDish: build.mutation<
+        CreateEventDishApiResponse,
+        CreateEventDishApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/event-dishes`,
+          method: "POST",
+          body: queryArg.newEventDishRequest,
+        }),
+        invalidatesTags: ["event-dishes"],
+      }),
+      updateEventDish: build.mutation<
+        UpdateEventDishApiResponse,
+        UpdateEventDishApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/event-dishes/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedEventDishRequest,
+        }),
+        invalidatesTags: ["event-dishes"],
+      }),
+      deleteEventDish: build.mutation<
+        DeleteEventDishApiResponse,
+        DeleteEventDishApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/event-dishes/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["event-dishes"],
+      }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            clientId: queryArg.clientId,
+            cursor: queryArg.cursor,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            isCancelled: queryArg.isCancelled,
+            isNewestFirst: queryArg.isNewestFirst,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}` }),
+        providesTags: ["events"],
+      }),
+      updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedEventChangesRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/cancel`,
+          method: "POST",
+          body: queryArg.eventCancellationRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      completeEvent: build.mutation<
+        CompleteEventApiResponse,
+        CompleteEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/complete`,
+          method: "POST",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      confirmEvent: build.mutation<ConfirmEventApiResponse, ConfirmEventApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${queryArg.id}/confirm`,
+            method: "POST",
+          }),
+          invalidatesTags: ["events"],
+        },
+      ),
+      getEventPricing: build.query<
+        GetEventPricingApiResponse,
+        GetEventPricingApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/pricing` }),
+        providesTags: ["events"],
+      }),
+      getEventProfit: build.query<
+        GetEventProfitApiResponse,
+        GetEventProfitApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/profit` }),
+        providesTags: ["events"],
+      }),
       getEventRoster: build.query<
         GetEventRosterApiResponse,
         GetEventRosterApiArg
       >({
         query: (queryArg) => ({ url: `/events/${queryArg.id}/roster` }),
+        providesTags: ["events"],
+      }),
+      listCalendarDays: build.query<
+        ListCalendarDaysApiResponse,
+        ListCalendarDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/calendar`,
+          params: {
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      getUpcomingTotals: build.query<
+        GetUpcomingTotalsApiResponse,
+        GetUpcomingTotalsApiArg
+      >({
+        query: () => ({ url: `/events/upcoming-totals` }),
         providesTags: ["events"],
       }),
       listIngredients: build.query<
@@ -473,6 +630,19 @@ const injectedRtkApi = api
         }),
         providesTags: ["recipes"],
       }),
+      getProfitReport: build.query<
+        GetProfitReportApiResponse,
+        GetProfitReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/profit`,
+          params: {
+            isCompletedOnly: queryArg.isCompletedOnly,
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
       createQuoteRequest: build.mutation<
         CreateQuoteRequestApiResponse,
         CreateQuoteRequestApiArg
@@ -724,10 +894,96 @@ export type ListEventActivitiesApiArg = {
   /** Number of results to return per page. */
   pageSize?: number;
 };
+export type CreateEventChargeApiResponse = /** status 201  */ NewEventCharge;
+export type CreateEventChargeApiArg = {
+  newEventChargeRequest: NewEventChargeRequest;
+};
+export type UpdateEventChargeApiResponse = /** status 200  */ EventCharge;
+export type UpdateEventChargeApiArg = {
+  id: string;
+  patchedEventChargeRequest: PatchedEventChargeRequest;
+};
+export type DeleteEventChargeApiResponse = unknown;
+export type DeleteEventChargeApiArg = {
+  id: string;
+};
+export type CreateEventDishApiResponse = /** status 201  */ NewEventDish;
+export type CreateEventDishApiArg = {
+  newEventDishRequest: NewEventDishRequest;
+};
+export type UpdateEventDishApiResponse = /** status 200  */ EventDish;
+export type UpdateEventDishApiArg = {
+  id: string;
+  patchedEventDishRequest: PatchedEventDishRequest;
+};
+export type DeleteEventDishApiResponse = unknown;
+export type DeleteEventDishApiArg = {
+  id: string;
+};
+export type ListEventsApiResponse =
+  /** status 200  */ PaginatedEventSummaryList;
+export type ListEventsApiArg = {
+  clientId?: string;
+  /** The pagination cursor value. */
+  cursor?: string;
+  dateFrom?: string;
+  dateTo?: string;
+  isCancelled?: boolean;
+  isNewestFirst?: boolean;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status?:
+    "cancelled" | "completed" | "confirmed" | "contracted" | "draft" | "quoted";
+};
+export type GetEventApiResponse = /** status 200  */ EventDetail;
+export type GetEventApiArg = {
+  id: string;
+};
+export type UpdateEventApiResponse = /** status 200  */ EventOutline;
+export type UpdateEventApiArg = {
+  id: string;
+  patchedEventChangesRequest: PatchedEventChangesRequest;
+};
+export type CancelEventApiResponse = /** status 200  */ EventOutline;
+export type CancelEventApiArg = {
+  id: string;
+  eventCancellationRequest: EventCancellationRequest;
+};
+export type CompleteEventApiResponse = /** status 200  */ EventOutline;
+export type CompleteEventApiArg = {
+  id: string;
+};
+export type ConfirmEventApiResponse = /** status 200  */ EventOutline;
+export type ConfirmEventApiArg = {
+  id: string;
+};
+export type GetEventPricingApiResponse = /** status 200  */ EventPricing;
+export type GetEventPricingApiArg = {
+  id: string;
+};
+export type GetEventProfitApiResponse = /** status 200  */ EventProfit;
+export type GetEventProfitApiArg = {
+  id: string;
+};
 export type GetEventRosterApiResponse = /** status 200  */ EventRoster;
 export type GetEventRosterApiArg = {
   id: string;
 };
+export type ListCalendarDaysApiResponse = /** status 200  */ CalendarDay[];
+export type ListCalendarDaysApiArg = {
+  dateFrom: string;
+  dateTo: string;
+};
+export type GetUpcomingTotalsApiResponse = /** status 200  */ UpcomingTotals;
+export type GetUpcomingTotalsApiArg = void;
 export type ListIngredientsApiResponse =
   /** status 200  */ PaginatedIngredientList;
 export type ListIngredientsApiArg = {
@@ -914,6 +1170,11 @@ export type DuplicateRecipeApiArg = {
 export type PreviewRecipeCostApiResponse = /** status 200  */ RecipeCost;
 export type PreviewRecipeCostApiArg = {
   recipeCostInputRequest: RecipeCostInputRequest;
+};
+export type GetProfitReportApiResponse = /** status 200  */ ProfitReport;
+export type GetProfitReportApiArg = {
+  isCompletedOnly?: boolean;
+  year: number;
 };
 export type CreateQuoteRequestApiResponse = /** status 201  */ RequestReceipt;
 export type CreateQuoteRequestApiArg = {
@@ -1383,6 +1644,297 @@ export type PaginatedEventActivityList = {
   nextCursor: string | null;
   results: EventActivity[];
 };
+export type NewEventCharge = {
+  id: string;
+  label: string;
+  quantity: string;
+  unitPrice: string;
+  /** * `reduced` - Reduced
+   * `standard` - Standard
+   * `zero` - Zero */
+  taxCategory: "reduced" | "standard" | "zero";
+  recipeId: string | null;
+  recipeName: string | null;
+  eventId: string;
+};
+export type NewEventChargeRequest = {
+  label: string;
+  quantity: string;
+  unitPrice: string;
+  /** * `reduced` - Reduced
+   * `standard` - Standard
+   * `zero` - Zero */
+  taxCategory: "reduced" | "standard" | "zero";
+  recipeId?: string | null;
+  eventId: string;
+};
+export type EventCharge = {
+  id: string;
+  label: string;
+  quantity: string;
+  unitPrice: string;
+  /** * `reduced` - Reduced
+   * `standard` - Standard
+   * `zero` - Zero */
+  taxCategory: "reduced" | "standard" | "zero";
+  recipeId: string | null;
+  recipeName: string | null;
+};
+export type PatchedEventChargeRequest = {
+  label?: string;
+  quantity?: string;
+  unitPrice?: string;
+  /** * `reduced` - Reduced
+   * `standard` - Standard
+   * `zero` - Zero */
+  taxCategory?: "reduced" | "standard" | "zero";
+  recipeId?: string | null;
+};
+export type NewEventDish = {
+  id: string;
+  recipeId: string;
+  courseName: string;
+  isMealChoice: boolean;
+  /** Null derives the portions. */
+  portionsOverride: number | null;
+  eventId: string;
+};
+export type NewEventDishRequest = {
+  recipeId: string;
+  courseName?: string;
+  isMealChoice?: boolean;
+  /** Null derives the portions. */
+  portionsOverride?: number | null;
+  eventId: string;
+};
+export type EventDish = {
+  id: string;
+  recipeId: string;
+  courseName: string;
+  isMealChoice: boolean;
+  /** Null derives the portions. */
+  portionsOverride: number | null;
+};
+export type PatchedEventDishRequest = {
+  recipeId?: string;
+  courseName?: string;
+  isMealChoice?: boolean;
+  /** Null derives the portions. */
+  portionsOverride?: number | null;
+};
+export type EventSummary = {
+  id: string;
+  title: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+  serviceAt: string;
+  headcount: number;
+  venue: string;
+  packageName: string;
+  revenue: string;
+};
+export type PaginatedEventSummaryList = {
+  nextCursor: string | null;
+  results: EventSummary[];
+};
+export type ServedDish = {
+  recipeId: string;
+  name: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  /** Null for a recipe that only an extra charge names. */
+  dishId: string | null;
+  courseName: string;
+  isMealChoice: boolean;
+  portionsOverride: number | null;
+  portions: number;
+  chosenCount: number;
+  undecidedCount: number;
+};
+export type EventDetail = {
+  id: string;
+  title: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+  serviceAt: string;
+  headcount: number;
+  venue: string;
+  packageName: string;
+  clientName: string;
+  locationName: string;
+  dietaryNotes: string;
+  hasAllergyAlert: boolean;
+  dishes: ServedDish[];
+  clientId: string;
+  locationId: string;
+  contactName: string;
+  contactEmail: string;
+  contactPhone: string;
+  notes: string;
+  cancelReason: string;
+  pricePerHead: string;
+  revenue: string;
+  /** On projected portions. */
+  marginPercent: string | null;
+  incompleteDishNames: string[];
+  /** * `send_proposal` - Send Proposal
+   * `send_contract` - Send Contract
+   * `await_signature` - Await Signature
+   * `request_deposit` - Request Deposit
+   * `await_deposit` - Await Deposit
+   * `confirm` - Confirm
+   * `send_deposit_invoice` - Send Deposit Invoice
+   * `send_invoice` - Send Invoice
+   * `complete` - Complete
+   * `collect_balance` - Collect Balance
+   * `settle_cancellation` - Settle Cancellation */
+  nextStep:
+    | (
+        | "send_proposal"
+        | "send_contract"
+        | "await_signature"
+        | "request_deposit"
+        | "await_deposit"
+        | "confirm"
+        | "send_deposit_invoice"
+        | "send_invoice"
+        | "complete"
+        | "collect_balance"
+        | "settle_cancellation"
+        | null
+      )
+    | null;
+  depositAmount: string;
+  paidAmount: string;
+  balanceDue: string;
+};
+export type EventOutline = {
+  id: string;
+  title: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+  serviceAt: string;
+  headcount: number;
+  venue: string;
+  packageName: string;
+};
+export type PatchedEventChangesRequest = {
+  title?: string;
+  venue?: string;
+  serviceDate?: string;
+  serviceTime?: string;
+  headcount?: number;
+  pricePerHead?: string;
+  /** Seen by owners and managers only. */
+  notes?: string;
+  dietaryNotes?: string;
+  locationId?: string;
+  contactName?: string;
+  contactEmail?: string;
+  contactPhone?: string;
+};
+export type EventCancellationRequest = {
+  reason: string;
+};
+export type PricedCharge = {
+  charge: EventCharge;
+  taxRate: string;
+  net: string;
+};
+export type EventTax = {
+  taxRate: string;
+  tax: string;
+};
+export type CategoryTaxRate = {
+  /** * `reduced` - Reduced
+   * `standard` - Standard
+   * `zero` - Zero */
+  taxCategory: "reduced" | "standard" | "zero";
+  taxRate: string;
+};
+export type EventPricing = {
+  packageNet: string;
+  charges: PricedCharge[];
+  net: string;
+  taxes: EventTax[];
+  gross: string;
+  taxRates: CategoryTaxRate[];
+  hasReducedRate: boolean;
+};
+export type DishCost = {
+  recipeId: string;
+  name: string;
+  portions: number;
+  /** Null when the recipe's cost is incomplete. */
+  cost: string | null;
+  costPerPortion: string | null;
+};
+export type ProfitAndLoss = {
+  revenue: string;
+  food: string;
+  labour: string;
+  supplies: string;
+  profit: string;
+  /** Each percentage is of revenue, and null without any. */
+  marginPercent: string | null;
+  foodPercent: string | null;
+  labourPercent: string | null;
+  suppliesPercent: string | null;
+  dishes: DishCost[];
+  incompleteDishNames: string[];
+};
+export type SupplyCost = {
+  id: string;
+  label: string;
+  amount: string;
+};
+export type EventProfit = {
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+  headcount: number;
+  pricePerHead: string;
+  /** From the meals chosen, once any guest has chosen. */
+  actual: ProfitAndLoss;
+  /** Also feeds the guests who have not chosen. */
+  projected: ProfitAndLoss;
+  chosenCount: number;
+  /** The portions that `projected` adds to `actual`. */
+  undecidedCount: number;
+  chargeCount: number;
+  creditedNet: string;
+  shiftCount: number;
+  shiftHours: string;
+  supplyCosts: SupplyCost[];
+};
 export type EventReference = {
   id: string;
   title: string;
@@ -1414,6 +1966,17 @@ export type EventRoster = {
   totalHours: string;
   totalCost: string;
   event: EventReference;
+};
+export type CalendarDay = {
+  date: string;
+  eventCount: number;
+  guestCount: number;
+  confirmedCount: number;
+  completedCount: number;
+};
+export type UpcomingTotals = {
+  eventCount: number;
+  revenue: string;
 };
 export type Ingredient = {
   id: string;
@@ -1953,6 +2516,35 @@ export type RecipeCostInputRequest = {
   sellPrice?: string;
   lines: RecipeLineDraftRequest[];
 };
+export type ReportFigures = {
+  revenue: string;
+  food: string;
+  labour: string;
+  supplies: string;
+  profit: string;
+  /** Each percentage is of revenue, and null without any. */
+  marginPercent: string | null;
+  foodPercent: string | null;
+  labourPercent: string | null;
+  suppliesPercent: string | null;
+  eventCount: number;
+};
+export type MonthReport = {
+  /** The first day of the month. */
+  month: string;
+  figures: ReportFigures;
+};
+export type PackageReport = {
+  id: string;
+  name: string;
+  figures: ReportFigures;
+};
+export type ProfitReport = {
+  total: ReportFigures;
+  months: MonthReport[];
+  packages: PackageReport[];
+  incompleteDishNames: string[];
+};
 export type RequestReceipt = {
   id: string;
   number: string;
@@ -2082,11 +2674,6 @@ export type NewSupplyCostRequest = {
   label: string;
   amount: string;
   eventId: string;
-};
-export type SupplyCost = {
-  id: string;
-  label: string;
-  amount: string;
 };
 export type PatchedSupplyCostRequest = {
   label?: string;
@@ -2264,7 +2851,23 @@ export const {
   useListDeviceSessionsQuery,
   useDeleteDeviceSessionMutation,
   useListEventActivitiesQuery,
+  useCreateEventChargeMutation,
+  useUpdateEventChargeMutation,
+  useDeleteEventChargeMutation,
+  useCreateEventDishMutation,
+  useUpdateEventDishMutation,
+  useDeleteEventDishMutation,
+  useListEventsQuery,
+  useGetEventQuery,
+  useUpdateEventMutation,
+  useCancelEventMutation,
+  useCompleteEventMutation,
+  useConfirmEventMutation,
+  useGetEventPricingQuery,
+  useGetEventProfitQuery,
   useGetEventRosterQuery,
+  useListCalendarDaysQuery,
+  useGetUpcomingTotalsQuery,
   useListIngredientsQuery,
   useCreateIngredientMutation,
   useGetIngredientQuery,
@@ -2296,6 +2899,7 @@ export const {
   useDeleteRecipeMutation,
   useDuplicateRecipeMutation,
   usePreviewRecipeCostQuery,
+  useGetProfitReportQuery,
   useCreateQuoteRequestMutation,
   useApproveRequestMutation,
   useListShiftsQuery,
