@@ -1,5 +1,5 @@
-from tureen.core.api.routers import create_router
+from django.urls import include, path
 
-router = create_router()
-
-urlpatterns = router.urls
+urlpatterns = [
+    path("", include("tureen.workflows.events.urls")),
+]

@@ -1,0 +1,27 @@
+from datetime import date, timedelta
+
+from django.db.models import QuerySet
+from django_filters import rest_framework as filters
+
+from tureen.core.local_time import get_day_start
+from tureen.events.models import Event
+from tureen.workflows.events.serializers import DATE_VALIDATORS
+
+
+class EventFilter(filters.FilterSet):
+    status = filters.ChoiceFilter(choices=Event.Status.choices)
+    client_id = filters.UUIDFilter()
+    is_cancelled = filters.BooleanFilter(method="filter_cancelled")
+    date_from = filters.DateFilter(method="filter_date_from", validators=DATE_VALIDATORS)
+    date_to = filters.DateFilter(method="filter_date_to", validators=DATE_VALIDATORS)
+
+    def filter_cancelled(self, events: QuerySet[Event], name: str, is_cancelled: bool) -> QuerySet[Event]:
+        select_events = events.filter if is_cancelled else events.exclude
+        return select_events(status=Event.Status.CANCELLED)
+
+    def filter_date_from(self, events: QuerySet[Event], name: str, first_date: date) -> QuerySet[Event]:
+        return events.filter(service_at__gte=get_day_start(first_date, self.request.user.business.time_zone))
+
+    def filter_date_to(self, events: QuerySet[Event], name: str, last_date: date) -> QuerySet[Event]:
+        next_date = last_date + timedelta(days=1)
+        return events.filter(service_at__lt=get_day_start(next_date, self.request.user.business.time_zone))
