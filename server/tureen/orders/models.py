@@ -1,12 +1,17 @@
+from datetime import datetime
+
 from django.db import models
 from django.db.models import Q
 
 from tureen.accounts.models import BusinessOwnedModel, User
 from tureen.core.languages import LANGUAGE_CHOICES
+from tureen.core.local_time import convert_to_utc
 from tureen.core.models import MoneyField
+from tureen.core.tax import Totals
 from tureen.crm.models import Lead
 from tureen.events.models import MAX_DIETARY_LENGTH, Event, MenuDish
 from tureen.library.models import HEADCOUNT_VALIDATORS, NON_NEGATIVE, Package
+from tureen.orders.pricing import calculate_package_totals
 
 
 class QuoteRequest(BusinessOwnedModel):
@@ -26,6 +31,12 @@ class QuoteRequest(BusinessOwnedModel):
     booker = models.ForeignKey(User, null=True, on_delete=models.RESTRICT, related_name="quote_requests")
     lead = models.ForeignKey(Lead, null=True, on_delete=models.SET_NULL, related_name="quote_requests")
     event = models.OneToOneField(Event, null=True, on_delete=models.RESTRICT, related_name="quote_request")
+    source_event = models.ForeignKey(
+        Event, null=True, on_delete=models.SET_NULL, related_name="+", help_text="The event that was booked again."
+    )
+    submission_key = models.CharField(
+        max_length=64, blank=True, help_text="Identifies an order page submission, and its confirmation page."
+    )
     package = models.ForeignKey(Package, on_delete=models.RESTRICT, related_name="quote_requests")
     price_per_head = MoneyField(validators=NON_NEGATIVE, help_text="The price that the client saw.")
     end_client = models.CharField(max_length=200)
@@ -44,6 +55,9 @@ class QuoteRequest(BusinessOwnedModel):
         indexes = [models.Index(fields=["business", "status", "-created_at"])]
         constraints = [
             models.UniqueConstraint(fields=["business", "number"], name="request_number_unique"),
+            models.UniqueConstraint(
+                fields=["submission_key"], condition=~Q(submission_key=""), name="request_submitted_once"
+            ),
             models.CheckConstraint(
                 condition=Q(status="approved", event__isnull=False) | (~Q(status="approved") & Q(event__isnull=True)),
                 name="only_approved_request_has_event",
@@ -52,6 +66,14 @@ class QuoteRequest(BusinessOwnedModel):
                 condition=~Q(status="declined", decline_reason=""), name="declined_request_has_reason"
             ),
         ]
+
+    @property
+    def service_at(self) -> datetime:
+        return convert_to_utc(self.date, self.service_time, self.business.time_zone)
+
+    @property
+    def totals(self) -> Totals:
+        return calculate_package_totals(self.business, price_per_head=self.price_per_head, headcount=self.headcount)
 
 
 class RequestDish(MenuDish):

@@ -1,0 +1,88 @@
+"""Packages as a client sees them: price, courses, dishes and allergens, without any cost."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from tureen.accounts.models import Business
+from tureen.core.formats import format_list
+from tureen.library.allergens import get_allergen_labels
+from tureen.library.models import Course, CourseDish, Package, Recipe
+from tureen.library.selectors import get_recipe_costings
+
+PLACEHOLDER_ICONS = ("utensils", "martini", "sandwich", "salad")
+
+
+@dataclass(frozen=True)
+class DishOffer:
+    id: UUID  # The recipe's ID.
+    name: str
+    allergens: list[str]
+    allergens_verified: bool
+
+    @property
+    def allergen_summary(self) -> str:
+        return format_list(get_allergen_labels(self.allergens))
+
+
+@dataclass(frozen=True)
+class CourseOffer:
+    name: str
+    is_meal_choice: bool
+    selection_count: int | None  # None when every dish is served.
+    dishes: list[DishOffer]
+
+    @property
+    def dish_ids(self) -> list[UUID]:
+        return [dish.id for dish in self.dishes]
+
+
+@dataclass(frozen=True)
+class PackageOffer:
+    package: Package
+    courses: list[CourseOffer]
+
+    @property
+    def placeholder_icon(self) -> str:
+        """The icon shown instead of a photo. The app derives the same one from the package's ID."""
+        return PLACEHOLDER_ICONS[self.package.id.int % len(PLACEHOLDER_ICONS)]
+
+
+def list_package_offers(*, business: Business, include_unpublished: bool = False) -> list[PackageOffer]:
+    packages = Package.objects.filter(business=business, is_archived=False).select_related("photo")
+    if not include_unpublished:
+        packages = packages.filter(published=True)
+    return build_package_offers(list(packages.order_by("created_at")))
+
+
+def build_package_offer(package: Package) -> PackageOffer:
+    return build_package_offers([package])[0]
+
+
+def build_package_offers(packages: list[Package]) -> list[PackageOffer]:
+    course_dishes = (
+        CourseDish.objects.filter(course__package__in=packages)
+        .select_related("course", "recipe")
+        .order_by("course__position", "position")
+    )
+    dish_offers = build_dish_offers(course_dish.recipe for course_dish in course_dishes)
+    dishes_by_course: defaultdict[Course, list[DishOffer]] = defaultdict(list)
+    for course_dish in course_dishes:
+        dishes_by_course[course_dish.course].append(dish_offers[course_dish.recipe_id])
+
+    offers = {package.id: PackageOffer(package, courses=[]) for package in packages}
+    for course, dishes in dishes_by_course.items():
+        has_choice = course.selection_count is not None and course.selection_count < len(dishes)
+        offers[course.package_id].courses.append(
+            CourseOffer(course.name, course.is_meal_choice, course.selection_count if has_choice else None, dishes)
+        )
+    return list(offers.values())
+
+
+def build_dish_offers(recipes: Iterable[Recipe]) -> dict[UUID, DishOffer]:
+    recipes_by_id = {recipe.id: recipe for recipe in recipes}
+    return {
+        recipe_id: DishOffer(recipe_id, recipes_by_id[recipe_id].name, costing.allergens, costing.allergens_verified)
+        for recipe_id, costing in get_recipe_costings(recipes_by_id.values()).items()
+    }

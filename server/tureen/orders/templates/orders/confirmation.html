@@ -1,0 +1,39 @@
+{% extends "web/base.html" %}{% load i18n static tureen %}
+{% block title %}{% blocktranslate with number=quote_request.number %}Request {{ number }}{% endblocktranslate %}{% endblock %}
+{% block head %}<link rel="stylesheet" href="{% static 'orders/confirmation.css' %}">{% endblock %}
+{% block content %}
+  <section class="outcome">
+    {% if quote_request.status == "pending" %}
+      <span class="outcome-icon">{% icon "hourglass" 28 %}</span>
+      <h1>{% translate "Sent and pending approval" %}</h1>
+      <p class="muted">{% blocktranslate with email=quote_request.contact_email|isolate %}We’ll reply to {{ email }}{% endblocktranslate %}</p>
+    {% elif quote_request.status == "approved" %}
+      <span class="outcome-icon">{% icon "check" 28 %}</span>
+      <h1>{% blocktranslate with number=quote_request.number %}Your request {{ number }} was approved{% endblocktranslate %}</h1>
+      <p class="muted">{% blocktranslate with client=quote_request.end_client|isolate %}A proposal for {{ client }} will follow.{% endblocktranslate %}</p>
+    {% else %}
+      <span class="outcome-icon">{% icon "x" 28 %}</span>
+      <h1>{% blocktranslate with number=quote_request.number %}Your request {{ number }} was declined{% endblocktranslate %}</h1>
+      <p class="muted multiline">{{ quote_request.decline_reason|isolate }}</p>
+    {% endif %}
+  </section>
+  {% if quote_request.status == "pending" %}
+    <p class="notice success">{% icon "shield-check" 18 %} {% translate "Nothing is booked or charged yet." %}</p>
+    <section class="card stack">
+      <div class="row">
+        <h2>{% blocktranslate with number=quote_request.number|isolate %}Request {{ number }}{% endblocktranslate %}</h2>
+        <span class="badge warning">{% icon "clock" 13 %} {% translate "Pending" context "request status" %}</span>
+      </div>
+      {% include "orders/request_summary.html" with answers=quote_request totals=quote_request.totals %}
+    </section>
+    <section class="card stack">
+      <h2>{% translate "What happens next" %}</h2>
+      <ol class="timeline">
+        <li><span class="marker complete">{% icon "check" 13 %}</span> {% translate "You sent your request" %} <small>{{ quote_request.created_at|local_time:business }}</small></li>
+        <li aria-current="step"><span class="marker accent">{% icon "clock" 13 %}</span> {% translate "We check the date and menu" %} <small>{% translate "Now" %}</small></li>
+        <li><span class="marker upcoming"></span> {% translate "You get a proposal and contract" %}</li>
+        <li><span class="marker upcoming"></span> {% if business.deposit_percent %}{% translate "You sign, then pay a deposit" %}{% else %}{% translate "You sign to confirm the booking" %}{% endif %}</li>
+      </ol>
+    </section>
+  {% endif %}
+{% endblock %}

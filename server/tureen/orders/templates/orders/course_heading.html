@@ -1,0 +1,1 @@
+{% load i18n tureen %}{{ course.name|isolate }} <span>{% if course.selection_count %}{% blocktranslate with number=course.selection_count %}Choose {{ number }}{% endblocktranslate %}{% elif course.is_meal_choice and course.dishes|length > 1 %}{% translate "Each guest picks one" %}{% else %}{% translate "Included" %}{% endif %}</span>
