@@ -368,6 +368,268 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/note:
+    put:
+      operationId: updateDocumentNote
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentNoteRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/pages:
+    get:
+      operationId: getDocumentPages
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentPages'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/pages/{index}:
+    get:
+      operationId: getPageImage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: index
+        schema:
+          type: integer
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/pdf:
+    get:
+      operationId: downloadDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/revise:
+    post:
+      operationId: reviseDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/send:
+    post:
+      operationId: sendDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentSendRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/sign:
+    post:
+      operationId: signContract
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InPersonSignatureRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /event-activities:
     get:
       operationId: listEventActivities
@@ -743,6 +1005,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/client-link:
+    get:
+      operationId: getClientLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: replaceClientLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/complete:
     post:
       operationId: completeEvent
@@ -790,6 +1105,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EventOutline'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/documents:
+    get:
+      operationId: listEventDocuments
+      description: Returns the newest version of each kind first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DocumentSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: openDocument
+      description: Returns the newest version of the kind, or a new draft if there
+        is none.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentKindRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentSummary'
           description: ''
         4XX:
           description: The request was refused.
@@ -2856,6 +3235,13 @@ components:
           format: uuid
       required:
       - challengeId
+    ClientLink:
+      type: object
+      properties:
+        url:
+          type: string
+      required:
+      - url
     CodeVerificationRequest:
       type: object
       properties:
@@ -3160,6 +3546,281 @@ components:
       required:
       - level
       - percent
+    DocumentDetail:
+      type: object
+      description: Every role reads this, so it has no amount and no email address.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - proposal
+          - contract
+          - beo
+          - runsheet
+          - invoice
+          type: string
+          description: |-
+            * `proposal` - proposal
+            * `contract` - contract
+            * `beo` - beo
+            * `runsheet` - runsheet
+            * `invoice` - invoice
+          x-spec-enum-id: 02f632cb665ab0a8
+        version:
+          type: integer
+        title:
+          type: string
+          description: In the document's language. Empty before the first send.
+        status:
+          enum:
+          - draft
+          - sent
+          - viewed
+          - signed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `sent` - sent
+            * `viewed` - viewed
+            * `signed` - signed
+          x-spec-enum-id: db8a24405dc66d91
+        deliveryState:
+          enum:
+          - sending
+          - failed
+          - unknown
+          - null
+          type: string
+          description: |-
+            * `sending` - sending
+            * `failed` - failed
+            * `unknown` - unknown
+          x-spec-enum-id: 536c520195d056fe
+          nullable: true
+        recipientCount:
+          type: integer
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        viewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        signerName:
+          type: string
+          nullable: true
+        eventTitle:
+          type: string
+        note:
+          type: string
+        isFrozen:
+          type: boolean
+        isReleased:
+          type: boolean
+          description: It was or may have been sent, so a send needs `isResend`.
+        isEventOpen:
+          type: boolean
+        isLatest:
+          type: boolean
+        isOutdated:
+          type: boolean
+        contentVersion:
+          type: string
+        deliveryError:
+          type: string
+        recipients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipient'
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/QuotedTotals'
+          nullable: true
+      required:
+      - contentVersion
+      - deliveryError
+      - deliveryState
+      - eventId
+      - eventTitle
+      - id
+      - isEventOpen
+      - isFrozen
+      - isLatest
+      - isOutdated
+      - isReleased
+      - kind
+      - note
+      - recipientCount
+      - recipients
+      - sentAt
+      - signedAt
+      - signerName
+      - status
+      - title
+      - totals
+      - version
+      - viewedAt
+    DocumentKindRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - proposal
+          - contract
+          - beo
+          - runsheet
+          type: string
+          description: |-
+            * `proposal` - proposal
+            * `contract` - contract
+            * `beo` - beo
+            * `runsheet` - runsheet
+          x-spec-enum-id: ea345b8af84df14b
+      required:
+      - kind
+    DocumentNoteRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          default: ''
+          maxLength: 2000
+    DocumentPages:
+      type: object
+      properties:
+        title:
+          type: string
+        fileName:
+          type: string
+        pageUrls:
+          type: array
+          items:
+            type: string
+      required:
+      - fileName
+      - pageUrls
+      - title
+    DocumentSendRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          default: ''
+          maxLength: 2000
+        recipients:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            format: email
+            maxLength: 254
+          maxItems: 20
+        contentVersion:
+          type: string
+          minLength: 1
+          maxLength: 64
+        isResend:
+          type: boolean
+          default: false
+      required:
+      - contentVersion
+      - recipients
+    DocumentSummary:
+      type: object
+      description: Every role reads this, so it has no amount and no email address.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - proposal
+          - contract
+          - beo
+          - runsheet
+          - invoice
+          type: string
+          description: |-
+            * `proposal` - proposal
+            * `contract` - contract
+            * `beo` - beo
+            * `runsheet` - runsheet
+            * `invoice` - invoice
+          x-spec-enum-id: 02f632cb665ab0a8
+        version:
+          type: integer
+        title:
+          type: string
+          description: In the document's language. Empty before the first send.
+        status:
+          enum:
+          - draft
+          - sent
+          - viewed
+          - signed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `sent` - sent
+            * `viewed` - viewed
+            * `signed` - signed
+          x-spec-enum-id: db8a24405dc66d91
+        deliveryState:
+          enum:
+          - sending
+          - failed
+          - unknown
+          - null
+          type: string
+          description: |-
+            * `sending` - sending
+            * `failed` - failed
+            * `unknown` - unknown
+          x-spec-enum-id: 536c520195d056fe
+          nullable: true
+        recipientCount:
+          type: integer
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        viewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        signerName:
+          type: string
+          nullable: true
+      required:
+      - deliveryState
+      - eventId
+      - id
+      - kind
+      - recipientCount
+      - sentAt
+      - signedAt
+      - signerName
+      - status
+      - title
+      - version
+      - viewedAt
     ErrorBody:
       type: object
       properties:
@@ -3726,6 +4387,26 @@ components:
       required:
       - field
       - message
+    InPersonSignatureRequest:
+      type: object
+      properties:
+        signerName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        drawing:
+          type: string
+          minLength: 1
+          description: A PNG data URI.
+          maxLength: 700000
+        contentVersion:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - contentVersion
+      - drawing
+      - signerName
     Ingredient:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -5638,6 +6319,42 @@ components:
       - headcount
       - packageId
       - serviceTime
+    QuotedTax:
+      type: object
+      properties:
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        isReduced:
+          type: boolean
+      required:
+      - isReduced
+      - tax
+      - taxRate
+    QuotedTotals:
+      type: object
+      properties:
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        byRate:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuotedTax'
+        gross:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - byRate
+      - gross
+      - net
     Recipe:
       type: object
       properties:
@@ -6067,6 +6784,16 @@ components:
       - overnight
       - sellPrice
       - station
+    Recipient:
+      type: object
+      properties:
+        email:
+          type: string
+        name:
+          type: string
+      required:
+      - email
+      - name
     RefreshTokenRequest:
       type: object
       properties:

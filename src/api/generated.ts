@@ -6,6 +6,7 @@ export const addTagTypes = [
   "countries",
   "currencies",
   "devices",
+  "documents",
   "event-activities",
   "event-charges",
   "event-dishes",
@@ -161,6 +162,81 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["devices"],
       }),
+      getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
+        query: (queryArg) => ({ url: `/documents/${queryArg.id}` }),
+        providesTags: ["documents"],
+      }),
+      deleteDocument: build.mutation<
+        DeleteDocumentApiResponse,
+        DeleteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["documents"],
+      }),
+      updateDocumentNote: build.mutation<
+        UpdateDocumentNoteApiResponse,
+        UpdateDocumentNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.id}/note`,
+          method: "PUT",
+          body: queryArg.documentNoteRequest,
+        }),
+        invalidatesTags: ["documents"],
+      }),
+      getDocumentPages: build.query<
+        GetDocumentPagesApiResponse,
+        GetDocumentPagesApiArg
+      >({
+        query: (queryArg) => ({ url: `/documents/${queryArg.id}/pages` }),
+        providesTags: ["documents"],
+      }),
+      getPageImage: build.query<GetPageImageApiResponse, GetPageImageApiArg>({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.id}/pages/${queryArg.index}`,
+        }),
+        providesTags: ["documents"],
+      }),
+      downloadDocument: build.query<
+        DownloadDocumentApiResponse,
+        DownloadDocumentApiArg
+      >({
+        query: (queryArg) => ({ url: `/documents/${queryArg.id}/pdf` }),
+        providesTags: ["documents"],
+      }),
+      reviseDocument: build.mutation<
+        ReviseDocumentApiResponse,
+        ReviseDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.id}/revise`,
+          method: "POST",
+        }),
+        invalidatesTags: ["documents"],
+      }),
+      sendDocument: build.mutation<SendDocumentApiResponse, SendDocumentApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/documents/${queryArg.id}/send`,
+            method: "POST",
+            body: queryArg.documentSendRequest,
+          }),
+          invalidatesTags: ["documents"],
+        },
+      ),
+      signContract: build.mutation<SignContractApiResponse, SignContractApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/documents/${queryArg.id}/sign`,
+            method: "POST",
+            body: queryArg.inPersonSignatureRequest,
+          }),
+          invalidatesTags: ["documents"],
+        },
+      ),
       listEventActivities: build.query<
         ListEventActivitiesApiResponse,
         ListEventActivitiesApiArg
@@ -276,6 +352,22 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["events"],
       }),
+      getClientLink: build.query<GetClientLinkApiResponse, GetClientLinkApiArg>(
+        {
+          query: (queryArg) => ({ url: `/events/${queryArg.id}/client-link` }),
+          providesTags: ["events"],
+        },
+      ),
+      replaceClientLink: build.mutation<
+        ReplaceClientLinkApiResponse,
+        ReplaceClientLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/client-link`,
+          method: "POST",
+        }),
+        invalidatesTags: ["events"],
+      }),
       completeEvent: build.mutation<
         CompleteEventApiResponse,
         CompleteEventApiArg
@@ -291,6 +383,23 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/events/${queryArg.id}/confirm`,
             method: "POST",
+          }),
+          invalidatesTags: ["events"],
+        },
+      ),
+      listEventDocuments: build.query<
+        ListEventDocumentsApiResponse,
+        ListEventDocumentsApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/documents` }),
+        providesTags: ["events"],
+      }),
+      openDocument: build.mutation<OpenDocumentApiResponse, OpenDocumentApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${queryArg.id}/documents`,
+            method: "POST",
+            body: queryArg.documentKindRequest,
           }),
           invalidatesTags: ["events"],
         },
@@ -885,6 +994,46 @@ export type DeleteDeviceSessionApiResponse = unknown;
 export type DeleteDeviceSessionApiArg = {
   id: string;
 };
+export type GetDocumentApiResponse = /** status 200  */ DocumentDetail;
+export type GetDocumentApiArg = {
+  id: string;
+};
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = {
+  id: string;
+};
+export type UpdateDocumentNoteApiResponse = /** status 200  */ DocumentDetail;
+export type UpdateDocumentNoteApiArg = {
+  id: string;
+  documentNoteRequest: DocumentNoteRequest;
+};
+export type GetDocumentPagesApiResponse = /** status 200  */ DocumentPages;
+export type GetDocumentPagesApiArg = {
+  id: string;
+};
+export type GetPageImageApiResponse = /** status 200  */ Blob;
+export type GetPageImageApiArg = {
+  id: string;
+  index: number;
+};
+export type DownloadDocumentApiResponse = /** status 200  */ Blob;
+export type DownloadDocumentApiArg = {
+  id: string;
+};
+export type ReviseDocumentApiResponse = /** status 200  */ DocumentDetail;
+export type ReviseDocumentApiArg = {
+  id: string;
+};
+export type SendDocumentApiResponse = /** status 200  */ DocumentDetail;
+export type SendDocumentApiArg = {
+  id: string;
+  documentSendRequest: DocumentSendRequest;
+};
+export type SignContractApiResponse = /** status 200  */ DocumentDetail;
+export type SignContractApiArg = {
+  id: string;
+  inPersonSignatureRequest: InPersonSignatureRequest;
+};
 export type ListEventActivitiesApiResponse =
   /** status 200  */ PaginatedEventActivityList;
 export type ListEventActivitiesApiArg = {
@@ -957,6 +1106,14 @@ export type CancelEventApiArg = {
   id: string;
   eventCancellationRequest: EventCancellationRequest;
 };
+export type GetClientLinkApiResponse = /** status 200  */ ClientLink;
+export type GetClientLinkApiArg = {
+  id: string;
+};
+export type ReplaceClientLinkApiResponse = /** status 200  */ ClientLink;
+export type ReplaceClientLinkApiArg = {
+  id: string;
+};
 export type CompleteEventApiResponse = /** status 200  */ EventOutline;
 export type CompleteEventApiArg = {
   id: string;
@@ -964,6 +1121,16 @@ export type CompleteEventApiArg = {
 export type ConfirmEventApiResponse = /** status 200  */ EventOutline;
 export type ConfirmEventApiArg = {
   id: string;
+};
+export type ListEventDocumentsApiResponse =
+  /** status 200  */ DocumentSummary[];
+export type ListEventDocumentsApiArg = {
+  id: string;
+};
+export type OpenDocumentApiResponse = /** status 200  */ DocumentSummary;
+export type OpenDocumentApiArg = {
+  id: string;
+  documentKindRequest: DocumentKindRequest;
 };
 export type GetEventPricingApiResponse = /** status 200  */ EventPricing;
 export type GetEventPricingApiArg = {
@@ -1627,6 +1794,79 @@ export type PaginatedDeviceSessionList = {
   nextCursor: string | null;
   results: DeviceSession[];
 };
+export type Recipient = {
+  email: string;
+  name: string;
+};
+export type QuotedTax = {
+  taxRate: string;
+  tax: string;
+  isReduced: boolean;
+};
+export type QuotedTotals = {
+  net: string;
+  byRate: QuotedTax[];
+  gross: string;
+};
+export type DocumentDetail = {
+  id: string;
+  eventId: string;
+  /** * `proposal` - proposal
+   * `contract` - contract
+   * `beo` - beo
+   * `runsheet` - runsheet
+   * `invoice` - invoice */
+  kind: "proposal" | "contract" | "beo" | "runsheet" | "invoice";
+  version: number;
+  /** In the document's language. Empty before the first send. */
+  title: string;
+  /** * `draft` - draft
+   * `sent` - sent
+   * `viewed` - viewed
+   * `signed` - signed */
+  status: "draft" | "sent" | "viewed" | "signed";
+  /** * `sending` - sending
+   * `failed` - failed
+   * `unknown` - unknown */
+  deliveryState: ("sending" | "failed" | "unknown" | null) | null;
+  recipientCount: number;
+  sentAt: string | null;
+  viewedAt: string | null;
+  signedAt: string | null;
+  signerName: string | null;
+  eventTitle: string;
+  note: string;
+  isFrozen: boolean;
+  /** It was or may have been sent, so a send needs `isResend`. */
+  isReleased: boolean;
+  isEventOpen: boolean;
+  isLatest: boolean;
+  isOutdated: boolean;
+  contentVersion: string;
+  deliveryError: string;
+  recipients: Recipient[];
+  totals: QuotedTotals | null;
+};
+export type DocumentNoteRequest = {
+  note?: string;
+};
+export type DocumentPages = {
+  title: string;
+  fileName: string;
+  pageUrls: string[];
+};
+export type DocumentSendRequest = {
+  note?: string;
+  recipients: string[];
+  contentVersion: string;
+  isResend?: boolean;
+};
+export type InPersonSignatureRequest = {
+  signerName: string;
+  /** A PNG data URI. */
+  drawing: string;
+  contentVersion: string;
+};
 export type EventActivity = {
   id: string;
   /** * `status` - Status
@@ -1858,6 +2098,43 @@ export type PatchedEventChangesRequest = {
 };
 export type EventCancellationRequest = {
   reason: string;
+};
+export type ClientLink = {
+  url: string;
+};
+export type DocumentSummary = {
+  id: string;
+  eventId: string;
+  /** * `proposal` - proposal
+   * `contract` - contract
+   * `beo` - beo
+   * `runsheet` - runsheet
+   * `invoice` - invoice */
+  kind: "proposal" | "contract" | "beo" | "runsheet" | "invoice";
+  version: number;
+  /** In the document's language. Empty before the first send. */
+  title: string;
+  /** * `draft` - draft
+   * `sent` - sent
+   * `viewed` - viewed
+   * `signed` - signed */
+  status: "draft" | "sent" | "viewed" | "signed";
+  /** * `sending` - sending
+   * `failed` - failed
+   * `unknown` - unknown */
+  deliveryState: ("sending" | "failed" | "unknown" | null) | null;
+  recipientCount: number;
+  sentAt: string | null;
+  viewedAt: string | null;
+  signedAt: string | null;
+  signerName: string | null;
+};
+export type DocumentKindRequest = {
+  /** * `proposal` - proposal
+   * `contract` - contract
+   * `beo` - beo
+   * `runsheet` - runsheet */
+  kind: "proposal" | "contract" | "beo" | "runsheet";
 };
 export type PricedCharge = {
   charge: EventCharge;
@@ -2850,6 +3127,15 @@ export const {
   useListCurrenciesQuery,
   useListDeviceSessionsQuery,
   useDeleteDeviceSessionMutation,
+  useGetDocumentQuery,
+  useDeleteDocumentMutation,
+  useUpdateDocumentNoteMutation,
+  useGetDocumentPagesQuery,
+  useGetPageImageQuery,
+  useDownloadDocumentQuery,
+  useReviseDocumentMutation,
+  useSendDocumentMutation,
+  useSignContractMutation,
   useListEventActivitiesQuery,
   useCreateEventChargeMutation,
   useUpdateEventChargeMutation,
@@ -2861,8 +3147,12 @@ export const {
   useGetEventQuery,
   useUpdateEventMutation,
   useCancelEventMutation,
+  useGetClientLinkQuery,
+  useReplaceClientLinkMutation,
   useCompleteEventMutation,
   useConfirmEventMutation,
+  useListEventDocumentsQuery,
+  useOpenDocumentMutation,
   useGetEventPricingQuery,
   useGetEventProfitQuery,
   useGetEventRosterQuery,
