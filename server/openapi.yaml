@@ -3058,6 +3058,8 @@ components:
           type: string
           description: Empty selects the default terms.
           maxLength: 20000
+        defaultContractTerms:
+          type: string
       required:
       - addressLine1
       - addressLine2
@@ -3067,6 +3069,7 @@ components:
       - contractTerms
       - country
       - currency
+      - defaultContractTerms
       - depositPercent
       - hasPaymentMethod
       - id

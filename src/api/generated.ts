@@ -1644,6 +1644,7 @@ export type Business = {
   hasPaymentMethod: boolean;
   /** Empty selects the default terms. */
   contractTerms: string;
+  defaultContractTerms: string;
 };
 export type PatchedBusinessRequest = {
   name?: string;
