@@ -159,6 +159,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /bookings:
+    get:
+      operationId: listBookings
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - bookings
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bookings/{id}:
+    get:
+      operationId: getBooking
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bookings/client-names:
+    get:
+      operationId: listPastClientNames
+      tags:
+      - bookings
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /business:
     get:
       operationId: getBusiness
@@ -2017,6 +2105,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /questionnaire/answers-preview:
+    post:
+      operationId: previewAnswers
+      tags:
+      - questionnaire
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrefillSourceRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prefill'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /questionnaire/packages:
+    get:
+      operationId: listPackageOffers
+      tags:
+      - questionnaire
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PackageOffer'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /questionnaire/total-preview:
+    post:
+      operationId: previewRequestTotal
+      tags:
+      - questionnaire
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceQueryRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceTotals'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /recipes:
     get:
       operationId: listRecipes
@@ -2271,6 +2432,57 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
   /requests:
+    get:
+      operationId: listQuoteRequests
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 32b32004057a651c
+          enum:
+          - approved
+          - declined
+          - pending
+        description: |-
+          * `pending` - Pending
+          * `approved` - Approved
+          * `declined` - Declined
+      tags:
+      - requests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQuoteRequestSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: createQuoteRequest
       tags:
@@ -2285,6 +2497,65 @@ paths:
       - bearerToken: []
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestReceipt'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/{id}:
+    get:
+      operationId: getQuoteRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuoteRequestDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: updateQuoteRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionnaireRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -2321,6 +2592,108 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApprovalResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/{id}/decline:
+    post:
+      operationId: declineRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeclineRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestReceipt'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/client-matches:
+    get:
+      operationId: listClientMatches
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - requests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClientMatch'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/overview:
+    get:
+      operationId: getRequestOverview
+      tags:
+      - requests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestOverview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/setup-progress:
+    get:
+      operationId: getSetupProgress
+      tags:
+      - requests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SetupProgress'
           description: ''
         4XX:
           description: The request was refused.
@@ -2886,6 +3259,51 @@ components:
       - name
       - phone
       - role
+    AllergenMatch:
+      type: object
+      properties:
+        allergen:
+          enum:
+          - milk
+          - egg
+          - fish
+          - shellfish
+          - tree_nut
+          - peanut
+          - wheat
+          - soy
+          - sesame
+          - gluten
+          - celery
+          - mustard
+          - lupin
+          - mollusc
+          - sulphite
+          type: string
+          description: |-
+            * `milk` - milk
+            * `egg` - egg
+            * `fish` - fish
+            * `shellfish` - shellfish
+            * `tree_nut` - tree_nut
+            * `peanut` - peanut
+            * `wheat` - wheat
+            * `soy` - soy
+            * `sesame` - sesame
+            * `gluten` - gluten
+            * `celery` - celery
+            * `mustard` - mustard
+            * `lupin` - lupin
+            * `mollusc` - mollusc
+            * `sulphite` - sulphite
+          x-spec-enum-id: 7a9a8204930810fd
+        dishNames:
+          type: array
+          items:
+            type: string
+      required:
+      - allergen
+      - dishNames
     ApprovalRequest:
       type: object
       properties:
@@ -2931,6 +3349,156 @@ components:
       - bankAccountNumber
       - bankCode
       - paymentLinkUrl
+    BookedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - quoted
+          - contracted
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `quoted` - Quoted
+            * `contracted` - Contracted
+            * `confirmed` - Confirmed
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 1b15825e11ecc283
+      required:
+      - id
+      - status
+    BookingDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        requestStatus:
+          enum:
+          - pending
+          - approved
+          - declined
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `declined` - Declined
+          x-spec-enum-id: 32b32004057a651c
+        declineReason:
+          type: string
+        event:
+          allOf:
+          - $ref: '#/components/schemas/BookedEvent'
+          nullable: true
+        title:
+          type: string
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+        packageName:
+          type: string
+        totals:
+          $ref: '#/components/schemas/PriceTotals'
+        endClient:
+          type: string
+        venue:
+          type: string
+        dietary:
+          type: string
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        dishNames:
+          type: array
+          items:
+            type: string
+        clientPageUrl:
+          type: string
+          format: uri
+          nullable: true
+          description: Where the client signs and pays.
+        rsvpUrl:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - clientPageUrl
+      - declineReason
+      - dietary
+      - dishNames
+      - endClient
+      - event
+      - headcount
+      - id
+      - number
+      - packageName
+      - pricePerHead
+      - requestStatus
+      - rsvpUrl
+      - serviceAt
+      - title
+      - totals
+      - venue
+    BookingSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        requestStatus:
+          enum:
+          - pending
+          - approved
+          - declined
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `declined` - Declined
+          x-spec-enum-id: 32b32004057a651c
+        declineReason:
+          type: string
+        event:
+          allOf:
+          - $ref: '#/components/schemas/BookedEvent'
+          nullable: true
+        title:
+          type: string
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+        packageName:
+          type: string
+        totals:
+          $ref: '#/components/schemas/PriceTotals'
+      required:
+      - declineReason
+      - event
+      - headcount
+      - id
+      - number
+      - packageName
+      - requestStatus
+      - serviceAt
+      - title
+      - totals
     Business:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -3245,6 +3813,30 @@ components:
           type: string
       required:
       - url
+    ClientMatch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - contactName
+      - email
+      - id
+      - name
     CodeVerificationRequest:
       type: object
       properties:
@@ -3441,6 +4033,26 @@ components:
       required:
       - name
       - recipeIds
+    CourseOffer:
+      type: object
+      properties:
+        name:
+          type: string
+        isMealChoice:
+          type: boolean
+        selectionCount:
+          type: integer
+          nullable: true
+          description: Null when every dish is served.
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DishOffer'
+      required:
+      - dishes
+      - isMealChoice
+      - name
+      - selectionCount
     CredentialsRequest:
       type: object
       properties:
@@ -3455,6 +4067,15 @@ components:
       required:
       - email
       - password
+    DeclineRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
     DeviceRequest:
       type: object
       properties:
@@ -3549,6 +4170,58 @@ components:
       required:
       - level
       - percent
+    DishOffer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+        allergensVerified:
+          type: boolean
+      required:
+      - allergens
+      - allergensVerified
+      - id
+      - name
     DocumentDetail:
       type: object
       description: Every role reads this, so it has no amount and no email address.
@@ -5092,6 +5765,62 @@ components:
       - readAt
       - targetId
       - title
+    OfferedPackage:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 1000
+        icon:
+          enum:
+          - utensils
+          - martini
+          - sandwich
+          - salad
+          - flame
+          - beef
+          type: string
+          x-spec-enum-id: 643916b10f7a0d3c
+          description: |-
+            Shown without a photo.
+
+            * `utensils` - Utensils
+            * `martini` - Martini
+            * `sandwich` - Sandwich
+            * `salad` - Salad
+            * `flame` - Flame
+            * `beef` - Beef
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
+          nullable: true
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        minGuests:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        published:
+          type: boolean
+      required:
+      - description
+      - icon
+      - id
+      - minGuests
+      - name
+      - photo
+      - pricePerHead
+      - published
     OrderLink:
       type: object
       properties:
@@ -5259,6 +5988,18 @@ components:
           type: boolean
       required:
       - name
+    PackageOffer:
+      type: object
+      properties:
+        package:
+          $ref: '#/components/schemas/OfferedPackage'
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseOffer'
+      required:
+      - courses
+      - package
     PackageReport:
       type: object
       properties:
@@ -5324,6 +6065,19 @@ components:
       - photo
       - pricePerHead
       - published
+    PaginatedBookingSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingSummary'
+      required:
+      - nextCursor
+      - results
     PaginatedDeviceSessionList:
       type: object
       properties:
@@ -5399,6 +6153,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PackageSummary'
+      required:
+      - nextCursor
+      - results
+    PaginatedQuoteRequestSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteRequestSummary'
       required:
       - nextCursor
       - results
@@ -6036,6 +6803,151 @@ components:
           format: decimal
           pattern: ^-?\d+(\.\d+)?$
           nullable: true
+    Prefill:
+      type: object
+      properties:
+        package:
+          allOf:
+          - $ref: '#/components/schemas/OfferedPackage'
+          nullable: true
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrefilledCourse'
+        date:
+          type: string
+          format: date
+          nullable: true
+        serviceTime:
+          type: string
+          format: time
+          nullable: true
+        headcount:
+          type: integer
+          nullable: true
+        dietary:
+          type: string
+        endClient:
+          type: string
+        venue:
+          type: string
+        contactName:
+          type: string
+        contactEmail:
+          type: string
+        contactPhone:
+          type: string
+        language:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        previousPricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: The repeated event's price, if it differs.
+        unavailablePackageName:
+          type: string
+        unavailableDishNames:
+          type: array
+          items:
+            type: string
+      required:
+      - contactEmail
+      - contactName
+      - contactPhone
+      - courses
+      - date
+      - dietary
+      - endClient
+      - headcount
+      - language
+      - package
+      - previousPricePerHead
+      - pricePerHead
+      - serviceTime
+      - unavailableDishNames
+      - unavailablePackageName
+      - venue
+    PrefillSourceRequest:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        leadId:
+          type: string
+          format: uuid
+        requestId:
+          type: string
+          format: uuid
+    PrefilledCourse:
+      type: object
+      properties:
+        name:
+          type: string
+        isMealChoice:
+          type: boolean
+        selectionCount:
+          type: integer
+          nullable: true
+          description: Null when every dish is served.
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DishOffer'
+        recipeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - dishes
+      - isMealChoice
+      - name
+      - recipeIds
+      - selectionCount
     PrepTask:
       type: object
       properties:
@@ -6116,6 +7028,42 @@ components:
           description: The portions made. Defaults to all of them.
       required:
       - done
+    PriceQueryRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: The price that the client saw.
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+      required:
+      - headcount
+      - pricePerHead
+    PriceTotals:
+      type: object
+      properties:
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        gross:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - gross
+      - net
+      - tax
     PricedCharge:
       type: object
       properties:
@@ -6219,6 +7167,103 @@ components:
       - months
       - packages
       - total
+    QuestionnaireRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        packageId:
+          type: string
+          format: uuid
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: The price that the client saw.
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseChoiceRequest'
+          description: Defaults to the first dishes of each of the package's courses.
+          maxItems: 200
+        date:
+          type: string
+          format: date
+        serviceTime:
+          type: string
+          format: time
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        dietary:
+          type: string
+          maxLength: 500
+        endClient:
+          type: string
+          minLength: 1
+          maxLength: 200
+        venue:
+          type: string
+          maxLength: 300
+        contactName:
+          type: string
+          maxLength: 200
+        contactEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        contactPhone:
+          type: string
+          maxLength: 40
+        language:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+      required:
+      - date
+      - endClient
+      - headcount
+      - packageId
+      - serviceTime
     QuestionnaireSubmissionRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -6322,6 +7367,205 @@ components:
       - headcount
       - packageId
       - serviceTime
+    QuoteRequestDetail:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+          maxLength: 20
+        status:
+          enum:
+          - pending
+          - approved
+          - declined
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `declined` - Declined
+          x-spec-enum-id: 32b32004057a651c
+        channel:
+          enum:
+          - order_link
+          - booker
+          - staff
+          type: string
+          description: |-
+            * `order_link` - Order Link
+            * `booker` - Booker
+            * `staff` - Staff
+          x-spec-enum-id: ff2d7a26dda625d9
+        createdAt:
+          type: string
+          format: date-time
+        endClient:
+          type: string
+          maxLength: 200
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        packageName:
+          type: string
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        booker:
+          allOf:
+          - $ref: '#/components/schemas/RequestBooker'
+          nullable: true
+        sourceEventId:
+          type: string
+          format: uuid
+          nullable: true
+        review:
+          $ref: '#/components/schemas/RequestReview'
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: The price that the client saw.
+        venue:
+          type: string
+          maxLength: 300
+        dietary:
+          type: string
+          maxLength: 500
+        contactName:
+          type: string
+          maxLength: 200
+        contactEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        contactPhone:
+          type: string
+          maxLength: 40
+        declineReason:
+          type: string
+          maxLength: 1000
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        suggestedClient:
+          allOf:
+          - $ref: '#/components/schemas/ClientMatch'
+          nullable: true
+      required:
+      - booker
+      - channel
+      - contactEmail
+      - contactName
+      - contactPhone
+      - createdAt
+      - declineReason
+      - dietary
+      - endClient
+      - eventId
+      - headcount
+      - id
+      - number
+      - packageName
+      - pricePerHead
+      - revenue
+      - review
+      - serviceAt
+      - sourceEventId
+      - status
+      - suggestedClient
+      - venue
+    QuoteRequestSummary:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+          maxLength: 20
+        status:
+          enum:
+          - pending
+          - approved
+          - declined
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `declined` - Declined
+          x-spec-enum-id: 32b32004057a651c
+        channel:
+          enum:
+          - order_link
+          - booker
+          - staff
+          type: string
+          description: |-
+            * `order_link` - Order Link
+            * `booker` - Booker
+            * `staff` - Staff
+          x-spec-enum-id: ff2d7a26dda625d9
+        createdAt:
+          type: string
+          format: date-time
+        endClient:
+          type: string
+          maxLength: 200
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        packageName:
+          type: string
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        booker:
+          allOf:
+          - $ref: '#/components/schemas/RequestBooker'
+          nullable: true
+        sourceEventId:
+          type: string
+          format: uuid
+          nullable: true
+        review:
+          allOf:
+          - $ref: '#/components/schemas/RequestReviewSummary'
+          nullable: true
+          description: Null unless the request is pending.
+      required:
+      - booker
+      - channel
+      - createdAt
+      - endClient
+      - headcount
+      - id
+      - number
+      - packageName
+      - revenue
+      - review
+      - serviceAt
+      - sourceEventId
+      - status
     QuotedTax:
       type: object
       properties:
@@ -6873,6 +8117,37 @@ components:
       - revenue
       - supplies
       - suppliesPercent
+    RequestBooker:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        company:
+          type: string
+          description: A booker's agency, employer or venue.
+          maxLength: 200
+      required:
+      - company
+      - name
+    RequestOverview:
+      type: object
+      properties:
+        pendingCount:
+          type: integer
+        approvedCount:
+          type: integer
+        declinedCount:
+          type: integer
+        pendingValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - approvedCount
+      - declinedCount
+      - pendingCount
+      - pendingValue
     RequestReceipt:
       type: object
       properties:
@@ -6897,6 +8172,84 @@ components:
       - id
       - number
       - status
+    RequestReview:
+      type: object
+      properties:
+        marginPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        hasCostHistory:
+          type: boolean
+          description: False when the margin is after food only.
+        isCostIncomplete:
+          type: boolean
+        allergenMatches:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllergenMatch'
+        sameDayEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/SameDayEvent'
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestedDish'
+        draftProfit:
+          $ref: '#/components/schemas/ProfitAndLoss'
+      required:
+      - allergenMatches
+      - dishes
+      - draftProfit
+      - hasCostHistory
+      - isCostIncomplete
+      - marginPercent
+      - sameDayEvents
+    RequestReviewSummary:
+      type: object
+      properties:
+        marginPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        hasCostHistory:
+          type: boolean
+          description: False when the margin is after food only.
+        isCostIncomplete:
+          type: boolean
+        allergenMatches:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllergenMatch'
+        sameDayEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/SameDayEvent'
+      required:
+      - allergenMatches
+      - hasCostHistory
+      - isCostIncomplete
+      - marginPercent
+      - sameDayEvents
+    RequestedDish:
+      type: object
+      properties:
+        name:
+          type: string
+        isMealChoice:
+          type: boolean
+        portions:
+          type: integer
+        allergensVerified:
+          type: boolean
+      required:
+      - allergensVerified
+      - isMealChoice
+      - name
+      - portions
     Roster:
       type: object
       properties:
@@ -6916,6 +8269,17 @@ components:
       - shifts
       - totalCost
       - totalHours
+    SameDayEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - id
+      - title
     ServedDish:
       type: object
       properties:
@@ -6971,6 +8335,19 @@ components:
       - recipeId
       - station
       - undecidedCount
+    SetupProgress:
+      type: object
+      properties:
+        hasIngredient:
+          type: boolean
+        hasRecipe:
+          type: boolean
+        hasPublishedPackage:
+          type: boolean
+      required:
+      - hasIngredient
+      - hasPublishedPackage
+      - hasRecipe
     Shift:
       type: object
       properties:

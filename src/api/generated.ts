@@ -2,6 +2,7 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "account",
   "auth",
+  "bookings",
   "business",
   "countries",
   "currencies",
@@ -18,6 +19,7 @@ export const addTagTypes = [
   "order-link",
   "packages",
   "prep-tasks",
+  "questionnaire",
   "recipes",
   "reports",
   "requests",
@@ -85,6 +87,28 @@ const injectedRtkApi = api
           body: queryArg.codeVerificationRequest,
         }),
         invalidatesTags: ["auth"],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["bookings"],
+      }),
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: (queryArg) => ({ url: `/bookings/${queryArg.id}` }),
+        providesTags: ["bookings"],
+      }),
+      listPastClientNames: build.query<
+        ListPastClientNamesApiResponse,
+        ListPastClientNamesApiArg
+      >({
+        query: () => ({ url: `/bookings/client-names` }),
+        providesTags: ["bookings"],
       }),
       getBusiness: build.query<GetBusinessApiResponse, GetBusinessApiArg>({
         query: () => ({ url: `/business` }),
@@ -672,6 +696,35 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["prep-tasks"],
       }),
+      previewAnswers: build.query<
+        PreviewAnswersApiResponse,
+        PreviewAnswersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/questionnaire/answers-preview`,
+          method: "POST",
+          body: queryArg.prefillSourceRequest,
+        }),
+        providesTags: ["questionnaire"],
+      }),
+      listPackageOffers: build.query<
+        ListPackageOffersApiResponse,
+        ListPackageOffersApiArg
+      >({
+        query: () => ({ url: `/questionnaire/packages` }),
+        providesTags: ["questionnaire"],
+      }),
+      previewRequestTotal: build.query<
+        PreviewRequestTotalApiResponse,
+        PreviewRequestTotalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/questionnaire/total-preview`,
+          method: "POST",
+          body: queryArg.priceQueryRequest,
+        }),
+        providesTags: ["questionnaire"],
+      }),
       listRecipes: build.query<ListRecipesApiResponse, ListRecipesApiArg>({
         query: (queryArg) => ({
           url: `/recipes`,
@@ -752,6 +805,21 @@ const injectedRtkApi = api
         }),
         providesTags: ["reports"],
       }),
+      listQuoteRequests: build.query<
+        ListQuoteRequestsApiResponse,
+        ListQuoteRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["requests"],
+      }),
       createQuoteRequest: build.mutation<
         CreateQuoteRequestApiResponse,
         CreateQuoteRequestApiArg
@@ -760,6 +828,24 @@ const injectedRtkApi = api
           url: `/requests`,
           method: "POST",
           body: queryArg.questionnaireSubmissionRequest,
+        }),
+        invalidatesTags: ["requests"],
+      }),
+      getQuoteRequest: build.query<
+        GetQuoteRequestApiResponse,
+        GetQuoteRequestApiArg
+      >({
+        query: (queryArg) => ({ url: `/requests/${queryArg.id}` }),
+        providesTags: ["requests"],
+      }),
+      updateQuoteRequest: build.mutation<
+        UpdateQuoteRequestApiResponse,
+        UpdateQuoteRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.questionnaireRequest,
         }),
         invalidatesTags: ["requests"],
       }),
@@ -773,6 +859,43 @@ const injectedRtkApi = api
           body: queryArg.approvalRequest,
         }),
         invalidatesTags: ["requests"],
+      }),
+      declineRequest: build.mutation<
+        DeclineRequestApiResponse,
+        DeclineRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${queryArg.id}/decline`,
+          method: "POST",
+          body: queryArg.declineRequest,
+        }),
+        invalidatesTags: ["requests"],
+      }),
+      listClientMatches: build.query<
+        ListClientMatchesApiResponse,
+        ListClientMatchesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/client-matches`,
+          params: {
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["requests"],
+      }),
+      getRequestOverview: build.query<
+        GetRequestOverviewApiResponse,
+        GetRequestOverviewApiArg
+      >({
+        query: () => ({ url: `/requests/overview` }),
+        providesTags: ["requests"],
+      }),
+      getSetupProgress: build.query<
+        GetSetupProgressApiResponse,
+        GetSetupProgressApiArg
+      >({
+        query: () => ({ url: `/requests/setup-progress` }),
+        providesTags: ["requests"],
       }),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: (queryArg) => ({
@@ -964,6 +1087,22 @@ export type VerifyCodeApiResponse = /** status 200  */ SignInResult;
 export type VerifyCodeApiArg = {
   codeVerificationRequest: CodeVerificationRequest;
 };
+export type ListBookingsApiResponse =
+  /** status 200  */ PaginatedBookingSummaryList;
+export type ListBookingsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+};
+export type GetBookingApiResponse = /** status 200  */ BookingDetail;
+export type GetBookingApiArg = {
+  id: string;
+};
+export type ListPastClientNamesApiResponse = /** status 200  */ string[];
+export type ListPastClientNamesApiArg = void;
 export type GetBusinessApiResponse = /** status 200  */ Business;
 export type GetBusinessApiArg = void;
 export type UpdateBusinessApiResponse = /** status 200  */ Business;
@@ -1295,6 +1434,16 @@ export type SetPrepTaskDurationApiArg = {
   id: string;
   prepTaskDurationRequest: PrepTaskDurationRequest;
 };
+export type PreviewAnswersApiResponse = /** status 200  */ Prefill;
+export type PreviewAnswersApiArg = {
+  prefillSourceRequest: PrefillSourceRequest;
+};
+export type ListPackageOffersApiResponse = /** status 200  */ PackageOffer[];
+export type ListPackageOffersApiArg = void;
+export type PreviewRequestTotalApiResponse = /** status 200  */ PriceTotals;
+export type PreviewRequestTotalApiArg = {
+  priceQueryRequest: PriceQueryRequest;
+};
 export type ListRecipesApiResponse =
   /** status 200  */ PaginatedRecipeSummaryList;
 export type ListRecipesApiArg = {
@@ -1343,15 +1492,51 @@ export type GetProfitReportApiArg = {
   isCompletedOnly?: boolean;
   year: number;
 };
+export type ListQuoteRequestsApiResponse =
+  /** status 200  */ PaginatedQuoteRequestSummaryList;
+export type ListQuoteRequestsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+  /** * `pending` - Pending
+   * `approved` - Approved
+   * `declined` - Declined */
+  status?: "approved" | "declined" | "pending";
+};
 export type CreateQuoteRequestApiResponse = /** status 201  */ RequestReceipt;
 export type CreateQuoteRequestApiArg = {
   questionnaireSubmissionRequest: QuestionnaireSubmissionRequest;
+};
+export type GetQuoteRequestApiResponse = /** status 200  */ QuoteRequestDetail;
+export type GetQuoteRequestApiArg = {
+  id: string;
+};
+export type UpdateQuoteRequestApiResponse = /** status 200  */ RequestReceipt;
+export type UpdateQuoteRequestApiArg = {
+  id: string;
+  questionnaireRequest: QuestionnaireRequest;
 };
 export type ApproveRequestApiResponse = /** status 200  */ ApprovalResult;
 export type ApproveRequestApiArg = {
   id: string;
   approvalRequest: ApprovalRequest;
 };
+export type DeclineRequestApiResponse = /** status 200  */ RequestReceipt;
+export type DeclineRequestApiArg = {
+  id: string;
+  declineRequest: DeclineRequest;
+};
+export type ListClientMatchesApiResponse = /** status 200  */ ClientMatch[];
+export type ListClientMatchesApiArg = {
+  search?: string;
+};
+export type GetRequestOverviewApiResponse = /** status 200  */ RequestOverview;
+export type GetRequestOverviewApiArg = void;
+export type GetSetupProgressApiResponse = /** status 200  */ SetupProgress;
+export type GetSetupProgressApiArg = void;
 export type ListShiftsApiResponse = /** status 200  */ PaginatedShiftList;
 export type ListShiftsApiArg = {
   /** The pagination cursor value. */
@@ -1577,6 +1762,64 @@ export type CodeVerificationRequest = {
   challengeId: string;
   code: string;
   device: DeviceRequest;
+};
+export type BookedEvent = {
+  id: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+};
+export type PriceTotals = {
+  net: string;
+  tax: string;
+  gross: string;
+};
+export type BookingSummary = {
+  id: string;
+  number: string;
+  /** * `pending` - Pending
+   * `approved` - Approved
+   * `declined` - Declined */
+  requestStatus: "pending" | "approved" | "declined";
+  declineReason: string;
+  event: BookedEvent | null;
+  title: string;
+  serviceAt: string;
+  headcount: number;
+  packageName: string;
+  totals: PriceTotals;
+};
+export type PaginatedBookingSummaryList = {
+  nextCursor: string | null;
+  results: BookingSummary[];
+};
+export type BookingDetail = {
+  id: string;
+  number: string;
+  /** * `pending` - Pending
+   * `approved` - Approved
+   * `declined` - Declined */
+  requestStatus: "pending" | "approved" | "declined";
+  declineReason: string;
+  event: BookedEvent | null;
+  title: string;
+  serviceAt: string;
+  headcount: number;
+  packageName: string;
+  totals: PriceTotals;
+  endClient: string;
+  venue: string;
+  dietary: string;
+  pricePerHead: string;
+  dishNames: string[];
+  /** Where the client signs and pays. */
+  clientPageUrl: string | null;
+  rsvpUrl: string | null;
 };
 export type BusinessLogo = {
   id: string;
@@ -2642,6 +2885,128 @@ export type PrepTaskTickRequest = {
 export type PrepTaskDurationRequest = {
   durationMin: number;
 };
+export type OfferedPackage = {
+  id: string;
+  name: string;
+  description: string;
+  /** Shown without a photo.
+    
+    * `utensils` - Utensils
+    * `martini` - Martini
+    * `sandwich` - Sandwich
+    * `salad` - Salad
+    * `flame` - Flame
+    * `beef` - Beef */
+  icon: "utensils" | "martini" | "sandwich" | "salad" | "flame" | "beef";
+  photo: MediaFile | null;
+  pricePerHead: string;
+  minGuests: number;
+  published: boolean;
+};
+export type DishOffer = {
+  id: string;
+  name: string;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+};
+export type PrefilledCourse = {
+  name: string;
+  isMealChoice: boolean;
+  /** Null when every dish is served. */
+  selectionCount: number | null;
+  dishes: DishOffer[];
+  recipeIds: string[];
+};
+export type Prefill = {
+  package: OfferedPackage | null;
+  pricePerHead: string | null;
+  courses: PrefilledCourse[];
+  date: string | null;
+  serviceTime: string | null;
+  headcount: number | null;
+  dietary: string;
+  endClient: string;
+  venue: string;
+  contactName: string;
+  contactEmail: string;
+  contactPhone: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  language:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  /** The repeated event's price, if it differs. */
+  previousPricePerHead: string | null;
+  unavailablePackageName: string;
+  unavailableDishNames: string[];
+};
+export type PrefillSourceRequest = {
+  eventId?: string;
+  leadId?: string;
+  requestId?: string;
+};
+export type CourseOffer = {
+  name: string;
+  isMealChoice: boolean;
+  /** Null when every dish is served. */
+  selectionCount: number | null;
+  dishes: DishOffer[];
+};
+export type PackageOffer = {
+  package: OfferedPackage;
+  courses: CourseOffer[];
+};
+export type PriceQueryRequest = {
+  /** The price that the client saw. */
+  pricePerHead: string;
+  headcount: number;
+};
 export type PaginatedRecipeSummaryList = {
   nextCursor: string | null;
   results: RecipeSummary[];
@@ -2823,6 +3188,83 @@ export type ProfitReport = {
   packages: PackageReport[];
   incompleteDishNames: string[];
 };
+export type RequestBooker = {
+  name: string;
+  /** A booker's agency, employer or venue. */
+  company: string;
+};
+export type AllergenMatch = {
+  /** * `milk` - milk
+   * `egg` - egg
+   * `fish` - fish
+   * `shellfish` - shellfish
+   * `tree_nut` - tree_nut
+   * `peanut` - peanut
+   * `wheat` - wheat
+   * `soy` - soy
+   * `sesame` - sesame
+   * `gluten` - gluten
+   * `celery` - celery
+   * `mustard` - mustard
+   * `lupin` - lupin
+   * `mollusc` - mollusc
+   * `sulphite` - sulphite */
+  allergen:
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite";
+  dishNames: string[];
+};
+export type SameDayEvent = {
+  id: string;
+  title: string;
+};
+export type RequestReviewSummary = {
+  marginPercent: string | null;
+  /** False when the margin is after food only. */
+  hasCostHistory: boolean;
+  isCostIncomplete: boolean;
+  allergenMatches: AllergenMatch[];
+  sameDayEvents: SameDayEvent[];
+};
+export type QuoteRequestSummary = {
+  id: string;
+  number: string;
+  /** * `pending` - Pending
+   * `approved` - Approved
+   * `declined` - Declined */
+  status: "pending" | "approved" | "declined";
+  /** * `order_link` - Order Link
+   * `booker` - Booker
+   * `staff` - Staff */
+  channel: "order_link" | "booker" | "staff";
+  createdAt: string;
+  endClient: string;
+  serviceAt: string;
+  headcount: number;
+  packageName: string;
+  revenue: string;
+  booker: RequestBooker | null;
+  sourceEventId: string | null;
+  /** Null unless the request is pending. */
+  review: RequestReviewSummary | null;
+};
+export type PaginatedQuoteRequestSummaryList = {
+  nextCursor: string | null;
+  results: QuoteRequestSummary[];
+};
 export type RequestReceipt = {
   id: string;
   number: string;
@@ -2889,6 +3331,110 @@ export type QuestionnaireSubmissionRequest = {
   leadId?: string;
   sourceEventId?: string;
 };
+export type RequestedDish = {
+  name: string;
+  isMealChoice: boolean;
+  portions: number;
+  allergensVerified: boolean;
+};
+export type RequestReview = {
+  marginPercent: string | null;
+  /** False when the margin is after food only. */
+  hasCostHistory: boolean;
+  isCostIncomplete: boolean;
+  allergenMatches: AllergenMatch[];
+  sameDayEvents: SameDayEvent[];
+  dishes: RequestedDish[];
+  draftProfit: ProfitAndLoss;
+};
+export type ClientMatch = {
+  id: string;
+  name: string;
+  contactName: string;
+  email: string;
+};
+export type QuoteRequestDetail = {
+  id: string;
+  number: string;
+  /** * `pending` - Pending
+   * `approved` - Approved
+   * `declined` - Declined */
+  status: "pending" | "approved" | "declined";
+  /** * `order_link` - Order Link
+   * `booker` - Booker
+   * `staff` - Staff */
+  channel: "order_link" | "booker" | "staff";
+  createdAt: string;
+  endClient: string;
+  serviceAt: string;
+  headcount: number;
+  packageName: string;
+  revenue: string;
+  booker: RequestBooker | null;
+  sourceEventId: string | null;
+  review: RequestReview;
+  /** The price that the client saw. */
+  pricePerHead: string;
+  venue: string;
+  dietary: string;
+  contactName: string;
+  contactEmail: string;
+  contactPhone: string;
+  declineReason: string;
+  eventId: string | null;
+  suggestedClient: ClientMatch | null;
+};
+export type QuestionnaireRequest = {
+  packageId: string;
+  /** The price that the client saw. */
+  pricePerHead?: string;
+  /** Defaults to the first dishes of each of the package's courses. */
+  courses?: CourseChoiceRequest[];
+  date: string;
+  serviceTime: string;
+  headcount: number;
+  dietary?: string;
+  endClient: string;
+  venue?: string;
+  contactName?: string;
+  contactEmail?: string;
+  contactPhone?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  language?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+};
 export type ApprovalResult = {
   eventId: string;
 };
@@ -2896,6 +3442,20 @@ export type ApprovalRequest = {
   /** Null creates a client named after the request's end client. */
   clientId?: string | null;
   title?: string;
+};
+export type DeclineRequest = {
+  reason: string;
+};
+export type RequestOverview = {
+  pendingCount: number;
+  approvedCount: number;
+  declinedCount: number;
+  pendingValue: string;
+};
+export type SetupProgress = {
+  hasIngredient: boolean;
+  hasRecipe: boolean;
+  hasPublishedPackage: boolean;
 };
 export type Shift = {
   id: string;
@@ -3119,6 +3679,9 @@ export const {
   useRefreshTokensMutation,
   useResendCodeMutation,
   useVerifyCodeMutation,
+  useListBookingsQuery,
+  useGetBookingQuery,
+  useListPastClientNamesQuery,
   useGetBusinessQuery,
   useUpdateBusinessMutation,
   useGetBankDetailsQuery,
@@ -3183,6 +3746,9 @@ export const {
   useListPrepTasksQuery,
   useUpdatePrepTaskMutation,
   useSetPrepTaskDurationMutation,
+  usePreviewAnswersQuery,
+  useListPackageOffersQuery,
+  usePreviewRequestTotalQuery,
   useListRecipesQuery,
   useCreateRecipeMutation,
   useGetRecipeQuery,
@@ -3191,8 +3757,15 @@ export const {
   useDuplicateRecipeMutation,
   usePreviewRecipeCostQuery,
   useGetProfitReportQuery,
+  useListQuoteRequestsQuery,
   useCreateQuoteRequestMutation,
+  useGetQuoteRequestQuery,
+  useUpdateQuoteRequestMutation,
   useApproveRequestMutation,
+  useDeclineRequestMutation,
+  useListClientMatchesQuery,
+  useGetRequestOverviewQuery,
+  useGetSetupProgressQuery,
   useListShiftsQuery,
   useCreateShiftMutation,
   useUpdateShiftMutation,
