@@ -1060,6 +1060,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/beo/pdf:
+    get:
+      operationId: downloadBeo
+      description: The banquet event order from current data, in the caller's language.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/briefing:
+    get:
+      operationId: getEventBriefing
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventBriefing'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/cancel:
     post:
       operationId: cancelEvent
@@ -1338,6 +1394,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EventRoster'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/run-sheet/pdf:
+    get:
+      operationId: downloadRunSheet
+      description: The run sheet from current data, in the caller's language.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/run-sheet/starter-items:
+    post:
+      operationId: addRunSheetStarterItems
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/briefings:
+    get:
+      operationId: listEventBriefings
+      description: The events that are served, prepared for or worked by the caller
+        in the next seven days.
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/EventBriefing'
           description: ''
         4XX:
           description: The request was refused.
@@ -2014,6 +2146,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /prep-sheet/email:
+    post:
+      operationId: emailPrepSheet
+      description: Queue an email to each user with the prep sheet of the next seven
+        days and its calendar file.
+      tags:
+      - prep-sheet
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrepSheetEmailRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /prep-sheet/pdf:
+    get:
+      operationId: downloadPrepSheet
+      tags:
+      - prep-sheet
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /prep-tasks:
     get:
       operationId: listPrepTasks
@@ -2098,6 +2275,57 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PrepTask'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /prep-tasks/{id}/recipe:
+    get:
+      operationId: getScaledRecipe
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prep-tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScaledRecipe'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /prep-tasks/recipes:
+    get:
+      operationId: listScaledRecipes
+      description: The recipe of every listed task, so that the app can store the
+        week for offline use in one request.
+      tags:
+      - prep-tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ScaledRecipe'
           description: ''
         4XX:
           description: The request was refused.
@@ -2695,6 +2923,86 @@ paths:
               schema:
                 $ref: '#/components/schemas/SetupProgress'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /run-sheet-items:
+    post:
+      operationId: createRunSheetItem
+      tags:
+      - run-sheet-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRunSheetItemRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RunSheetItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /run-sheet-items/{id}:
+    patch:
+      operationId: updateRunSheetItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - run-sheet-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRunSheetItemRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RunSheetItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteRunSheetItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - run-sheet-items
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -4122,6 +4430,119 @@ components:
       - isCurrent
       - operatingSystem
       - refreshedAt
+    DietaryAlert:
+      type: object
+      properties:
+        guestId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the client’s note.
+        guestName:
+          type: string
+        note:
+          type: string
+        severity:
+          enum:
+          - own_meal
+          - menu
+          - review
+          type: string
+          description: |-
+            * `own_meal` - own_meal
+            * `menu` - menu
+            * `review` - review
+          x-spec-enum-id: 05c815cc6f62c255
+        mentionedAllergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+          description: The mentioned allergens that are on the menu.
+        dishNames:
+          type: array
+          items:
+            type: string
+        mealName:
+          type: string
+      required:
+      - allergens
+      - dishNames
+      - guestId
+      - guestName
+      - mealName
+      - mentionedAllergens
+      - note
+      - severity
     DishCost:
       type: object
       properties:
@@ -4553,6 +4974,86 @@ components:
       - newValue
       - oldValue
       - userName
+    EventBriefing:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/EventReference'
+        headcount:
+          type: integer
+        packageName:
+          type: string
+        locationName:
+          type: string
+        dietaryNotes:
+          type: string
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/KitchenDish'
+        runSheetItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/RunSheetItem'
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/DietaryAlert'
+          description: The first 30 of `noteCount`.
+        noteCount:
+          type: integer
+        matchCount:
+          type: integer
+          description: Notes that mention an allergen on the menu.
+        matchedAllergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+      required:
+      - alerts
+      - dietaryNotes
+      - dishes
+      - event
+      - headcount
+      - locationName
+      - matchCount
+      - matchedAllergens
+      - noteCount
+      - packageName
+      - runSheetItems
     EventCancellationRequest:
       type: object
       properties:
@@ -5425,22 +5926,22 @@ components:
             - sulphite
             type: string
             description: |-
-              * `milk` - Milk
-              * `egg` - Eggs
-              * `fish` - Fish
-              * `shellfish` - Shellfish
-              * `tree_nut` - Tree nuts
-              * `peanut` - Peanuts
-              * `wheat` - Wheat
-              * `soy` - Soy
-              * `sesame` - Sesame
-              * `gluten` - Gluten
-              * `celery` - Celery
-              * `mustard` - Mustard
-              * `lupin` - Lupin
-              * `mollusc` - Molluscs
-              * `sulphite` - Sulphites
-            x-spec-enum-id: 47a2c240849f40b3
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
         allergensVerified:
           type: boolean
       required:
@@ -5667,6 +6168,27 @@ components:
       required:
       - eventId
       - recipeId
+    NewRunSheetItemRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        offsetMin:
+          type: integer
+          maximum: 2880
+          minimum: -2880
+          description: Minutes after the service time. Negative before it.
+        eventId:
+          type: string
+          format: uuid
+      required:
+      - eventId
+      - offsetMin
+      - title
     NewSupplyCost:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -6717,6 +7239,20 @@ components:
           nullable: true
         isArchived:
           type: boolean
+    PatchedRunSheetItemRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        offsetMin:
+          type: integer
+          maximum: 2880
+          minimum: -2880
+          description: Minutes after the service time. Negative before it.
     PatchedSupplyCostRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -6948,6 +7484,17 @@ components:
       - name
       - recipeIds
       - selectionCount
+    PrepSheetEmailRequest:
+      type: object
+      properties:
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - userIds
     PrepTask:
       type: object
       properties:
@@ -8269,6 +8816,30 @@ components:
       - shifts
       - totalCost
       - totalHours
+    RunSheetItem:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        offsetMin:
+          type: integer
+          maximum: 2880
+          minimum: -2880
+          description: Minutes after the service time. Negative before it.
+        startAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - offsetMin
+      - startAt
+      - title
     SameDayEvent:
       type: object
       properties:
@@ -8280,6 +8851,111 @@ components:
       required:
       - id
       - title
+    ScaledLine:
+      type: object
+      properties:
+        name:
+          type: string
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+        allergensVerified:
+          type: boolean
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+      required:
+      - allergens
+      - allergensVerified
+      - name
+      - qty
+      - unit
+    ScaledRecipe:
+      type: object
+      properties:
+        taskId:
+          type: string
+          format: uuid
+        event:
+          $ref: '#/components/schemas/EventReference'
+        dish:
+          $ref: '#/components/schemas/KitchenDish'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScaledLine'
+        method:
+          type: string
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/DietaryAlert'
+          description: The first 20 of `matchCount`.
+        matchCount:
+          type: integer
+          description: Notes that mention an allergen of this dish.
+        noteCount:
+          type: integer
+          description: All dietary notes of the event.
+      required:
+      - alerts
+      - dish
+      - event
+      - lines
+      - matchCount
+      - method
+      - noteCount
+      - taskId
     ServedDish:
       type: object
       properties:

@@ -18,11 +18,13 @@ export const addTagTypes = [
   "notifications",
   "order-link",
   "packages",
+  "prep-sheet",
   "prep-tasks",
   "questionnaire",
   "recipes",
   "reports",
   "requests",
+  "run-sheet-items",
   "shifts",
   "supply-costs",
   "team-members",
@@ -368,6 +370,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["events"],
       }),
+      downloadBeo: build.query<DownloadBeoApiResponse, DownloadBeoApiArg>({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/beo/pdf` }),
+        providesTags: ["events"],
+      }),
+      getEventBriefing: build.query<
+        GetEventBriefingApiResponse,
+        GetEventBriefingApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/briefing` }),
+        providesTags: ["events"],
+      }),
       cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${queryArg.id}/cancel`,
@@ -447,6 +460,30 @@ const injectedRtkApi = api
         GetEventRosterApiArg
       >({
         query: (queryArg) => ({ url: `/events/${queryArg.id}/roster` }),
+        providesTags: ["events"],
+      }),
+      downloadRunSheet: build.query<
+        DownloadRunSheetApiResponse,
+        DownloadRunSheetApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/run-sheet/pdf` }),
+        providesTags: ["events"],
+      }),
+      addRunSheetStarterItems: build.mutation<
+        AddRunSheetStarterItemsApiResponse,
+        AddRunSheetStarterItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/run-sheet/starter-items`,
+          method: "POST",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      listEventBriefings: build.query<
+        ListEventBriefingsApiResponse,
+        ListEventBriefingsApiArg
+      >({
+        query: () => ({ url: `/events/briefings` }),
         providesTags: ["events"],
       }),
       listCalendarDays: build.query<
@@ -668,6 +705,24 @@ const injectedRtkApi = api
         }),
         providesTags: ["packages"],
       }),
+      emailPrepSheet: build.mutation<
+        EmailPrepSheetApiResponse,
+        EmailPrepSheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/prep-sheet/email`,
+          method: "POST",
+          body: queryArg.prepSheetEmailRequest,
+        }),
+        invalidatesTags: ["prep-sheet"],
+      }),
+      downloadPrepSheet: build.query<
+        DownloadPrepSheetApiResponse,
+        DownloadPrepSheetApiArg
+      >({
+        query: () => ({ url: `/prep-sheet/pdf` }),
+        providesTags: ["prep-sheet"],
+      }),
       listPrepTasks: build.query<ListPrepTasksApiResponse, ListPrepTasksApiArg>(
         {
           query: () => ({ url: `/prep-tasks` }),
@@ -695,6 +750,20 @@ const injectedRtkApi = api
           body: queryArg.prepTaskDurationRequest,
         }),
         invalidatesTags: ["prep-tasks"],
+      }),
+      getScaledRecipe: build.query<
+        GetScaledRecipeApiResponse,
+        GetScaledRecipeApiArg
+      >({
+        query: (queryArg) => ({ url: `/prep-tasks/${queryArg.id}/recipe` }),
+        providesTags: ["prep-tasks"],
+      }),
+      listScaledRecipes: build.query<
+        ListScaledRecipesApiResponse,
+        ListScaledRecipesApiArg
+      >({
+        query: () => ({ url: `/prep-tasks/recipes` }),
+        providesTags: ["prep-tasks"],
       }),
       previewAnswers: build.query<
         PreviewAnswersApiResponse,
@@ -896,6 +965,38 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/requests/setup-progress` }),
         providesTags: ["requests"],
+      }),
+      createRunSheetItem: build.mutation<
+        CreateRunSheetItemApiResponse,
+        CreateRunSheetItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/run-sheet-items`,
+          method: "POST",
+          body: queryArg.newRunSheetItemRequest,
+        }),
+        invalidatesTags: ["run-sheet-items"],
+      }),
+      updateRunSheetItem: build.mutation<
+        UpdateRunSheetItemApiResponse,
+        UpdateRunSheetItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/run-sheet-items/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedRunSheetItemRequest,
+        }),
+        invalidatesTags: ["run-sheet-items"],
+      }),
+      deleteRunSheetItem: build.mutation<
+        DeleteRunSheetItemApiResponse,
+        DeleteRunSheetItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/run-sheet-items/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["run-sheet-items"],
       }),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: (queryArg) => ({
@@ -1240,6 +1341,14 @@ export type UpdateEventApiArg = {
   id: string;
   patchedEventChangesRequest: PatchedEventChangesRequest;
 };
+export type DownloadBeoApiResponse = /** status 200  */ Blob;
+export type DownloadBeoApiArg = {
+  id: string;
+};
+export type GetEventBriefingApiResponse = /** status 200  */ EventBriefing;
+export type GetEventBriefingApiArg = {
+  id: string;
+};
 export type CancelEventApiResponse = /** status 200  */ EventOutline;
 export type CancelEventApiArg = {
   id: string;
@@ -1283,6 +1392,16 @@ export type GetEventRosterApiResponse = /** status 200  */ EventRoster;
 export type GetEventRosterApiArg = {
   id: string;
 };
+export type DownloadRunSheetApiResponse = /** status 200  */ Blob;
+export type DownloadRunSheetApiArg = {
+  id: string;
+};
+export type AddRunSheetStarterItemsApiResponse = unknown;
+export type AddRunSheetStarterItemsApiArg = {
+  id: string;
+};
+export type ListEventBriefingsApiResponse = /** status 200  */ EventBriefing[];
+export type ListEventBriefingsApiArg = void;
 export type ListCalendarDaysApiResponse = /** status 200  */ CalendarDay[];
 export type ListCalendarDaysApiArg = {
   dateFrom: string;
@@ -1422,6 +1541,12 @@ export type PreviewPackageCostApiResponse = /** status 200  */ PackageCost;
 export type PreviewPackageCostApiArg = {
   packageCostInputRequest: PackageCostInputRequest;
 };
+export type EmailPrepSheetApiResponse = unknown;
+export type EmailPrepSheetApiArg = {
+  prepSheetEmailRequest: PrepSheetEmailRequest;
+};
+export type DownloadPrepSheetApiResponse = /** status 200  */ Blob;
+export type DownloadPrepSheetApiArg = void;
 export type ListPrepTasksApiResponse = /** status 200  */ PrepTask[];
 export type ListPrepTasksApiArg = void;
 export type UpdatePrepTaskApiResponse = /** status 200  */ PrepTask;
@@ -1434,6 +1559,12 @@ export type SetPrepTaskDurationApiArg = {
   id: string;
   prepTaskDurationRequest: PrepTaskDurationRequest;
 };
+export type GetScaledRecipeApiResponse = /** status 200  */ ScaledRecipe;
+export type GetScaledRecipeApiArg = {
+  id: string;
+};
+export type ListScaledRecipesApiResponse = /** status 200  */ ScaledRecipe[];
+export type ListScaledRecipesApiArg = void;
 export type PreviewAnswersApiResponse = /** status 200  */ Prefill;
 export type PreviewAnswersApiArg = {
   prefillSourceRequest: PrefillSourceRequest;
@@ -1537,6 +1668,19 @@ export type GetRequestOverviewApiResponse = /** status 200  */ RequestOverview;
 export type GetRequestOverviewApiArg = void;
 export type GetSetupProgressApiResponse = /** status 200  */ SetupProgress;
 export type GetSetupProgressApiArg = void;
+export type CreateRunSheetItemApiResponse = /** status 201  */ RunSheetItem;
+export type CreateRunSheetItemApiArg = {
+  newRunSheetItemRequest: NewRunSheetItemRequest;
+};
+export type UpdateRunSheetItemApiResponse = /** status 200  */ RunSheetItem;
+export type UpdateRunSheetItemApiArg = {
+  id: string;
+  patchedRunSheetItemRequest: PatchedRunSheetItemRequest;
+};
+export type DeleteRunSheetItemApiResponse = unknown;
+export type DeleteRunSheetItemApiArg = {
+  id: string;
+};
 export type ListShiftsApiResponse = /** status 200  */ PaginatedShiftList;
 export type ListShiftsApiArg = {
   /** The pagination cursor value. */
@@ -2340,6 +2484,138 @@ export type PatchedEventChangesRequest = {
   contactEmail?: string;
   contactPhone?: string;
 };
+export type EventReference = {
+  id: string;
+  title: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+  serviceAt: string;
+  venue: string;
+};
+export type KitchenDish = {
+  recipeId: string;
+  name: string;
+  courseName: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  portions: number;
+  chosenCount: number;
+  undecidedCount: number;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+};
+export type RunSheetItem = {
+  id: string;
+  title: string;
+  /** Minutes after the service time. Negative before it. */
+  offsetMin: number;
+  startAt: string;
+};
+export type DietaryAlert = {
+  /** Null for the client’s note. */
+  guestId: string | null;
+  guestName: string;
+  note: string;
+  /** * `own_meal` - own_meal
+   * `menu` - menu
+   * `review` - review */
+  severity: "own_meal" | "menu" | "review";
+  mentionedAllergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  /** The mentioned allergens that are on the menu. */
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  dishNames: string[];
+  mealName: string;
+};
+export type EventBriefing = {
+  event: EventReference;
+  headcount: number;
+  packageName: string;
+  locationName: string;
+  dietaryNotes: string;
+  dishes: KitchenDish[];
+  runSheetItems: RunSheetItem[];
+  /** The first 30 of `noteCount`. */
+  alerts: DietaryAlert[];
+  noteCount: number;
+  /** Notes that mention an allergen on the menu. */
+  matchCount: number;
+  matchedAllergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+};
 export type EventCancellationRequest = {
   reason: string;
 };
@@ -2455,20 +2731,6 @@ export type EventProfit = {
   shiftCount: number;
   shiftHours: string;
   supplyCosts: SupplyCost[];
-};
-export type EventReference = {
-  id: string;
-  title: string;
-  /** * `draft` - Draft
-   * `quoted` - Quoted
-   * `contracted` - Contracted
-   * `confirmed` - Confirmed
-   * `completed` - Completed
-   * `cancelled` - Cancelled */
-  status:
-    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
-  serviceAt: string;
-  venue: string;
 };
 export type CostedShift = {
   id: string;
@@ -2823,38 +3085,8 @@ export type PackageCostInputRequest = {
   pricePerHead?: string;
   courses: CourseDraftRequest[];
 };
-export type KitchenDish = {
-  recipeId: string;
-  name: string;
-  courseName: string;
-  /** * `cold` - Cold
-   * `hot` - Hot
-   * `pastry` - Pastry
-   * `bakery` - Bakery
-   * `butchery` - Butchery
-   * `other` - Other */
-  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
-  portions: number;
-  chosenCount: number;
-  undecidedCount: number;
-  allergens: (
-    | "milk"
-    | "egg"
-    | "fish"
-    | "shellfish"
-    | "tree_nut"
-    | "peanut"
-    | "wheat"
-    | "soy"
-    | "sesame"
-    | "gluten"
-    | "celery"
-    | "mustard"
-    | "lupin"
-    | "mollusc"
-    | "sulphite"
-  )[];
-  allergensVerified: boolean;
+export type PrepSheetEmailRequest = {
+  userIds: string[];
 };
 export type PrepTask = {
   id: string;
@@ -2884,6 +3116,47 @@ export type PrepTaskTickRequest = {
 };
 export type PrepTaskDurationRequest = {
   durationMin: number;
+};
+export type ScaledLine = {
+  name: string;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+  qty: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+};
+export type ScaledRecipe = {
+  taskId: string;
+  event: EventReference;
+  dish: KitchenDish;
+  lines: ScaledLine[];
+  method: string;
+  /** The first 20 of `matchCount`. */
+  alerts: DietaryAlert[];
+  /** Notes that mention an allergen of this dish. */
+  matchCount: number;
+  /** All dietary notes of the event. */
+  noteCount: number;
 };
 export type OfferedPackage = {
   id: string;
@@ -3457,6 +3730,17 @@ export type SetupProgress = {
   hasRecipe: boolean;
   hasPublishedPackage: boolean;
 };
+export type NewRunSheetItemRequest = {
+  title: string;
+  /** Minutes after the service time. Negative before it. */
+  offsetMin: number;
+  eventId: string;
+};
+export type PatchedRunSheetItemRequest = {
+  title?: string;
+  /** Minutes after the service time. Negative before it. */
+  offsetMin?: number;
+};
 export type Shift = {
   id: string;
   event: EventReference;
@@ -3710,6 +3994,8 @@ export const {
   useListEventsQuery,
   useGetEventQuery,
   useUpdateEventMutation,
+  useDownloadBeoQuery,
+  useGetEventBriefingQuery,
   useCancelEventMutation,
   useGetClientLinkQuery,
   useReplaceClientLinkMutation,
@@ -3720,6 +4006,9 @@ export const {
   useGetEventPricingQuery,
   useGetEventProfitQuery,
   useGetEventRosterQuery,
+  useDownloadRunSheetQuery,
+  useAddRunSheetStarterItemsMutation,
+  useListEventBriefingsQuery,
   useListCalendarDaysQuery,
   useGetUpcomingTotalsQuery,
   useListIngredientsQuery,
@@ -3743,9 +4032,13 @@ export const {
   useDeletePackageMutation,
   useDuplicatePackageMutation,
   usePreviewPackageCostQuery,
+  useEmailPrepSheetMutation,
+  useDownloadPrepSheetQuery,
   useListPrepTasksQuery,
   useUpdatePrepTaskMutation,
   useSetPrepTaskDurationMutation,
+  useGetScaledRecipeQuery,
+  useListScaledRecipesQuery,
   usePreviewAnswersQuery,
   useListPackageOffersQuery,
   usePreviewRequestTotalQuery,
@@ -3766,6 +4059,9 @@ export const {
   useListClientMatchesQuery,
   useGetRequestOverviewQuery,
   useGetSetupProgressQuery,
+  useCreateRunSheetItemMutation,
+  useUpdateRunSheetItemMutation,
+  useDeleteRunSheetItemMutation,
   useListShiftsQuery,
   useCreateShiftMutation,
   useUpdateShiftMutation,
