@@ -30,6 +30,10 @@ class PackageDetail(PackageSummary):
     courses: list[CostedCourse]
     cost: PackageCost
 
+    @property
+    def dishes(self) -> list[CostedRecipe]:
+        return [dish for course in self.courses for dish in course.dishes]
+
 
 def get_package_summaries(packages: Sequence[Package]) -> list[PackageSummary]:
     dishes = CourseDish.objects.filter(course__package__in=packages).order_by()

@@ -10,7 +10,7 @@ from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.core.api.fields import MoneyField
 from tureen.library.models import Course, Package, Recipe
 from tureen.library.packages.costing import CostedCourse, PackageCost
-from tureen.library.packages.selectors import CourseRecipes, PackageSummary
+from tureen.library.packages.selectors import CourseRecipes, PackageDetail, PackageSummary
 from tureen.library.recipes.serializers import RecipeSummarySerializer
 from tureen.library.serializers import ChildRowSerializer, DishFoodCostSerializer, resolve_item_ids
 from tureen.media.models import MediaFile
@@ -108,6 +108,11 @@ class PackageCostSerializer(serializers.Serializer[PackageCost]):
     max_cost_per_head = MoneyField()
     food_cost = DishFoodCostSerializer(allow_null=True, help_text="Of `maxCostPerHead`.")
     incomplete_dish_names = serializers.ListField(child=serializers.CharField())
+
+
+class PackageCostPreviewSerializer(serializers.Serializer[PackageDetail]):
+    cost = PackageCostSerializer()
+    dishes = RecipeSummarySerializer(many=True)
 
 
 class CostedCourseSerializer(serializers.Serializer[CostedCourse]):

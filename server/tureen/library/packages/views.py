@@ -12,7 +12,7 @@ from tureen.library.models import Package
 from tureen.library.packages.selectors import get_package_courses, get_package_detail, get_package_summaries
 from tureen.library.packages.serializers import (
     PackageCostInputSerializer,
-    PackageCostSerializer,
+    PackageCostPreviewSerializer,
     PackageInputSerializer,
     PackageSerializer,
     PackageSummarySerializer,
@@ -52,12 +52,12 @@ class PackageViewSet(LibraryItemViewSet[Package]):
     def duplicate_package(self, request: Request, pk: UUID) -> Response:
         return self.build_package_response(duplicate_package(package=self.get_object()), status.HTTP_201_CREATED)
 
-    @extend_schema(request=PackageCostInputSerializer, responses=PackageCostSerializer)
+    @extend_schema(request=PackageCostInputSerializer, responses=PackageCostPreviewSerializer)
     @action(detail=False, methods=["post"], url_path="cost-preview")
     def preview_package_cost(self, request: Request) -> Response:
         fields = self.validate_body(PackageCostInputSerializer)
         courses = fields.pop("courses")
-        return self.build_response(PackageCostSerializer, get_package_detail(Package(**fields), courses).cost)
+        return self.build_response(PackageCostPreviewSerializer, get_package_detail(Package(**fields), courses))
 
     def build_package_response(self, package: Package, status_code: int = status.HTTP_200_OK) -> Response:
         detail = get_package_detail(package, get_package_courses(package))
