@@ -2138,7 +2138,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PackageCost'
+                $ref: '#/components/schemas/PackageCostPreview'
           description: ''
         4XX:
           description: The request was refused.
@@ -6457,6 +6457,18 @@ components:
             $ref: '#/components/schemas/CourseDraftRequest'
       required:
       - courses
+    PackageCostPreview:
+      type: object
+      properties:
+        cost:
+          $ref: '#/components/schemas/PackageCost'
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeSummary'
+      required:
+      - cost
+      - dishes
     PackageInputRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's

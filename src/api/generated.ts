@@ -1537,7 +1537,8 @@ export type DuplicatePackageApiResponse = /** status 201  */ Package;
 export type DuplicatePackageApiArg = {
   id: string;
 };
-export type PreviewPackageCostApiResponse = /** status 200  */ PackageCost;
+export type PreviewPackageCostApiResponse =
+  /** status 200  */ PackageCostPreview;
 export type PreviewPackageCostApiArg = {
   packageCostInputRequest: PackageCostInputRequest;
 };
@@ -3074,6 +3075,10 @@ export type PatchedPackageInputRequest = {
   minGuests?: number;
   published?: boolean;
   isArchived?: boolean;
+};
+export type PackageCostPreview = {
+  cost: PackageCost;
+  dishes: RecipeSummary[];
 };
 export type CourseDraftRequest = {
   name?: string;
