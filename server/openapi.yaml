@@ -9315,8 +9315,12 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d+(\.\d+)?$
+        hasAnyEvent:
+          type: boolean
+          description: Of any date and status.
       required:
       - eventCount
+      - hasAnyEvent
       - revenue
   securitySchemes:
     bearerToken:

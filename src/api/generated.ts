@@ -2761,6 +2761,8 @@ export type CalendarDay = {
 export type UpcomingTotals = {
   eventCount: number;
   revenue: string;
+  /** Of any date and status. */
+  hasAnyEvent: boolean;
 };
 export type Ingredient = {
   id: string;
