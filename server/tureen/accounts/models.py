@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.core.serializers.json import DjangoJSONEncoder
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import Q
@@ -15,7 +16,14 @@ PERCENT_VALIDATORS = [MinValueValidator(Decimal(0)), MaxValueValidator(Decimal(1
 
 class Business(UuidModel, AddressModel):
     name = models.CharField(max_length=200)
-    logo = models.ForeignKey("media.MediaFile", null=True, blank=True, on_delete=models.SET_NULL, related_name="+")
+    logo = models.ForeignKey(
+        "media.MediaFile",
+        null=True,
+        blank=True,
+        on_delete=models.SET_NULL,
+        related_name="+",
+        limit_choices_to={"purpose": "logo"},
+    )
     currency = models.CharField(max_length=3)
     is_currency_locked = models.BooleanField(default=False)
     tax_label = models.CharField(max_length=40)
@@ -42,6 +50,10 @@ class Business(UuidModel, AddressModel):
     def has_reduced_rate(self) -> bool:
         """False where catering is taxed at the standard rate, so that no text calls the rate reduced."""
         return self.reduced_tax_rate < self.standard_tax_rate
+
+    @property
+    def has_payment_method(self) -> bool:
+        return bool(self.bank_account_number or self.payment_link_url)
 
     @property
     def email_sender(self) -> EmailSender:
@@ -87,6 +99,11 @@ ALL_ROLES = frozenset(Role)
 
 
 class User(BusinessOwnedModel, AbstractBaseUser):
+    class Status(models.TextChoices):
+        ACTIVE = "active"
+        INVITED = "invited"
+        DEACTIVATED = "deactivated"
+
     role = models.CharField(max_length=10, choices=Role)
     name = models.CharField(max_length=200)
     email = models.EmailField(unique=True)
@@ -95,13 +112,34 @@ class User(BusinessOwnedModel, AbstractBaseUser):
     locale = models.CharField(max_length=10, choices=LANGUAGE_CHOICES, default="en")
     hourly_rate = MoneyField(null=True, blank=True, validators=[MinValueValidator(Decimal(0))])
     is_active = models.BooleanField(default=True)
-    email_verified_at = models.DateTimeField(null=True, help_text="Null until sign-up or the invitation is confirmed.")
+    email_verified_at = models.DateTimeField(null=True, help_text="Null until the invitation is accepted.")
 
     USERNAME_FIELD = "email"
     objects = BaseUserManager()
 
     class Meta:
         constraints = [models.CheckConstraint(condition=Q(email=Lower("email")), name="user_email_is_lower_case")]
+
+    @property
+    def status(self) -> Status:
+        if not self.is_active:
+            return self.Status.DEACTIVATED
+        return self.Status.ACTIVE if self.email_verified_at else self.Status.INVITED
+
+
+class AccountLink(UuidModel):
+    """A single-use link, emailed to `email`, whose page sets a password."""
+
+    class Purpose(models.TextChoices):
+        SIGN_UP = "sign_up"
+        PASSWORD_RESET = "password_reset"
+        INVITATION = "invitation"
+
+    purpose = models.CharField(max_length=20, choices=Purpose)
+    token_hash = models.CharField(max_length=64, unique=True)
+    email = models.EmailField(db_index=True)
+    sign_up_details = models.JSONField(default=dict, encoder=DjangoJSONEncoder)
+    expires_at = models.DateTimeField()
 
 
 class LoginChallenge(UuidModel):

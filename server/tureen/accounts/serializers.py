@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from tureen.accounts.models import Business, User
+from tureen.accounts.models import Business, DeviceSession, User
 
 
 class BusinessSummarySerializer(serializers.ModelSerializer[Business]):
@@ -18,3 +18,11 @@ class AccountSerializer(serializers.ModelSerializer[User]):
         model = User
         fields = ["id", "role", "name", "email", "phone", "company", "locale", "business"]
         read_only_fields = ["role", "email"]
+
+
+class DeviceSessionSerializer(serializers.ModelSerializer[DeviceSession]):
+    is_current = serializers.BooleanField(read_only=True)
+
+    class Meta:
+        model = DeviceSession
+        fields = ["id", "device_name", "operating_system", "app_version", "refreshed_at", "is_current"]

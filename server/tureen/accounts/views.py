@@ -1,13 +1,16 @@
 from typing import cast
 
+from django.db.models import Q, QuerySet
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
+from rest_framework import mixins, status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import ALL_ROLES, DeviceSession, User
-from tureen.accounts.serializers import AccountSerializer
+from tureen.accounts.serializers import AccountSerializer, DeviceSessionSerializer
+from tureen.accounts.sign_in.services import REFRESH_TOKEN_LIFETIME
 
 
 class AccountViewSet(BusinessViewSet[User]):
@@ -27,3 +30,15 @@ class AccountViewSet(BusinessViewSet[User]):
     def sign_out(self, request: Request) -> Response:
         cast(DeviceSession, request.auth).delete()
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class DeviceSessionViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, BusinessViewSet[DeviceSession]):
+    queryset = DeviceSession.objects.all()
+    serializer_class = DeviceSessionSerializer
+    allowed_roles = ALL_ROLES
+    ordering = ("-refreshed_at",)
+    filter_backends = []
+
+    def get_queryset(self) -> QuerySet[DeviceSession]:
+        sessions = self.user.device_sessions.filter(refreshed_at__gt=timezone.now() - REFRESH_TOKEN_LIFETIME)
+        return sessions.annotate(is_current=Q(id=cast(DeviceSession, self.request.auth).id))

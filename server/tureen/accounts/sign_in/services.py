@@ -111,8 +111,6 @@ def verify_code(*, challenge_id: UUID, code: str) -> User:
     )
     if matching_challenges.delete()[0] == 0:
         raise IncorrectCodeError(f"code does not match challenge_id={challenge_id}")
-    # The code arrived by email, which verifies the address as the sign-up link does.
-    User.objects.filter(id=challenge.user_id, email_verified_at=None).update(email_verified_at=timezone.now())
     return challenge.user
 
 

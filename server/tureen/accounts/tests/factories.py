@@ -3,7 +3,7 @@ from decimal import Decimal
 import factory
 from django.utils import timezone
 
-from tureen.accounts.models import Business, Location, Role, User
+from tureen.accounts.models import Business, DeviceSession, Location, Role, User
 
 
 class BusinessFactory(factory.django.DjangoModelFactory):
@@ -54,3 +54,13 @@ class UserFactory(BusinessOwnedFactory):
     email = factory.Sequence(lambda index: f"user{index}@harbourkitchen.example")
     password = factory.django.Password(None)
     email_verified_at = factory.LazyFunction(timezone.now)
+
+
+class DeviceSessionFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = DeviceSession
+
+    user = factory.SubFactory(UserFactory)
+    device_name = "Pixel 10"
+    refresh_token_hash = factory.Sequence(lambda index: f"hash-{index}")
+    refreshed_at = factory.LazyFunction(timezone.now)
