@@ -1089,6 +1089,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/billing:
+    get:
+      operationId: getEventBilling
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventBilling'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/briefing:
     get:
       operationId: getEventBriefing
@@ -1320,6 +1347,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/invoices:
+    post:
+      operationId: openInvoice
+      description: Return the event's current invoice of this kind, or a new draft.
+        Sending its document issues it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceOpeningRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/payment-requests:
+    post:
+      operationId: requestPayment
+      description: Email the client a request for the deposit or the balance. A deposit
+        needs a signed contract.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentKindRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: withdrawPaymentRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/payments:
+    post:
+      operationId: recordPayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentReceiptRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/pricing:
     get:
       operationId: getEventPricing
@@ -1447,6 +1598,72 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/settlement:
+    post:
+      operationId: settleCancellation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettlementOrderRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Settlement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/settlement-preview:
+    post:
+      operationId: previewSettlement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettlementTermsRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Settlement'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1748,6 +1965,249 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Ingredient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices:
+    get:
+      operationId: listInvoices
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - outstanding
+          - overdue
+          - paid
+        description: |-
+          * `outstanding` - Outstanding
+          * `overdue` - Overdue
+          * `paid` - Paid
+      tags:
+      - invoices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvoiceSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}:
+    get:
+      operationId: getInvoice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteInvoice
+      description: Delete a draft. An issued invoice is never deleted.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/buyer:
+    put:
+      operationId: updateInvoiceBuyer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceBuyerUpdateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/credit-notes:
+    post:
+      operationId: createCreditNote
+      description: Draft a credit note. Sending its document issues it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreditNoteRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/reminders:
+    post:
+      operationId: sendInvoiceReminder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/ubl:
+    get:
+      operationId: downloadInvoiceUbl
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/xml:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/receivables:
+    get:
+      operationId: getReceivables
+      tags:
+      - invoices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receivables'
           description: ''
         4XX:
           description: The request was refused.
@@ -2139,6 +2599,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PackageCostPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments/{id}/refunds:
+    post:
+      operationId: refundPayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefundRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refund'
           description: ''
         4XX:
           description: The request was refused.
@@ -3240,6 +3733,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /tax-summary:
+    get:
+      operationId: getTaxSummary
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - tax-summary
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaxSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tax-summary/csv:
+    get:
+      operationId: downloadTaxSummary
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - tax-summary
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /team-members:
     get:
       operationId: listTeamMembers
@@ -3657,6 +4217,78 @@ components:
       - bankAccountNumber
       - bankCode
       - paymentLinkUrl
+    BillingMilestones:
+      type: object
+      properties:
+        contractSignedAt:
+          type: string
+          format: date-time
+          nullable: true
+        depositRequestedAt:
+          type: string
+          format: date-time
+          nullable: true
+        depositPaidOn:
+          type: string
+          format: date
+          nullable: true
+        invoicedOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - contractSignedAt
+      - depositPaidOn
+      - depositRequestedAt
+      - invoicedOn
+    BillingRateTotal:
+      type: object
+      properties:
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        gross:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - gross
+      - net
+      - tax
+      - taxRate
+    BillingTotals:
+      type: object
+      properties:
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        gross:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        byRate:
+          type: array
+          items:
+            $ref: '#/components/schemas/BillingRateTotal'
+      required:
+      - byRate
+      - gross
+      - net
+      - tax
     BookedEvent:
       type: object
       properties:
@@ -4375,6 +5007,25 @@ components:
       required:
       - email
       - password
+    CreditNoteRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 300
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: With tax. Omit it to credit all that remains.
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Omit it to split `amount` across all rates.
+      required:
+      - reason
     DeclineRequest:
       type: object
       properties:
@@ -4974,6 +5625,114 @@ components:
       - newValue
       - oldValue
       - userName
+    EventBilling:
+      type: object
+      properties:
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        paid:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Negative when more was paid than is owed.
+        overpaidAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        paidPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        unpaidDepositAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        requestedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: What `openRequest` now asks for.
+        payerEmail:
+          type: string
+        openRequest:
+          allOf:
+          - $ref: '#/components/schemas/Payment'
+          nullable: true
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+          description: The drafts, then the issued ones from the newest.
+        milestones:
+          $ref: '#/components/schemas/BillingMilestones'
+        availableActions:
+          type: array
+          items:
+            enum:
+            - request_deposit
+            - request_balance
+            - record_payment
+            - invoice_deposit
+            - invoice_event
+            - settle_cancellation
+            - withdraw_request
+            type: string
+            description: |-
+              * `request_deposit` - request_deposit
+              * `request_balance` - request_balance
+              * `record_payment` - record_payment
+              * `invoice_deposit` - invoice_deposit
+              * `invoice_event` - invoice_event
+              * `settle_cancellation` - settle_cancellation
+              * `withdraw_request` - withdraw_request
+            x-spec-enum-id: 03345ec564967c0d
+        nextAction:
+          enum:
+          - request_deposit
+          - request_balance
+          - record_payment
+          - invoice_deposit
+          - invoice_event
+          - settle_cancellation
+          - withdraw_request
+          - null
+          type: string
+          description: |-
+            * `request_deposit` - request_deposit
+            * `request_balance` - request_balance
+            * `record_payment` - record_payment
+            * `invoice_deposit` - invoice_deposit
+            * `invoice_event` - invoice_event
+            * `settle_cancellation` - settle_cancellation
+            * `withdraw_request` - withdraw_request
+          x-spec-enum-id: 03345ec564967c0d
+          nullable: true
+      required:
+      - availableActions
+      - balance
+      - invoices
+      - milestones
+      - nextAction
+      - openRequest
+      - overpaidAmount
+      - paid
+      - paidPercent
+      - payerEmail
+      - payments
+      - requestedAmount
+      - total
+      - unpaidDepositAmount
     EventBriefing:
       type: object
       properties:
@@ -5872,6 +6631,347 @@ components:
       - email
       - name
       - role
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        eventTitle:
+          type: string
+        documentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - final
+          - deposit
+          - cancellation
+          - credit_note
+          type: string
+          description: |-
+            * `final` - final
+            * `deposit` - deposit
+            * `cancellation` - cancellation
+            * `credit_note` - credit_note
+          x-spec-enum-id: 85ea6a5693f0a03a
+        status:
+          enum:
+          - draft
+          - outstanding
+          - overdue
+          - paid
+          - credited
+          - issued
+          type: string
+          description: |-
+            * `draft` - draft
+            * `outstanding` - outstanding
+            * `overdue` - overdue
+            * `paid` - paid
+            * `credited` - credited
+            * `issued` - issued
+          x-spec-enum-id: 46e7c466cda93a26
+        number:
+          type: string
+          description: Empty until the invoice is issued.
+        buyerName:
+          type: string
+        issueDate:
+          type: string
+          format: date
+        dueDate:
+          type: string
+          format: date
+        gross:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        amountDue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        buyer:
+          $ref: '#/components/schemas/InvoiceBuyer'
+        sellerTaxRegNo:
+          type: string
+        totals:
+          $ref: '#/components/schemas/BillingTotals'
+        reducedTaxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        amountPaid:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        creditReason:
+          type: string
+        remindedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amountDue
+      - amountPaid
+      - buyer
+      - buyerName
+      - creditReason
+      - documentId
+      - dueDate
+      - eventId
+      - eventTitle
+      - gross
+      - id
+      - issueDate
+      - kind
+      - number
+      - reducedTaxRate
+      - remindedAt
+      - sellerTaxRegNo
+      - status
+      - totals
+    InvoiceBuyer:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        contactName:
+          type: string
+          default: ''
+          maxLength: 200
+        addressLine1:
+          type: string
+          default: ''
+          maxLength: 200
+        addressLine2:
+          type: string
+          default: ''
+          maxLength: 200
+        city:
+          type: string
+          default: ''
+          maxLength: 100
+        region:
+          type: string
+          default: ''
+          maxLength: 100
+        postalCode:
+          type: string
+          default: ''
+          maxLength: 20
+        country:
+          type: string
+          default: ''
+        taxRegNo:
+          type: string
+          default: ''
+          maxLength: 40
+        reference:
+          type: string
+          default: ''
+          maxLength: 100
+      required:
+      - addressLine1
+      - addressLine2
+      - city
+      - contactName
+      - country
+      - name
+      - postalCode
+      - reference
+      - region
+      - taxRegNo
+    InvoiceBuyerUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contactName:
+          type: string
+          default: ''
+          maxLength: 200
+        addressLine1:
+          type: string
+          default: ''
+          maxLength: 200
+        addressLine2:
+          type: string
+          default: ''
+          maxLength: 200
+        city:
+          type: string
+          default: ''
+          maxLength: 100
+        region:
+          type: string
+          default: ''
+          maxLength: 100
+        postalCode:
+          type: string
+          default: ''
+          maxLength: 20
+        country:
+          type: string
+          default: ''
+        taxRegNo:
+          type: string
+          default: ''
+          maxLength: 40
+        reference:
+          type: string
+          default: ''
+          maxLength: 100
+        shouldUpdateClient:
+          type: boolean
+          default: false
+      required:
+      - name
+    InvoiceCorrections:
+      type: object
+      properties:
+        creditedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        creditableAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        canCredit:
+          type: boolean
+        reissueKind:
+          enum:
+          - final
+          - deposit
+          - null
+          type: string
+          description: |-
+            * `final` - final
+            * `deposit` - deposit
+          x-spec-enum-id: 368e0eb308501fca
+          nullable: true
+        isOutdated:
+          type: boolean
+          description: The event's price has changed since this invoice was issued.
+        relatedInvoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+          description: Its credit notes, or the invoice it credits.
+      required:
+      - canCredit
+      - creditableAmount
+      - creditedAmount
+      - isOutdated
+      - reissueKind
+      - relatedInvoices
+    InvoiceDetail:
+      type: object
+      properties:
+        invoice:
+          $ref: '#/components/schemas/Invoice'
+        corrections:
+          $ref: '#/components/schemas/InvoiceCorrections'
+      required:
+      - corrections
+      - invoice
+    InvoiceOpeningRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - final
+          - deposit
+          type: string
+          description: |-
+            * `final` - final
+            * `deposit` - deposit
+          x-spec-enum-id: 368e0eb308501fca
+          default: final
+    InvoiceSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        eventTitle:
+          type: string
+        documentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - final
+          - deposit
+          - cancellation
+          - credit_note
+          type: string
+          description: |-
+            * `final` - final
+            * `deposit` - deposit
+            * `cancellation` - cancellation
+            * `credit_note` - credit_note
+          x-spec-enum-id: 85ea6a5693f0a03a
+        status:
+          enum:
+          - draft
+          - outstanding
+          - overdue
+          - paid
+          - credited
+          - issued
+          type: string
+          description: |-
+            * `draft` - draft
+            * `outstanding` - outstanding
+            * `overdue` - overdue
+            * `paid` - paid
+            * `credited` - credited
+            * `issued` - issued
+          x-spec-enum-id: 46e7c466cda93a26
+        number:
+          type: string
+          description: Empty until the invoice is issued.
+        buyerName:
+          type: string
+        issueDate:
+          type: string
+          format: date
+        dueDate:
+          type: string
+          format: date
+        gross:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        amountDue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - amountDue
+      - buyerName
+      - documentId
+      - dueDate
+      - eventId
+      - eventTitle
+      - gross
+      - id
+      - issueDate
+      - kind
+      - number
+      - status
     KitchenDish:
       type: object
       properties:
@@ -6664,6 +7764,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedInvoiceSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+      required:
+      - nextCursor
+      - results
     PaginatedNotificationList:
       type: object
       properties:
@@ -7351,6 +8464,121 @@ components:
           format: decimal
           pattern: ^-?\d+(\.\d+)?$
           nullable: true
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - deposit
+          - balance
+          type: string
+          description: |-
+            * `deposit` - deposit
+            * `balance` - balance
+          x-spec-enum-id: f11f916c10898b2a
+        status:
+          enum:
+          - pending
+          - failed
+          - paid
+          - refunded
+          - cancelled
+          type: string
+          description: |-
+            * `pending` - pending
+            * `failed` - failed
+            * `paid` - paid
+            * `refunded` - refunded
+            * `cancelled` - cancelled
+          x-spec-enum-id: 10ae53b578006dd2
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        date:
+          type: string
+          format: date
+          description: The due date of a request, then the date on which it was paid.
+        method:
+          enum:
+          - card
+          - transfer
+          - cash
+          - other
+          - ''
+          type: string
+          description: |-
+            * `card` - card
+            * `transfer` - transfer
+            * `cash` - cash
+            * `other` - other
+          x-spec-enum-id: f74ffceef9ac6db8
+        providerRef:
+          type: string
+        refundableAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+      required:
+      - amount
+      - date
+      - id
+      - kind
+      - method
+      - providerRef
+      - refundableAmount
+      - refunds
+      - status
+    PaymentKindRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - deposit
+          - balance
+          type: string
+          description: |-
+            * `deposit` - deposit
+            * `balance` - balance
+          x-spec-enum-id: f11f916c10898b2a
+      required:
+      - kind
+    PaymentReceiptRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        method:
+          enum:
+          - transfer
+          - cash
+          - other
+          type: string
+          description: |-
+            * `transfer` - transfer
+            * `cash` - cash
+            * `other` - other
+          x-spec-enum-id: a28b8145fc1f4dfc
+        date:
+          type: string
+          format: date
+        providerRef:
+          type: string
+          default: ''
+          maxLength: 200
+      required:
+      - amount
+      - date
+      - method
     Prefill:
       type: object
       properties:
@@ -8161,6 +9389,31 @@ components:
       - byRate
       - gross
       - net
+    Receivables:
+      type: object
+      properties:
+        outstandingAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        outstandingCount:
+          type: integer
+        overdueAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        overdueCount:
+          type: integer
+        paidAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - outstandingAmount
+      - outstandingCount
+      - overdueAmount
+      - overdueCount
+      - paidAmount
     Recipe:
       type: object
       properties:
@@ -8609,6 +9862,32 @@ components:
           maxLength: 200
       required:
       - refreshToken
+    Refund:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - amount
+      - date
+      - id
+    RefundRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - amount
     RegionOption:
       type: object
       properties:
@@ -9023,6 +10302,60 @@ components:
       - recipeId
       - station
       - undecidedCount
+    Settlement:
+      type: object
+      properties:
+        creditedInvoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+        keptTotals:
+          $ref: '#/components/schemas/BillingTotals'
+        refundAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        manualRefundAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        amountDue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - amountDue
+      - creditedInvoices
+      - keptTotals
+      - manualRefundAmount
+      - refundAmount
+    SettlementOrderRequest:
+      type: object
+      properties:
+        keptAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: What the caterer keeps or charges, with tax.
+        recipient:
+          type: string
+          format: email
+          minLength: 1
+          description: Receives the credit notes and the invoice.
+          maxLength: 254
+      required:
+      - keptAmount
+      - recipient
+    SettlementTermsRequest:
+      type: object
+      properties:
+        keptAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: What the caterer keeps or charges, with tax.
+      required:
+      - keptAmount
     SetupProgress:
       type: object
       properties:
@@ -9180,6 +10513,16 @@ components:
       - amount
       - id
       - label
+    TaxSummary:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/BillingTotals'
+        isTaxDueOnReceipt:
+          type: boolean
+      required:
+      - isTaxDueOnReceipt
+      - totals
     TeamMember:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's

@@ -13,11 +13,13 @@ export const addTagTypes = [
   "event-dishes",
   "events",
   "ingredients",
+  "invoices",
   "library-summary",
   "media",
   "notifications",
   "order-link",
   "packages",
+  "payments",
   "prep-sheet",
   "prep-tasks",
   "questionnaire",
@@ -27,6 +29,7 @@ export const addTagTypes = [
   "run-sheet-items",
   "shifts",
   "supply-costs",
+  "tax-summary",
   "team-members",
   "time-zones",
 ] as const;
@@ -374,6 +377,13 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/events/${queryArg.id}/beo/pdf` }),
         providesTags: ["events"],
       }),
+      getEventBilling: build.query<
+        GetEventBillingApiResponse,
+        GetEventBillingApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/billing` }),
+        providesTags: ["events"],
+      }),
       getEventBriefing: build.query<
         GetEventBriefingApiResponse,
         GetEventBriefingApiArg
@@ -441,6 +451,46 @@ const injectedRtkApi = api
           invalidatesTags: ["events"],
         },
       ),
+      openInvoice: build.mutation<OpenInvoiceApiResponse, OpenInvoiceApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/invoices`,
+          method: "POST",
+          body: queryArg.invoiceOpeningRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      requestPayment: build.mutation<
+        RequestPaymentApiResponse,
+        RequestPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/payment-requests`,
+          method: "POST",
+          body: queryArg.paymentKindRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      withdrawPaymentRequest: build.mutation<
+        WithdrawPaymentRequestApiResponse,
+        WithdrawPaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/payment-requests`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      recordPayment: build.mutation<
+        RecordPaymentApiResponse,
+        RecordPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/payments`,
+          method: "POST",
+          body: queryArg.paymentReceiptRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
       getEventPricing: build.query<
         GetEventPricingApiResponse,
         GetEventPricingApiArg
@@ -478,6 +528,28 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["events"],
+      }),
+      settleCancellation: build.mutation<
+        SettleCancellationApiResponse,
+        SettleCancellationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/settlement`,
+          method: "POST",
+          body: queryArg.settlementOrderRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      previewSettlement: build.query<
+        PreviewSettlementApiResponse,
+        PreviewSettlementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/settlement-preview`,
+          method: "POST",
+          body: queryArg.settlementTermsRequest,
+        }),
+        providesTags: ["events"],
       }),
       listEventBriefings: build.query<
         ListEventBriefingsApiResponse,
@@ -572,6 +644,78 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["ingredients"],
+      }),
+      listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
+        query: (queryArg) => ({
+          url: `/invoices`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["invoices"],
+      }),
+      getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
+        query: (queryArg) => ({ url: `/invoices/${queryArg.id}` }),
+        providesTags: ["invoices"],
+      }),
+      deleteInvoice: build.mutation<
+        DeleteInvoiceApiResponse,
+        DeleteInvoiceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      updateInvoiceBuyer: build.mutation<
+        UpdateInvoiceBuyerApiResponse,
+        UpdateInvoiceBuyerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}/buyer`,
+          method: "PUT",
+          body: queryArg.invoiceBuyerUpdateRequest,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      createCreditNote: build.mutation<
+        CreateCreditNoteApiResponse,
+        CreateCreditNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}/credit-notes`,
+          method: "POST",
+          body: queryArg.creditNoteRequest,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      sendInvoiceReminder: build.mutation<
+        SendInvoiceReminderApiResponse,
+        SendInvoiceReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}/reminders`,
+          method: "POST",
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      downloadInvoiceUbl: build.query<
+        DownloadInvoiceUblApiResponse,
+        DownloadInvoiceUblApiArg
+      >({
+        query: (queryArg) => ({ url: `/invoices/${queryArg.id}/ubl` }),
+        providesTags: ["invoices"],
+      }),
+      getReceivables: build.query<
+        GetReceivablesApiResponse,
+        GetReceivablesApiArg
+      >({
+        query: () => ({ url: `/invoices/receivables` }),
+        providesTags: ["invoices"],
       }),
       getLibrarySummary: build.query<
         GetLibrarySummaryApiResponse,
@@ -704,6 +848,17 @@ const injectedRtkApi = api
           body: queryArg.packageCostInputRequest,
         }),
         providesTags: ["packages"],
+      }),
+      refundPayment: build.mutation<
+        RefundPaymentApiResponse,
+        RefundPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.id}/refunds`,
+          method: "POST",
+          body: queryArg.refundRequest,
+        }),
+        invalidatesTags: ["payments"],
       }),
       emailPrepSheet: build.mutation<
         EmailPrepSheetApiResponse,
@@ -1076,6 +1231,31 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["supply-costs"],
       }),
+      getTaxSummary: build.query<GetTaxSummaryApiResponse, GetTaxSummaryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tax-summary`,
+            params: {
+              dateFrom: queryArg.dateFrom,
+              dateTo: queryArg.dateTo,
+            },
+          }),
+          providesTags: ["tax-summary"],
+        },
+      ),
+      downloadTaxSummary: build.query<
+        DownloadTaxSummaryApiResponse,
+        DownloadTaxSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tax-summary/csv`,
+          params: {
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ["tax-summary"],
+      }),
       listTeamMembers: build.query<
         ListTeamMembersApiResponse,
         ListTeamMembersApiArg
@@ -1345,6 +1525,10 @@ export type DownloadBeoApiResponse = /** status 200  */ Blob;
 export type DownloadBeoApiArg = {
   id: string;
 };
+export type GetEventBillingApiResponse = /** status 200  */ EventBilling;
+export type GetEventBillingApiArg = {
+  id: string;
+};
 export type GetEventBriefingApiResponse = /** status 200  */ EventBriefing;
 export type GetEventBriefingApiArg = {
   id: string;
@@ -1380,6 +1564,25 @@ export type OpenDocumentApiArg = {
   id: string;
   documentKindRequest: DocumentKindRequest;
 };
+export type OpenInvoiceApiResponse = /** status 200  */ InvoiceDetail;
+export type OpenInvoiceApiArg = {
+  id: string;
+  invoiceOpeningRequest: InvoiceOpeningRequest;
+};
+export type RequestPaymentApiResponse = /** status 201  */ Payment;
+export type RequestPaymentApiArg = {
+  id: string;
+  paymentKindRequest: PaymentKindRequest;
+};
+export type WithdrawPaymentRequestApiResponse = unknown;
+export type WithdrawPaymentRequestApiArg = {
+  id: string;
+};
+export type RecordPaymentApiResponse = /** status 201  */ Payment;
+export type RecordPaymentApiArg = {
+  id: string;
+  paymentReceiptRequest: PaymentReceiptRequest;
+};
 export type GetEventPricingApiResponse = /** status 200  */ EventPricing;
 export type GetEventPricingApiArg = {
   id: string;
@@ -1399,6 +1602,16 @@ export type DownloadRunSheetApiArg = {
 export type AddRunSheetStarterItemsApiResponse = unknown;
 export type AddRunSheetStarterItemsApiArg = {
   id: string;
+};
+export type SettleCancellationApiResponse = /** status 200  */ Settlement;
+export type SettleCancellationApiArg = {
+  id: string;
+  settlementOrderRequest: SettlementOrderRequest;
+};
+export type PreviewSettlementApiResponse = /** status 200  */ Settlement;
+export type PreviewSettlementApiArg = {
+  id: string;
+  settlementTermsRequest: SettlementTermsRequest;
 };
 export type ListEventBriefingsApiResponse = /** status 200  */ EventBriefing[];
 export type ListEventBriefingsApiArg = void;
@@ -1475,6 +1688,48 @@ export type DuplicateIngredientApiResponse = /** status 201  */ Ingredient;
 export type DuplicateIngredientApiArg = {
   id: string;
 };
+export type ListInvoicesApiResponse =
+  /** status 200  */ PaginatedInvoiceSummaryList;
+export type ListInvoicesApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+  /** * `outstanding` - Outstanding
+   * `overdue` - Overdue
+   * `paid` - Paid */
+  status?: "outstanding" | "overdue" | "paid";
+};
+export type GetInvoiceApiResponse = /** status 200  */ InvoiceDetail;
+export type GetInvoiceApiArg = {
+  id: string;
+};
+export type DeleteInvoiceApiResponse = unknown;
+export type DeleteInvoiceApiArg = {
+  id: string;
+};
+export type UpdateInvoiceBuyerApiResponse = /** status 200  */ InvoiceDetail;
+export type UpdateInvoiceBuyerApiArg = {
+  id: string;
+  invoiceBuyerUpdateRequest: InvoiceBuyerUpdateRequest;
+};
+export type CreateCreditNoteApiResponse = /** status 201  */ InvoiceDetail;
+export type CreateCreditNoteApiArg = {
+  id: string;
+  creditNoteRequest: CreditNoteRequest;
+};
+export type SendInvoiceReminderApiResponse = /** status 200  */ InvoiceDetail;
+export type SendInvoiceReminderApiArg = {
+  id: string;
+};
+export type DownloadInvoiceUblApiResponse = /** status 200  */ Blob;
+export type DownloadInvoiceUblApiArg = {
+  id: string;
+};
+export type GetReceivablesApiResponse = /** status 200  */ Receivables;
+export type GetReceivablesApiArg = void;
 export type GetLibrarySummaryApiResponse = /** status 200  */ LibrarySummary;
 export type GetLibrarySummaryApiArg = void;
 export type UploadMediaApiResponse = /** status 201  */ MediaFile;
@@ -1541,6 +1796,11 @@ export type PreviewPackageCostApiResponse =
   /** status 200  */ PackageCostPreview;
 export type PreviewPackageCostApiArg = {
   packageCostInputRequest: PackageCostInputRequest;
+};
+export type RefundPaymentApiResponse = /** status 201  */ Refund;
+export type RefundPaymentApiArg = {
+  id: string;
+  refundRequest: RefundRequest;
 };
 export type EmailPrepSheetApiResponse = unknown;
 export type EmailPrepSheetApiArg = {
@@ -1721,6 +1981,16 @@ export type UpdateSupplyCostApiArg = {
 export type DeleteSupplyCostApiResponse = unknown;
 export type DeleteSupplyCostApiArg = {
   id: string;
+};
+export type GetTaxSummaryApiResponse = /** status 200  */ TaxSummary;
+export type GetTaxSummaryApiArg = {
+  dateFrom: string;
+  dateTo: string;
+};
+export type DownloadTaxSummaryApiResponse = /** status 200  */ Blob;
+export type DownloadTaxSummaryApiArg = {
+  dateFrom: string;
+  dateTo: string;
 };
 export type ListTeamMembersApiResponse =
   /** status 200  */ PaginatedTeamMemberList;
@@ -2485,6 +2755,110 @@ export type PatchedEventChangesRequest = {
   contactEmail?: string;
   contactPhone?: string;
 };
+export type Refund = {
+  id: string;
+  date: string;
+  amount: string;
+};
+export type Payment = {
+  id: string;
+  /** * `deposit` - deposit
+   * `balance` - balance */
+  kind: "deposit" | "balance";
+  /** * `pending` - pending
+   * `failed` - failed
+   * `paid` - paid
+   * `refunded` - refunded
+   * `cancelled` - cancelled */
+  status: "pending" | "failed" | "paid" | "refunded" | "cancelled";
+  amount: string;
+  /** The due date of a request, then the date on which it was paid. */
+  date: string;
+  /** * `card` - card
+   * `transfer` - transfer
+   * `cash` - cash
+   * `other` - other */
+  method: "card" | "transfer" | "cash" | "other" | "";
+  providerRef: string;
+  refundableAmount: string;
+  refunds: Refund[];
+};
+export type InvoiceSummary = {
+  id: string;
+  eventId: string;
+  eventTitle: string;
+  documentId: string;
+  /** * `final` - final
+   * `deposit` - deposit
+   * `cancellation` - cancellation
+   * `credit_note` - credit_note */
+  kind: "final" | "deposit" | "cancellation" | "credit_note";
+  /** * `draft` - draft
+   * `outstanding` - outstanding
+   * `overdue` - overdue
+   * `paid` - paid
+   * `credited` - credited
+   * `issued` - issued */
+  status: "draft" | "outstanding" | "overdue" | "paid" | "credited" | "issued";
+  /** Empty until the invoice is issued. */
+  number: string;
+  buyerName: string;
+  issueDate: string;
+  dueDate: string;
+  gross: string;
+  amountDue: string;
+};
+export type BillingMilestones = {
+  contractSignedAt: string | null;
+  depositRequestedAt: string | null;
+  depositPaidOn: string | null;
+  invoicedOn: string | null;
+};
+export type EventBilling = {
+  total: string;
+  paid: string;
+  /** Negative when more was paid than is owed. */
+  balance: string;
+  overpaidAmount: string;
+  paidPercent: string | null;
+  unpaidDepositAmount: string;
+  /** What `openRequest` now asks for. */
+  requestedAmount: string;
+  payerEmail: string;
+  openRequest: Payment | null;
+  payments: Payment[];
+  /** The drafts, then the issued ones from the newest. */
+  invoices: InvoiceSummary[];
+  milestones: BillingMilestones;
+  availableActions: (
+    | "request_deposit"
+    | "request_balance"
+    | "record_payment"
+    | "invoice_deposit"
+    | "invoice_event"
+    | "settle_cancellation"
+    | "withdraw_request"
+  )[];
+  /** * `request_deposit` - request_deposit
+   * `request_balance` - request_balance
+   * `record_payment` - record_payment
+   * `invoice_deposit` - invoice_deposit
+   * `invoice_event` - invoice_event
+   * `settle_cancellation` - settle_cancellation
+   * `withdraw_request` - withdraw_request */
+  nextAction:
+    | (
+        | "request_deposit"
+        | "request_balance"
+        | "record_payment"
+        | "invoice_deposit"
+        | "invoice_event"
+        | "settle_cancellation"
+        | "withdraw_request"
+        | null
+      )
+    | null;
+};
 export type EventReference = {
   id: string;
   title: string;
@@ -2657,6 +3031,97 @@ export type DocumentKindRequest = {
    * `runsheet` - runsheet */
   kind: "proposal" | "contract" | "beo" | "runsheet";
 };
+export type InvoiceBuyer = {
+  name: string;
+  contactName: string;
+  addressLine1: string;
+  addressLine2: string;
+  city: string;
+  region: string;
+  postalCode: string;
+  country: string;
+  taxRegNo: string;
+  reference: string;
+};
+export type BillingRateTotal = {
+  net: string;
+  tax: string;
+  gross: string;
+  taxRate: string;
+};
+export type BillingTotals = {
+  net: string;
+  tax: string;
+  gross: string;
+  byRate: BillingRateTotal[];
+};
+export type Invoice = {
+  id: string;
+  eventId: string;
+  eventTitle: string;
+  documentId: string;
+  /** * `final` - final
+   * `deposit` - deposit
+   * `cancellation` - cancellation
+   * `credit_note` - credit_note */
+  kind: "final" | "deposit" | "cancellation" | "credit_note";
+  /** * `draft` - draft
+   * `outstanding` - outstanding
+   * `overdue` - overdue
+   * `paid` - paid
+   * `credited` - credited
+   * `issued` - issued */
+  status: "draft" | "outstanding" | "overdue" | "paid" | "credited" | "issued";
+  /** Empty until the invoice is issued. */
+  number: string;
+  buyerName: string;
+  issueDate: string;
+  dueDate: string;
+  gross: string;
+  amountDue: string;
+  buyer: InvoiceBuyer;
+  sellerTaxRegNo: string;
+  totals: BillingTotals;
+  reducedTaxRate: string | null;
+  amountPaid: string;
+  creditReason: string;
+  remindedAt: string | null;
+};
+export type InvoiceCorrections = {
+  creditedAmount: string;
+  creditableAmount: string;
+  canCredit: boolean;
+  /** * `final` - final
+   * `deposit` - deposit */
+  reissueKind: ("final" | "deposit" | null) | null;
+  /** The event's price has changed since this invoice was issued. */
+  isOutdated: boolean;
+  /** Its credit notes, or the invoice it credits. */
+  relatedInvoices: InvoiceSummary[];
+};
+export type InvoiceDetail = {
+  invoice: Invoice;
+  corrections: InvoiceCorrections;
+};
+export type InvoiceOpeningRequest = {
+  /** * `final` - final
+   * `deposit` - deposit */
+  kind?: "final" | "deposit";
+};
+export type PaymentKindRequest = {
+  /** * `deposit` - deposit
+   * `balance` - balance */
+  kind: "deposit" | "balance";
+};
+export type PaymentReceiptRequest = {
+  amount: string;
+  /** * `transfer` - transfer
+   * `cash` - cash
+   * `other` - other */
+  method: "transfer" | "cash" | "other";
+  date: string;
+  providerRef?: string;
+};
 export type PricedCharge = {
   charge: EventCharge;
   taxRate: string;
@@ -2750,6 +3215,23 @@ export type EventRoster = {
   totalHours: string;
   totalCost: string;
   event: EventReference;
+};
+export type Settlement = {
+  creditedInvoices: InvoiceSummary[];
+  keptTotals: BillingTotals;
+  refundAmount: string;
+  manualRefundAmount: string;
+  amountDue: string;
+};
+export type SettlementOrderRequest = {
+  /** What the caterer keeps or charges, with tax. */
+  keptAmount: string;
+  /** Receives the credit notes and the invoice. */
+  recipient: string;
+};
+export type SettlementTermsRequest = {
+  /** What the caterer keeps or charges, with tax. */
+  keptAmount: string;
 };
 export type CalendarDay = {
   date: string;
@@ -2873,6 +3355,37 @@ export type PatchedIngredientRequest = {
   )[];
   allergensVerified?: boolean;
   isArchived?: boolean;
+};
+export type PaginatedInvoiceSummaryList = {
+  nextCursor: string | null;
+  results: InvoiceSummary[];
+};
+export type InvoiceBuyerUpdateRequest = {
+  name: string;
+  contactName?: string;
+  addressLine1?: string;
+  addressLine2?: string;
+  city?: string;
+  region?: string;
+  postalCode?: string;
+  country?: string;
+  taxRegNo?: string;
+  reference?: string;
+  shouldUpdateClient?: boolean;
+};
+export type CreditNoteRequest = {
+  reason: string;
+  /** With tax. Omit it to credit all that remains. */
+  amount?: string;
+  /** Omit it to split `amount` across all rates. */
+  taxRate?: string;
+};
+export type Receivables = {
+  outstandingAmount: string;
+  outstandingCount: number;
+  overdueAmount: string;
+  overdueCount: number;
+  paidAmount: string;
 };
 export type LibrarySummary = {
   ingredientCount: number;
@@ -3091,6 +3604,9 @@ export type CourseDraftRequest = {
 export type PackageCostInputRequest = {
   pricePerHead?: string;
   courses: CourseDraftRequest[];
+};
+export type RefundRequest = {
+  amount: string;
 };
 export type PrepSheetEmailRequest = {
   userIds: string[];
@@ -3808,6 +4324,10 @@ export type PatchedSupplyCostRequest = {
   label?: string;
   amount?: string;
 };
+export type TaxSummary = {
+  totals: BillingTotals;
+  isTaxDueOnReceipt: boolean;
+};
 export type TeamMember = {
   id: string;
   /** * `owner` - Owner
@@ -4002,6 +4522,7 @@ export const {
   useGetEventQuery,
   useUpdateEventMutation,
   useDownloadBeoQuery,
+  useGetEventBillingQuery,
   useGetEventBriefingQuery,
   useCancelEventMutation,
   useGetClientLinkQuery,
@@ -4010,11 +4531,17 @@ export const {
   useConfirmEventMutation,
   useListEventDocumentsQuery,
   useOpenDocumentMutation,
+  useOpenInvoiceMutation,
+  useRequestPaymentMutation,
+  useWithdrawPaymentRequestMutation,
+  useRecordPaymentMutation,
   useGetEventPricingQuery,
   useGetEventProfitQuery,
   useGetEventRosterQuery,
   useDownloadRunSheetQuery,
   useAddRunSheetStarterItemsMutation,
+  useSettleCancellationMutation,
+  usePreviewSettlementQuery,
   useListEventBriefingsQuery,
   useListCalendarDaysQuery,
   useGetUpcomingTotalsQuery,
@@ -4024,6 +4551,14 @@ export const {
   useUpdateIngredientMutation,
   useDeleteIngredientMutation,
   useDuplicateIngredientMutation,
+  useListInvoicesQuery,
+  useGetInvoiceQuery,
+  useDeleteInvoiceMutation,
+  useUpdateInvoiceBuyerMutation,
+  useCreateCreditNoteMutation,
+  useSendInvoiceReminderMutation,
+  useDownloadInvoiceUblQuery,
+  useGetReceivablesQuery,
   useGetLibrarySummaryQuery,
   useUploadMediaMutation,
   useDownloadMediaQuery,
@@ -4039,6 +4574,7 @@ export const {
   useDeletePackageMutation,
   useDuplicatePackageMutation,
   usePreviewPackageCostQuery,
+  useRefundPaymentMutation,
   useEmailPrepSheetMutation,
   useDownloadPrepSheetQuery,
   useListPrepTasksQuery,
@@ -4077,6 +4613,8 @@ export const {
   useCreateSupplyCostMutation,
   useUpdateSupplyCostMutation,
   useDeleteSupplyCostMutation,
+  useGetTaxSummaryQuery,
+  useDownloadTaxSummaryQuery,
   useListTeamMembersQuery,
   useInviteTeamMemberMutation,
   useUpdateTeamMemberMutation,
