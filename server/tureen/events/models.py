@@ -24,7 +24,7 @@ class Event(BusinessOwnedModel):
     title = models.CharField(max_length=200)
     status = models.CharField(max_length=10, choices=Status, default=Status.DRAFT)
     client = models.ForeignKey(Client, on_delete=models.RESTRICT, related_name="events")
-    booker = models.ForeignKey(User, null=True, on_delete=models.RESTRICT, related_name="booked_events")
+    booker = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="booked_events")
     lead = models.ForeignKey(Lead, null=True, on_delete=models.SET_NULL, related_name="events")
     location = models.ForeignKey(Location, on_delete=models.RESTRICT, related_name="events")
     package = models.ForeignKey(Package, on_delete=models.RESTRICT, related_name="events")

@@ -14,19 +14,20 @@ import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { RefreshErrorNotice } from './ErrorState';
 import { getVisibleData, QueryPlaceholder } from './QueryView';
 
-type QueryListProps<Item> = {
+export type QueryListProps<Item> = {
   query: QueryState<readonly Item[]>;
   renderItem: (item: Item, index: number) => ReactElement;
-  emptyState: EmptyStateProps;
+  /** An element replaces the illustrated state, for a list below other content. */
+  emptyState: EmptyStateProps | ReactElement;
   /** When it is not empty, a list without rows says that nothing matches it. */
   search?: string;
-  /** `cards` spaces the items apart. `rows` joins them in one card with dividers. */
-  variant?: 'cards' | 'rows';
+  /** `cards` spaces the items apart. `rows` joins them in one card with dividers. `plain` adds nothing. */
+  variant?: 'cards' | 'rows' | 'plain';
   header?: ReactNode;
   footer?: ReactNode;
 };
 
-function CardSegment({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }) {
+export function CardSegment({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }) {
   const { color, cardBorderWidth } = useTheme();
   const surface = {
     backgroundColor: color.surface,
@@ -41,6 +42,10 @@ function CardSegment({ isFirst, isLast, children }: { isFirst: boolean; isLast: 
       {children}
     </View>
   );
+}
+
+function renderEmptyState(state: EmptyStateProps | ReactElement): ReactElement {
+  return 'title' in state ? <EmptyState {...state} /> : state;
 }
 
 /** A virtualized list with the loading, empty and error states, pull to refresh and paging. */
@@ -62,8 +67,8 @@ export function QueryList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) =>
-        variant === 'cards' ? (
-          <View style={styles.gapBelow}>{renderItem(item, index)}</View>
+        variant !== 'rows' ? (
+          <View style={variant === 'cards' && styles.gapBelow}>{renderItem(item, index)}</View>
         ) : (
           <CardSegment isFirst={index === 0} isLast={index + 1 === items?.length}>
             {renderItem(item, index)}
@@ -78,13 +83,13 @@ export function QueryList<Item extends { id: string }>({
       }
       ListEmptyComponent={
         items ? (
-          <EmptyState {...(search ? noMatchesState : emptyState)} />
+          renderEmptyState(search ? noMatchesState : emptyState)
         ) : (
-          <QueryPlaceholder query={query} skeleton={variant} />
+          <QueryPlaceholder query={query} skeleton={variant === 'cards' ? 'cards' : 'rows'} />
         )
       }
       ListFooterComponent={
-        <Column style={variant === 'rows' && styles.gapAbove}>
+        <Column style={variant !== 'cards' && styles.gapAbove}>
           {query.fetchNextPage && query.isFetching && <ActivityIndicator color={color.primary} />}
           {footer}
         </Column>

@@ -28,6 +28,7 @@ class CalendarDay(NamedTuple):
 class UpcomingTotals:
     event_count: int
     revenue: Decimal
+    has_any_event: bool
 
 
 def list_calendar_days(*, business: Business, date_from: date, date_to: date) -> list[CalendarDay]:
@@ -55,4 +56,8 @@ def get_upcoming_totals(*, business: Business) -> UpcomingTotals:
         net=Sum(build_charge_net(business.currency), default=0)
     )
     credited_net = sum(get_credited_net_by_event(events).values())
-    return UpcomingTotals(event_count=packages["count"], revenue=packages["net"] + charges["net"] - credited_net)
+    return UpcomingTotals(
+        event_count=packages["count"],
+        revenue=packages["net"] + charges["net"] - credited_net,
+        has_any_event=Event.objects.filter(business=business).exists(),
+    )

@@ -108,3 +108,4 @@ class CalendarDaySerializer(serializers.Serializer[Any]):
 class UpcomingTotalsSerializer(serializers.Serializer[Any]):
     event_count = serializers.IntegerField()
     revenue = MoneyField()
+    has_any_event = serializers.BooleanField(help_text="Of any date and status.")

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  type EventDetail,
+  type ServedDish,
+  useCreateEventDishMutation,
+  useDeleteEventDishMutation,
+  useUpdateEventDishMutation,
+} from '@/api';
+import { Chip, FormSheet, Row, useApiForm, useOverlays } from '@/components';
+import { RemoveButton } from '@/features/profit';
+
+import { RecipeField } from './RecipeField';
+
+/** A dish of the menu itself, as opposed to the recipe of an extra charge. */
+export type MenuDish = ServedDish & { dishId: string };
+
+type DishSheetProps = { event: EventDetail; dish?: MenuDish; onClose: () => void };
+
+export function listMenuDishes(event: EventDetail): MenuDish[] {
+  return event.dishes.filter((dish): dish is MenuDish => dish.dishId !== null);
+}
+
+export function listCourseNames(dishes: MenuDish[]): string[] {
+  return [...new Set(dishes.map(({ courseName }) => courseName))];
+}
+
+export function DishSheet({ event, dish, onClose }: DishSheetProps) {
+  const { t } = useTranslation();
+  const { showToast } = useOverlays();
+  const [createDish] = useCreateEventDishMutation();
+  const [updateDish] = useUpdateEventDishMutation();
+  const [deleteDish] = useDeleteEventDishMutation();
+  const menuDishes = listMenuDishes(event);
+  const { form, submit, hasUnsavedChanges } = useApiForm({
+    defaultValues: {
+      recipeId: dish?.recipeId ?? '',
+      courseName: dish?.courseName ?? '',
+      isMealChoice: dish?.isMealChoice ?? false,
+      portionsOverride: dish?.portionsOverride ?? Number.NaN,
+    },
+    async onSubmit(values) {
+      await (dish
+        ? updateDish({ id: dish.dishId, patchedEventDishRequest: values }).unwrap()
+        : createDish({ newEventDishRequest: { ...values, eventId: event.id } }).unwrap());
+      onClose();
+      showToast(t('common.saved'));
+    },
+  });
+  const swapHelp = dish?.chosenCount ? t('events.menu.swapChosenHelp') : t('events.menu.swapHelp');
+  return (
+    <FormSheet
+      title={dish?.name ?? t('events.menu.addDish')}
+      submit={submit}
+      hasUnsavedChanges={hasUnsavedChanges}
+      onClose={onClose}
+      footer={
+        dish && (
+          <RemoveButton name={dish.name} onRemove={() => deleteDish({ id: dish.dishId }).unwrap().then(onClose)} />
+        )
+      }
+    >
+      <form.AppField name="recipeId">
+        {() => (
+          <RecipeField
+            label={t('events.menu.dish')}
+            help={dish && swapHelp}
+            initialName={dish?.name}
+            excludedIds={menuDishes.map(({ recipeId }) => recipeId).filter((id) => id !== dish?.recipeId)}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="courseName">
+        {(field) => (
+          <>
+            <field.TextField label={t('events.menu.course')} />
+            <Row gap="sm" wrap role="radiogroup">
+              {listCourseNames(menuDishes)
+                .filter(Boolean)
+                .map((name) => (
+                  <Chip
+                    key={name}
+                    label={name}
+                    isSelected={name === field.state.value}
+                    onPress={() => field.handleChange(name)}
+                  />
+                ))}
+            </Row>
+          </>
+        )}
+      </form.AppField>
+      <form.AppField name="isMealChoice">
+        {(field) => <field.SwitchField label={t('events.menu.mealChoice')} help={t('events.menu.mealChoiceHelp')} />}
+      </form.AppField>
+      <form.AppField name="portionsOverride">
+        {(field) => <field.IntegerField label={t('events.menu.portions')} help={t('events.menu.portionsHelp')} />}
+      </form.AppField>
+    </FormSheet>
+  );
+}

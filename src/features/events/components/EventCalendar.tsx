@@ -1,0 +1,76 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListCalendarDaysQuery, usePagedQuery } from '@/api';
+import { IconTile, ListCard, ListRow, QueryList, SectionHeader } from '@/components';
+import { getMonthStart, joinDetails, useLocale } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+
+import { buildRangeFilters, type DateRange, getCalendarRange, getMonthRange, getWeekRange } from '../eventQueries';
+import { CalendarCard } from './CalendarCard';
+import { EventRow } from './EventRow';
+
+/** The month, above the events of the selected day, of the coming week when that is today, or else of the month. */
+export function EventCalendar() {
+  const { t } = useTranslation();
+  const { formatDate, getToday } = useLocale();
+  const navigation = useAppNavigation();
+  const today = getToday();
+  const [month, setMonth] = useState(today);
+  const [pickedDate, setPickedDate] = useState('');
+  const selectedDate = pickedDate || (getMonthStart(month) === getMonthStart(today) ? today : '');
+
+  function getPeriod(): { title: string; range: DateRange } {
+    if (selectedDate === today) {
+      return { title: t('events.list.nextSevenDays'), range: getWeekRange(today) };
+    }
+    return selectedDate
+      ? { title: formatDate(selectedDate, 'long'), range: { dateFrom: selectedDate, dateTo: selectedDate } }
+      : { title: formatDate(month, 'monthYear'), range: getMonthRange(month) };
+  }
+
+  function changeMonth(monthStart: string): void {
+    setMonth(monthStart);
+    setPickedDate('');
+  }
+
+  const { title, range } = getPeriod();
+  const daysQuery = useListCalendarDaysQuery(getCalendarRange(month));
+  const eventsQuery = usePagedQuery('listEvents', buildRangeFilters(range));
+  const days = daysQuery.currentData ?? [];
+  const periodDays = days.filter(({ date }) => date >= range.dateFrom && date <= range.dateTo);
+  const totals = joinDetails(
+    t('common.eventCount', { count: periodDays.reduce((sum, day) => sum + day.eventCount, 0) }),
+    t('common.guestCount', { count: periodDays.reduce((sum, day) => sum + day.guestCount, 0) }),
+  );
+  return (
+    <QueryList
+      variant="rows"
+      query={{ ...eventsQuery, refetch: () => Promise.all([eventsQuery.refetch(), daysQuery.refetch()]) }}
+      emptyState={
+        <ListCard>
+          <ListRow
+            title={t('events.list.nothingBooked')}
+            subtitle={t('events.list.enterRequest')}
+            leading={<IconTile icon={CalendarPlus} />}
+            onPress={() => navigation.navigate('RequestEditor')}
+          />
+        </ListCard>
+      }
+      renderItem={(event) => <EventRow event={event} />}
+      header={
+        <>
+          <CalendarCard
+            days={days}
+            month={month}
+            selectedDate={selectedDate}
+            onChangeMonth={changeMonth}
+            onSelectDate={(date) => setPickedDate(date === pickedDate ? '' : date)}
+          />
+          <SectionHeader title={title} detail={periodDays.length > 0 ? totals : undefined} />
+        </>
+      }
+    />
+  );
+}

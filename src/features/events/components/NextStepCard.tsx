@@ -1,0 +1,59 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { Trans, useTranslation } from 'react-i18next';
+
+import type { EventDetail } from '@/api';
+import { Badge, Button, Card, Column, Row, Text } from '@/components';
+import { useOpenDocument } from '@/features/documents';
+import { useLocale } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+
+import { useStatusActions } from '../hooks/useStatusActions';
+
+type NextStep = NonNullable<EventDetail['nextStep']>;
+
+function useStepActions(event: EventDetail): Record<NextStep, () => unknown> {
+  const navigation = useAppNavigation();
+  const openDocument = useOpenDocument(event.id);
+  const openDocs = () => navigation.navigate('EventDetail', { eventId: event.id, tab: 'docs' });
+  const { confirmEvent, completeEvent } = useStatusActions(event);
+  const openPayments = () => navigation.navigate('EventDetail', { eventId: event.id, tab: 'payments' });
+  return {
+    send_proposal: () => openDocument('proposal'),
+    send_contract: () => openDocument('contract'),
+    await_signature: () => openDocument('contract'),
+    request_deposit: openPayments,
+    await_deposit: openPayments,
+    confirm: confirmEvent,
+    send_deposit_invoice: openDocs,
+    send_invoice: openDocs,
+    complete: completeEvent,
+    collect_balance: openPayments,
+    settle_cancellation: openPayments,
+  };
+}
+
+export function NextStepCard({ event, step }: { event: EventDetail; step: NextStep }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocale();
+  const actions = useStepActions(event);
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="heading3" role="heading">
+            {t(`events.steps.${step}.title`)}
+          </Text>
+          <Badge tone="accent" icon={ArrowRight} label={t('events.nextStep')} />
+        </Row>
+        <Text color="textSecondary">
+          <Trans
+            i18nKey={`events.steps.${step}.message`}
+            values={{ deposit: formatMoney(event.depositAmount), balance: formatMoney(event.balanceDue) }}
+            components={{ amount: <Text variant="buttonSmall" /> }}
+          />
+        </Text>
+      </Column>
+      <Button label={t(`events.steps.${step}.action`)} onPress={actions[step]} />
+    </Card>
+  );
+}

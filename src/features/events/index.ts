@@ -1,0 +1,2 @@
+export { EventRow } from './components/list/EventRow';
+export { buildEventListPrefetches } from './eventQueries';

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import type { MonthReport } from '@/api';
+import { Column, Row, Text } from '@/components';
+import { useLocale } from '@/i18n';
+
+import { type Bar, getResultPart } from '../chartLayout';
+import { BarPlot } from './BarPlot';
+import { ChartLabel } from './ChartLabel';
+import { LegendSwatch } from './LegendSwatch';
+
+const PLOT_HEIGHT = 128;
+const MONTHS_PER_LABEL = 3;
+
+/** Each month's profit is drawn over its revenue. */
+export function MonthlyChart({ months }: { months: MonthReport[] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const bars = months.flatMap(({ figures }, columnIndex): Bar[] =>
+    figures.eventCount === 0
+      ? []
+      : [
+          { part: 'revenue', columnIndex, from: 0, to: Number(figures.revenue) },
+          { part: getResultPart(figures.profit), columnIndex, from: 0, to: Number(figures.profit) },
+        ],
+  );
+  const labelledMonths = months.filter((_, index) => index % MONTHS_PER_LABEL === 1);
+  return (
+    <Column gap="sm" accessible role="img" aria-label={t('profit.reports.chart')}>
+      <BarPlot bars={bars} columnCount={months.length} height={PLOT_HEIGHT} />
+      <Row gap="none">
+        {labelledMonths.map(({ month }) => (
+          <ChartLabel key={month}>{formatDate(month, 'month')}</ChartLabel>
+        ))}
+      </Row>
+      <Row gap="lg" justify="center" wrap>
+        {[...new Set(bars.map(({ part }) => part))].map((part) => (
+          <Row key={part} gap="xs">
+            <LegendSwatch part={part} />
+            <Text variant="caption" color="textSecondary">
+              {t(`profit.parts.${part}`)}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ReportFigures } from '@/api';
+import { ListRow } from '@/components';
+import { joinDetails, useLocale } from '@/i18n';
+
+import { getResultColor } from '../chartLayout';
+import { AmountDetail } from './AmountDetail';
+
+export function ReportRow({ title, figures }: { title: string; figures: ReportFigures }) {
+  const { t } = useTranslation();
+  const { formatPercent, formatWholeMoney } = useLocale();
+  const { eventCount, revenue, profit, marginPercent } = figures;
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinDetails(
+        t('common.eventCount', { count: eventCount }),
+        t('profit.reports.revenue', { amount: formatWholeMoney(revenue) }),
+      )}
+      trailing={
+        <AmountDetail
+          amountText={formatWholeMoney(profit)}
+          detail={marginPercent && t('profit.reports.margin', { percent: formatPercent(marginPercent) })}
+          detailColor={getResultColor(profit)}
+        />
+      }
+    />
+  );
+}
