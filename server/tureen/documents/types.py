@@ -1,6 +1,10 @@
 """The extension point for document kinds. An app registers its type in `AppConfig.ready`."""
 
 from abc import ABC, abstractmethod
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from django.utils import translation
 
 from tureen.documents.models import Document
 from tureen.mail.content import EmailContent
@@ -16,6 +20,9 @@ class DocumentType(ABC):
     def get_default_recipients(self, document: Document) -> list[str]:
         email = document.event.contact_email or document.event.client.email
         return [email] if email else []
+
+    def get_title(self, document: Document) -> str:
+        return document.get_kind_display()
 
     @abstractmethod
     def get_file_name(self, document: Document) -> str: ...
@@ -36,7 +43,15 @@ class DocumentType(ABC):
 
     @abstractmethod
     def build_email(self, document: Document) -> EmailContent:
-        """Return the covering email. The caller attaches the PDF."""
+        """Return the covering email. The caller adds the personal note and attaches the PDF."""
 
 
 DOCUMENT_TYPES: dict[str, DocumentType] = {}
+
+
+@contextmanager
+def use_document_type(document: Document) -> Iterator[DocumentType]:
+    """Yield the type of `document` with the document's language active."""
+    document_type = DOCUMENT_TYPES[document.kind]
+    with translation.override(document_type.get_language(document)):
+        yield document_type

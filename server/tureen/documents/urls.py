@@ -1,5 +1,8 @@
 from tureen.core.api.routers import create_router
+from tureen.documents.views import DocumentViewSet, EventDocumentViewSet
 
 router = create_router()
+router.register("documents", DocumentViewSet)
+router.register("events", EventDocumentViewSet, basename="event-documents")
 
 urlpatterns = router.urls

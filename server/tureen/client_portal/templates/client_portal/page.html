@@ -1,0 +1,32 @@
+{% extends "web/base.html" %}{% load i18n static tureen %}
+{% block title %}{{ event.title }}{% endblock %}
+{% block head %}
+  <link rel="stylesheet" href="{% static 'client_portal/page.css' %}">
+  <link rel="stylesheet" href="{% static 'client_portal/payment.css' %}">
+{% endblock %}
+{% block header %}
+  <div class="event-heading">
+    <h1>{{ event.title|isolate }}</h1>
+    <p>{% include "documents/event_details.html" %}</p>
+  </div>
+{% endblock %}
+{% block content %}
+  {% if signature_error %}<p class="notice danger" role="alert">{% icon "circle-alert" 18 %} {{ signature_error }}</p>{% endif %}
+  {% if event.status == "cancelled" %}
+    <p class="notice danger">{% icon "ban" 18 %} {% translate "This event has been cancelled. Your documents stay available here." %}</p>
+  {% elif event.status == "confirmed" %}
+    <p class="notice success">{% icon "circle-check" 18 %} {% translate "Your event is confirmed." %}</p>
+  {% endif %}
+  {% if contract.is_signed or contract and is_event_open or event.status == "draft" or event.status == "quoted" %}
+    {% include "client_portal/contract.html" %}
+  {% endif %}
+  {% include "client_portal/payment_section.html" %}
+  {% if documents %}{% include "client_portal/documents.html" %}{% endif %}
+  {% if business.contact_email or business.contact_phone %}
+    <div class="contact small muted centered">
+      <p>{% translate "Questions or changes? Get in touch." %}</p>
+      {% if business.contact_email %}<a href="mailto:{{ business.contact_email }}">{{ business.contact_email|isolate }}</a>{% endif %}
+      {% if business.contact_phone %}<a href="tel:{{ business.contact_phone|cut:' ' }}">{{ business.contact_phone|isolate }}</a>{% endif %}
+    </div>
+  {% endif %}
+{% endblock %}

@@ -1,0 +1,117 @@
+"""The PDF of a document: rendered from current data for a draft, read from storage once it is frozen."""
+
+import copy
+import hashlib
+from dataclasses import dataclass
+from functools import partial
+
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
+from django.db import transaction
+from django.db.models.fields.files import FieldFile
+from django.utils.translation import gettext_lazy
+
+from tureen.accounts.models import Business
+from tureen.core.errors import DomainError
+from tureen.documents.models import Document, DraftPdf, Signature
+from tureen.documents.types import use_document_type
+from tureen.pdf.rendering import count_pages
+
+PDF_CONTENT_TYPE = "application/pdf"
+
+
+class StaleDocumentError(DomainError):
+    code = "stale_document"
+    user_message = gettext_lazy("This document has changed since you previewed it. Review it and try again.")
+
+
+@dataclass(frozen=True)
+class DocumentPdf:
+    content: bytes
+    page_count: int
+
+    @property
+    def sha256(self) -> str:
+        return hashlib.sha256(self.content).hexdigest()
+
+
+def hash_html(document: Document) -> str:
+    with use_document_type(document) as document_type:
+        return hashlib.sha256(document_type.render_html(document).encode()).hexdigest()
+
+
+def calculate_content_version(document: Document) -> str:
+    """Hash the document's current data. The note is left out, because a queued send carries its own."""
+    document_without_note = copy.copy(document)
+    document_without_note.note = ""
+    return hash_html(document_without_note)
+
+
+def get_content_version(document: Document) -> str:
+    return document.content_version if document.is_frozen else calculate_content_version(document)
+
+
+def require_content_version(document: Document, content_version: str) -> None:
+    if content_version != get_content_version(document):
+        raise StaleDocumentError(f"content_version={content_version} is not current for document id={document.id}")
+
+
+def is_outdated(document: Document) -> bool:
+    """Return True if the data has changed since `document` was frozen."""
+    if not document.is_frozen or document.kind not in Document.VERSIONED_KINDS:
+        return False
+    return document.content_version != calculate_content_version(document)
+
+
+def get_file_name(document: Document) -> str:
+    with use_document_type(document) as document_type:
+        return document_type.get_file_name(document)
+
+
+def read_stored_file(stored_file: FieldFile) -> bytes:
+    with stored_file.open("rb"):
+        return bytes(stored_file.read())
+
+
+def get_stored_copy(document: Document) -> Document | Signature:
+    """Return the row whose `pdf` readers get: the signed copy replaces the original."""
+    return document.signature if document.is_signed else document
+
+
+def get_pdf(document: Document) -> DocumentPdf:
+    if not document.is_frozen:
+        return render_draft_pdf(document)
+    stored_copy = get_stored_copy(document)
+    return DocumentPdf(read_stored_file(stored_copy.pdf), stored_copy.page_count)
+
+
+def render_draft_pdf(document: Document) -> DocumentPdf:
+    """Render `document`, unless its HTML is the same as at the last rendering."""
+    html_sha256 = hash_html(document)
+    draft_pdf = DraftPdf.objects.filter(document=document, html_sha256=html_sha256).first()
+    if draft_pdf is None:
+        with use_document_type(document) as document_type:
+            content = document_type.render_pdf(document)
+        values = {"html_sha256": html_sha256, "content": content, "page_count": count_pages(content)}
+        draft_pdf, _ = DraftPdf.objects.update_or_create(document=document, defaults=values)
+    return DocumentPdf(bytes(draft_pdf.content), draft_pdf.page_count)
+
+
+def freeze_document(document: Document) -> None:
+    """Store the snapshot of `document`, whose event is locked, and lock the business's currency."""
+    with use_document_type(document) as document_type:
+        document_type.prepare_send(document)
+        document.title = document_type.get_title(document)
+    pdf = render_draft_pdf(document)
+    document.content_version = calculate_content_version(document)
+    document.pdf_sha256 = pdf.sha256
+    document.page_count = pdf.page_count
+    document.pdf.save(f"{document.id}.pdf", ContentFile(pdf.content))
+    DraftPdf.objects.filter(document=document).delete()
+    Business.objects.filter(id=document.business_id, is_currency_locked=False).update(is_currency_locked=True)
+
+
+def unfreeze_document(document: Document) -> None:
+    transaction.on_commit(partial(default_storage.delete, str(document.pdf.name)))
+    document.pdf = ""
+    document.save(update_fields=["pdf"])

@@ -1,0 +1,38 @@
+"""The menu as a client reads it. It has no portions, so an RSVP does not outdate a sent document."""
+
+from dataclasses import dataclass, field
+
+from tureen.events.models import Event
+from tureen.library.allergens import get_allergen_labels
+from tureen.library.selectors import get_recipe_costings
+
+
+@dataclass(frozen=True)
+class QuotedDish:
+    name: str
+    allergen_labels: list[str]
+    allergens_verified: bool
+
+
+@dataclass(frozen=True)
+class QuotedCourse:
+    name: str
+    is_meal_choice: bool
+    dishes: list[QuotedDish] = field(default_factory=list)
+
+
+def list_quoted_courses(event: Event) -> list[QuotedCourse]:
+    """Return the menu's courses, then one for each extra charge that names a recipe."""
+    entries = [(dish.course_name, dish.is_meal_choice, dish.recipe) for dish in event.dishes.select_related("recipe")]
+    entries += [
+        (charge.label, False, charge.recipe) for charge in event.charges.select_related("recipe") if charge.recipe
+    ]
+    costings = get_recipe_costings(recipe for _, _, recipe in entries)
+    courses: dict[tuple[str, bool], QuotedCourse] = {}
+    for course_name, is_meal_choice, recipe in entries:
+        costing = costings[recipe.id]
+        course = courses.setdefault((course_name, is_meal_choice), QuotedCourse(course_name, is_meal_choice))
+        course.dishes.append(
+            QuotedDish(recipe.name, get_allergen_labels(costing.allergens), costing.allergens_verified)
+        )
+    return list(courses.values())

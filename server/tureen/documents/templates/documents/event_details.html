@@ -1,0 +1,1 @@
+{% load i18n tureen %}{{ event.service_at|date_time:business|isolate }}{% if event.venue %} · {{ event.venue|isolate }}{% endif %} · {% blocktranslate count count=event.headcount %}{{ count }} guest{% plural %}{{ count }} guests{% endblocktranslate %}
