@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DocumentDetail } from '@/api';
+import { Notice } from '@/components';
+import { joinDetails } from '@/i18n';
+
+import { useDescribeStatus } from '../hooks/useDescribeStatus';
+import { type DisplayStatus, useDisplayStatus } from '../hooks/useDisplayStatus';
+import { displayStatusAppearances } from './DocumentStatusBadge';
+
+/** Reports the latest send. Renders nothing for a draft that nobody has tried to send. */
+export function DeliveryNotice({ document }: { document: DocumentDetail }) {
+  const { t } = useTranslation();
+  const describeStatus = useDescribeStatus();
+  const status = useDisplayStatus(document);
+  if (status === 'draft') {
+    return null;
+  }
+  const deliveryDetails: Partial<Record<DisplayStatus, string>> = {
+    queued: t('documents.delivery.queued'),
+    sending: '',
+    failed: document.deliveryError,
+    unknown: document.deliveryError,
+  };
+  const { labelKey, ...appearance } = displayStatusAppearances[status];
+  return (
+    <View role="status" aria-live="polite">
+      <Notice {...appearance} message={joinDetails(t(labelKey), deliveryDetails[status] ?? describeStatus(document))} />
+    </View>
+  );
+}

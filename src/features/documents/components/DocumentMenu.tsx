@@ -1,0 +1,58 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type DocumentDetail, useDeleteDocumentMutation } from '@/api';
+import { ActionSheet, IconButton, type SheetAction, useOverlays } from '@/components';
+import { useAppNavigation } from '@/navigation';
+
+import { useReviseDocument } from '../hooks/useReviseDocument';
+
+export function DocumentMenu({ document }: { document: DocumentDetail }) {
+  const { t } = useTranslation();
+  const { confirm } = useOverlays();
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [deleteDocument] = useDeleteDocumentMutation();
+  const reviseDocument = useReviseDocument(document.id);
+
+  async function discardDraft(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('documents.discardTitle'),
+      message: t('documents.discardMessage'),
+      confirmLabel: t('discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteDocument({ id: document.id }).unwrap();
+      navigation.goBack();
+    }
+  }
+
+  const canRevise = document.isFrozen && document.isEventOpen;
+  const canEditTerms = !document.isFrozen && document.kind === 'contract';
+  const canDiscard = !document.isFrozen && document.version > 1;
+  const actions: (SheetAction | false)[] = [
+    canRevise && { label: t('documents.newVersion'), icon: FilePlus, onPress: reviseDocument },
+    canEditTerms && {
+      label: t('documents.editTerms'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('ContractTerms'),
+    },
+    canDiscard && { label: t('documents.discard'), icon: Trash, isDestructive: true, onPress: discardDraft },
+  ];
+  if (!actions.some(Boolean)) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('common.moreActions')} variant="surface" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ActionSheet title={t(`documents.kinds.${document.kind}`)} actions={actions} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentSummary } from '@/api';
+import { IconTile, ListRow, Text } from '@/components';
+import { joinDetails } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+
+import { documentIcons } from '../documentKinds';
+import { useDescribeStatus } from '../hooks/useDescribeStatus';
+import { DocumentStatusBadge } from './DocumentStatusBadge';
+
+type DocumentRowProps = {
+  document: DocumentSummary;
+  routeName: 'SendDocument' | 'DocumentViewer';
+  hasVersionLabel?: boolean;
+  isOutdated?: boolean;
+};
+
+export function DocumentRow({
+  document,
+  routeName,
+  hasVersionLabel = document.version > 1,
+  isOutdated,
+}: DocumentRowProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const describeStatus = useDescribeStatus();
+  const { id, kind, version } = document;
+  const versionedTitle = joinDetails(
+    t(`documents.kinds.${kind}`),
+    hasVersionLabel && t('documents.version', { version }),
+  );
+  return (
+    <ListRow
+      title={kind === 'invoice' ? document.title : versionedTitle}
+      subtitle={describeStatus(document)}
+      leading={<IconTile icon={documentIcons[kind]} tone="neutral" />}
+      trailing={<DocumentStatusBadge document={document} />}
+      onPress={() => navigation.navigate(routeName, { documentId: id })}
+    >
+      {isOutdated && (
+        <Text variant="label" color="warning">
+          {t('documents.outdated')}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

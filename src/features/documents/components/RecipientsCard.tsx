@@ -1,0 +1,72 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Recipient } from '@/api';
+import { Avatar, FormSheet, IconButton, IconTile, ListCard, ListRow, useApiForm } from '@/components';
+
+type RecipientsCardProps = { recipients: Recipient[]; onChange: (recipients: Recipient[]) => void };
+
+export function RecipientsCard({ recipients, onChange }: RecipientsCardProps) {
+  const { t } = useTranslation();
+  const [isAdding, setIsAdding] = useState(false);
+
+  function addRecipient(email: string): void {
+    if (email && !recipients.some((recipient) => recipient.email.toLowerCase() === email)) {
+      onChange([...recipients, { email, name: '' }]);
+    }
+    setIsAdding(false);
+  }
+
+  return (
+    <>
+      <ListCard>
+        {recipients.map(({ email, name }) => (
+          <ListRow
+            key={email}
+            title={t('documents.recipient', { name: name || email })}
+            subtitle={name && email}
+            leading={<Avatar name={name || email} />}
+            trailing={
+              <IconButton
+                icon={X}
+                label={t('common.removeNamed', { name: email })}
+                onPress={() => onChange(recipients.filter((recipient) => recipient.email !== email))}
+              />
+            }
+          />
+        ))}
+        <ListRow
+          title={t('documents.addRecipient')}
+          titleColor="textLink"
+          leading={<IconTile icon={Plus} />}
+          hasChevron={false}
+          onPress={() => setIsAdding(true)}
+        />
+      </ListCard>
+      {isAdding && <RecipientSheet onAdd={addRecipient} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}
+
+function RecipientSheet({ onAdd, onClose }: { onAdd: (email: string) => void; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { form, submit, hasUnsavedChanges } = useApiForm({
+    defaultValues: { email: '' },
+    onSubmit: ({ email }) => onAdd(email.trim().toLowerCase()),
+  });
+  return (
+    <FormSheet
+      title={t('documents.addRecipient')}
+      submitLabel={t('common.add')}
+      submit={submit}
+      hasUnsavedChanges={hasUnsavedChanges}
+      onClose={onClose}
+    >
+      <form.AppField name="email">
+        {(field) => <field.TextField label={t('common.email')} inputMode="email" autoFocus onSubmitEditing={submit} />}
+      </form.AppField>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect, useRef } from 'react';
+
+import { api, useGetDocumentQuery } from '@/api';
+import { invalidateAllQueries } from '@/offline/cacheMiddleware';
+import { useAppDispatch } from '@/state/hooks';
+
+const POLLING_INTERVAL_MS = 1500;
+
+/** Polls while the email is being sent. The outcome can change the event's status, so everything is then refetched. */
+export function useDocument(documentId: string) {
+  const dispatch = useAppDispatch();
+  const { currentData } = api.endpoints.getDocument.useQueryState({ id: documentId });
+  const isSending = currentData?.deliveryState === 'sending';
+  const wasSendingRef = useRef(isSending);
+
+  useEffect(() => {
+    if (wasSendingRef.current && !isSending) {
+      dispatch(invalidateAllQueries());
+    }
+    wasSendingRef.current = isSending;
+  }, [dispatch, isSending]);
+
+  return useGetDocumentQuery({ id: documentId }, { pollingInterval: isSending ? POLLING_INTERVAL_MS : 0 });
+}

@@ -1,0 +1,10 @@
+export { DeliveryNotice } from './components/DeliveryNotice';
+export { DocsTab } from './components/DocsTab';
+export { DocumentPreviewCard } from './components/DocumentPreviewCard';
+export { DocumentStatusBadge } from './components/DocumentStatusBadge';
+export { DocumentThumbnail } from './components/DocumentThumbnail';
+export { EventDocumentList } from './components/EventDocumentList';
+export { RecipientsCard } from './components/RecipientsCard';
+export { ShareDocumentButton } from './components/ShareDocumentButton';
+export { useDocument } from './hooks/useDocument';
+export { useOpenDocument } from './hooks/useOpenDocument';

@@ -1,0 +1,38 @@
+import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildDocument } from '@dev/fakeApi/routes/documents';
+import { renderScreen } from '@dev/testing/renderScreen';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { SignContractScreen } from './SignContractScreen';
+
+const SIGN_ROUTE = 'POST /documents/:id/sign';
+
+async function fillSignature() {
+  const contract = buildDocument({ kind: 'contract' });
+  const fakeApi = createFakeApi({ documents: [contract] });
+  await renderScreen(SignContractScreen, { params: { documentId: contract.id }, fakeApi });
+  await userEvent.paste(await screen.findByLabelText('Full name'), 'Ciara Vale');
+  await userEvent.press(screen.getByRole('button', { name: 'Draw a test signature' }));
+  return fakeApi;
+}
+
+it('submits the name, the drawing and the previewed version', async () => {
+  const fakeApi = await fillSignature();
+  await userEvent.press(screen.getByRole('button', { name: 'Agree and sign' }));
+  await screen.findByText('Previous screen');
+  expect(fakeApi.getCalls(SIGN_ROUTE)[0].body).toEqual({
+    signerName: 'Ciara Vale',
+    drawing: 'data:image/png;base64,AAAA',
+    contentVersion: 'content-1',
+  });
+});
+
+it('shows the server’s error at a cleared drawing', async () => {
+  const fakeApi = await fillSignature();
+  const message = 'Draw your signature in the box.';
+  fakeApi.failNextCall(SIGN_ROUTE, new FakeApiError(422, 'invalid_input', message, [{ field: 'drawing', message }]));
+  await userEvent.press(screen.getByRole('button', { name: 'Clear' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Agree and sign' }));
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(fakeApi.getCalls(SIGN_ROUTE)[0].body.drawing).toBe('');
+});
