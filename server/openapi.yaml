@@ -356,6 +356,210 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /clients:
+    get:
+      operationId: listClients
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - clients
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClientSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createClient
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /clients/{id}:
+    get:
+      operationId: getClient
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateClient
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClientRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteClient
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /clients/{id}/merge:
+    post:
+      operationId: mergeClients
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientMergeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /clients/{id}/totals:
+    get:
+      operationId: getClientTotals
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientTotals'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /countries:
     get:
       operationId: listCountries
@@ -2208,6 +2412,161 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Receivables'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leads:
+    get:
+      operationId: listLeads
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: stage
+        schema:
+          type: string
+          x-spec-enum-id: 9cfa5d00eee6f450
+          enum:
+          - contacted
+          - lost
+          - new
+          - quoted
+          - won
+        description: |-
+          * `new` - New
+          * `contacted` - Contacted
+          * `quoted` - Quoted
+          * `won` - Won
+          * `lost` - Lost
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeadList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLead
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leads/{id}:
+    patch:
+      operationId: updateLead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLeadRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteLead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leads/summary:
+    get:
+      operationId: getPipelineSummary
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PipelineSummary'
           description: ''
         4XX:
           description: The request was refused.
@@ -4746,6 +5105,113 @@ components:
           format: uuid
       required:
       - challengeId
+    Client:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        billingName:
+          type: string
+          description: The legal name, if it differs from `name`.
+          maxLength: 200
+        taxRegNo:
+          type: string
+          maxLength: 40
+        addressLine1:
+          type: string
+          maxLength: 200
+        addressLine2:
+          type: string
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 100
+        region:
+          type: string
+          maxLength: 100
+        postalCode:
+          type: string
+          maxLength: 20
+        country:
+          type: string
+          maxLength: 2
+        language:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        notes:
+          type: string
+          maxLength: 5000
+      required:
+      - addressLine1
+      - addressLine2
+      - billingName
+      - city
+      - contactName
+      - country
+      - email
+      - id
+      - language
+      - name
+      - notes
+      - phone
+      - postalCode
+      - region
+      - taxRegNo
     ClientLink:
       type: object
       properties:
@@ -4777,6 +5243,153 @@ components:
       - email
       - id
       - name
+    ClientMergeRequest:
+      type: object
+      properties:
+        duplicateId:
+          type: string
+          format: uuid
+      required:
+      - duplicateId
+    ClientRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        billingName:
+          type: string
+          description: The legal name, if it differs from `name`.
+          maxLength: 200
+        taxRegNo:
+          type: string
+          maxLength: 40
+        addressLine1:
+          type: string
+          maxLength: 200
+        addressLine2:
+          type: string
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 100
+        region:
+          type: string
+          maxLength: 100
+        postalCode:
+          type: string
+          maxLength: 20
+        country:
+          type: string
+          maxLength: 2
+        language:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        notes:
+          type: string
+          maxLength: 5000
+      required:
+      - name
+    ClientSummary:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        eventCount:
+          type: integer
+      required:
+      - contactName
+      - email
+      - eventCount
+      - id
+      - name
+    ClientTotals:
+      type: object
+      properties:
+        eventCount:
+          type: integer
+          description: Without cancelled events.
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Of the confirmed and completed events.
+        bookerNames:
+          type: array
+          items:
+            type: string
+      required:
+      - bookerNames
+      - eventCount
+      - revenue
     CodeVerificationRequest:
       type: object
       properties:
@@ -7054,6 +7667,113 @@ components:
       - recipeId
       - station
       - undecidedCount
+    Lead:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        stage:
+          enum:
+          - new
+          - contacted
+          - quoted
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `contacted` - Contacted
+            * `quoted` - Quoted
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 9cfa5d00eee6f450
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        notes:
+          type: string
+          maxLength: 5000
+        requestId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The lead's newest request.
+      required:
+      - contactName
+      - email
+      - id
+      - name
+      - notes
+      - phone
+      - requestId
+      - stage
+      - value
+    LeadRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        stage:
+          enum:
+          - new
+          - contacted
+          - quoted
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `contacted` - Contacted
+            * `quoted` - Quoted
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 9cfa5d00eee6f450
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        notes:
+          type: string
+          maxLength: 5000
+      required:
+      - name
     LibrarySummary:
       type: object
       properties:
@@ -7712,6 +8432,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedClientSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientSummary'
+      required:
+      - nextCursor
+      - results
     PaginatedDeviceSessionList:
       type: object
       properties:
@@ -7774,6 +8507,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/InvoiceSummary'
+      required:
+      - nextCursor
+      - results
+    PaginatedLeadList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lead'
       required:
       - nextCursor
       - results
@@ -8055,6 +8801,95 @@ components:
           type: string
           description: Empty selects the default terms.
           maxLength: 20000
+    PatchedClientRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        billingName:
+          type: string
+          description: The legal name, if it differs from `name`.
+          maxLength: 200
+        taxRegNo:
+          type: string
+          maxLength: 40
+        addressLine1:
+          type: string
+          maxLength: 200
+        addressLine2:
+          type: string
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 100
+        region:
+          type: string
+          maxLength: 100
+        postalCode:
+          type: string
+          maxLength: 20
+        country:
+          type: string
+          maxLength: 2
+        language:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
+        notes:
+          type: string
+          maxLength: 5000
     PatchedEventChangesRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -8249,6 +9084,50 @@ components:
           type: boolean
         isArchived:
           type: boolean
+    PatchedLeadRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        stage:
+          enum:
+          - new
+          - contacted
+          - quoted
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `contacted` - Contacted
+            * `quoted` - Quoted
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 9cfa5d00eee6f450
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        notes:
+          type: string
+          maxLength: 5000
     PatchedPackageInputRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -8579,6 +9458,23 @@ components:
       - amount
       - date
       - method
+    PipelineSummary:
+      type: object
+      properties:
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageTotal'
+        openCount:
+          type: integer
+        openValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - openCount
+      - openValue
+      - stages
     Prefill:
       type: object
       properties:
@@ -10365,7 +11261,12 @@ components:
           type: boolean
         hasPublishedPackage:
           type: boolean
+        draftPackageId:
+          type: string
+          format: uuid
+          nullable: true
       required:
+      - draftPackageId
       - hasIngredient
       - hasPublishedPackage
       - hasRecipe
@@ -10494,6 +11395,34 @@ components:
       - accessToken
       - account
       - refreshToken
+    StageTotal:
+      type: object
+      properties:
+        stage:
+          enum:
+          - new
+          - contacted
+          - quoted
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `contacted` - Contacted
+            * `quoted` - Quoted
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 9cfa5d00eee6f450
+        count:
+          type: integer
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - count
+      - stage
+      - value
     SupplyCost:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's

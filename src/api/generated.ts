@@ -4,6 +4,7 @@ export const addTagTypes = [
   "auth",
   "bookings",
   "business",
+  "clients",
   "countries",
   "currencies",
   "devices",
@@ -14,6 +15,7 @@ export const addTagTypes = [
   "events",
   "ingredients",
   "invoices",
+  "leads",
   "library-summary",
   "media",
   "notifications",
@@ -154,6 +156,67 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/business/export` }),
         providesTags: ["business"],
+      }),
+      listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
+        query: (queryArg) => ({
+          url: `/clients`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["clients"],
+      }),
+      createClient: build.mutation<CreateClientApiResponse, CreateClientApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clients`,
+            method: "POST",
+            body: queryArg.clientRequest,
+          }),
+          invalidatesTags: ["clients"],
+        },
+      ),
+      getClient: build.query<GetClientApiResponse, GetClientApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}` }),
+        providesTags: ["clients"],
+      }),
+      updateClient: build.mutation<UpdateClientApiResponse, UpdateClientApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clients/${queryArg.id}`,
+            method: "PATCH",
+            body: queryArg.patchedClientRequest,
+          }),
+          invalidatesTags: ["clients"],
+        },
+      ),
+      deleteClient: build.mutation<DeleteClientApiResponse, DeleteClientApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clients/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["clients"],
+        },
+      ),
+      mergeClients: build.mutation<MergeClientsApiResponse, MergeClientsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clients/${queryArg.id}/merge`,
+            method: "POST",
+            body: queryArg.clientMergeRequest,
+          }),
+          invalidatesTags: ["clients"],
+        },
+      ),
+      getClientTotals: build.query<
+        GetClientTotalsApiResponse,
+        GetClientTotalsApiArg
+      >({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}/totals` }),
+        providesTags: ["clients"],
       }),
       listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>(
         {
@@ -716,6 +779,48 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/invoices/receivables` }),
         providesTags: ["invoices"],
+      }),
+      listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
+        query: (queryArg) => ({
+          url: `/leads`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+            stage: queryArg.stage,
+          },
+        }),
+        providesTags: ["leads"],
+      }),
+      createLead: build.mutation<CreateLeadApiResponse, CreateLeadApiArg>({
+        query: (queryArg) => ({
+          url: `/leads`,
+          method: "POST",
+          body: queryArg.leadRequest,
+        }),
+        invalidatesTags: ["leads"],
+      }),
+      updateLead: build.mutation<UpdateLeadApiResponse, UpdateLeadApiArg>({
+        query: (queryArg) => ({
+          url: `/leads/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedLeadRequest,
+        }),
+        invalidatesTags: ["leads"],
+      }),
+      deleteLead: build.mutation<DeleteLeadApiResponse, DeleteLeadApiArg>({
+        query: (queryArg) => ({
+          url: `/leads/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["leads"],
+      }),
+      getPipelineSummary: build.query<
+        GetPipelineSummaryApiResponse,
+        GetPipelineSummaryApiArg
+      >({
+        query: () => ({ url: `/leads/summary` }),
+        providesTags: ["leads"],
       }),
       getLibrarySummary: build.query<
         GetLibrarySummaryApiResponse,
@@ -1398,6 +1503,42 @@ export type UpdateBankDetailsApiArg = {
 };
 export type ExportBusinessDataApiResponse = /** status 200  */ Blob;
 export type ExportBusinessDataApiArg = void;
+export type ListClientsApiResponse =
+  /** status 200  */ PaginatedClientSummaryList;
+export type ListClientsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+};
+export type CreateClientApiResponse = /** status 201  */ Client;
+export type CreateClientApiArg = {
+  clientRequest: ClientRequest;
+};
+export type GetClientApiResponse = /** status 200  */ Client;
+export type GetClientApiArg = {
+  id: string;
+};
+export type UpdateClientApiResponse = /** status 200  */ Client;
+export type UpdateClientApiArg = {
+  id: string;
+  patchedClientRequest: PatchedClientRequest;
+};
+export type DeleteClientApiResponse = unknown;
+export type DeleteClientApiArg = {
+  id: string;
+};
+export type MergeClientsApiResponse = /** status 200  */ Client;
+export type MergeClientsApiArg = {
+  id: string;
+  clientMergeRequest: ClientMergeRequest;
+};
+export type GetClientTotalsApiResponse = /** status 200  */ ClientTotals;
+export type GetClientTotalsApiArg = {
+  id: string;
+};
 export type ListCountriesApiResponse = /** status 200  */ RegionOption[];
 export type ListCountriesApiArg = void;
 export type ListCurrenciesApiResponse = /** status 200  */ RegionOption[];
@@ -1730,6 +1871,36 @@ export type DownloadInvoiceUblApiArg = {
 };
 export type GetReceivablesApiResponse = /** status 200  */ Receivables;
 export type GetReceivablesApiArg = void;
+export type ListLeadsApiResponse = /** status 200  */ PaginatedLeadList;
+export type ListLeadsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+  /** * `new` - New
+   * `contacted` - Contacted
+   * `quoted` - Quoted
+   * `won` - Won
+   * `lost` - Lost */
+  stage?: "contacted" | "lost" | "new" | "quoted" | "won";
+};
+export type CreateLeadApiResponse = /** status 201  */ Lead;
+export type CreateLeadApiArg = {
+  leadRequest: LeadRequest;
+};
+export type UpdateLeadApiResponse = /** status 200  */ Lead;
+export type UpdateLeadApiArg = {
+  id: string;
+  patchedLeadRequest: PatchedLeadRequest;
+};
+export type DeleteLeadApiResponse = unknown;
+export type DeleteLeadApiArg = {
+  id: string;
+};
+export type GetPipelineSummaryApiResponse = /** status 200  */ PipelineSummary;
+export type GetPipelineSummaryApiArg = void;
 export type GetLibrarySummaryApiResponse = /** status 200  */ LibrarySummary;
 export type GetLibrarySummaryApiArg = void;
 export type UploadMediaApiResponse = /** status 201  */ MediaFile;
@@ -2436,6 +2607,181 @@ export type PatchedBankDetailsRequest = {
   /** A BIC or a domestic routing code. */
   bankCode?: string;
   paymentLinkUrl?: string;
+};
+export type ClientSummary = {
+  id: string;
+  name: string;
+  contactName: string;
+  email: string;
+  eventCount: number;
+};
+export type PaginatedClientSummaryList = {
+  nextCursor: string | null;
+  results: ClientSummary[];
+};
+export type Client = {
+  id: string;
+  name: string;
+  contactName: string;
+  email: string;
+  phone: string;
+  /** The legal name, if it differs from `name`. */
+  billingName: string;
+  taxRegNo: string;
+  addressLine1: string;
+  addressLine2: string;
+  city: string;
+  region: string;
+  postalCode: string;
+  country: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  language:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  notes: string;
+};
+export type ClientRequest = {
+  name: string;
+  contactName?: string;
+  email?: string;
+  phone?: string;
+  /** The legal name, if it differs from `name`. */
+  billingName?: string;
+  taxRegNo?: string;
+  addressLine1?: string;
+  addressLine2?: string;
+  city?: string;
+  region?: string;
+  postalCode?: string;
+  country?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  language?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  notes?: string;
+};
+export type PatchedClientRequest = {
+  name?: string;
+  contactName?: string;
+  email?: string;
+  phone?: string;
+  /** The legal name, if it differs from `name`. */
+  billingName?: string;
+  taxRegNo?: string;
+  addressLine1?: string;
+  addressLine2?: string;
+  city?: string;
+  region?: string;
+  postalCode?: string;
+  country?: string;
+  /** * `en` - English
+   * `ar` - العربية
+   * `da` - Dansk
+   * `de` - Deutsch
+   * `es` - Español
+   * `fr` - Français
+   * `hi` - हिन्दी
+   * `it` - Italiano
+   * `ja` - 日本語
+   * `ko` - 한국어
+   * `nl` - Nederlands
+   * `pl` - Polski
+   * `pt` - Português
+   * `ru` - Русский
+   * `sv` - Svenska
+   * `tr` - Türkçe
+   * `zh-Hans` - 简体中文 */
+  language?:
+    | "en"
+    | "ar"
+    | "da"
+    | "de"
+    | "es"
+    | "fr"
+    | "hi"
+    | "it"
+    | "ja"
+    | "ko"
+    | "nl"
+    | "pl"
+    | "pt"
+    | "ru"
+    | "sv"
+    | "tr"
+    | "zh-Hans";
+  notes?: string;
+};
+export type ClientMergeRequest = {
+  duplicateId: string;
+};
+export type ClientTotals = {
+  /** Without cancelled events. */
+  eventCount: number;
+  /** Of the confirmed and completed events. */
+  revenue: string;
+  bookerNames: string[];
 };
 export type RegionOption = {
   value: string;
@@ -3387,6 +3733,70 @@ export type Receivables = {
   overdueCount: number;
   paidAmount: string;
 };
+export type Lead = {
+  id: string;
+  name: string;
+  contactName: string;
+  email: string;
+  phone: string;
+  /** * `new` - New
+   * `contacted` - Contacted
+   * `quoted` - Quoted
+   * `won` - Won
+   * `lost` - Lost */
+  stage: "new" | "contacted" | "quoted" | "won" | "lost";
+  value: string;
+  notes: string;
+  /** The lead's newest request. */
+  requestId: string | null;
+};
+export type PaginatedLeadList = {
+  nextCursor: string | null;
+  results: Lead[];
+};
+export type LeadRequest = {
+  name: string;
+  contactName?: string;
+  email?: string;
+  phone?: string;
+  /** * `new` - New
+   * `contacted` - Contacted
+   * `quoted` - Quoted
+   * `won` - Won
+   * `lost` - Lost */
+  stage?: "new" | "contacted" | "quoted" | "won" | "lost";
+  value?: string;
+  notes?: string;
+};
+export type PatchedLeadRequest = {
+  name?: string;
+  contactName?: string;
+  email?: string;
+  phone?: string;
+  /** * `new` - New
+   * `contacted` - Contacted
+   * `quoted` - Quoted
+   * `won` - Won
+   * `lost` - Lost */
+  stage?: "new" | "contacted" | "quoted" | "won" | "lost";
+  value?: string;
+  notes?: string;
+};
+export type StageTotal = {
+  /** * `new` - New
+   * `contacted` - Contacted
+   * `quoted` - Quoted
+   * `won` - Won
+   * `lost` - Lost */
+  stage: "new" | "contacted" | "quoted" | "won" | "lost";
+  count: number;
+  value: string;
+};
+export type PipelineSummary = {
+  stages: StageTotal[];
+  openCount: number;
+  openValue: string;
+};
 export type LibrarySummary = {
   ingredientCount: number;
   recipeCount: number;
@@ -4252,6 +4662,7 @@ export type SetupProgress = {
   hasIngredient: boolean;
   hasRecipe: boolean;
   hasPublishedPackage: boolean;
+  draftPackageId: string | null;
 };
 export type NewRunSheetItemRequest = {
   title: string;
@@ -4498,6 +4909,13 @@ export const {
   useGetBankDetailsQuery,
   useUpdateBankDetailsMutation,
   useExportBusinessDataQuery,
+  useListClientsQuery,
+  useCreateClientMutation,
+  useGetClientQuery,
+  useUpdateClientMutation,
+  useDeleteClientMutation,
+  useMergeClientsMutation,
+  useGetClientTotalsQuery,
   useListCountriesQuery,
   useListCurrenciesQuery,
   useListDeviceSessionsQuery,
@@ -4559,6 +4977,11 @@ export const {
   useSendInvoiceReminderMutation,
   useDownloadInvoiceUblQuery,
   useGetReceivablesQuery,
+  useListLeadsQuery,
+  useCreateLeadMutation,
+  useUpdateLeadMutation,
+  useDeleteLeadMutation,
+  useGetPipelineSummaryQuery,
   useGetLibrarySummaryQuery,
   useUploadMediaMutation,
   useDownloadMediaQuery,
