@@ -1264,6 +1264,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/allergen-matrix:
+    get:
+      operationId: getAllergenMatrix
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AllergenMatrix'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/allergen-matrix/pdf:
+    get:
+      operationId: downloadAllergenMatrix
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/beo/pdf:
     get:
       operationId: downloadBeo
@@ -1487,6 +1542,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/dietary-notes:
+    get:
+      operationId: listDietaryNotes
+      description: List every note, matched or not, most urgent first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,5}$
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DietaryNotePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/documents:
     get:
       operationId: listEventDocuments
@@ -1544,6 +1641,189 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DocumentSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/guest-import:
+    post:
+      operationId: importGuests
+      description: Save the reviewed rows, all or none.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestImportRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/guest-import/file:
+    post:
+      operationId: parseGuestFile
+      description: Read a CSV or XLSX file for review. Nothing is saved.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/GuestFileRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestListReview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/guest-import/text:
+    post:
+      operationId: parseGuestText
+      description: Read a pasted list for review. Nothing is saved.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestTextRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestListReview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/guest-invitations:
+    post:
+      operationId: sendGuestInvitations
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/guest-reminders:
+    post:
+      operationId: sendGuestReminders
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/guest-summary:
+    get:
+      operationId: getGuestSummary
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestSummary'
           description: ''
         4XX:
           description: The request was refused.
@@ -1756,6 +2036,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/rsvp-link:
+    get:
+      operationId: getRsvpLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RsvpLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /events/{id}/rsvp-link/replace:
+    post:
+      operationId: replaceRsvpLink
+      description: Revoke the shared link. Personal links keep working.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RsvpLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /events/{id}/run-sheet/pdf:
     get:
       operationId: downloadRunSheet
@@ -1946,6 +2281,236 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UpcomingTotals'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /guests:
+    get:
+      operationId: listGuests
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: hasMeal
+        schema:
+          type: boolean
+      - in: query
+        name: hasNote
+        schema:
+          type: boolean
+      - in: query
+        name: mealRecipeId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: rsvp
+        schema:
+          type: string
+          x-spec-enum-id: b410706eaf1ad3d3
+          enum:
+          - invited
+          - 'no'
+          - 'yes'
+        description: |-
+          * `invited` - Invited
+          * `yes` - Yes
+          * `no` - No
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - guests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGuestList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createGuest
+      tags:
+      - guests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewGuestRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /guests/{id}:
+    patch:
+      operationId: updateGuest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGuestDetailsRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteGuest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guests
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /guests/{id}/invitation:
+    post:
+      operationId: inviteGuest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /guests/{id}/link:
+    get:
+      operationId: getGuestLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /guests/{id}/link/replace:
+    post:
+      operationId: replaceGuestLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestLink'
           description: ''
         4XX:
           description: The request was refused.
@@ -4531,6 +5096,34 @@ components:
       required:
       - allergen
       - dishNames
+    AllergenMatrix:
+      type: object
+      properties:
+        headcount:
+          type: integer
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatrixRow'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatrixColumn'
+        otherColumns:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatrixColumn'
+        atRiskGuestCount:
+          type: integer
+        reviewCount:
+          type: integer
+      required:
+      - atRiskGuestCount
+      - columns
+      - headcount
+      - otherColumns
+      - reviewCount
+      - rows
     ApprovalRequest:
       type: object
       properties:
@@ -5807,6 +6400,136 @@ components:
       - mentionedAllergens
       - note
       - severity
+    DietaryNote:
+      type: object
+      properties:
+        guestId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the client’s note.
+        guestName:
+          type: string
+        note:
+          type: string
+        severity:
+          enum:
+          - own_meal
+          - menu
+          - review
+          type: string
+          description: |-
+            * `own_meal` - own_meal
+            * `menu` - menu
+            * `review` - review
+          x-spec-enum-id: 05c815cc6f62c255
+        mentionedAllergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+          description: The mentioned allergens that are on the menu.
+        dishNames:
+          type: array
+          items:
+            type: string
+        mealName:
+          type: string
+        id:
+          type: string
+          description: The guest’s ID, or `client` for the client’s note.
+      required:
+      - allergens
+      - dishNames
+      - guestId
+      - guestName
+      - id
+      - mealName
+      - mentionedAllergens
+      - note
+      - severity
+    DietaryNotePage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DietaryNote'
+      required:
+      - nextCursor
+      - results
     DishCost:
       type: object
       properties:
@@ -6936,6 +7659,231 @@ components:
       required:
       - field
       - message
+    Guest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        rsvp:
+          enum:
+          - invited
+          - 'yes'
+          - 'no'
+          type: string
+          description: |-
+            * `invited` - invited
+            * `yes` - yes
+            * `no` - no
+          x-spec-enum-id: 0ffbaf57e3ac1440
+        mealRecipeId:
+          type: string
+          format: uuid
+          nullable: true
+        dietary:
+          type: string
+        hasSharedEmail:
+          type: boolean
+      required:
+      - dietary
+      - email
+      - hasSharedEmail
+      - id
+      - mealRecipeId
+      - name
+      - rsvp
+    GuestCount:
+      type: object
+      properties:
+        guestCount:
+          type: integer
+      required:
+      - guestCount
+    GuestDraft:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        guestId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The guest on the list whom this row repeats.
+        name:
+          type: string
+        email:
+          type: string
+        rsvp:
+          enum:
+          - invited
+          - 'yes'
+          - 'no'
+          type: string
+          description: |-
+            * `invited` - invited
+            * `yes` - yes
+            * `no` - no
+          x-spec-enum-id: 0ffbaf57e3ac1440
+        mealRecipeId:
+          type: string
+          format: uuid
+          nullable: true
+        dietary:
+          type: string
+        error:
+          type: string
+          description: What must be corrected before the import, or an empty string.
+        warnings:
+          type: array
+          items:
+            type: string
+      required:
+      - dietary
+      - email
+      - error
+      - guestId
+      - mealRecipeId
+      - name
+      - rowNumber
+      - rsvp
+      - warnings
+    GuestFileRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    GuestImportRequest:
+      type: object
+      properties:
+        guests:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedGuestRequest'
+      required:
+      - guests
+    GuestLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
+    GuestListReview:
+      type: object
+      properties:
+        drafts:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuestDraft'
+        ignoredHeadings:
+          type: array
+          items:
+            type: string
+      required:
+      - drafts
+      - ignoredHeadings
+    GuestSummary:
+      type: object
+      properties:
+        headcount:
+          type: integer
+        guestCount:
+          type: integer
+        yesCount:
+          type: integer
+        noCount:
+          type: integer
+        unansweredCount:
+          type: integer
+        undecidedCount:
+          type: integer
+          description: The expected guests who have not chosen a meal.
+        excessCount:
+          type: integer
+          description: The acceptances beyond the headcount.
+        invitableCount:
+          type: integer
+        remindableCount:
+          type: integer
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlateCount'
+        isEditable:
+          type: boolean
+        isRsvpOpen:
+          type: boolean
+      required:
+      - excessCount
+      - guestCount
+      - headcount
+      - invitableCount
+      - isEditable
+      - isRsvpOpen
+      - meals
+      - noCount
+      - remindableCount
+      - unansweredCount
+      - undecidedCount
+      - yesCount
+    GuestTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+      required:
+      - text
+    ImportedGuestRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        guestId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The guest to add these details to.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          description: 'Not unique: a household can share one address.'
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        rsvp:
+          enum:
+          - invited
+          - 'yes'
+          - 'no'
+          type: string
+          description: |-
+            * `invited` - Invited
+            * `yes` - Yes
+            * `no` - No
+          x-spec-enum-id: b410706eaf1ad3d3
+        mealRecipeId:
+          type: string
+          format: uuid
+          nullable: true
+        dietary:
+          type: string
+          maxLength: 500
+      required:
+      - name
     InPersonSignatureRequest:
       type: object
       properties:
@@ -7795,6 +8743,113 @@ components:
       - publishedPackageCount
       - recipeCount
       - suppliers
+    MatrixColumn:
+      type: object
+      properties:
+        allergen:
+          enum:
+          - milk
+          - egg
+          - fish
+          - shellfish
+          - tree_nut
+          - peanut
+          - wheat
+          - soy
+          - sesame
+          - gluten
+          - celery
+          - mustard
+          - lupin
+          - mollusc
+          - sulphite
+          type: string
+          description: |-
+            * `milk` - milk
+            * `egg` - egg
+            * `fish` - fish
+            * `shellfish` - shellfish
+            * `tree_nut` - tree_nut
+            * `peanut` - peanut
+            * `wheat` - wheat
+            * `soy` - soy
+            * `sesame` - sesame
+            * `gluten` - gluten
+            * `celery` - celery
+            * `mustard` - mustard
+            * `lupin` - lupin
+            * `mollusc` - mollusc
+            * `sulphite` - sulphite
+          x-spec-enum-id: 7a9a8204930810fd
+        dishNames:
+          type: array
+          items:
+            type: string
+        guestCount:
+          type: integer
+          description: The guests at risk. A minimum when `isInClientNote`.
+        isInClientNote:
+          type: boolean
+      required:
+      - allergen
+      - dishNames
+      - guestCount
+      - isInClientNote
+    MatrixRow:
+      type: object
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+        allergensVerified:
+          type: boolean
+        portions:
+          type: integer
+      required:
+      - allergens
+      - allergensVerified
+      - name
+      - portions
+      - recipeId
     MediaFile:
       type: object
       properties:
@@ -7988,6 +9043,47 @@ components:
       required:
       - eventId
       - recipeId
+    NewGuestRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          description: 'Not unique: a household can share one address.'
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        rsvp:
+          enum:
+          - invited
+          - 'yes'
+          - 'no'
+          type: string
+          description: |-
+            * `invited` - Invited
+            * `yes` - Yes
+            * `no` - No
+          x-spec-enum-id: b410706eaf1ad3d3
+        mealRecipeId:
+          type: string
+          format: uuid
+          nullable: true
+        dietary:
+          type: string
+          maxLength: 500
+      required:
+      - eventId
+      - name
     NewRunSheetItemRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -8481,6 +9577,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/EventSummary'
+      required:
+      - nextCursor
+      - results
+    PaginatedGuestList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Guest'
       required:
       - nextCursor
       - results
@@ -8990,6 +10099,41 @@ components:
           minimum: 0
           nullable: true
           description: Null derives the portions.
+    PatchedGuestDetailsRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          description: 'Not unique: a household can share one address.'
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        rsvp:
+          enum:
+          - invited
+          - 'yes'
+          - 'no'
+          type: string
+          description: |-
+            * `invited` - Invited
+            * `yes` - Yes
+            * `no` - No
+          x-spec-enum-id: b410706eaf1ad3d3
+        mealRecipeId:
+          type: string
+          format: uuid
+          nullable: true
+        dietary:
+          type: string
+          maxLength: 500
     PatchedIngredientRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -9475,6 +10619,23 @@ components:
       - openCount
       - openValue
       - stages
+    PlateCount:
+      type: object
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        chosenCount:
+          type: integer
+        projectedCount:
+          type: integer
+      required:
+      - chosenCount
+      - name
+      - projectedCount
+      - recipeId
     Prefill:
       type: object
       properties:
@@ -11003,6 +12164,17 @@ components:
       - shifts
       - totalCost
       - totalHours
+    RsvpLink:
+      type: object
+      properties:
+        url:
+          type: string
+        qrCode:
+          type: string
+          description: A PNG data URI.
+      required:
+      - qrCode
+      - url
     RunSheetItem:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's

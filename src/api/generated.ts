@@ -13,6 +13,7 @@ export const addTagTypes = [
   "event-charges",
   "event-dishes",
   "events",
+  "guests",
   "ingredients",
   "invoices",
   "leads",
@@ -436,6 +437,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["events"],
       }),
+      getAllergenMatrix: build.query<
+        GetAllergenMatrixApiResponse,
+        GetAllergenMatrixApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/allergen-matrix`,
+        }),
+        providesTags: ["events"],
+      }),
+      downloadAllergenMatrix: build.query<
+        DownloadAllergenMatrixApiResponse,
+        DownloadAllergenMatrixApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/allergen-matrix/pdf`,
+        }),
+        providesTags: ["events"],
+      }),
       downloadBeo: build.query<DownloadBeoApiResponse, DownloadBeoApiArg>({
         query: (queryArg) => ({ url: `/events/${queryArg.id}/beo/pdf` }),
         providesTags: ["events"],
@@ -497,6 +516,19 @@ const injectedRtkApi = api
           invalidatesTags: ["events"],
         },
       ),
+      listDietaryNotes: build.query<
+        ListDietaryNotesApiResponse,
+        ListDietaryNotesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/dietary-notes`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["events"],
+      }),
       listEventDocuments: build.query<
         ListEventDocumentsApiResponse,
         ListEventDocumentsApiArg
@@ -514,6 +546,65 @@ const injectedRtkApi = api
           invalidatesTags: ["events"],
         },
       ),
+      importGuests: build.mutation<ImportGuestsApiResponse, ImportGuestsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${queryArg.id}/guest-import`,
+            method: "POST",
+            body: queryArg.guestImportRequest,
+          }),
+          invalidatesTags: ["events"],
+        },
+      ),
+      parseGuestFile: build.mutation<
+        ParseGuestFileApiResponse,
+        ParseGuestFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/guest-import/file`,
+          method: "POST",
+          body: queryArg.guestFileRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      parseGuestText: build.mutation<
+        ParseGuestTextApiResponse,
+        ParseGuestTextApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/guest-import/text`,
+          method: "POST",
+          body: queryArg.guestTextRequest,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      sendGuestInvitations: build.mutation<
+        SendGuestInvitationsApiResponse,
+        SendGuestInvitationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/guest-invitations`,
+          method: "POST",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      sendGuestReminders: build.mutation<
+        SendGuestRemindersApiResponse,
+        SendGuestRemindersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/guest-reminders`,
+          method: "POST",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      getGuestSummary: build.query<
+        GetGuestSummaryApiResponse,
+        GetGuestSummaryApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/guest-summary` }),
+        providesTags: ["events"],
+      }),
       openInvoice: build.mutation<OpenInvoiceApiResponse, OpenInvoiceApiArg>({
         query: (queryArg) => ({
           url: `/events/${queryArg.id}/invoices`,
@@ -574,6 +665,20 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({ url: `/events/${queryArg.id}/roster` }),
         providesTags: ["events"],
+      }),
+      getRsvpLink: build.query<GetRsvpLinkApiResponse, GetRsvpLinkApiArg>({
+        query: (queryArg) => ({ url: `/events/${queryArg.id}/rsvp-link` }),
+        providesTags: ["events"],
+      }),
+      replaceRsvpLink: build.mutation<
+        ReplaceRsvpLinkApiResponse,
+        ReplaceRsvpLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.id}/rsvp-link/replace`,
+          method: "POST",
+        }),
+        invalidatesTags: ["events"],
       }),
       downloadRunSheet: build.query<
         DownloadRunSheetApiResponse,
@@ -640,6 +745,66 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/events/upcoming-totals` }),
         providesTags: ["events"],
+      }),
+      listGuests: build.query<ListGuestsApiResponse, ListGuestsApiArg>({
+        query: (queryArg) => ({
+          url: `/guests`,
+          params: {
+            cursor: queryArg.cursor,
+            eventId: queryArg.eventId,
+            hasMeal: queryArg.hasMeal,
+            hasNote: queryArg.hasNote,
+            mealRecipeId: queryArg.mealRecipeId,
+            pageSize: queryArg.pageSize,
+            rsvp: queryArg.rsvp,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["guests"],
+      }),
+      createGuest: build.mutation<CreateGuestApiResponse, CreateGuestApiArg>({
+        query: (queryArg) => ({
+          url: `/guests`,
+          method: "POST",
+          body: queryArg.newGuestRequest,
+        }),
+        invalidatesTags: ["guests"],
+      }),
+      updateGuest: build.mutation<UpdateGuestApiResponse, UpdateGuestApiArg>({
+        query: (queryArg) => ({
+          url: `/guests/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedGuestDetailsRequest,
+        }),
+        invalidatesTags: ["guests"],
+      }),
+      deleteGuest: build.mutation<DeleteGuestApiResponse, DeleteGuestApiArg>({
+        query: (queryArg) => ({
+          url: `/guests/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["guests"],
+      }),
+      inviteGuest: build.mutation<InviteGuestApiResponse, InviteGuestApiArg>({
+        query: (queryArg) => ({
+          url: `/guests/${queryArg.id}/invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["guests"],
+      }),
+      getGuestLink: build.query<GetGuestLinkApiResponse, GetGuestLinkApiArg>({
+        query: (queryArg) => ({ url: `/guests/${queryArg.id}/link` }),
+        providesTags: ["guests"],
+      }),
+      replaceGuestLink: build.mutation<
+        ReplaceGuestLinkApiResponse,
+        ReplaceGuestLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/guests/${queryArg.id}/link/replace`,
+          method: "POST",
+        }),
+        invalidatesTags: ["guests"],
       }),
       listIngredients: build.query<
         ListIngredientsApiResponse,
@@ -1662,6 +1827,14 @@ export type UpdateEventApiArg = {
   id: string;
   patchedEventChangesRequest: PatchedEventChangesRequest;
 };
+export type GetAllergenMatrixApiResponse = /** status 200  */ AllergenMatrix;
+export type GetAllergenMatrixApiArg = {
+  id: string;
+};
+export type DownloadAllergenMatrixApiResponse = /** status 200  */ Blob;
+export type DownloadAllergenMatrixApiArg = {
+  id: string;
+};
 export type DownloadBeoApiResponse = /** status 200  */ Blob;
 export type DownloadBeoApiArg = {
   id: string;
@@ -1695,6 +1868,12 @@ export type ConfirmEventApiResponse = /** status 200  */ EventOutline;
 export type ConfirmEventApiArg = {
   id: string;
 };
+export type ListDietaryNotesApiResponse = /** status 200  */ DietaryNotePage;
+export type ListDietaryNotesApiArg = {
+  cursor?: string;
+  id: string;
+  pageSize?: number;
+};
 export type ListEventDocumentsApiResponse =
   /** status 200  */ DocumentSummary[];
 export type ListEventDocumentsApiArg = {
@@ -1704,6 +1883,33 @@ export type OpenDocumentApiResponse = /** status 200  */ DocumentSummary;
 export type OpenDocumentApiArg = {
   id: string;
   documentKindRequest: DocumentKindRequest;
+};
+export type ImportGuestsApiResponse = /** status 200  */ GuestCount;
+export type ImportGuestsApiArg = {
+  id: string;
+  guestImportRequest: GuestImportRequest;
+};
+export type ParseGuestFileApiResponse = /** status 200  */ GuestListReview;
+export type ParseGuestFileApiArg = {
+  id: string;
+  guestFileRequest: GuestFileRequest;
+};
+export type ParseGuestTextApiResponse = /** status 200  */ GuestListReview;
+export type ParseGuestTextApiArg = {
+  id: string;
+  guestTextRequest: GuestTextRequest;
+};
+export type SendGuestInvitationsApiResponse = /** status 200  */ GuestCount;
+export type SendGuestInvitationsApiArg = {
+  id: string;
+};
+export type SendGuestRemindersApiResponse = /** status 200  */ GuestCount;
+export type SendGuestRemindersApiArg = {
+  id: string;
+};
+export type GetGuestSummaryApiResponse = /** status 200  */ GuestSummary;
+export type GetGuestSummaryApiArg = {
+  id: string;
 };
 export type OpenInvoiceApiResponse = /** status 200  */ InvoiceDetail;
 export type OpenInvoiceApiArg = {
@@ -1736,6 +1942,14 @@ export type GetEventRosterApiResponse = /** status 200  */ EventRoster;
 export type GetEventRosterApiArg = {
   id: string;
 };
+export type GetRsvpLinkApiResponse = /** status 200  */ RsvpLink;
+export type GetRsvpLinkApiArg = {
+  id: string;
+};
+export type ReplaceRsvpLinkApiResponse = /** status 200  */ RsvpLink;
+export type ReplaceRsvpLinkApiArg = {
+  id: string;
+};
 export type DownloadRunSheetApiResponse = /** status 200  */ Blob;
 export type DownloadRunSheetApiArg = {
   id: string;
@@ -1763,6 +1977,48 @@ export type ListCalendarDaysApiArg = {
 };
 export type GetUpcomingTotalsApiResponse = /** status 200  */ UpcomingTotals;
 export type GetUpcomingTotalsApiArg = void;
+export type ListGuestsApiResponse = /** status 200  */ PaginatedGuestList;
+export type ListGuestsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  eventId?: string;
+  hasMeal?: boolean;
+  hasNote?: boolean;
+  mealRecipeId?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** * `invited` - Invited
+   * `yes` - Yes
+   * `no` - No */
+  rsvp?: "invited" | "no" | "yes";
+  /** A search term. */
+  search?: string;
+};
+export type CreateGuestApiResponse = /** status 201  */ Guest;
+export type CreateGuestApiArg = {
+  newGuestRequest: NewGuestRequest;
+};
+export type UpdateGuestApiResponse = /** status 200  */ Guest;
+export type UpdateGuestApiArg = {
+  id: string;
+  patchedGuestDetailsRequest: PatchedGuestDetailsRequest;
+};
+export type DeleteGuestApiResponse = unknown;
+export type DeleteGuestApiArg = {
+  id: string;
+};
+export type InviteGuestApiResponse = /** status 200  */ GuestCount;
+export type InviteGuestApiArg = {
+  id: string;
+};
+export type GetGuestLinkApiResponse = /** status 200  */ GuestLink;
+export type GetGuestLinkApiArg = {
+  id: string;
+};
+export type ReplaceGuestLinkApiResponse = /** status 200  */ GuestLink;
+export type ReplaceGuestLinkApiArg = {
+  id: string;
+};
 export type ListIngredientsApiResponse =
   /** status 200  */ PaginatedIngredientList;
 export type ListIngredientsApiArg = {
@@ -3101,6 +3357,74 @@ export type PatchedEventChangesRequest = {
   contactEmail?: string;
   contactPhone?: string;
 };
+export type MatrixRow = {
+  recipeId: string;
+  name: string;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+  portions: number;
+};
+export type MatrixColumn = {
+  /** * `milk` - milk
+   * `egg` - egg
+   * `fish` - fish
+   * `shellfish` - shellfish
+   * `tree_nut` - tree_nut
+   * `peanut` - peanut
+   * `wheat` - wheat
+   * `soy` - soy
+   * `sesame` - sesame
+   * `gluten` - gluten
+   * `celery` - celery
+   * `mustard` - mustard
+   * `lupin` - lupin
+   * `mollusc` - mollusc
+   * `sulphite` - sulphite */
+  allergen:
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite";
+  dishNames: string[];
+  /** The guests at risk. A minimum when `isInClientNote`. */
+  guestCount: number;
+  isInClientNote: boolean;
+};
+export type AllergenMatrix = {
+  headcount: number;
+  rows: MatrixRow[];
+  columns: MatrixColumn[];
+  otherColumns: MatrixColumn[];
+  atRiskGuestCount: number;
+  reviewCount: number;
+};
 export type Refund = {
   id: string;
   date: string;
@@ -3343,6 +3667,59 @@ export type EventCancellationRequest = {
 export type ClientLink = {
   url: string;
 };
+export type DietaryNote = {
+  /** Null for the client’s note. */
+  guestId: string | null;
+  guestName: string;
+  note: string;
+  /** * `own_meal` - own_meal
+   * `menu` - menu
+   * `review` - review */
+  severity: "own_meal" | "menu" | "review";
+  mentionedAllergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  /** The mentioned allergens that are on the menu. */
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  dishNames: string[];
+  mealName: string;
+  /** The guest’s ID, or `client` for the client’s note. */
+  id: string;
+};
+export type DietaryNotePage = {
+  nextCursor: string | null;
+  results: DietaryNote[];
+};
 export type DocumentSummary = {
   id: string;
   eventId: string;
@@ -3376,6 +3753,73 @@ export type DocumentKindRequest = {
    * `beo` - beo
    * `runsheet` - runsheet */
   kind: "proposal" | "contract" | "beo" | "runsheet";
+};
+export type GuestCount = {
+  guestCount: number;
+};
+export type ImportedGuestRequest = {
+  /** The guest to add these details to. */
+  guestId?: string | null;
+  name: string;
+  /** Not unique: a household can share one address. */
+  email?: string;
+  /** * `invited` - Invited
+   * `yes` - Yes
+   * `no` - No */
+  rsvp?: "invited" | "yes" | "no";
+  mealRecipeId?: string | null;
+  dietary?: string;
+};
+export type GuestImportRequest = {
+  guests: ImportedGuestRequest[];
+};
+export type GuestDraft = {
+  rowNumber: number;
+  /** The guest on the list whom this row repeats. */
+  guestId: string | null;
+  name: string;
+  email: string;
+  /** * `invited` - invited
+   * `yes` - yes
+   * `no` - no */
+  rsvp: "invited" | "yes" | "no";
+  mealRecipeId: string | null;
+  dietary: string;
+  /** What must be corrected before the import, or an empty string. */
+  error: string;
+  warnings: string[];
+};
+export type GuestListReview = {
+  drafts: GuestDraft[];
+  ignoredHeadings: string[];
+};
+export type GuestFileRequest = {
+  file: Blob;
+};
+export type GuestTextRequest = {
+  text: string;
+};
+export type PlateCount = {
+  recipeId: string;
+  name: string;
+  chosenCount: number;
+  projectedCount: number;
+};
+export type GuestSummary = {
+  headcount: number;
+  guestCount: number;
+  yesCount: number;
+  noCount: number;
+  unansweredCount: number;
+  /** The expected guests who have not chosen a meal. */
+  undecidedCount: number;
+  /** The acceptances beyond the headcount. */
+  excessCount: number;
+  invitableCount: number;
+  remindableCount: number;
+  meals: PlateCount[];
+  isEditable: boolean;
+  isRsvpOpen: boolean;
 };
 export type InvoiceBuyer = {
   name: string;
@@ -3562,6 +4006,11 @@ export type EventRoster = {
   totalCost: string;
   event: EventReference;
 };
+export type RsvpLink = {
+  url: string;
+  /** A PNG data URI. */
+  qrCode: string;
+};
 export type Settlement = {
   creditedInvoices: InvoiceSummary[];
   keptTotals: BillingTotals;
@@ -3591,6 +4040,48 @@ export type UpcomingTotals = {
   revenue: string;
   /** Of any date and status. */
   hasAnyEvent: boolean;
+};
+export type Guest = {
+  id: string;
+  name: string;
+  email: string;
+  /** * `invited` - invited
+   * `yes` - yes
+   * `no` - no */
+  rsvp: "invited" | "yes" | "no";
+  mealRecipeId: string | null;
+  dietary: string;
+  hasSharedEmail: boolean;
+};
+export type PaginatedGuestList = {
+  nextCursor: string | null;
+  results: Guest[];
+};
+export type NewGuestRequest = {
+  eventId: string;
+  name: string;
+  /** Not unique: a household can share one address. */
+  email?: string;
+  /** * `invited` - Invited
+   * `yes` - Yes
+   * `no` - No */
+  rsvp?: "invited" | "yes" | "no";
+  mealRecipeId?: string | null;
+  dietary?: string;
+};
+export type PatchedGuestDetailsRequest = {
+  name?: string;
+  /** Not unique: a household can share one address. */
+  email?: string;
+  /** * `invited` - Invited
+   * `yes` - Yes
+   * `no` - No */
+  rsvp?: "invited" | "yes" | "no";
+  mealRecipeId?: string | null;
+  dietary?: string;
+};
+export type GuestLink = {
+  url: string;
 };
 export type Ingredient = {
   id: string;
@@ -4939,6 +5430,8 @@ export const {
   useListEventsQuery,
   useGetEventQuery,
   useUpdateEventMutation,
+  useGetAllergenMatrixQuery,
+  useDownloadAllergenMatrixQuery,
   useDownloadBeoQuery,
   useGetEventBillingQuery,
   useGetEventBriefingQuery,
@@ -4947,8 +5440,15 @@ export const {
   useReplaceClientLinkMutation,
   useCompleteEventMutation,
   useConfirmEventMutation,
+  useListDietaryNotesQuery,
   useListEventDocumentsQuery,
   useOpenDocumentMutation,
+  useImportGuestsMutation,
+  useParseGuestFileMutation,
+  useParseGuestTextMutation,
+  useSendGuestInvitationsMutation,
+  useSendGuestRemindersMutation,
+  useGetGuestSummaryQuery,
   useOpenInvoiceMutation,
   useRequestPaymentMutation,
   useWithdrawPaymentRequestMutation,
@@ -4956,6 +5456,8 @@ export const {
   useGetEventPricingQuery,
   useGetEventProfitQuery,
   useGetEventRosterQuery,
+  useGetRsvpLinkQuery,
+  useReplaceRsvpLinkMutation,
   useDownloadRunSheetQuery,
   useAddRunSheetStarterItemsMutation,
   useSettleCancellationMutation,
@@ -4963,6 +5465,13 @@ export const {
   useListEventBriefingsQuery,
   useListCalendarDaysQuery,
   useGetUpcomingTotalsQuery,
+  useListGuestsQuery,
+  useCreateGuestMutation,
+  useUpdateGuestMutation,
+  useDeleteGuestMutation,
+  useInviteGuestMutation,
+  useGetGuestLinkQuery,
+  useReplaceGuestLinkMutation,
   useListIngredientsQuery,
   useCreateIngredientMutation,
   useGetIngredientQuery,
