@@ -1,7 +1,5 @@
-from typing import Any
 from uuid import UUID
 
-from django.db import transaction
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
@@ -10,7 +8,6 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from tureen.accounts.api import PartialUpdateMixin
 from tureen.library.allergens import ALLERGEN_CODES, Allergen, normalize_allergens
 from tureen.library.ingredients.serializers import IngredientSerializer
 from tureen.library.items import build_duplicate
@@ -18,7 +15,7 @@ from tureen.library.models import Ingredient
 from tureen.library.views import LibraryItemViewSet
 
 
-class IngredientFilter(filters.FilterSet):
+class IngredientFilter(filters.FilterSet):  # type: ignore[misc]
     allergen = filters.ChoiceFilter(choices=Allergen.choices, method="filter_allergen")
     has_price = filters.BooleanFilter("unit_cost", lookup_expr="isnull", exclude=True)
 
@@ -31,17 +28,11 @@ class IngredientFilter(filters.FilterSet):
         return queryset.filter(allergens__overlap=implying_codes)
 
 
-class IngredientViewSet(
-    mixins.CreateModelMixin, mixins.RetrieveModelMixin, PartialUpdateMixin, LibraryItemViewSet[Ingredient]
-):
+class IngredientViewSet(mixins.CreateModelMixin, mixins.RetrieveModelMixin, LibraryItemViewSet[Ingredient]):
     queryset = Ingredient.objects.all()
     serializer_class = IngredientSerializer
     filterset_class = IngredientFilter
     search_fields = ["name", "supplier"]
-
-    @transaction.atomic
-    def partial_update(self, request: Request, *args: Any, **kwargs: Any) -> Response:
-        return super().partial_update(request, *args, **kwargs)
 
     @extend_schema(request=None, responses={201: IngredientSerializer})
     @action(detail=True, methods=["post"], url_path="duplicate")

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
-from tureen.library.items import build_duplicate
+from tureen.library.items import assign_fields, build_duplicate
 from tureen.library.models import Course, CourseDish, Package
 from tureen.library.packages.selectors import CourseRecipes, get_package_courses
 
@@ -16,8 +16,7 @@ def save_package(*, package: Package, courses: Sequence[CourseRecipes] | None = 
     """Create or update `package`. `courses` replaces its courses unless it is None. Archiving also unpublishes."""
     if fields.get("is_archived"):
         fields.setdefault("published", False)
-    for name, value in fields.items():
-        setattr(package, name, value)
+    assign_fields(package, fields)
     if package.published:
         require_publishable(package, get_package_courses(package) if courses is None else courses)
     package.save()

@@ -7,6 +7,7 @@ from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
 
 from tureen.library.models import Package
 from tureen.library.packages.selectors import get_package_courses, get_package_detail, get_package_summaries
@@ -23,7 +24,7 @@ from tureen.library.views import LibraryItemViewSet
 
 class PackageViewSet(LibraryItemViewSet[Package]):
     queryset = Package.objects.select_related("photo")
-    serializer_class = PackageSummarySerializer
+    serializer_class: type[BaseSerializer[Any]] = PackageSummarySerializer
     ordering = ("created_at",)
     filterset_fields = ["published", "is_archived"]
     search_fields = ["name", "description"]

@@ -3,7 +3,7 @@ from typing import Any
 
 from django.db import transaction
 
-from tureen.library.items import build_duplicate
+from tureen.library.items import assign_fields, build_duplicate
 from tureen.library.models import Recipe, RecipeLine
 from tureen.library.recipes.selectors import IngredientLine, get_recipe_lines
 
@@ -11,8 +11,7 @@ from tureen.library.recipes.selectors import IngredientLine, get_recipe_lines
 @transaction.atomic(savepoint=False)
 def save_recipe(*, recipe: Recipe, lines: Sequence[IngredientLine] | None = None, **fields: Any) -> Recipe:
     """Create or update `recipe`. `lines` replaces its lines unless it is None."""
-    for name, value in fields.items():
-        setattr(recipe, name, value)
+    assign_fields(recipe, fields)
     recipe.save()
     if lines is not None:
         recipe.lines.all().delete()

@@ -1,12 +1,12 @@
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
 
 from tureen.library.models import Recipe
 from tureen.library.recipes.selectors import build_recipe_detail, get_costed_recipes, get_recipe_lines
@@ -23,7 +23,7 @@ from tureen.library.views import LibraryItemViewSet
 
 class RecipeViewSet(LibraryItemViewSet[Recipe]):
     queryset = Recipe.objects.all()
-    serializer_class = RecipeSummarySerializer
+    serializer_class: type[BaseSerializer[Any]] = RecipeSummarySerializer
     filterset_fields = ["station", "is_archived"]
     search_fields = ["name"]
 
@@ -40,13 +40,6 @@ class RecipeViewSet(LibraryItemViewSet[Recipe]):
         recipe = save_recipe(recipe=Recipe(business=self.business), **self.validate_body(RecipeInputSerializer))
         return self.build_recipe_response(recipe, status.HTTP_201_CREATED)
 
-    @extend_schema(request=RecipeInputSerializer, responses=RecipeSerializer)
-    @transaction.atomic
-    def partial_update(self, request: Request, pk: UUID) -> Response:
-        recipe = self.get_object()
-        self.save_changes(recipe, self.validate_body(RecipeInputSerializer, partial=True))
-        return self.build_recipe_response(recipe)
-
     @extend_schema(request=None, responses={201: RecipeSerializer})
     @action(detail=True, methods=["post"], url_path="duplicate")
     def duplicate_recipe(self, request: Request, pk: UUID) -> Response:
@@ -58,9 +51,6 @@ class RecipeViewSet(LibraryItemViewSet[Recipe]):
         fields = self.validate_body(RecipeCostInputSerializer)
         lines = fields.pop("lines")
         return self.build_response(RecipeCostSerializer, build_recipe_detail(Recipe(**fields), lines))
-
-    def save_changes(self, recipe: Recipe, changes: dict[str, Any]) -> None:
-        save_recipe(recipe=recipe, **changes)
 
     def build_recipe_response(self, recipe: Recipe, status_code: int = status.HTTP_200_OK) -> Response:
         detail = build_recipe_detail(recipe, get_recipe_lines(recipe))
