@@ -1,8 +1,13 @@
+from datetime import UTC, datetime, timedelta
+
+from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
 from tureen.accounts.models import BusinessOwnedModel
 from tureen.events.models import Event
 from tureen.library.models import Recipe, Station
+
+MAX_OFFSET_MIN = 48 * 60
 
 
 class PrepTask(BusinessOwnedModel):
@@ -14,8 +19,25 @@ class PrepTask(BusinessOwnedModel):
     is_duration_edited = models.BooleanField(default=False)
     overnight = models.BooleanField()
     done = models.BooleanField(default=False)
+    done_at = models.DateTimeField(null=True)
     done_portions = models.PositiveIntegerField(null=True, help_text="The projected portions when it was ticked.")
 
     class Meta:
         indexes = [models.Index(fields=["business", "start_at"])]
         constraints = [models.UniqueConstraint(fields=["event", "recipe"], name="one_prep_task_per_dish")]
+
+
+class RunSheetItem(BusinessOwnedModel):
+    event = models.ForeignKey(Event, on_delete=models.CASCADE, related_name="run_sheet_items")
+    title = models.CharField(max_length=200)
+    offset_min = models.SmallIntegerField(
+        validators=[MinValueValidator(-MAX_OFFSET_MIN), MaxValueValidator(MAX_OFFSET_MIN)],
+        help_text="Minutes after the service time. Negative before it.",
+    )
+
+    class Meta:
+        ordering = ["offset_min", "created_at"]
+
+    @property
+    def start_at(self) -> datetime:
+        return self.event.service_at.astimezone(UTC) + timedelta(minutes=self.offset_min)

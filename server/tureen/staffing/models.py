@@ -9,7 +9,7 @@ from tureen.library.models import NON_NEGATIVE
 
 class Shift(BusinessOwnedModel):
     event = models.ForeignKey(Event, on_delete=models.CASCADE, related_name="shifts")
-    user = models.ForeignKey(User, null=True, blank=True, on_delete=models.RESTRICT, related_name="shifts")
+    user = models.ForeignKey(User, null=True, blank=True, on_delete=models.SET_NULL, related_name="shifts")
     duty = models.CharField(max_length=100, blank=True, help_text="Such as chef, server or driver.")
     start = models.DateTimeField()
     end = models.DateTimeField()

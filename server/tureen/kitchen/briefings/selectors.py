@@ -1,0 +1,64 @@
+"""A briefing is what the kitchen and the crew know about an event. It holds no money and no contact details."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from django.db.models import prefetch_related_objects
+
+from tureen.accounts.models import User
+from tureen.events.models import Event
+from tureen.guests.alerts import DietaryAlert, get_dietary_alerts_by_event
+from tureen.kitchen.models import PrepTask, RunSheetItem
+from tureen.kitchen.prep.selectors import KitchenDish, build_plan_filter, get_kitchen_dishes_by_event, get_plan_period
+from tureen.library.allergens import ALLERGEN_CODES
+
+MAX_LISTED_ALERTS = 30
+
+
+@dataclass(frozen=True)
+class EventBriefing:
+    event: Event
+    dishes: list[KitchenDish]
+    alerts: list[DietaryAlert]
+    run_sheet_items: list[RunSheetItem]
+
+    @property
+    def listed_alerts(self) -> list[DietaryAlert]:
+        """The client's note, then the most urgent notes of guests."""
+        return sorted(self.alerts, key=lambda alert: alert.guest_id is not None)[:MAX_LISTED_ALERTS]
+
+    @property
+    def note_count(self) -> int:
+        return len(self.alerts)
+
+    @property
+    def match_count(self) -> int:
+        return sum(alert.is_match for alert in self.alerts)
+
+    @property
+    def matched_allergens(self) -> list[str]:
+        return sorted({code for alert in self.alerts for code in alert.allergens}, key=ALLERGEN_CODES.index)
+
+
+def build_briefing(event: Event) -> EventBriefing:
+    return build_briefings([event])[0]
+
+
+def build_briefings(events: Sequence[Event]) -> list[EventBriefing]:
+    prefetch_related_objects(events, "run_sheet_items")
+    dishes, alerts = get_kitchen_dishes_by_event(events), get_dietary_alerts_by_event(events)
+    return [
+        EventBriefing(event, dishes[event.id], alerts[event.id], list(event.run_sheet_items.all())) for event in events
+    ]
+
+
+def list_week_briefings(*, user: User) -> list[EventBriefing]:
+    """Return the events that are served, prepared for or worked by `user` in the next seven days."""
+    period_start, period_end = get_plan_period(user.business)
+    events = Event.objects.filter(business=user.business).exclude(status=Event.Status.CANCELLED)
+    served_event_ids = events.filter(service_at__gte=period_start, service_at__lt=period_end).values("id")
+    event_ids = served_event_ids.union(
+        PrepTask.objects.filter(build_plan_filter(user.business)).values("event_id"),
+        user.shifts.filter(end__gt=period_start, start__lt=period_end).values("event_id"),
+    )
+    return build_briefings(list(events.filter(id__in=event_ids).select_related("location").order_by("service_at")))

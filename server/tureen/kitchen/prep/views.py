@@ -1,0 +1,63 @@
+from uuid import UUID
+
+from django.http import Http404
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from tureen.accounts.api import BusinessViewSet
+from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
+from tureen.kitchen.models import PrepTask
+from tureen.kitchen.prep import selectors, serializers, services
+from tureen.kitchen.prep.recipes import build_scaled_recipes
+
+
+class PrepTaskViewSet(BusinessViewSet[PrepTask]):
+    queryset = PrepTask.objects.select_related("event")
+    serializer_class = serializers.PrepTaskSerializer
+    allowed_roles = STAFF_ROLES
+    allowed_roles_by_action = {"set_prep_task_duration": MANAGEMENT_ROLES}
+    pagination_class = None
+    filter_backends = []
+
+    def get_object(self) -> PrepTask:
+        # A queued tick can arrive after its task was withdrawn, and the app shows this error's message.
+        try:
+            return super().get_object()
+        except Http404 as error:
+            raise services.PrepTaskNotFoundError(f"task id={self.kwargs['pk']} does not exist") from error
+
+    def list(self, request: Request) -> Response:
+        """The tasks of the next seven days and the overdue ones, by start time."""
+        tasks = selectors.list_planned_tasks(business=self.business)
+        return self.build_response(serializers.PrepTaskSerializer, tasks, many=True)
+
+    @extend_schema(request=serializers.PrepTaskTickSerializer)
+    def update(self, request: Request, pk: UUID) -> Response:
+        """Tick or untick a task. The last write wins."""
+        task_id = self.get_object().id
+        values = self.validate_body(serializers.PrepTaskTickSerializer)
+        task = services.set_task_done(business=self.business, task_id=task_id, **values)
+        return self.build_response(serializers.PrepTaskSerializer, task)
+
+    @extend_schema(request=serializers.PrepTaskDurationSerializer)
+    @action(detail=True, methods=["put"], url_path="duration")
+    def set_prep_task_duration(self, request: Request, pk: UUID) -> Response:
+        task_id = self.get_object().id
+        values = self.validate_body(serializers.PrepTaskDurationSerializer)
+        task = services.set_task_duration(business=self.business, task_id=task_id, **values)
+        return self.build_response(serializers.PrepTaskSerializer, task)
+
+    @extend_schema(responses=serializers.ScaledRecipeSerializer)
+    @action(detail=True, url_path="recipe")
+    def get_scaled_recipe(self, request: Request, pk: UUID) -> Response:
+        [recipe] = build_scaled_recipes([services.get_planned_task(self.get_object(), self.business)])
+        return self.build_response(serializers.ScaledRecipeSerializer, recipe)
+
+    @extend_schema(responses=serializers.ScaledRecipeSerializer(many=True))
+    @action(detail=False, url_path="recipes")
+    def list_scaled_recipes(self, request: Request) -> Response:
+        """The recipe of every listed task, so that the app can store the week for offline use in one request."""
+        recipes = build_scaled_recipes(selectors.list_planned_tasks(business=self.business))
+        return self.build_response(serializers.ScaledRecipeSerializer, recipes, many=True)

@@ -1,0 +1,16 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from tureen.events.tests.factories import EventFactory
+
+
+@pytest.fixture(autouse=True)
+def freeze_tuesday_morning(time_machine):
+    time_machine.move_to(datetime(2027, 1, 12, 8, tzinfo=UTC))
+
+
+@pytest.fixture
+def event(business):
+    """Served on Thursday at noon. Dublin is on UTC in January."""
+    return EventFactory(business=business, service_at=datetime(2027, 1, 14, 12, tzinfo=UTC))

@@ -1,0 +1,102 @@
+from datetime import UTC, datetime
+
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from tureen.events.models import Event
+from tureen.events.tests.factories import EventFactory
+from tureen.guests.tests.factories import GuestFactory
+from tureen.kitchen.models import PrepTask
+from tureen.kitchen.tests.factories import create_prep_task
+
+URL = "/api/v1/prep-tasks"
+
+
+def create_january_event(business, day):
+    return EventFactory(business=business, service_at=datetime(2027, 1, day, 12, tzinfo=UTC))
+
+
+@pytest.mark.parametrize(
+    ("service_day", "overnight", "expected_count"),
+    [(11, False, 0), (12, False, 1), (18, False, 1), (19, False, 0), (19, True, 1), (20, True, 0)],
+)
+def test_list_covers_seven_days_and_overnight_notice(business, crew_api, service_day, overnight, expected_count):
+    create_prep_task(create_january_event(business, service_day), overnight=overnight)
+    assert len(crew_api.get(URL).json()) == expected_count
+
+
+def test_list_excludes_another_business(other_business, crew_api):
+    create_prep_task(create_january_event(other_business, 14))
+    assert crew_api.get(URL).json() == []
+
+
+def test_overnight_task_is_listed_from_the_day_before_its_start(event, crew_api):
+    create_prep_task(event, lead_hours=16)
+    assert crew_api.get(URL).json()[0]["firstListedDate"] == "2027-01-12"
+
+
+def test_overdue_task_stays_listed(event, crew_api):
+    task = create_prep_task(event, lead_hours=72)
+    assert crew_api.get(URL).json()[0]["id"] == str(task.id)
+
+
+@pytest.mark.parametrize(("done_day", "expected_count"), [(11, 0), (12, 1)])
+def test_earlier_task_is_listed_only_on_the_day_it_was_done(event, crew_api, done_day, expected_count):
+    create_prep_task(event, lead_hours=72)
+    PrepTask.objects.update(done=True, done_at=datetime(2027, 1, done_day, 7, tzinfo=UTC))
+    assert len(crew_api.get(URL).json()) == expected_count
+
+
+def test_one_rsvp_does_not_shrink_the_mains(business, crew_api):
+    event = EventFactory(business=business, headcount=140)
+    tasks = [create_prep_task(event, is_meal_choice=True) for _ in range(2)]
+    GuestFactory(event=event, rsvp="yes", meal_recipe=tasks[0].recipe)
+    assert sum(task["dish"]["portions"] for task in crew_api.get(URL).json()) == 140
+
+
+def test_list_query_count_does_not_grow(business, event, crew_api, django_assert_num_queries):
+    create_prep_task(event)
+    with CaptureQueriesContext(connection) as queries:
+        crew_api.get(URL)
+    query_count = len(queries)
+    for day in (13, 15, 16):
+        create_prep_task(create_january_event(business, day))
+    with django_assert_num_queries(query_count):
+        crew_api.get(URL)
+
+
+def test_last_tick_wins(event, crew_api, owner_api):
+    task = create_prep_task(event)
+    crew_api.put(f"{URL}/{task.id}", {"done": True})
+    owner_api.put(f"{URL}/{task.id}", {"done": False})
+    assert crew_api.get(URL).json()[0]["done"] is False
+
+
+@pytest.mark.parametrize(("headcount", "expected_missing"), [(62, 12), (40, 0)])
+def test_done_task_reports_portions_added_later(event, crew_api, headcount, expected_missing):
+    crew_api.put(f"{URL}/{create_prep_task(event).id}", {"done": True})
+    Event.objects.update(headcount=headcount)
+    assert crew_api.get(URL).json()[0]["missingPortions"] == expected_missing
+
+
+def test_replayed_tick_counts_only_the_portions_that_the_cook_saw(event, crew_api):
+    response = crew_api.put(f"{URL}/{create_prep_task(event).id}", {"done": True, "portions": 30})
+    assert response.json()["missingPortions"] == 20
+
+
+def test_tick_of_a_withdrawn_task_explains_the_refusal(event, crew_api):
+    task = create_prep_task(event)
+    event.prep_tasks.all().delete()
+    response = crew_api.put(f"{URL}/{task.id}", {"done": True})
+    assert (response.status_code, response.json()["message"]) == (404, "This task is no longer on the prep plan.")
+
+
+def test_longer_duration_moves_the_start_earlier(event, owner_api):
+    response = owner_api.put(f"{URL}/{create_prep_task(event).id}/duration", {"durationMin": 90})
+    assert response.json()["startAt"] == "2027-01-14T10:30:00Z"
+
+
+def test_duration_over_a_day_is_refused(event, owner_api):
+    response = owner_api.put(f"{URL}/{create_prep_task(event).id}/duration", {"durationMin": 1441})
+    assert "1440" in response.json()["message"]

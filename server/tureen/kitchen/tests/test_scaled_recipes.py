@@ -1,0 +1,45 @@
+from decimal import Decimal
+
+import pytest
+
+from tureen.guests.tests.factories import GuestFactory
+from tureen.kitchen.prep.scaling import scale_quantity
+from tureen.kitchen.tests.factories import create_prep_task
+
+
+def get_recipe(api, task):
+    return api.get(f"/api/v1/prep-tasks/{task.id}/recipe").json()
+
+
+@pytest.mark.parametrize(
+    ("qty", "unit", "portions", "expected_qty", "expected_unit"),
+    [
+        ("500", "g", 42, "7", "kg"),
+        ("1", "kg", 1, "333", "g"),
+        ("250", "ml", 15, "1.25", "l"),
+        ("0.5", "g", 15, "2.5", "g"),
+        ("2", "each", 3000, "2000", "each"),
+    ],
+)
+def test_quantity_is_scaled_to_a_practical_unit(qty, unit, portions, expected_qty, expected_unit):
+    scaled = scale_quantity(Decimal(qty), unit, portions=portions, yield_portions=3)
+    assert scaled == (Decimal(expected_qty), expected_unit)
+
+
+def test_recipe_is_scaled_to_the_headcount(event, crew_api):
+    [line] = get_recipe(crew_api, create_prep_task(event))["lines"]
+    assert (line["qty"], line["unit"]) == ("2.5", "kg")
+
+
+def test_recipe_lists_the_guests_whose_note_matches_it(event, crew_api):
+    task = create_prep_task(event, allergens=["milk"])
+    create_prep_task(event, allergens=["peanut"])
+    GuestFactory(event=event, name="Aoife", dietary="no dairy, peanut allergy")
+    GuestFactory(event=event, name="Tom", dietary="peanut allergy")
+    alerts = get_recipe(crew_api, task)["alerts"]
+    assert [(alert["guestName"], alert["allergens"]) for alert in alerts] == [("Aoife", ["milk"])]
+
+
+def test_week_list_holds_the_same_recipe_as_the_detail(event, crew_api):
+    task = create_prep_task(event)
+    assert crew_api.get("/api/v1/prep-tasks/recipes").json() == [get_recipe(crew_api, task)]

@@ -1,0 +1,79 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django_filters import rest_framework as filters
+from drf_spectacular.utils import extend_schema
+from rest_framework import mixins, status
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from tureen.accounts.api import BusinessViewSet
+from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES, Role
+from tureen.core.local_time import get_day_start, get_local_today
+from tureen.events.models import Event
+from tureen.staffing import selectors, serializers, services
+from tureen.staffing.models import Shift
+
+
+class ShiftFilterSet(filters.FilterSet):  # type: ignore[misc]
+    user_id = filters.UUIDFilter()
+    event_id = filters.UUIDFilter()
+
+
+class ShiftViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, BusinessViewSet[Shift]):
+    queryset = Shift.objects.select_related("event", "user")
+    serializer_class = serializers.ShiftSerializer
+    allowed_roles = MANAGEMENT_ROLES
+    allowed_roles_by_action = {"list": STAFF_ROLES}
+    filterset_class = ShiftFilterSet
+    ordering = ("start", "id")
+
+    def filter_queryset(self, queryset: QuerySet[Shift, Any]) -> QuerySet[Shift, Any]:
+        if self.user.role == Role.CREW:
+            queryset = queryset.filter(user=self.user)
+        if self.action == "list":
+            time_zone = self.business.time_zone
+            queryset = queryset.filter(end__gt=get_day_start(get_local_today(time_zone), time_zone))
+        return super().filter_queryset(queryset)
+
+    @extend_schema(request=serializers.ShiftCreationSerializer, responses={201: serializers.RosterSerializer})
+    def create(self, request: Request) -> Response:
+        """Create `count` equal shifts and return them."""
+        values = self.validate_body(serializers.ShiftCreationSerializer)
+        event, count = values.pop("event"), values.pop("count")
+        details = services.ShiftDetails(**values)
+        shifts = services.create_shifts(business=self.business, event_id=event.id, details=details, count=count)
+        roster = selectors.Roster(shifts, self.business.currency)
+        return self.build_response(serializers.RosterSerializer, roster, status_code=status.HTTP_201_CREATED)
+
+    @extend_schema(request=serializers.ShiftDetailsSerializer, responses=serializers.CostedShiftSerializer)
+    def update(self, request: Request, pk: UUID) -> Response:
+        shift_id = self.get_object().id
+        details = services.ShiftDetails(**self.validate_body(serializers.ShiftDetailsSerializer))
+        shift = services.update_shift(business=self.business, shift_id=shift_id, details=details)
+        return self.build_response(serializers.CostedShiftSerializer, shift)
+
+    def perform_destroy(self, instance: Shift) -> None:
+        services.delete_shift(business=self.business, shift_id=instance.id)
+
+    @extend_schema(parameters=[serializers.RosterQuerySerializer], responses=serializers.RosterSerializer)
+    @action(detail=False, url_path="roster")
+    def get_week_roster(self, request: Request) -> Response:
+        query = self.validate_query(serializers.RosterQuerySerializer)
+        start_date = query.get("start_date", get_local_today(self.business.time_zone))
+        roster = selectors.get_week_roster(business=self.business, start_date=start_date)
+        return self.build_response(serializers.RosterSerializer, roster)
+
+
+class EventRosterViewSet(BusinessViewSet[Event]):
+    queryset = Event.objects.all()
+    allowed_roles = MANAGEMENT_ROLES
+
+    @extend_schema(responses=serializers.EventRosterSerializer)
+    @action(detail=True, url_path="roster")
+    def get_event_roster(self, request: Request, pk: UUID) -> Response:
+        event = self.get_object()
+        roster = selectors.EventRoster(selectors.list_event_shifts(event), self.business.currency, event)
+        return self.build_response(serializers.EventRosterSerializer, roster)
