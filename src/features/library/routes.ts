@@ -1,5 +1,10 @@
 import type { FeatureScreens } from '@/navigation';
 
+import { IngredientEditorScreen } from './screens/IngredientEditorScreen';
+import { OrderPagePreviewScreen } from './screens/OrderPagePreviewScreen';
+import { PackageEditorScreen } from './screens/PackageEditorScreen';
+import { RecipeEditorScreen } from './screens/RecipeEditorScreen';
+
 export type LibraryRoutes = {
   IngredientEditor: { ingredientId?: string } | undefined;
   RecipeEditor: { recipeId?: string; sourceUrl?: string } | undefined;
@@ -7,4 +12,11 @@ export type LibraryRoutes = {
   OrderPagePreview: undefined;
 };
 
-export const libraryScreens: FeatureScreens = {};
+export const libraryScreens: FeatureScreens = {
+  management: {
+    IngredientEditor: IngredientEditorScreen,
+    RecipeEditor: RecipeEditorScreen,
+    PackageEditor: PackageEditorScreen,
+    OrderPagePreview: OrderPagePreviewScreen,
+  },
+};

@@ -1,0 +1,27 @@
+import { type ReactNode, useState } from 'react';
+
+import type { QueryState } from '@/api';
+import { getVisibleData, Header, QueryPlaceholder, Screen, ScrollBody } from '@/components';
+
+type EditorLoaderProps<Item> = {
+  title: string;
+  query: QueryState<Item> & { fulfilledTimeStamp?: number };
+  children: (item: Item) => ReactNode;
+};
+
+/** A form reads its values once, so this waits for a fresh response and uses the cached one only after a failure. */
+export function EditorLoader<Item>({ title, query, children }: EditorLoaderProps<Item>) {
+  const [openedAt] = useState(Date.now);
+  const item = getVisibleData(query);
+  const hasSettled = Boolean(query.error) || (query.fulfilledTimeStamp ?? 0) >= openedAt;
+  if (item && hasSettled) {
+    return children(item);
+  }
+  return (
+    <Screen header={<Header title={title} isPlain />}>
+      <ScrollBody>
+        <QueryPlaceholder query={query} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import type { RecipeCost } from '@/api';
+import { Badge, Card, Column, Row, StatusBadge, Text } from '@/components';
+import { useLocale } from '@/i18n';
+
+import { foodCostAppearances } from '../foodCost';
+import { FoodCostGauge } from './FoodCostGauge';
+import { PreviewErrorText } from './PreviewErrorText';
+
+export function RecipeCostCard({ cost, error }: { cost?: RecipeCost; error: unknown }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocale();
+  const lines = cost?.lines ?? [];
+  const foodCost = lines.length > 0 ? cost?.foodCost : null;
+  const isIncomplete = cost?.isCostComplete === false;
+  const hint = isIncomplete
+    ? t('library.leftOutOfTotals', { count: lines.filter((line) => line.incompleteReason).length })
+    : lines.length > 0 && !foodCost && t('library.sellPriceHint');
+  return (
+    <Card gap="sm">
+      <Row gap="sm" justify="space-between" wrap>
+        <Column gap="xs" align="flex-start" accessible aria-live="polite" style={{ flexShrink: 1 }}>
+          <Text variant="label" color="textSecondary">
+            {t(isIncomplete ? 'library.costPerPortionSoFar' : 'library.costPerPortion')}
+          </Text>
+          <Text variant="display" color={error ? 'textTertiary' : 'textPrimary'} isNumeric>
+            {formatMoney(cost?.costPerPortion ?? 0)}
+          </Text>
+          {isIncomplete && <StatusBadge status="flag.costIncomplete" />}
+          {!isIncomplete && foodCost && (
+            <Badge label={t(`library.foodCostLevels.${foodCost.level}`)} {...foodCostAppearances[foodCost.level]} />
+          )}
+        </Column>
+        <FoodCostGauge percent={foodCost?.percent} isLowerBound={isIncomplete} />
+      </Row>
+      {hint !== false && (
+        <Text variant="bodySmall" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+      <PreviewErrorText error={error} />
+    </Card>
+  );
+}
