@@ -1,3 +1,4 @@
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF]/;
@@ -9,4 +10,9 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return texts
     .map((text) => (needsIsolation ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text))
     .join(' · ');
+}
+
+/** Keeps the digit groups of a phone or account number in order inside right-to-left text. */
+export function isolateLeftToRight(text: string): string {
+  return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }

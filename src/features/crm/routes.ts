@@ -1,8 +1,13 @@
 import type { FeatureScreens } from '@/navigation';
 
+import { ClientDetailScreen } from './screens/ClientDetailScreen';
+import { PipelineScreen } from './screens/PipelineScreen';
+
 export type CrmRoutes = {
   Pipeline: undefined;
   ClientDetail: { clientId: string };
 };
 
-export const crmScreens: FeatureScreens = {};
+export const crmScreens: FeatureScreens = {
+  management: { Pipeline: PipelineScreen, ClientDetail: ClientDetailScreen },
+};

@@ -3,16 +3,17 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from tureen.accounts.models import DeviceSession, LoginChallenge
+from tureen.accounts.models import AccountLink, DeviceSession, LoginChallenge
 from tureen.core.models import IdempotencyRecord, RateLimitCounter
 from tureen.operations.cleanup import delete_expired_rows
 
-EXPIRING_MODELS = [LoginChallenge, DeviceSession, IdempotencyRecord, RateLimitCounter]
+EXPIRING_MODELS = [AccountLink, LoginChallenge, DeviceSession, IdempotencyRecord, RateLimitCounter]
 
 
 @pytest.fixture(autouse=True)
 def create_rows(owner, owner_api):
     expires_at = timezone.now() + timedelta(minutes=10)
+    AccountLink.objects.create(email=owner.email, expires_at=expires_at)
     LoginChallenge.objects.create(user=owner, expires_at=expires_at)
     IdempotencyRecord.objects.create(user_id=owner.id, key="key")
     RateLimitCounter.objects.create(key="key", expires_at=expires_at)
@@ -20,10 +21,10 @@ def create_rows(owner, owner_api):
 
 def test_current_rows_are_kept():
     delete_expired_rows()
-    assert [model.objects.count() for model in EXPIRING_MODELS] == [1, 1, 1, 1]
+    assert [model.objects.count() for model in EXPIRING_MODELS] == [1, 1, 1, 1, 1]
 
 
 def test_expired_rows_are_deleted(time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=91))
     delete_expired_rows()
-    assert [model.objects.count() for model in EXPIRING_MODELS] == [0, 0, 0, 0]
+    assert [model.objects.count() for model in EXPIRING_MODELS] == [0, 0, 0, 0, 0]

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Client, type ClientRequest, useCreateClientMutation, useUpdateClientMutation } from '@/api';
+import { FormSheet, SectionHeader, useApiForm, useOverlays } from '@/components';
+import { AddressFields } from '@/features/settings';
+import { LANGUAGE_OPTIONS, useLocale } from '@/i18n';
+import { useAccount } from '@/state/hooks';
+
+import { ContactFields } from './ContactFields';
+
+const BLANK_DETAILS = { name: '', contactName: '', email: '', phone: '', notes: '', billingName: '', taxRegNo: '' };
+const BLANK_ADDRESS = { addressLine1: '', addressLine2: '', city: '', region: '', postalCode: '' };
+
+export function ClientFormSheet({ client, onClose }: { client?: Client; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const { country, registrationLabel } = useAccount().business;
+  const { showToast } = useOverlays();
+  const [createClient] = useCreateClientMutation();
+  const [updateClient] = useUpdateClientMutation();
+  const { form, submit, hasUnsavedChanges } = useApiForm<Required<ClientRequest>>({
+    defaultValues: client ?? { ...BLANK_DETAILS, ...BLANK_ADDRESS, country, language },
+    async onSubmit(body) {
+      await (
+        client ? updateClient({ id: client.id, patchedClientRequest: body }) : createClient({ clientRequest: body })
+      ).unwrap();
+      showToast(t('common.saved'));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      title={t(client ? 'crm.editClient' : 'crm.addClient')}
+      submit={submit}
+      hasUnsavedChanges={hasUnsavedChanges}
+      onClose={onClose}
+    >
+      <form.AppField name="name">
+        {(field) => <field.TextField label={t('common.name')} autoCapitalize="words" />}
+      </form.AppField>
+      <ContactFields form={form} />
+      <form.AppField name="language">
+        {(field) => <field.SelectField label={t('crm.documentLanguage')} options={LANGUAGE_OPTIONS} />}
+      </form.AppField>
+      <form.AppField name="notes">{(field) => <field.TextField label={t('common.notes')} multiline />}</form.AppField>
+      <SectionHeader title={t('crm.billingDetails')} />
+      <form.AppField name="billingName">
+        {(field) => <field.TextField label={t('crm.billingName')} help={t('crm.billingNameHelp')} />}
+      </form.AppField>
+      <form.AppField name="taxRegNo">
+        {(field) => <field.TextField label={registrationLabel} autoCapitalize="characters" autoCorrect={false} />}
+      </form.AppField>
+      <AddressFields form={form} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { type Lead, useDeleteLeadMutation } from '@/api';
+import { ActionSheet, useOverlays } from '@/components';
+import { buildEmailUrl, buildPhoneUrl } from '@/device/contactUrls';
+import { useDeviceServices } from '@/device/DeviceServices';
+import { isolateLeftToRight } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+
+type LeadActionSheetProps = { lead: Lead; onEdit: () => void; onChooseStage: () => void; onClose: () => void };
+
+export function LeadActionSheet({ lead, onEdit, onChooseStage, onClose }: LeadActionSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { openUrl } = useDeviceServices();
+  const { confirm, showToast } = useOverlays();
+  const [deleteLead] = useDeleteLeadMutation();
+  const { requestId } = lead;
+
+  async function confirmDeletion(): Promise<void> {
+    if (
+      await confirm({
+        title: t('crm.deleteTitle', { name: lead.name }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })
+    ) {
+      await deleteLead({ id: lead.id }).unwrap();
+      showToast(t('crm.deleted'));
+    }
+  }
+
+  return (
+    <ActionSheet
+      title={lead.name}
+      onClose={onClose}
+      actions={[
+        requestId
+          ? {
+              label: t('crm.openRequest'),
+              icon: Inbox,
+              onPress: () => navigation.navigate('RequestDetail', { requestId }),
+            }
+          : {
+              label: t('crm.turnIntoRequest'),
+              icon: Inbox,
+              onPress: () => navigation.navigate('RequestEditor', { leadId: lead.id }),
+            },
+        { label: t('crm.chooseStage'), icon: ArrowRight, onPress: onChooseStage },
+        { label: t('crm.editLead'), description: lead.notes, icon: Pencil, onPress: onEdit },
+        lead.phone !== '' && {
+          label: isolateLeftToRight(lead.phone),
+          icon: Phone,
+          onPress: () => openUrl(buildPhoneUrl(lead.phone)),
+        },
+        lead.email !== '' && { label: lead.email, icon: Mail, onPress: () => openUrl(buildEmailUrl(lead.email)) },
+        { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+      ]}
+    />
+  );
+}

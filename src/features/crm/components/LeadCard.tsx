@@ -1,0 +1,80 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { Lead } from '@/api';
+import { Card, Icon, Row, Text, Touchable } from '@/components';
+import { useLocale } from '@/i18n';
+import { borderWidth, radius, spacing, useTheme } from '@/theme';
+
+import { type Stage, STAGES } from '../boardGeometry';
+import type { DragHandlers } from '../hooks/useLeadDrag';
+
+const LONG_PRESS_MS = 300;
+
+export function LeadCard({ lead, isLifted }: { lead: Lead; isLifted?: boolean }) {
+  const { color, shadow } = useTheme();
+  const { formatWholeMoney } = useLocale();
+  const liftedStyle = { borderWidth: borderWidth.focus, borderColor: color.borderFocus, boxShadow: shadow.drag };
+  return (
+    <Card gap="xs" style={[styles.card, isLifted && liftedStyle]}>
+      <Text variant="bodyStrong">{lead.name}</Text>
+      {lead.contactName !== '' && (
+        <Text variant="bodySmall" color="textSecondary">
+          {lead.contactName}
+        </Text>
+      )}
+      <Row gap="xs">
+        <Text variant="heading3" isNumeric fill>
+          {formatWholeMoney(lead.value)}
+        </Text>
+        <Icon icon={GripVertical} size="inline" />
+      </Row>
+    </Card>
+  );
+}
+
+export type LeadActions = DragHandlers & { onOpen: (lead: Lead) => void; onMove: (lead: Lead, stage: Stage) => void };
+
+/** A long press starts a drag. Screen readers get a "Move to" action per stage instead. */
+export function DraggableLeadCard({
+  lead,
+  isDragged,
+  actions,
+}: {
+  lead: Lead;
+  isDragged: boolean;
+  actions: LeadActions;
+}) {
+  const { t } = useTranslation();
+  const dragGesture = Gesture.Pan()
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .runOnJS(true)
+    .onStart((point) => actions.onDragMove(lead, point))
+    .onUpdate((point) => actions.onDragMove(lead, point))
+    .onEnd((_point, isDropped) => actions.onDragEnd(isDropped));
+  const moveActions = STAGES.filter((stage) => stage !== lead.stage).map((stage) => ({
+    name: stage,
+    label: t('crm.moveTo', { stage: t(`status.lead.${stage}`) }),
+  }));
+  return (
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <View collapsable={false} style={[styles.slot, isDragged && styles.draggedSlot]}>
+        <Touchable
+          onPress={() => actions.onOpen(lead)}
+          accessibilityActions={moveActions}
+          onAccessibilityAction={({ nativeEvent }) => actions.onMove(lead, nativeEvent.actionName as Stage)}
+        >
+          <LeadCard lead={lead} />
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, borderRadius: radius.control },
+  slot: { paddingBottom: spacing.sm },
+  draggedSlot: { opacity: 0.25 },
+});

@@ -1,0 +1,26 @@
+import { createFakeApi } from '@dev/fakeApi';
+import { buildClient } from '@dev/fakeApi/routes/crm';
+import { renderScreen } from '@dev/testing/renderScreen';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ClientDetailScreen } from './ClientDetailScreen';
+
+function renderClient() {
+  const fakeApi = createFakeApi({ clients: [buildClient({ id: 'client' }), buildClient({ name: 'Kestrel Ltd' })] });
+  return renderScreen(ClientDetailScreen, { fakeApi, params: { clientId: 'client' } });
+}
+
+it('shows the total revenue', async () => {
+  await renderClient();
+  expect(await screen.findByText('€6,960.00')).toBeOnTheScreen();
+});
+
+it('merges a duplicate after a confirmation', async () => {
+  const { fakeApi } = await renderClient();
+  await userEvent.press(await screen.findByRole('button', { name: 'More actions' }));
+  await userEvent.press(await screen.findByText('Merge a duplicate'));
+  await userEvent.press(await screen.findByText('Kestrel Ltd'));
+  await userEvent.press(await screen.findByRole('button', { name: 'Merge' }));
+  await screen.findByText('Clients merged');
+  expect(fakeApi.state.clients.map(({ id }) => id)).toEqual(['client']);
+});

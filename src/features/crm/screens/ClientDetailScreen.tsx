@@ -1,0 +1,101 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteClientMutation, useGetClientQuery, usePagedQuery } from '@/api';
+import {
+  ActionSheet,
+  Header,
+  IconButton,
+  QueryBoundary,
+  QueryList,
+  Screen,
+  SectionHeader,
+  useOverlays,
+} from '@/components';
+import { EventRow } from '@/features/events';
+import type { ScreenProps } from '@/navigation';
+
+import { ClientDetails } from '../components/ClientDetails';
+import { ClientFormSheet } from '../components/ClientFormSheet';
+import { MergeClientSheet } from '../components/MergeClientSheet';
+
+export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
+  const { clientId } = route.params;
+  const { t } = useTranslation();
+  const { confirm, showToast } = useOverlays();
+  const clientQuery = useGetClientQuery({ id: clientId });
+  const eventsQuery = usePagedQuery('listEvents', { clientId, isNewestFirst: true });
+  const [deleteClient] = useDeleteClientMutation();
+  const [sheet, setSheet] = useState<'actions' | 'form' | 'merge' | null>(null);
+  const closeSheet = () => setSheet(null);
+  const client = clientQuery.currentData;
+
+  async function confirmDeletion(): Promise<void> {
+    if (
+      await confirm({
+        title: t('crm.deleteTitle', { name: client?.name }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })
+    ) {
+      await deleteClient({ id: clientId }).unwrap();
+      showToast(t('crm.deleted'));
+      navigation.goBack();
+    }
+  }
+
+  const moreButton = client && (
+    <IconButton
+      icon={Ellipsis}
+      variant="headerSubtle"
+      label={t('common.moreActions')}
+      onPress={() => setSheet('actions')}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <Header title={client?.name ?? t('common.endClient')} subtitle={client?.contactName} actions={moreButton} />
+      }
+    >
+      <QueryBoundary query={clientQuery}>
+        {(loadedClient) => (
+          <QueryList
+            query={eventsQuery}
+            variant="rows"
+            header={
+              <>
+                <ClientDetails client={loadedClient} onEdit={() => setSheet('form')} />
+                <SectionHeader title={t('crm.history')} />
+              </>
+            }
+            emptyState={{
+              icon: CalendarDays,
+              title: t('crm.noEvents'),
+              action: { label: t('tabs.NewRequest'), onPress: () => navigation.navigate('RequestEditor') },
+            }}
+            renderItem={(event) => <EventRow event={event} />}
+          />
+        )}
+      </QueryBoundary>
+      {client && sheet === 'actions' && (
+        <ActionSheet
+          title={client.name}
+          onClose={closeSheet}
+          actions={[
+            { label: t('crm.editClient'), icon: Pencil, onPress: () => setSheet('form') },
+            { label: t('crm.mergeDuplicate'), icon: Merge, onPress: () => setSheet('merge') },
+            { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+          ]}
+        />
+      )}
+      {client && sheet === 'form' && <ClientFormSheet client={client} onClose={closeSheet} />}
+      {client && sheet === 'merge' && <MergeClientSheet client={client} onClose={closeSheet} />}
+    </Screen>
+  );
+}
