@@ -2,9 +2,9 @@ import { createNavigationContainerRef, useNavigation } from '@react-navigation/n
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { RootStackParamList } from '@/app/navigation/routeTypes';
+import type { RootStackParamList, TabParamList } from '@/app/navigation/routeTypes';
 
-export type { RootStackParamList };
+export type { RootStackParamList, TabParamList };
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
 
 /** Owners and managers share the `management` navigator. */

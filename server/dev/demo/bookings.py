@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import time, timedelta
-from typing import Any
 
 import time_machine
 from django.utils import timezone
@@ -10,11 +9,13 @@ from django.utils.text import slugify
 
 from dev.demo.business import Demo
 from tureen.accounts.models import Role
-from tureen.accounts.sequences import allocate_number
 from tureen.core.local_time import get_local_today
 from tureen.events.models import Event
 from tureen.orders.approval import approve_request
-from tureen.orders.models import QuoteRequest, RequestDish
+from tureen.orders.models import QuoteRequest
+from tureen.orders.offers import build_package_offer
+from tureen.orders.questionnaire import Answers, build_default_courses
+from tureen.orders.submission import submit_request
 
 Status = Event.Status
 SERVICE_TIMES = {"Winter Table": time(19), "Canapé Hour": time(18), "Working Lunch": time(12, 30)}
@@ -57,44 +58,36 @@ BOOKINGS = [
 
 
 def create_demo_request(
-    demo: Demo, *, package_name: str, day_offset: int, has_booker: bool = False, **attributes: Any
+    demo: Demo,
+    *,
+    package_name: str,
+    day_offset: int,
+    end_client: str,
+    headcount: int,
+    venue: str,
+    contact_name: str = "",
+    dietary: str = "",
+    has_booker: bool = False,
+    source_event: Event | None = None,
 ) -> QuoteRequest:
-    """Create a pending request with the first dishes of each course."""
+    """Submit a request with the first dishes of each course."""
     package = demo.packages[package_name]
-    if has_booker:
-        booker = demo.get_user(Role.BOOKER)
-        attributes |= {
-            "booker": booker,
-            "channel": QuoteRequest.Channel.BOOKER,
-            "contact_name": booker.name,
-            "contact_email": booker.email,
-        }
-    else:
-        mailbox = slugify(attributes["contact_name"].split()[0])
-        domain = slugify(attributes["end_client"]).replace("-", "")
-        attributes |= {"contact_email": f"{mailbox}@{domain}.example", "contact_phone": "+353 20 912 0177"}
-    quote_request = QuoteRequest.objects.create(
-        business=demo.business,
-        number=f"R-{1000 + allocate_number(business=demo.business, series='R')}",
+    answers = Answers(
         package=package,
         price_per_head=package.price_per_head,
+        courses=build_default_courses(build_package_offer(package)),
         date=get_local_today(demo.business.time_zone) + timedelta(days=day_offset),
         service_time=SERVICE_TIMES[package_name],
-        **attributes,
+        headcount=headcount,
+        dietary=dietary,
+        end_client=end_client,
+        venue=venue,
     )
-    dishes = [dish for course in package.courses.all() for dish in course.dishes.all()[: course.selection_count]]
-    RequestDish.objects.bulk_create(
-        RequestDish(
-            business=demo.business,
-            quote_request=quote_request,
-            recipe_id=dish.recipe_id,
-            course_name=dish.course.name,
-            is_meal_choice=dish.course.is_meal_choice,
-            position=position,
-        )
-        for position, dish in enumerate(dishes)
-    )
-    return quote_request
+    if not has_booker:
+        email = f"{slugify(contact_name.split()[0])}@{slugify(end_client).replace('-', '')}.example"
+        answers |= {"contact_name": contact_name, "contact_email": email, "contact_phone": "+353 20 912 0177"}
+    author = demo.get_user(Role.BOOKER) if has_booker else None
+    return submit_request(business=demo.business, answers=answers, author=author, source_event=source_event)
 
 
 def seed_bookings(demo: Demo) -> None:

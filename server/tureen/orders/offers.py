@@ -11,8 +11,6 @@ from tureen.library.allergens import get_allergen_labels
 from tureen.library.models import Course, CourseDish, Package, Recipe
 from tureen.library.selectors import get_recipe_costings
 
-PLACEHOLDER_ICONS = ("utensils", "martini", "sandwich", "salad")
-
 
 @dataclass(frozen=True)
 class DishOffer:
@@ -42,11 +40,6 @@ class CourseOffer:
 class PackageOffer:
     package: Package
     courses: list[CourseOffer]
-
-    @property
-    def placeholder_icon(self) -> str:
-        """The icon shown instead of a photo. The app derives the same one from the package's ID."""
-        return PLACEHOLDER_ICONS[self.package.id.int % len(PLACEHOLDER_ICONS)]
 
 
 def list_package_offers(*, business: Business, include_unpublished: bool = False) -> list[PackageOffer]:

@@ -8,16 +8,58 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, Role
-from tureen.orders import approval, submission
+from tureen.orders import approval, offers, prefill, selectors, submission
 from tureen.orders.models import QuoteRequest
-from tureen.orders.serializers.answers import QuestionnaireSubmissionSerializer
-from tureen.orders.serializers.decisions import ApprovalResultSerializer, ApprovalSerializer, RequestReceiptSerializer
+from tureen.orders.pricing import calculate_package_totals
+from tureen.orders.reviews import review_requests
+from tureen.orders.serializers.answers import (
+    PriceQuerySerializer,
+    PriceTotalsSerializer,
+    QuestionnaireSerializer,
+    QuestionnaireSubmissionSerializer,
+)
+from tureen.orders.serializers.decisions import (
+    ApprovalResultSerializer,
+    ApprovalSerializer,
+    ClientMatchSerializer,
+    ClientSearchSerializer,
+    DeclineSerializer,
+    RequestReceiptSerializer,
+)
+from tureen.orders.serializers.offers import PackageOfferSerializer, PrefillSerializer, PrefillSourceSerializer
+from tureen.orders.serializers.requests import (
+    QuoteRequestDetailSerializer,
+    QuoteRequestSummarySerializer,
+    RequestOverviewSerializer,
+    SetupProgressSerializer,
+)
+
+REQUEST_AUTHOR_ROLES = MANAGEMENT_ROLES | {Role.BOOKER}
 
 
 class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
-    queryset = QuoteRequest.objects.all()
+    queryset = QuoteRequest.objects.select_related("package", "booker").prefetch_related("business")
     allowed_roles = MANAGEMENT_ROLES
-    allowed_roles_by_action = {"create": MANAGEMENT_ROLES | {Role.BOOKER}}
+    allowed_roles_by_action = {"create": REQUEST_AUTHOR_ROLES}
+    filterset_fields = ["status"]
+    search_fields = ["number", "end_client", "contact_name", "venue", "package__name", "booker__company"]
+
+    @extend_schema(responses=QuoteRequestSummarySerializer(many=True))
+    def list(self, request: Request) -> Response:
+        page = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        pending_requests = [row for row in page if row.status == QuoteRequest.Status.PENDING]
+        context = {**self.get_serializer_context(), "reviews": review_requests(self.business, pending_requests)}
+        return self.get_paginated_response(QuoteRequestSummarySerializer(page, many=True, context=context).data)
+
+    @extend_schema(responses=QuoteRequestDetailSerializer)
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        quote_request = self.get_object()
+        context = {
+            **self.get_serializer_context(),
+            "reviews": review_requests(self.business, [quote_request]),
+            "suggested_client": selectors.suggest_client(quote_request),
+        }
+        return Response(QuoteRequestDetailSerializer(quote_request, context=context).data)
 
     @extend_schema(request=QuestionnaireSubmissionSerializer, responses={201: RequestReceiptSerializer})
     def create(self, request: Request) -> Response:
@@ -28,8 +70,72 @@ class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
         )
         return self.build_response(RequestReceiptSerializer, quote_request, status_code=status.HTTP_201_CREATED)
 
+    @extend_schema(request=QuestionnaireSerializer, responses=RequestReceiptSerializer)
+    def update(self, request: Request, pk: UUID) -> Response:
+        quote_request = submission.update_request(
+            business=self.business, request_id=self.get_object().id, answers=self.validate_body(QuestionnaireSerializer)
+        )
+        return self.build_response(RequestReceiptSerializer, quote_request)
+
     @extend_schema(request=ApprovalSerializer, responses=ApprovalResultSerializer)
     @action(detail=True, methods=["post"], url_path="approve")
     def approve_request(self, request: Request, pk: UUID) -> Response:
         event = approval.approve_request(user=self.user, request_id=pk, **self.validate_body(ApprovalSerializer))
         return self.build_response(ApprovalResultSerializer, event)
+
+    @extend_schema(request=DeclineSerializer, responses=RequestReceiptSerializer)
+    @action(detail=True, methods=["post"], url_path="decline")
+    def decline_request(self, request: Request, pk: UUID) -> Response:
+        quote_request = approval.decline_request(
+            business=self.business, request_id=self.get_object().id, **self.validate_body(DeclineSerializer)
+        )
+        return self.build_response(RequestReceiptSerializer, quote_request)
+
+    @extend_schema(responses=RequestOverviewSerializer)
+    @action(detail=False, url_path="overview")
+    def get_request_overview(self, request: Request) -> Response:
+        return self.build_response(RequestOverviewSerializer, selectors.get_request_overview(business=self.business))
+
+    @extend_schema(responses=SetupProgressSerializer)
+    @action(detail=False, url_path="setup-progress")
+    def get_setup_progress(self, request: Request) -> Response:
+        return self.build_response(SetupProgressSerializer, selectors.get_setup_progress(business=self.business))
+
+    @extend_schema(parameters=[ClientSearchSerializer], responses=ClientMatchSerializer(many=True))
+    @action(detail=False, url_path="client-matches", pagination_class=None, filter_backends=[])
+    def list_client_matches(self, request: Request) -> Response:
+        clients = selectors.search_clients(business=self.business, **self.validate_query(ClientSearchSerializer))
+        return self.build_response(ClientMatchSerializer, clients, many=True)
+
+
+class QuestionnaireViewSet(BusinessViewSet[QuoteRequest]):
+    queryset = QuoteRequest.objects.all()
+    allowed_roles = REQUEST_AUTHOR_ROLES
+
+    @property
+    def is_management(self) -> bool:
+        return self.user.role in MANAGEMENT_ROLES
+
+    @extend_schema(responses=PackageOfferSerializer(many=True))
+    @action(detail=False, url_path="packages", pagination_class=None, filter_backends=[])
+    def list_package_offers(self, request: Request) -> Response:
+        package_offers = offers.list_package_offers(business=self.business, include_unpublished=self.is_management)
+        return self.build_response(PackageOfferSerializer, package_offers, many=True)
+
+    @extend_schema(request=PrefillSourceSerializer, responses=PrefillSerializer)
+    @action(detail=False, methods=["post"], url_path="answers-preview")
+    def preview_answers(self, request: Request) -> Response:
+        source = self.validate_body(PrefillSourceSerializer)
+        if "event" in source:
+            answers = prefill.prefill_from_event(source["event"], is_bespoke=self.is_management)
+        elif "lead" in source:
+            answers = prefill.prefill_from_lead(source["lead"])
+        else:
+            answers = prefill.prefill_from_request(source["quote_request"])
+        return self.build_response(PrefillSerializer, answers)
+
+    @extend_schema(request=PriceQuerySerializer, responses=PriceTotalsSerializer)
+    @action(detail=False, methods=["post"], url_path="total-preview")
+    def preview_request_total(self, request: Request) -> Response:
+        totals = calculate_package_totals(self.business, **self.validate_body(PriceQuerySerializer))
+        return self.build_response(PriceTotalsSerializer, totals)

@@ -1,9 +1,14 @@
 import type { FeatureScreens } from '@/navigation';
 
+import { RequestDetailScreen } from './screens/RequestDetailScreen';
+import { RequestEditorScreen } from './screens/RequestEditorScreen';
+
 export type RequestsRoutes = {
   RequestDetail: { requestId: string };
-  /** `eventId` prefills it for "Book again", and `leadId` from a lead. */
-  RequestEditor: { eventId?: string; leadId?: string } | undefined;
+  /** Pass one ID, or no params: `eventId` for "Book again", `leadId` to start from a lead, `requestId` to edit. */
+  RequestEditor: { eventId?: string; leadId?: string; requestId?: string } | undefined;
 };
 
-export const requestsScreens: FeatureScreens = {};
+export const requestsScreens: FeatureScreens = {
+  management: { RequestDetail: RequestDetailScreen, RequestEditor: RequestEditorScreen },
+};

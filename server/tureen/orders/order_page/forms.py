@@ -95,13 +95,13 @@ class OrderForm(forms.ModelForm[QuoteRequest]):
         self.fields["headcount"].label = _("Guests (%(minimum)d+)") % {"minimum": offer.package.min_guests}
         self.fields["headcount"].widget.attrs["min"] = offer.package.min_guests
         for index, course in enumerate(offer.courses):
-            if course.selection_count:
-                self.fields[get_course_field_name(index)] = forms.TypedMultipleChoiceField(
-                    choices=[(dish.id, dish.name) for dish in course.dishes],
-                    coerce=UUID,
-                    required=False,
-                    error_messages={"invalid_choice": MENU_CHANGED_MESSAGE},
-                )
+            # A course without a choice is posted too, so that a change to its dishes is noticed.
+            self.fields[get_course_field_name(index)] = forms.TypedMultipleChoiceField(
+                choices=[(dish.id, dish.name) for dish in course.dishes],
+                coerce=UUID,
+                required=False,
+                error_messages={"invalid_choice": MENU_CHANGED_MESSAGE},
+            )
 
     def clean(self) -> None:
         if self.offer is None:
@@ -109,7 +109,7 @@ class OrderForm(forms.ModelForm[QuoteRequest]):
         answers = {name: value for name, value in self.cleaned_data.items() if name in self.Meta.fields}
         answers["package"] = self.offer.package
         answers["courses"] = [
-            build_course_choice(course, self.cleaned_data.get(get_course_field_name(index), course.dish_ids))
+            build_course_choice(course, self.cleaned_data.get(get_course_field_name(index), []))
             for index, course in enumerate(self.offer.courses)
         ]
         self.answers = cast(Answers, answers)
@@ -133,9 +133,9 @@ class OrderForm(forms.ModelForm[QuoteRequest]):
             hidden_answers.append(("price_per_head", str(self.offer.package.price_per_head)))
         return hidden_answers
 
-    def list_courses(self) -> Iterator[tuple[CourseOffer, forms.BoundField | None]]:
+    def list_courses(self) -> Iterator[tuple[CourseOffer, forms.BoundField]]:
         for index, course in enumerate(self.offer.courses if self.offer else []):
-            yield course, self[get_course_field_name(index)] if course.selection_count else None
+            yield course, self[get_course_field_name(index)]
 
 
 class TotalQueryForm(forms.Form):

@@ -34,7 +34,7 @@ def show_order_page(request: HttpRequest, slug: str) -> HttpResponse:
         return redirect("order_confirmation", slug, submission_key)
     offers = list_package_offers(business=business)
     if not offers:
-        return render(request, "orders/no_packages.html", {"business": business})
+        return render(request, "orders/no_packages.html", {"business": business, "has_answers": bool(request.POST)})
 
     form = OrderForm(request.POST, business=business, offers=offers)
     step = form.advance_to_step(requested_step)

@@ -1,12 +1,15 @@
-"""Request bodies that carry the questionnaire."""
+"""The questionnaire's answers and their price."""
 
 from typing import Any
 
 from django.db.models import QuerySet
+from django.utils.translation import gettext_lazy
 from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.accounts.models import MANAGEMENT_ROLES
+from tureen.core.api.fields import MoneyField
+from tureen.core.tax import Totals
 from tureen.crm.models import Lead
 from tureen.events.models import Event
 from tureen.library.models import Package
@@ -47,7 +50,9 @@ class CourseChoiceSerializer(serializers.Serializer[Any]):
 
 class QuestionnaireSerializer(BusinessModelSerializer[QuoteRequest]):
     package_id = BusinessRelatedField(
-        source="package", queryset=Package.objects.all(), error_messages={"does_not_exist": PACKAGE_UNAVAILABLE_MESSAGE}
+        source="package",
+        queryset=Package.objects.all(),
+        error_messages={"null": gettext_lazy("Choose a package"), "does_not_exist": PACKAGE_UNAVAILABLE_MESSAGE},
     )
     courses = serializers.ListField(
         child=CourseChoiceSerializer(),
@@ -73,7 +78,12 @@ class QuestionnaireSerializer(BusinessModelSerializer[QuoteRequest]):
             "contact_phone",
             "language",
         ]
-        extra_kwargs = {"price_per_head": {"required": False}}
+        extra_kwargs = {
+            "price_per_head": {"required": False},
+            "date": {"error_messages": {"invalid": gettext_lazy("Choose a date.")}},
+            "service_time": {"error_messages": {"invalid": gettext_lazy("Choose a time.")}},
+            "headcount": {"error_messages": {"null": gettext_lazy("Enter the number of guests.")}},
+        }
 
     def validate(self, attrs: Answers) -> Answers:
         offer = build_package_offer(attrs["package"])
@@ -91,3 +101,15 @@ class QuestionnaireSubmissionSerializer(QuestionnaireSerializer):
 
     class Meta(QuestionnaireSerializer.Meta):
         fields = [*QuestionnaireSerializer.Meta.fields, "lead_id", "source_event_id"]
+
+
+class PriceQuerySerializer(BusinessModelSerializer[QuoteRequest]):
+    class Meta:
+        model = QuoteRequest
+        fields = ["price_per_head", "headcount"]
+
+
+class PriceTotalsSerializer(serializers.Serializer[Totals]):
+    net = MoneyField()
+    tax = MoneyField()
+    gross = MoneyField()

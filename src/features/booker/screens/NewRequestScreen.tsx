@@ -1,3 +1,55 @@
-export function NewRequestScreen() {
-  return null;
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type QuestionnaireRequest, useCreateQuoteRequestMutation } from '@/api';
+import { Button, Header, Screen, useConfirmDiscard, useOverlays } from '@/components';
+import { Questionnaire } from '@/features/requests';
+import { type TabParamList, useAppNavigation } from '@/navigation';
+import { useAccount } from '@/state/hooks';
+
+export function NewRequestScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'NewRequest'>) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { business } = useAccount();
+  const { showToast } = useOverlays();
+  const confirmDiscard = useConfirmDiscard();
+  const [createRequest] = useCreateQuoteRequestMutation();
+  // The tab stays mounted, so a new key is what clears the form.
+  const [formKey, setFormKey] = useState(0);
+  const eventId = route.params?.eventId;
+
+  function resetForm(): void {
+    navigation.setParams({ eventId: undefined });
+    setFormKey(formKey + 1);
+  }
+
+  async function discardAnswers(): Promise<void> {
+    if (await confirmDiscard()) {
+      resetForm();
+    }
+  }
+
+  async function sendRequest(body: QuestionnaireRequest): Promise<void> {
+    const { id } = await createRequest({
+      questionnaireSubmissionRequest: { ...body, sourceEventId: eventId },
+    }).unwrap();
+    resetForm();
+    showToast(t('booker.requestSent'));
+    navigation.navigate('Events');
+    navigate('BookingDetail', { requestId: id });
+  }
+
+  const header = (
+    <Header
+      title={t(eventId ? 'requests.form.bookAgain' : 'tabs.NewRequest')}
+      subtitle={business.name}
+      actions={eventId && <Button label={t('booker.startAgain')} variant="headerSubtle" onPress={discardAnswers} />}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <Questionnaire key={eventId ?? formKey} source={eventId ? { eventId } : undefined} onSubmit={sendRequest} />
+    </Screen>
+  );
 }

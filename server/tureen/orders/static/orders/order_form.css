@@ -144,6 +144,12 @@ html {
 .package-tile.salad {
   --tile-color: #0e6580;
 }
+.package-tile.flame {
+  --tile-color: #a93e12;
+}
+.package-tile.beef {
+  --tile-color: #a02c48;
+}
 .plate {
   display: grid;
   place-items: center;

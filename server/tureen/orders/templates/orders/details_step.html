@@ -8,7 +8,7 @@
     {{ form.headcount.as_field_group }}
   </div>
   {% for course, field in form.list_courses %}
-    {% if field %}
+    {% if course.selection_count %}
       <fieldset class="course"{% if field.errors %} aria-describedby="{{ field.auto_id }}_error"{% endif %}>
         <legend class="row course-heading">{% include "orders/course_heading.html" %}</legend>
         <div class="choices">
@@ -22,9 +22,11 @@
         {{ field.errors }}
       </fieldset>
     {% else %}
-      <div>
+      <div class="course">
         <h2 class="row course-heading">{% include "orders/course_heading.html" %}</h2>
         <ul class="dish-list">{% for dish in course.dishes %}<li>{% include "orders/dish.html" %}</li>{% endfor %}</ul>
+        {% for dish in course.dishes %}<input type="hidden" name="{{ field.html_name }}" value="{{ dish.id }}">{% endfor %}
+        {{ field.errors }}
       </div>
     {% endif %}
   {% endfor %}

@@ -1,6 +1,7 @@
 {% extends "web/base.html" %}{% load i18n tureen %}
 {% block title %}{% translate "No menus to order right now" %}{% endblock %}
 {% block content %}
+  {% if has_answers %}<p class="notice warning" role="alert">{% icon "circle-alert" 18 %} {% translate "That package is no longer offered, so your request wasn’t sent." %}</p>{% endif %}
   <section class="outcome">
     <span class="outcome-icon">{% icon "utensils" 28 %}</span>
     <h1>{% translate "No menus to order right now" %}</h1>

@@ -15,7 +15,7 @@
           {% if offer.package.photo_id %}
             <img class="package-tile" src="{% url 'public_media' offer.package.photo_id %}" alt="" loading="lazy">
           {% else %}
-            <span class="package-tile {{ offer.placeholder_icon }}"><span class="plate">{% icon offer.placeholder_icon 30 %}</span></span>
+            <span class="package-tile {{ offer.package.icon }}"><span class="plate">{% icon offer.package.icon 30 %}</span></span>
           {% endif %}
           <span class="package-text">
             <strong class="package-name">{{ offer.package.name|isolate }}</strong>

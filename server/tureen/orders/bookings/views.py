@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from tureen.accounts.api import BusinessViewSet
+from tureen.accounts.models import Role
+from tureen.orders.bookings import selectors
+from tureen.orders.bookings.serializers import BookingDetailSerializer, BookingSummarySerializer
+from tureen.orders.models import QuoteRequest
+
+
+class BookingViewSet(BusinessViewSet[QuoteRequest]):
+    queryset = QuoteRequest.objects.select_related("event").prefetch_related(
+        "business", "package", "event__business", "event__charges"
+    )
+    allowed_roles = frozenset({Role.BOOKER})
+    search_fields = ["number", "end_client", "event__title", "venue"]
+
+    def filter_queryset(self, queryset: QuerySet[QuoteRequest]) -> QuerySet[QuoteRequest]:
+        return super().filter_queryset(queryset.filter(booker=self.user))
+
+    @extend_schema(operation_id="listBookings", responses=BookingSummarySerializer(many=True))
+    def list(self, request: Request) -> Response:
+        page = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        bookings = [selectors.Booking(quote_request) for quote_request in page]
+        return self.get_paginated_response(self.build_response(BookingSummarySerializer, bookings, many=True).data)
+
+    @extend_schema(operation_id="getBooking", responses=BookingDetailSerializer)
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return self.build_response(BookingDetailSerializer, selectors.Booking(self.get_object()))
+
+    @extend_schema(responses={200: {"type": "array", "items": {"type": "string"}}})
+    @action(detail=False, url_path="client-names", pagination_class=None, filter_backends=[])
+    def list_past_client_names(self, request: Request) -> Response:
+        return Response(selectors.list_past_client_names(self.user))

@@ -1,0 +1,133 @@
+"""What an owner checks before deciding on a request: the draft P&L, allergens and other events that day."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from django.db.models import Q
+
+from tureen.accounts.models import Business
+from tureen.core.local_time import convert_to_local, get_day_start
+from tureen.core.money import ZERO
+from tureen.events.models import Event
+from tureen.guests.alerts import DishAllergens, match_note
+from tureen.guests.portions import MenuEntry, calculate_portions
+from tureen.library.costing import RecipeCosting
+from tureen.library.models import Recipe
+from tureen.library.selectors import get_recipe_costings
+from tureen.orders.models import QuoteRequest, RequestDish
+from tureen.profit.calculation import ProfitAndLoss, calculate_dish_cost, calculate_profit
+from tureen.profit.estimates import CostHistory, get_cost_histories
+
+
+class RequestedDish(NamedTuple):
+    recipe: Recipe
+    costing: RecipeCosting
+    is_meal_choice: bool
+    portions: int
+
+
+class AllergenMatch(NamedTuple):
+    allergen: str
+    dish_names: list[str]
+
+
+@dataclass(frozen=True)
+class RequestReview:
+    dishes: list[RequestedDish]
+    draft_profit: ProfitAndLoss
+    has_cost_history: bool  # False when `draft_profit` is after food only.
+    allergen_matches: list[AllergenMatch]
+    same_day_events: list[Event]
+
+    @property
+    def is_cost_incomplete(self) -> bool:
+        return bool(self.draft_profit.incomplete_dish_names)
+
+
+def review_requests(business: Business, quote_requests: Sequence[QuoteRequest]) -> dict[UUID, RequestReview]:
+    """Return the reviews by request ID, in a number of queries that does not depend on `quote_requests`."""
+    dishes_by_request_id = load_dishes(quote_requests)
+    histories = get_cost_histories(business=business, package_ids={row.package_id for row in quote_requests})
+    events_by_date = load_events_by_date(business, {row.date for row in quote_requests})
+    reviews = {}
+    for quote_request in quote_requests:
+        dishes, history = dishes_by_request_id[quote_request.id], histories.get(quote_request.package_id)
+        reviews[quote_request.id] = RequestReview(
+            dishes=dishes,
+            draft_profit=calculate_draft_profit(quote_request, dishes, history),
+            has_cost_history=history is not None,
+            allergen_matches=match_allergens(quote_request.dietary, dishes),
+            same_day_events=[
+                event for event in events_by_date[quote_request.date] if event.id != quote_request.event_id
+            ],
+        )
+    return reviews
+
+
+def load_dishes(quote_requests: Sequence[QuoteRequest]) -> dict[UUID, list[RequestedDish]]:
+    menus: defaultdict[UUID, list[MenuEntry]] = defaultdict(list)
+    rows = RequestDish.objects.filter(quote_request__in=quote_requests)
+    for request_id, recipe_id, is_meal_choice in rows.values_list("quote_request_id", "recipe_id", "is_meal_choice"):
+        menus[request_id].append(MenuEntry(recipe_id, is_meal_choice))
+    recipe_ids = {entry.recipe_id for menu in menus.values() for entry in menu}
+    recipes = Recipe.objects.only("name", "yield_portions").in_bulk(recipe_ids)
+    costings = get_recipe_costings(recipes.values())
+
+    def build_dishes(menu: list[MenuEntry], headcount: int) -> list[RequestedDish]:
+        portions = calculate_portions(menu, headcount=headcount)
+        return [
+            RequestedDish(recipes[recipe_id], costings[recipe_id], is_meal_choice, portions[recipe_id].projected)
+            for recipe_id, is_meal_choice, _ in menu
+        ]
+
+    return {row.id: build_dishes(menus[row.id], row.headcount) for row in quote_requests}
+
+
+def load_events_by_date(business: Business, dates: set[date]) -> Mapping[date, list[Event]]:
+    time_zone = business.time_zone
+    is_on_any_date = Q(id__in=[])
+    for day in dates:
+        start, end = get_day_start(day, time_zone), get_day_start(day + timedelta(days=1), time_zone)
+        is_on_any_date |= Q(service_at__gte=start, service_at__lt=end)
+    events = Event.objects.filter(is_on_any_date, business=business).exclude(status=Event.Status.CANCELLED)
+    events_by_date = defaultdict(list)
+    for event in events.only("title", "service_at").order_by("service_at"):
+        events_by_date[convert_to_local(event.service_at, time_zone).date()].append(event)
+    return events_by_date
+
+
+def calculate_draft_profit(
+    quote_request: QuoteRequest, dishes: list[RequestedDish], history: CostHistory | None
+) -> ProfitAndLoss:
+    currency = quote_request.business.currency
+    dish_costs = [
+        calculate_dish_cost(
+            recipe=dish.recipe,
+            portions=dish.portions,
+            cost_per_portion=dish.costing.cost_per_portion,
+            currency=currency,
+        )
+        for dish in dishes
+    ]
+    return calculate_profit(
+        revenue=quote_request.totals.net,
+        dishes=dish_costs,
+        labour=history.estimate_labour(quote_request.headcount, currency) if history else ZERO,
+        supplies=history.estimate_supplies(quote_request.headcount, currency) if history else ZERO,
+    )
+
+
+def match_allergens(note: str, dishes: list[RequestedDish]) -> list[AllergenMatch]:
+    dish_allergens = [
+        DishAllergens(dish.recipe.id, dish.recipe.name, dish.costing.allergens, dish.costing.allergens_verified)
+        for dish in dishes
+    ]
+    alert = match_note(note, dish_allergens)
+    return [
+        AllergenMatch(allergen, [dish.name for dish in alert.dishes if allergen in dish.allergens])
+        for allergen in alert.allergens
+    ]

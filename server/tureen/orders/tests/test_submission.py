@@ -1,0 +1,90 @@
+from decimal import Decimal
+
+from tureen.crm.models import Lead
+from tureen.crm.tests.factories import LeadFactory
+from tureen.notifications.models import Notification
+from tureen.orders.approval import approve_request
+from tureen.orders.models import QuoteRequest
+from tureen.orders.tests.helpers import build_course, deliver_emails, list_dish_names
+
+
+def test_requests_are_numbered_in_sequence(create_request, owner_api):
+    assert [create_request(owner_api).number for _ in range(2)] == ["R-1001", "R-1002"]
+
+
+def test_repeated_idempotency_key_creates_one_request(booker_api, request_body):
+    for _ in range(2):
+        booker_api.post("/api/v1/requests", request_body, headers={"Idempotency-Key": "key-1"})
+    assert QuoteRequest.objects.count() == 1
+
+
+def test_booker_is_the_contact_of_their_request(create_request, booker_api, booker):
+    quote_request = create_request(booker_api, contactEmail="someone@else.example")
+    assert (quote_request.booker, quote_request.contact_email) == (booker, booker.email)
+
+
+def test_contact_is_emailed_the_total_with_tax(pending_request):
+    [email] = deliver_emails("ciara@corrib.example")
+    assert email.subject == "Your request R-1001 is pending approval"
+    assert "€3,161.00" in email.body
+
+
+def test_contact_is_emailed_in_their_language(create_request, owner_api):
+    create_request(owner_api, language="ar")
+    [email] = deliver_emails("ciara@corrib.example")
+    assert "بانتظار الموافقة" in email.subject
+
+
+def test_only_owners_and_managers_are_notified(create_request, booker_api, owner, manager, crew):
+    quote_request = create_request(booker_api)
+    notifications = Notification.objects.filter(kind="request_received", target_id=quote_request.id)
+    assert {notification.user for notification in notifications} == {owner, manager}
+
+
+def test_manager_is_emailed(manager, pending_request):
+    assert [email.subject for email in deliver_emails(manager.email)] == ["New request for Corrib Architects"]
+
+
+def test_author_is_not_notified(owner, pending_request):
+    assert not owner.notifications.exists()
+
+
+def test_request_creates_a_lead_with_its_net_value(pending_request):
+    lead = pending_request.lead
+    assert (lead.name, lead.stage, lead.value) == ("Corrib Architects", Lead.Stage.NEW, Decimal(2900))
+
+
+def test_request_links_the_named_lead(create_request, owner_api, business):
+    lead = LeadFactory(business=business)
+    assert create_request(owner_api, leadId=lead.id).lead == lead
+
+
+def test_request_links_an_open_lead_of_the_same_name(create_request, owner_api, business):
+    lead = LeadFactory(business=business, name="corrib architects")
+    assert create_request(owner_api).lead == lead
+
+
+def test_linked_lead_keeps_its_contact_details(create_request, owner_api, business):
+    LeadFactory(business=business, name="Corrib Architects", email="office@corrib.example")
+    assert create_request(owner_api).lead.email == "office@corrib.example"
+
+
+def test_second_request_of_a_client_has_its_own_lead(create_request, owner_api, pending_request):
+    assert create_request(owner_api).lead != pending_request.lead
+
+
+def test_edit_replaces_the_dishes(owner_api, pending_request, request_body, recipes):
+    body = request_body | {"courses": [build_course("Main", recipes.tart)]}
+    owner_api.put(f"/api/v1/requests/{pending_request.id}", body)
+    assert list_dish_names(pending_request) == ["Squash tart"]
+
+
+def test_edit_updates_the_lead_value(owner_api, pending_request, request_body):
+    owner_api.put(f"/api/v1/requests/{pending_request.id}", request_body | {"pricePerHead": "60.00"})
+    assert Lead.objects.get().value == Decimal(3000)
+
+
+def test_approved_request_cannot_be_edited(owner, owner_api, pending_request, request_body):
+    approve_request(user=owner, request_id=pending_request.id)
+    response = owner_api.put(f"/api/v1/requests/{pending_request.id}", request_body)
+    assert response.json()["code"] == "request_not_pending"

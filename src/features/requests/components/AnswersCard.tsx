@@ -1,0 +1,57 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+
+import type { QuoteRequestDetail } from '@/api';
+import { Card, Column, Divider, IconButton, Row, Text } from '@/components';
+import { useDeviceServices } from '@/device/DeviceServices';
+import { joinDetails } from '@/i18n';
+
+import { OrderDetails } from './OrderDetails';
+
+export function AnswersCard({ request }: { request: QuoteRequestDetail }) {
+  const { t } = useTranslation();
+  const { openUrl } = useDeviceServices();
+  const { booker, contactName, contactEmail, contactPhone } = request;
+  const contact = booker
+    ? t('requests.detail.booker', { name: joinDetails(booker.name, booker.company) })
+    : joinDetails(contactName, contactEmail);
+  const dishLabels = request.review.dishes.map(({ name, portions, isMealChoice }) =>
+    isMealChoice ? t('requests.detail.dishPortions', { name, portions }) : name,
+  );
+  return (
+    <Card>
+      <Row gap="sm">
+        <Column gap="xxs" fill>
+          <Text variant="caption" color="textSecondary">
+            {t('common.endClient')}
+          </Text>
+          <Text variant="heading2">{request.endClient}</Text>
+          {contact !== '' && (
+            <Text variant="bodySmall" color="textSecondary" selectable>
+              {contact}
+            </Text>
+          )}
+        </Column>
+        {contactPhone !== '' && (
+          <IconButton
+            icon={Phone}
+            label={t('common.phone')}
+            variant="secondary"
+            onPress={() => openUrl(`tel:${contactPhone.replace(/[^+\d]/g, '')}`)}
+          />
+        )}
+        {contactEmail !== '' && (
+          <IconButton
+            icon={Mail}
+            label={t('common.email')}
+            variant="secondary"
+            onPress={() => openUrl(`mailto:${contactEmail.split('@').map(encodeURIComponent).join('@')}`)}
+          />
+        )}
+      </Row>
+      <Divider />
+      <OrderDetails order={request} dishLabels={dishLabels} />
+    </Card>
+  );
+}
