@@ -7,3 +7,11 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 jest.setTimeout(60_000);
 configure({ asyncUtilTimeout: 10_000 });
+
+// react-native-modal calls the deprecated InteractionManager, which warns once in every test file.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
