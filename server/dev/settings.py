@@ -20,6 +20,7 @@ CSRF_COOKIE_SECURE = False
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
 STATIC_ROOT = None
 INSTALLED_APPS += ["corsheaders", "dev"]
+PAYMENT_GATEWAY = "dev.payment_gateway.FakeCardGateway"
 
 # The browser preview runs on another loopback port. It calls the API and embeds the order page.
 MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")

@@ -1,0 +1,50 @@
+from tureen.billing.invoices.content import populate_draft
+from tureen.billing.invoices.e_invoice import embed_factur_x
+from tureen.billing.invoices.emails import build_invoice_email
+from tureen.billing.invoices.issuing import issue_invoice
+from tureen.billing.invoices.rendering import render_invoice_html
+from tureen.billing.invoices.titles import get_numbered_title, get_pdf_file_name
+from tureen.billing.ledger import load_ledger
+from tureen.billing.models import Invoice
+from tureen.core.tax_profiles import EU_COUNTRIES
+from tureen.documents.models import Document
+from tureen.documents.types import DocumentType
+from tureen.mail.content import EmailContent
+from tureen.pdf.rendering import render_pdf
+
+
+def load_invoice(document: Document) -> Invoice:
+    """Return the invoice of `document`, with current content if it is a draft."""
+    invoice = document.invoice
+    invoice.event = document.event
+    if not invoice.is_issued:
+        populate_draft(invoice, load_ledger(document.event))
+    return invoice
+
+
+class InvoiceDocumentType(DocumentType):
+    def get_title(self, document: Document) -> str:
+        return get_numbered_title(load_invoice(document))
+
+    def get_file_name(self, document: Document) -> str:
+        return get_pdf_file_name(document.invoice)
+
+    def render_html(self, document: Document) -> str:
+        return render_invoice_html(load_invoice(document))
+
+    def render_pdf(self, document: Document) -> bytes:
+        invoice = load_invoice(document)
+        html = render_invoice_html(invoice)
+        if invoice.is_issued and invoice.seller.country in EU_COUNTRIES:
+            return embed_factur_x(render_pdf(html, pdf_variant="pdf/a-3b"), invoice)
+        return render_pdf(html)
+
+    def prepare_send(self, document: Document) -> None:
+        document.invoice.event = document.event
+        issue_invoice(document.invoice)
+
+    def is_frozen_after_failed_send(self) -> bool:
+        return True
+
+    def build_email(self, document: Document) -> EmailContent:
+        return build_invoice_email(load_invoice(document))

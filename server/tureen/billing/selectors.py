@@ -1,0 +1,83 @@
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import models
+
+from tureen.billing.country_rules import TAX_ON_RECEIPT_COUNTRIES
+from tureen.billing.ledger import Ledger, load_ledger
+from tureen.billing.models import Invoice, Payment
+from tureen.events.models import Event
+
+
+class DepositStatus(models.TextChoices):
+    NONE = "none"
+    REQUESTED = "requested"
+    PAID = "paid"
+
+
+@dataclass(frozen=True)
+class BillingSummary:
+    """Amounts include tax. `balance` is negative when the client is owed a refund."""
+
+    total: Decimal
+    paid: Decimal
+    balance: Decimal
+    deposit_amount: Decimal
+    deposit_status: DepositStatus
+    is_deposit_invoice_due: bool
+    has_final_invoice: bool
+    is_settlement_due: bool
+
+
+def get_deposit_status(ledger: Ledger) -> DepositStatus:
+    if ledger.open_request and ledger.open_request.kind == Payment.Kind.DEPOSIT:
+        return DepositStatus.REQUESTED
+    return DepositStatus.PAID if ledger.paid_deposits else DepositStatus.NONE
+
+
+def can_invoice_deposit(ledger: Ledger) -> bool:
+    return not (ledger.closing_invoice or ledger.is_cancelled) and ledger.uninvoiced_deposit_totals.gross > 0
+
+
+def can_settle_cancellation(ledger: Ledger) -> bool:
+    is_settled = any(invoice.kind == Invoice.Kind.CANCELLATION for invoice in ledger.active_invoices)
+    return ledger.is_cancelled and not is_settled
+
+
+def summarize_ledger(ledger: Ledger) -> BillingSummary:
+    is_tax_due = bool(ledger.paid_deposits) and ledger.event.business.country in TAX_ON_RECEIPT_COUNTRIES
+    return BillingSummary(
+        total=ledger.owed_totals.gross,
+        paid=ledger.paid,
+        balance=ledger.balance,
+        deposit_amount=ledger.deposit_amount,
+        deposit_status=get_deposit_status(ledger),
+        is_deposit_invoice_due=is_tax_due and can_invoice_deposit(ledger),
+        has_final_invoice=ledger.closing_invoice is not None,
+        is_settlement_due=can_settle_cancellation(ledger) and bool(ledger.paid or ledger.active_invoices),
+    )
+
+
+def get_billing_summary(event: Event) -> BillingSummary:
+    return summarize_ledger(load_ledger(event))
+
+
+def get_credited_net_by_event(events: Iterable[Event]) -> defaultdict[UUID, Decimal]:
+    """Return the net amount of each event's partial credit notes, which reduces its revenue.
+
+    A fully credited invoice is replaced by a new one, and a credited deposit is billed by the final invoice, so
+    neither counts.
+    """
+    credit_notes = Invoice.objects.filter(
+        event__in=events,
+        issued_at__isnull=False,
+        credited_invoice__kind=Invoice.Kind.FINAL,
+        credited_invoice__is_fully_credited=False,
+    )
+    credited_net_by_event: defaultdict[UUID, Decimal] = defaultdict(Decimal)
+    for credit_note in credit_notes.only("event_id", "totals_data"):
+        credited_net_by_event[credit_note.event_id] += credit_note.totals.net
+    return credited_net_by_event

@@ -1,0 +1,18 @@
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+
+from tureen.billing.tests.factories import create_contracted_event
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    with time_machine.travel(datetime(2027, 1, 12, 10, tzinfo=UTC)) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def event(business):
+    """A contracted event of 50 guests at 58.00: 2,900.00 net and 3,161.00 with 9% tax."""
+    return create_contracted_event(business)
