@@ -11,7 +11,7 @@ os.environ.setdefault("EMAIL_FROM", "no-reply@tureen.example")
 os.environ.setdefault("ALLOWED_HOSTS", "127.0.0.1,localhost")
 
 from config.settings import *  # noqa: F403
-from config.settings import CONTENT_SECURITY_POLICY, INSTALLED_APPS, MIDDLEWARE, STORAGES
+from config.settings import CONTENT_SECURITY_POLICY, DATABASES, INSTALLED_APPS, MIDDLEWARE, STORAGES
 
 DEBUG = True
 LOGGING = {}  # Django's default console output includes paths and exception messages.
@@ -19,6 +19,7 @@ SECURE_SSL_REDIRECT = False
 CSRF_COOKIE_SECURE = False
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
 STATIC_ROOT = None
+DATABASES["default"]["CONN_MAX_AGE"] = 0  # runserver starts a thread, with its own connection, per client.
 INSTALLED_APPS += ["corsheaders", "dev"]
 PAYMENT_GATEWAY = "dev.payment_gateway.FakeCardGateway"
 
