@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
 import { Button, IconTile, ListCard, ListRow, Row } from '@/components';
+import { buildEmailUrl, buildPhoneUrl } from '@/device/contactUrls';
 import { useDeviceServices } from '@/device/DeviceServices';
-import { joinDetails } from '@/i18n';
+import { isolateLeftToRight, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { spacing } from '@/theme';
 
@@ -16,10 +17,7 @@ export function ClientCard({ event, onEditContact }: { event: EventDetail; onEdi
   const deviceServices = useDeviceServices();
   const navigation = useAppNavigation();
   const { clientId, contactName, contactEmail, contactPhone } = event;
-  const contactDetails = joinDetails(contactEmail, contactPhone);
-  const phoneUrl = `tel:${contactPhone.replace(/[^\d+]/g, '')}`;
-  const address = contactEmail.split('@').map(encodeURIComponent).join('@');
-  const emailUrl = `mailto:${address}?subject=${encodeURIComponent(event.title)}`;
+  const contactDetails = joinDetails(contactEmail, contactPhone && isolateLeftToRight(contactPhone));
   return (
     <ListCard>
       <ListRow
@@ -44,7 +42,7 @@ export function ClientCard({ event, onEditContact }: { event: EventDetail; onEdi
               fill
               icon={Phone}
               label={t('events.call')}
-              onPress={() => deviceServices.openUrl(phoneUrl)}
+              onPress={() => deviceServices.openUrl(buildPhoneUrl(contactPhone))}
             />
           )}
           {contactEmail !== '' && (
@@ -54,7 +52,7 @@ export function ClientCard({ event, onEditContact }: { event: EventDetail; onEdi
               fill
               icon={Mail}
               label={t('events.sendEmail')}
-              onPress={() => deviceServices.openUrl(emailUrl)}
+              onPress={() => deviceServices.openUrl(buildEmailUrl(contactEmail))}
             />
           )}
         </Row>

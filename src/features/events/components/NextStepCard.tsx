@@ -3,6 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
 import { Badge, Button, Card, Column, Row, Text } from '@/components';
+import { useOpenInvoice } from '@/features/billing';
 import { useOpenDocument } from '@/features/documents';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
@@ -14,7 +15,7 @@ type NextStep = NonNullable<EventDetail['nextStep']>;
 function useStepActions(event: EventDetail): Record<NextStep, () => unknown> {
   const navigation = useAppNavigation();
   const openDocument = useOpenDocument(event.id);
-  const openDocs = () => navigation.navigate('EventDetail', { eventId: event.id, tab: 'docs' });
+  const openInvoice = useOpenInvoice();
   const { confirmEvent, completeEvent } = useStatusActions(event);
   const openPayments = () => navigation.navigate('EventDetail', { eventId: event.id, tab: 'payments' });
   return {
@@ -24,8 +25,8 @@ function useStepActions(event: EventDetail): Record<NextStep, () => unknown> {
     request_deposit: openPayments,
     await_deposit: openPayments,
     confirm: confirmEvent,
-    send_deposit_invoice: openDocs,
-    send_invoice: openDocs,
+    send_deposit_invoice: () => openInvoice(event.id, 'deposit'),
+    send_invoice: () => openInvoice(event.id, 'final'),
     complete: completeEvent,
     collect_balance: openPayments,
     settle_cancellation: openPayments,
