@@ -1,0 +1,3 @@
+from tureen.guests.allergens.detection import detect_allergens
+
+__all__ = ["detect_allergens"]
