@@ -1,5 +1,8 @@
 from tureen.core.api.routers import create_router
+from tureen.guests.views import EventAllergenViewSet, EventGuestViewSet
 
 router = create_router()
+router.register("events", EventGuestViewSet, basename="event_guests")
+router.register("events", EventAllergenViewSet, basename="event_allergens")
 
 urlpatterns = router.urls

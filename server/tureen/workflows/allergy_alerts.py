@@ -1,0 +1,96 @@
+"""Notifies owners, managers and crew when a write creates an allergy match on a confirmed event."""
+
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from functools import partial
+from typing import NamedTuple
+from uuid import UUID
+
+from django.utils.translation import gettext as _
+
+from tureen.accounts.selectors import list_management_users
+from tureen.core.formats import format_date_time, format_list, format_number
+from tureen.events.models import Event
+from tureen.guests.alerts import DietaryAlert, Severity, get_dietary_alerts_by_event
+from tureen.library.allergens import get_allergen_labels
+from tureen.mail.content import EmailContent
+from tureen.notifications.models import Notification
+from tureen.notifications.services import notify_users
+from tureen.staffing.selectors import list_event_crew
+
+MAX_ALERTS_PER_EMAIL = 20
+
+
+class MatchKey(NamedTuple):
+    guest_id: UUID | None
+    recipe_id: UUID
+    allergen: str
+    severity: Severity
+
+
+@contextmanager
+def notify_new_allergy_matches(*events: Event, guest_ids: Collection[UUID] | None = None) -> Iterator[None]:
+    """Compare the matches of the confirmed `events` before and after the block. Use it inside the write's transaction.
+
+    A block that changes only some guests passes their `guest_ids`, so that the other guests are not read.
+    """
+    confirmed_ids = [event.id for event in events if event.status == Event.Status.CONFIRMED]
+    # The rows are read again, because the caller's instances can hold unsaved or stale notes.
+    stored_events = Event.objects.filter(id__in=confirmed_ids).select_related("business")
+    previous_alerts = get_dietary_alerts_by_event(list(stored_events.all()), guest_ids=guest_ids)
+    yield
+    updated_events = list(stored_events.all())
+    current_alerts = get_dietary_alerts_by_event(updated_events, guest_ids=guest_ids)
+    for event in updated_events:
+        notify_alert_changes(event, previous_alerts[event.id], current_alerts[event.id])
+
+
+def notify_alert_changes(event: Event, previous_alerts: list[DietaryAlert], current_alerts: list[DietaryAlert]) -> None:
+    previous_keys = {key for alert in previous_alerts for key in list_match_keys(alert)}
+    new_alerts = [alert for alert in current_alerts if not previous_keys.issuperset(list_match_keys(alert))]
+    if new_alerts:
+        notify_users(
+            business=event.business,
+            users={*list_management_users(business=event.business), *list_event_crew(event)},
+            kind=Notification.Kind.ALLERGY_ALERT,
+            target_id=event.id,
+            build_content=partial(build_alert_email, event, new_alerts),
+        )
+
+
+def list_match_keys(alert: DietaryAlert) -> Iterator[MatchKey]:
+    """Yield a second key for the guest's own meal, so that choosing an already matched dish is a new match."""
+    for dish in alert.dishes:
+        for allergen in set(alert.allergens).intersection(dish.allergens):
+            yield MatchKey(alert.guest_id, dish.recipe_id, allergen, Severity.MENU)
+            if dish.name == alert.meal_name:
+                yield MatchKey(alert.guest_id, dish.recipe_id, allergen, Severity.OWN_MEAL)
+
+
+def describe_alert(alert: DietaryAlert) -> str:
+    template = (
+        _("%(name)s: “%(note)s”. Their own meal, %(meal)s, is affected. %(allergens)s in: %(dishes)s.")
+        if alert.severity == Severity.OWN_MEAL
+        else _("%(name)s: “%(note)s”. %(allergens)s in: %(dishes)s.")
+    )
+    return template % {
+        "name": alert.guest_name or _("Client’s note"),
+        "note": alert.note,
+        "meal": alert.meal_name,
+        "allergens": format_list(get_allergen_labels(alert.allergens)),
+        "dishes": format_list(alert.dish_names),
+    }
+
+
+def build_alert_email(event: Event, alerts: list[DietaryAlert]) -> EmailContent:
+    heading = _("Allergy alert: %(event)s") % {"event": event.title}
+    return EmailContent(
+        subject=heading,
+        heading=heading,
+        paragraphs=[describe_alert(alert) for alert in alerts[:MAX_ALERTS_PER_EMAIL]],
+        details=[
+            (_("Date"), format_date_time(event.service_at, event.business)),
+            (_("New alerts"), format_number(len(alerts), event.business)),
+        ],
+        footnote=_("The event’s Allergens tab lists every dietary note."),
+    )
