@@ -2,6 +2,8 @@ import type { ThunkDependencies } from '@/state/store';
 
 import { generatedApi } from './generated';
 
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
 /** `path` is relative to the API's base, such as `/documents/1/pdf`. */
 export type Download = { path: string; fileName: string; params?: Record<string, string> };
 
@@ -19,7 +21,7 @@ export const { useShareDownloadMutation } = generatedApi.injectEndpoints({
     shareDownload: build.mutation<null, Download>({
       async queryFn({ path, fileName, params }, { extra }, _options, baseQuery) {
         const responseHandler = (response: Response) => (response.ok ? response.blob() : response.json());
-        const { data, error } = await baseQuery({ url: path, params, responseHandler });
+        const { data, error } = await baseQuery({ url: path, params, responseHandler, timeout: DOWNLOAD_TIMEOUT_MS });
         if (error) {
           return { error };
         }

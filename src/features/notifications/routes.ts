@@ -1,7 +1,11 @@
 import type { FeatureScreens } from '@/navigation';
 
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
 export type NotificationsRoutes = {
   Notifications: undefined;
 };
 
-export const notificationsScreens: FeatureScreens = {};
+const screens = { Notifications: NotificationsScreen };
+
+export const notificationsScreens: FeatureScreens = { management: screens, crew: screens, booker: screens };

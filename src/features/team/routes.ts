@@ -1,7 +1,9 @@
 import type { FeatureScreens } from '@/navigation';
 
+import { TeamScreen } from './screens/TeamScreen';
+
 export type TeamRoutes = {
   Team: undefined;
 };
 
-export const teamScreens: FeatureScreens = {};
+export const teamScreens: FeatureScreens = { management: { Team: TeamScreen } };

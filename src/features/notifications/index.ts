@@ -1,0 +1,2 @@
+export { NotificationPermissionNotice } from './components/NotificationPermissionNotice';
+export { NotificationsLink } from './components/NotificationsLink';

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Business } from '@/api';
+import { type ApiForm, Row } from '@/components';
+
+import { useCountryOptions } from '../hooks/useCountryOptions';
+
+type Address = Pick<Business, 'addressLine1' | 'addressLine2' | 'city' | 'region' | 'postalCode' | 'country'>;
+
+export function AddressFields<Values extends Address>({ form }: { form: ApiForm<Values> }) {
+  const { t } = useTranslation();
+  const countryOptions = useCountryOptions();
+  // TypeScript cannot derive the field names of a form whose values are a type parameter.
+  const { AppField } = form as unknown as ApiForm<Address>;
+  return (
+    <>
+      <AppField name="addressLine1">{(field) => <field.TextField label={t('settings.address.line1')} />}</AppField>
+      <AppField name="addressLine2">{(field) => <field.TextField label={t('settings.address.line2')} />}</AppField>
+      <Row align="flex-start">
+        <AppField name="city">{(field) => <field.TextField label={t('settings.address.city')} fill />}</AppField>
+        <AppField name="postalCode">
+          {(field) => <field.TextField label={t('settings.address.postalCode')} autoCapitalize="characters" fill />}
+        </AppField>
+      </Row>
+      <Row align="flex-start">
+        <AppField name="region">{(field) => <field.TextField label={t('settings.address.region')} fill />}</AppField>
+        <AppField name="country">
+          {(field) => <field.SelectField label={t('settings.address.country')} options={countryOptions} fill />}
+        </AppField>
+      </Row>
+    </>
+  );
+}

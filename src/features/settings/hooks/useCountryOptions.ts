@@ -1,0 +1,5 @@
+import { type RegionOption, useListCountriesQuery } from '@/api';
+
+export function useCountryOptions(): RegionOption[] {
+  return useListCountriesQuery().data ?? [];
+}

@@ -1,0 +1,96 @@
+import Lock from 'lucide-react-native/icons/lock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { type Business, useListCurrenciesQuery, useUpdateBusinessMutation } from '@/api';
+import { Notice, Row } from '@/components';
+import { useAppNavigation } from '@/navigation';
+
+import { BusinessEditor, EditorBody } from '../components/BusinessEditor';
+import { useSettingsForm } from '../hooks/useSettingsForm';
+
+export function TaxSettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <BusinessEditor title={t('settings.tax.title')}>{(business) => <TaxForm business={business} />}</BusinessEditor>
+  );
+}
+
+function TaxForm({ business }: { business: Business }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const currencyOptions = useListCurrenciesQuery(undefined, { skip: business.isCurrencyLocked }).data ?? [];
+  const [updateBusiness] = useUpdateBusinessMutation();
+  const { form, ...formState } = useSettingsForm({
+    defaultValues: business,
+    async saveChanges(changes) {
+      const { isTaxRegNoUnusual } = await updateBusiness({ patchedBusinessRequest: changes }).unwrap();
+      const hasNewWarning = isTaxRegNoUnusual && 'taxRegNo' in changes;
+      if (!hasNewWarning) {
+        navigation.goBack();
+      }
+    },
+  });
+  return (
+    <EditorBody {...formState}>
+      <form.AppField name="taxRegNo">
+        {(field) => (
+          <field.TextField
+            label={t('settings.tax.number')}
+            help={t('settings.tax.numberHelp')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
+      </form.AppField>
+      {business.isTaxRegNoUnusual && <Notice tone="warning" icon={TriangleAlert} message={t('settings.tax.unusual')} />}
+      <Row align="flex-start">
+        <form.AppField name="reducedTaxRate">
+          {(field) => (
+            <field.DecimalField
+              label={t('settings.tax.cateringRate')}
+              help={t('settings.tax.cateringRateHelp')}
+              suffix="%"
+              fill
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="standardTaxRate">
+          {(field) => (
+            <field.DecimalField
+              label={t('settings.tax.standardRate')}
+              help={t('settings.tax.standardRateHelp')}
+              suffix="%"
+              fill
+            />
+          )}
+        </form.AppField>
+      </Row>
+      <Row align="flex-start">
+        <form.AppField name="taxLabel">
+          {(field) => <field.TextField label={t('settings.tax.taxLabel')} fill />}
+        </form.AppField>
+        <form.AppField name="registrationLabel">
+          {(field) => <field.TextField label={t('settings.tax.registrationLabel')} fill />}
+        </form.AppField>
+      </Row>
+      {business.isCurrencyLocked ? (
+        <Notice
+          tone="neutral"
+          icon={Lock}
+          message={t('settings.tax.currencyLocked', { currency: business.currency })}
+        />
+      ) : (
+        <form.AppField name="currency">
+          {(field) => (
+            <field.SelectField
+              label={t('settings.tax.currency')}
+              help={t('settings.tax.currencyHelp')}
+              options={currencyOptions}
+            />
+          )}
+        </form.AppField>
+      )}
+    </EditorBody>
+  );
+}

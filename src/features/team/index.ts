@@ -1,0 +1,2 @@
+export { InviteButton } from './components/InviteButton';
+export { TeamMemberList } from './components/TeamMemberList';
