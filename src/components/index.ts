@@ -54,5 +54,6 @@ export * from './primitives/Touchable';
 export * from './states/EmptyState';
 export * from './states/ErrorState';
 export * from './states/QueryList';
+export * from './states/QuerySectionList';
 export * from './states/QueryView';
 export * from './states/Skeleton';
