@@ -1,7 +1,6 @@
 @page {
   size: A4;
   margin: 45pt 45pt 60pt;
-  background: linear-gradient(to right, #0c4a38, #12865f 70%, #2bbe82) no-repeat -45pt -45pt / 596pt 8pt;
 
   @bottom-left {
     content: element(footer-text);
@@ -19,6 +18,17 @@ html {
   font-family: Figtree, 'Noto Sans', 'Noto Sans Arabic', 'Noto Sans Devanagari', sans-serif;
   font-size: 10pt;
   line-height: 1.5;
+}
+
+/* WeasyPrint does not clip a gradient to its background-size, so the band at the top of each page is a box. */
+body::before {
+  content: '';
+  position: fixed;
+  top: -45pt;
+  left: -45pt;
+  width: 596pt;
+  height: 8pt;
+  background: linear-gradient(to right, #0c4a38, #12865f 70%, #2bbe82);
 }
 
 body,

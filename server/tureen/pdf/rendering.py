@@ -1,5 +1,6 @@
 """HTML to PDF, and PDF pages to images. The libraries load on first use, so processes without PDFs stay small."""
 
+import base64
 import io
 import threading
 from functools import cache
@@ -16,6 +17,16 @@ PAGE_IMAGE_SCALE = 2  # 144 dots per inch.
 RENDER_LOCK = threading.Lock()
 
 
+def build_font_uri(weight: int) -> str:
+    """Return one weight of the variable font as a data URI. WeasyPrint would instantiate it again for every PDF."""
+    from fontTools.ttLib import TTFont
+    from fontTools.varLib.instancer import instantiateVariableFont
+
+    output = io.BytesIO()
+    instantiateVariableFont(TTFont(FONT_PATH), {"wght": weight}, inplace=True, updateFontNames=True).save(output)
+    return f"data:font/ttf;base64,{base64.b64encode(output.getvalue()).decode()}"
+
+
 @cache
 def load_stylesheet() -> tuple[Any, Any]:
     """Return the parsed stylesheet and its font configuration."""
@@ -24,7 +35,7 @@ def load_stylesheet() -> tuple[Any, Any]:
 
     font_config = FontConfiguration()
     font_faces = "".join(
-        f'@font-face {{ font-family: Figtree; font-weight: {weight}; src: url("{FONT_PATH.as_uri()}") }}'
+        f'@font-face {{ font-family: Figtree; font-weight: {weight}; src: url("{build_font_uri(weight)}") }}'
         for weight in (400, 600, 700)
     )
     return CSS(string=font_faces + STYLESHEET_PATH.read_text(encoding="utf-8"), font_config=font_config), font_config
