@@ -7316,10 +7316,6 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d+(\.\d+)?$
-        paidAmount:
-          type: string
-          format: decimal
-          pattern: ^-?\d+(\.\d+)?$
         balanceDue:
           type: string
           format: decimal
@@ -7345,7 +7341,6 @@ components:
       - nextStep
       - notes
       - packageName
-      - paidAmount
       - pricePerHead
       - revenue
       - serviceAt

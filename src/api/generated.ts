@@ -3323,7 +3323,6 @@ export type EventDetail = {
       )
     | null;
   depositAmount: string;
-  paidAmount: string;
   balanceDue: string;
 };
 export type EventOutline = {
