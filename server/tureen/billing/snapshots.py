@@ -64,7 +64,9 @@ class Prepayment:
 
 
 def parse_line(data: dict[str, Any]) -> InvoiceLine:
-    decimals = {name: Decimal(data[name]) for name in ("quantity", "unit_price", "tax_rate", "net", "tax")}
+    decimals: dict[str, Any] = {
+        name: Decimal(data[name]) for name in ("quantity", "unit_price", "tax_rate", "net", "tax")
+    }
     return InvoiceLine(**data | decimals)
 
 

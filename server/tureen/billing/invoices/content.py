@@ -13,7 +13,7 @@ from tureen.billing.amounts import sum_totals
 from tureen.billing.ledger import Ledger
 from tureen.billing.models import Invoice
 from tureen.billing.snapshots import Buyer, InvoiceLine, Prepayment, Seller
-from tureen.core.formats import format_date, format_list, get_local_date
+from tureen.core.formats import format_date, get_local_date
 from tureen.core.local_time import get_local_today
 from tureen.core.money import ZERO
 from tureen.core.tax import RateTotal, TaxableLine, Totals, calculate_totals
@@ -112,7 +112,7 @@ def build_rate_lines(
 
 def build_event_lines(event: Event) -> list[InvoiceLine]:
     currency = event.business.currency
-    menu = format_list(list(event.dishes.values_list("recipe__name", flat=True)))
+    menu = " · ".join(event.dishes.values_list("recipe__name", flat=True))
     earlier_lines_by_rate: defaultdict[Decimal, list[TaxableLine]] = defaultdict(list)
     lines: list[InvoiceLine] = []
     for price_line in get_price_lines(event):

@@ -79,7 +79,10 @@ def translate_label(get_text: Callable[[], str], rules: CountryRules) -> str:
     text = get_text()
     with translation.override(rules.required_language or translation.get_language()):
         required_text = get_text()
-    return text if required_text == text else f"{text} / {required_text}"
+    if required_text == text:
+        return text
+    # A line may break only between the two languages.
+    return " / ".join(part.replace(" ", "\N{NO-BREAK SPACE}") for part in (text, required_text))
 
 
 def build_tax_rows(invoice: Invoice, rules: CountryRules) -> list[TaxRow]:

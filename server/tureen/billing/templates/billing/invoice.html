@@ -4,25 +4,30 @@
 <style>
   /* PDF/A forbids image interpolation. */
   img { image-rendering: crisp-edges; }
-  .parties { table-layout: fixed; }
+  /* Both rules spare WeasyPrint from measuring each character to find a column's minimum width. */
+  .parties, .panel table { table-layout: fixed; }
+  .nowrap, .dates td, .letterhead .end { overflow-wrap: normal; }
+  {% if rules.required_language %}.letterhead h1 { font-size: 14pt; }{% endif %}
   .party { padding-inline-end: 12pt; }
   .party-name { font-size: 10.5pt; font-weight: 700; }
-  .dates td { padding-bottom: 4pt; }
+  .dates .end { padding-bottom: 4pt; padding-inline-start: 6pt; }
+  .headline { width: 32%; }
   .panel td { vertical-align: middle; }
-  .lines .description { width: 50%; padding-inline-start: 0; }
+  .lines .description { width: 48%; padding-inline-start: 0; }
+  .lines td { padding-block: 7pt; }
   .lines .end { padding-inline: 12pt 0; }
   .summary { margin-top: 10pt; table-layout: fixed; break-inside: avoid; }
   .notes { padding-top: 4pt; padding-inline-end: 60pt; }
   .notes p { margin-bottom: 4pt; }
-  .totals td { padding: 3.5pt 0; vertical-align: baseline; overflow-wrap: normal; }
+  .totals td { padding: 3pt 0; vertical-align: baseline; overflow-wrap: normal; }
   .totals .subtotal td { padding-top: 8pt; border-top: 0.75pt solid #dce6e7; }
   .totals .grand-total td { padding-top: 9pt; border-top: 0.75pt solid #0d1e19; }
   .totals .spacer td { padding: 2pt 0; }
-  .bank { margin: 28pt 0 0; }
+  .bank { margin: 18pt 0 0; padding-block: 10pt; }
   .bank-details td { padding-top: 3pt; }
   .bank-details .muted { width: 85pt; }
-  .qr-caption { width: 80pt; padding-inline-end: 8pt; }
-  .qr-cell, .qr-code { width: 96pt; }
+  .qr-caption { width: 96pt; padding-inline-end: 8pt; }
+  .qr-cell, .qr-code { width: 88pt; }
   .qr-code { display: block; }
   .signature-line { margin-top: 36pt; padding-top: 3pt; border-top: 0.75pt solid #7b928b; }
 </style>
@@ -73,7 +78,7 @@
           {% endif %}
         </p>
       </td>
-      <td class="end">
+      <td class="end headline">
         <p class="figure">{{ invoice.payable_amount|default:invoice.totals.gross|money:business }}</p>
         <p class="muted small nowrap">
           {% if invoice.is_credit_note %}{{ labels.amount_credited }}

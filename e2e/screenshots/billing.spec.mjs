@@ -1,0 +1,77 @@
+import { createEvent, getLocalDate } from '../support/bookings.mjs';
+import { getClientPageUrl } from '../support/documents.mjs';
+import { captureScreen, DETAIL_STATES, LIST_STATES, saveScreenshot, test } from './capture.mjs';
+
+const findEvent = async (api, search) => (await api.get(`/events?search=${search}`)).results[0];
+
+const openTab =
+  (search, tab) =>
+  async (app, { api }) =>
+    app.navigate('EventDetail', { eventId: (await findEvent(api, search)).id, tab });
+
+const openInvoice =
+  (search) =>
+  async (app, { api }) => {
+    const { invoices } = await api.get(`/events/${(await findEvent(api, search)).id}/billing`);
+    await app.navigate('InvoiceDetail', { invoiceId: invoices[0].id });
+  };
+
+/** Opens a screen, then presses the button that contains each translated key. */
+const openAndPress =
+  (open, ...keys) =>
+  async (app, session) => {
+    await open(app, session);
+    for (const key of keys) {
+      await app.press(new RegExp(app.t(key)));
+    }
+  };
+
+captureScreen('billing/invoices', { states: LIST_STATES, open: (app) => app.navigate('Invoices') });
+captureScreen('billing/tax-summary', { states: LIST_STATES, open: (app) => app.navigate('TaxSummary') });
+captureScreen('billing/docs', { open: openTab('Halden', 'docs') });
+captureScreen('billing/draft-invoice', { states: DETAIL_STATES, open: openInvoice('Halden') });
+captureScreen('billing/overdue-invoice', { open: openInvoice('Northquay') });
+captureScreen('billing/credit-note', { open: openInvoice('Larkfield') });
+captureScreen('billing/buyer-sheet', { open: openAndPress(openInvoice('Halden'), 'billing.buyer.title') });
+captureScreen('billing/credit-sheet', { open: openAndPress(openInvoice('Northquay'), 'billing.credit.create') });
+captureScreen('billing/payments', { states: DETAIL_STATES, open: openTab('Halden', 'payments') });
+captureScreen('billing/payments-unsigned', { open: openTab('Pembrook', 'payments') });
+captureScreen('billing/payment-actions', { open: openAndPress(openTab('Marlowe', 'payments'), 'common.moreActions') });
+captureScreen('billing/record-sheet', {
+  open: openAndPress(openTab('Marlowe', 'payments'), 'billing.actions.record_payment'),
+});
+captureScreen('billing/refund-sheet', {
+  open: openAndPress(openTab('Halden', 'payments'), 'billing.methods.card', 'billing.refund.title'),
+});
+
+test('billing/tax-number-sheet', async ({ app, page, caterer: { owner } }) => {
+  await owner.api.patch('/business', { taxRegNo: '' });
+  await owner.api.post(`/events/${(await createEvent(owner.api)).id}/invoices`, {});
+  await app.open(owner);
+  await openAndPress(openInvoice('Corrib'), 'documents.send.invoice')(app, owner);
+  await app.getByRole('button', app.t('billing.taxNumber.save')).hover();
+  await saveScreenshot(page, 'billing/tax-number-sheet.loaded');
+});
+
+test('billing/settlement-sheet', async ({ app, page, caterer: { owner } }) => {
+  const { id } = await createEvent(owner.api);
+  await owner.api.post(`/events/${id}/payments`, { amount: '948.30', method: 'transfer', date: getLocalDate(0) });
+  await owner.api.post(`/events/${id}/cancel`, { reason: 'Venue closed' });
+  await app.open(owner);
+  await openAndPress(openTab('Corrib', 'payments'), 'billing.actions.settle_cancellation')(app, owner);
+  await app.fill(app.t('billing.settlement.keptAmount', { taxLabel: 'VAT' }), '545');
+  await app
+    .getByText(/448|٤٤٨/)
+    .last()
+    .hover();
+  await saveScreenshot(page, 'billing/settlement-sheet.loaded');
+});
+
+test('billing/client-page', async ({ page, demo: { owner } }) => {
+  for (const [state, search] of Object.entries({ locked: 'Saltmarsh', paid: 'Halden', due: 'Marlowe' })) {
+    await page.goto(await getClientPageUrl(owner.api, (await findEvent(owner.api, search)).id));
+    await saveScreenshot(page, `billing/client-page.${state}`, { fullPage: true });
+  }
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await saveScreenshot(page, 'billing/client-page-desktop.due', { fullPage: true });
+});

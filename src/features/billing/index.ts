@@ -1,0 +1,3 @@
+export { EventInvoices } from './components/EventInvoices';
+export { PaymentsTab } from './components/PaymentsTab';
+export { useOpenInvoice } from './hooks/useOpenInvoice';

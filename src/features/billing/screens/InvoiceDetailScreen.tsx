@@ -1,0 +1,80 @@
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+
+import { type DocumentDetail, type InvoiceDetail, useGetInvoiceQuery } from '@/api';
+import { Header, ListCard, Notice, QueryBoundary, Screen, ScrollBody } from '@/components';
+import { DocumentPreviewCard, RecipientsCard, ShareDocumentButton, useDocument } from '@/features/documents';
+import { joinDetails } from '@/i18n';
+import type { ScreenProps } from '@/navigation';
+
+import { BuyerCard } from '../components/BuyerCard';
+import { InvoiceActions } from '../components/InvoiceActions';
+import { InvoiceBar } from '../components/InvoiceBar';
+import { InvoiceRow } from '../components/InvoiceRow';
+import { InvoiceStatusCard } from '../components/InvoiceStatusCard';
+import { InvoiceTotalsCard } from '../components/InvoiceTotalsCard';
+import { TaxNumberSheet } from '../components/TaxNumberSheet';
+import { useSendInvoice } from '../hooks/useSendInvoice';
+
+export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
+  const { t } = useTranslation();
+  const invoiceQuery = useGetInvoiceQuery({ id: route.params.invoiceId });
+  const invoice = invoiceQuery.currentData?.invoice;
+  return (
+    <Screen
+      header={
+        <Header
+          isPlain
+          title={t(`billing.kinds.${invoice?.kind ?? 'final'}`)}
+          subtitle={invoice && joinDetails(invoice.number || t('status.document.draft'), invoice.buyerName)}
+          actions={invoice && <ShareDocumentButton documentId={invoice.documentId} />}
+        />
+      }
+    >
+      <QueryBoundary query={invoiceQuery}>
+        {(detail) => <DocumentBoundary key={detail.invoice.id} detail={detail} onRefresh={invoiceQuery.refetch} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+type InvoiceBodyProps = { detail: InvoiceDetail; document: DocumentDetail; onRefresh: () => unknown };
+
+function DocumentBoundary({ detail, onRefresh }: Omit<InvoiceBodyProps, 'document'>) {
+  const documentQuery = useDocument(detail.invoice.documentId);
+  const refreshQueries = () => Promise.all([onRefresh(), documentQuery.refetch()]);
+  return (
+    <QueryBoundary query={documentQuery}>
+      {(document) => <InvoiceBody detail={detail} document={document} onRefresh={refreshQueries} />}
+    </QueryBoundary>
+  );
+}
+
+function InvoiceBody({ detail, document, onRefresh }: InvoiceBodyProps) {
+  const { t } = useTranslation();
+  const { recipients, setRecipients, sendInvoice, isTaxNumberMissing, setIsTaxNumberMissing } =
+    useSendInvoice(document);
+  const { invoice, corrections } = detail;
+  return (
+    <>
+      <ScrollBody onRefresh={onRefresh}>
+        {invoice.status !== 'draft' && <InvoiceStatusCard invoice={invoice} />}
+        {corrections.isOutdated && <Notice tone="warning" icon={History} message={t('billing.outdated')} />}
+        <DocumentPreviewCard documentId={document.id} />
+        <InvoiceTotalsCard {...detail} />
+        {corrections.relatedInvoices.length > 0 && (
+          <ListCard>
+            {corrections.relatedInvoices.map((relatedInvoice) => (
+              <InvoiceRow key={relatedInvoice.id} invoice={relatedInvoice} />
+            ))}
+          </ListCard>
+        )}
+        <BuyerCard invoice={invoice} />
+        <RecipientsCard recipients={recipients} onChange={setRecipients} />
+        <InvoiceActions {...detail} document={document} />
+      </ScrollBody>
+      <InvoiceBar {...detail} document={document} hasRecipients={recipients.length > 0} onSend={sendInvoice} />
+      {isTaxNumberMissing && <TaxNumberSheet onClose={() => setIsTaxNumberMissing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import Percent from 'lucide-react-native/icons/percent';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ListInvoicesApiArg, type Receivables, useGetReceivablesQuery, usePagedQuery } from '@/api';
+import {
+  Button,
+  Card,
+  ChipRow,
+  Divider,
+  Header,
+  type Option,
+  QueryList,
+  Screen,
+  SearchInput,
+  SummaryRow,
+  useSearch,
+} from '@/components';
+import { useLocale } from '@/i18n';
+import type { ScreenProps } from '@/navigation';
+
+import { HeadlineAmount } from '../components/HeadlineAmount';
+import { InvoiceRow } from '../components/InvoiceRow';
+
+type StatusFilter = ListInvoicesApiArg['status'];
+
+export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<StatusFilter>();
+  const { search, searchInputProps } = useSearch();
+  const invoicesQuery = usePagedQuery('listInvoices', { status, search });
+  const { currentData: receivables, refetch: refetchReceivables } = useGetReceivablesQuery();
+  const statusOptions: Option<StatusFilter>[] = [
+    { value: undefined, label: t('common.all') },
+    { value: 'outstanding', label: t('billing.outstanding'), count: receivables?.outstandingCount },
+    { value: 'overdue', label: t('billing.overdue'), count: receivables?.overdueCount },
+    { value: 'paid', label: t('status.payment.paid') },
+  ];
+  const hasNoInvoices = !status && !search && invoicesQuery.currentData?.length === 0;
+  const firstInvoiceState = {
+    title: t('billing.list.emptyTitle'),
+    message: t('billing.list.emptyMessage'),
+    action: { label: t('billing.list.chooseEvent'), onPress: () => navigation.popTo('Tabs', { screen: 'Events' }) },
+  };
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('billing.list.title')}
+          actions={
+            <Button
+              label={t('billing.tax.title')}
+              icon={Percent}
+              variant="headerSubtle"
+              onPress={() => navigation.navigate('TaxSummary')}
+            />
+          }
+        />
+      }
+    >
+      <QueryList
+        query={{ ...invoicesQuery, refetch: () => Promise.all([invoicesQuery.refetch(), refetchReceivables()]) }}
+        search={search}
+        variant="rows"
+        header={
+          !hasNoInvoices && (
+            <>
+              {receivables && <ReceivablesCard receivables={receivables} />}
+              <SearchInput label={t('billing.list.search')} {...searchInputProps} />
+              <ChipRow options={statusOptions} value={status} onChange={setStatus} />
+            </>
+          )
+        }
+        emptyState={{
+          icon: ReceiptText,
+          ...(status ? { title: t('billing.list.noneWithStatus') } : firstInvoiceState),
+        }}
+        renderItem={(invoice) => <InvoiceRow invoice={invoice} title={invoice.buyerName} />}
+      />
+    </Screen>
+  );
+}
+
+function ReceivablesCard({ receivables }: { receivables: Receivables }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocale();
+  return (
+    <Card gap="sm">
+      <HeadlineAmount label={t('billing.outstanding')} amount={receivables.outstandingAmount} />
+      <Divider />
+      <SummaryRow
+        label={t('billing.overdue')}
+        value={formatMoney(receivables.overdueAmount)}
+        valueColor={receivables.overdueCount > 0 ? 'danger' : undefined}
+      />
+      <SummaryRow label={t('status.payment.paid')} value={formatMoney(receivables.paidAmount)} />
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { addDays, getMonthStart } from '@/i18n';
+
+export const TAX_PERIOD_NAMES = ['thisQuarter', 'lastQuarter', 'lastMonth', 'thisYear', 'lastYear'] as const;
+
+const PERIOD_SHAPES = {
+  thisQuarter: { monthCount: 3, offset: 0 },
+  lastQuarter: { monthCount: 3, offset: -1 },
+  lastMonth: { monthCount: 1, offset: -1 },
+  thisYear: { monthCount: 12, offset: 0 },
+  lastYear: { monthCount: 12, offset: -1 },
+};
+
+/** Returns the first and last date of a calendar period relative to `today`. */
+export function getTaxPeriod(name: (typeof TAX_PERIOD_NAMES)[number], today: string) {
+  const { monthCount, offset } = PERIOD_SHAPES[name];
+  const startOffset = offset * monthCount - (new Date(today).getUTCMonth() % monthCount);
+  return {
+    dateFrom: getMonthStart(today, startOffset),
+    dateTo: addDays(getMonthStart(today, startOffset + monthCount), -1),
+  };
+}
