@@ -34,8 +34,12 @@ export const actionQueueSlice = createSlice({
       }
     },
     refuseAction(state, { payload }: PayloadAction<{ idempotencyKey: string; message: string }>) {
-      state.actions = state.actions.filter((action) => action.idempotencyKey !== payload.idempotencyKey);
-      state.refusalMessages.push(payload.message);
+      // The action is missing if its user signed out during the request.
+      const index = state.actions.findIndex((action) => action.idempotencyKey === payload.idempotencyKey);
+      if (index >= 0) {
+        state.actions.splice(index, 1);
+        state.refusalMessages.push(payload.message);
+      }
     },
     removeAcceptedActions(state) {
       state.actions = state.actions.filter((action) => !action.isAccepted);

@@ -3,13 +3,15 @@ import { type Action, isAction, type Middleware } from '@reduxjs/toolkit';
 import { addTagTypes, api } from '@/api';
 import type { AppDispatch, RootState } from '@/state/store';
 
-import { storeResponse } from './offlineCacheSlice';
+import { storeResponses } from './offlineCacheSlice';
 
 type RequestDetails = { endpointName: string; queryCacheKey: string; originalArgs?: Record<string, unknown> };
 type RequestAction = Action & { meta: { arg: RequestDetails } };
 
 /** Mutations that change no row, or that refetch by themselves. */
 const NON_INVALIDATING_ENDPOINTS = ['replayAction', 'shareDownload', 'signOut', 'uploadMedia'];
+/** Lists that only fill the cache of a detail endpoint, through `storeDetails`. */
+const UNSTORED_ENDPOINTS = ['listScaledRecipes'];
 
 /** Refetches every query on screen. Costs, portions and statuses derive from one another, so any write can change them. */
 export function invalidateAllQueries() {
@@ -18,7 +20,8 @@ export function invalidateAllQueries() {
 
 function isStorable({ endpointName, originalArgs }: RequestDetails): boolean {
   const isPageOfPagedQuery = originalArgs !== undefined && 'cursor' in originalArgs;
-  return !endpointName.startsWith('preview') && !originalArgs?.search && !isPageOfPagedQuery;
+  const isTransient = endpointName.startsWith('preview') || UNSTORED_ENDPOINTS.includes(endpointName);
+  return !isTransient && !originalArgs?.search && !isPageOfPagedQuery;
 }
 
 /** Copies each response to the persisted cache, and shows the copy while a query without data is loading or failing. */
@@ -44,7 +47,7 @@ export function createCacheMiddleware(): Middleware {
       data !== undefined &&
       isStorable(request)
     ) {
-      dispatch(storeResponse({ cacheKey, data, receivedAt: new Date().toISOString() }));
+      dispatch(storeResponses({ entries: { [cacheKey]: data }, receivedAt: new Date().toISOString() }));
     } else if (
       action.type === 'api/executeMutation/fulfilled' &&
       !NON_INVALIDATING_ENDPOINTS.includes(request.endpointName)

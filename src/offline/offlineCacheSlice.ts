@@ -16,9 +16,11 @@ export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState,
   reducers: {
-    storeResponse(state, { payload }: PayloadAction<{ cacheKey: string; data: unknown; receivedAt: string }>) {
-      delete state.entries[payload.cacheKey];
-      state.entries[payload.cacheKey] = payload.data;
+    storeResponses(state, { payload }: PayloadAction<{ entries: Record<string, unknown>; receivedAt: string }>) {
+      for (const [cacheKey, data] of Object.entries(payload.entries)) {
+        delete state.entries[cacheKey];
+        state.entries[cacheKey] = data;
+      }
       state.lastSyncAt = payload.receivedAt;
       for (const oldKey of Object.keys(state.entries).slice(0, -MAX_ENTRY_COUNT)) {
         delete state.entries[oldKey];
@@ -28,4 +30,4 @@ export const offlineCacheSlice = createSlice({
   extraReducers: (builder) => builder.addCase(clearUserData, () => initialState),
 });
 
-export const { storeResponse } = offlineCacheSlice.actions;
+export const { storeResponses } = offlineCacheSlice.actions;

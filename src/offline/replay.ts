@@ -14,7 +14,6 @@ import {
   setReplaying,
 } from './actionQueueSlice';
 import { invalidateAllQueries } from './cacheMiddleware';
-import { selectIsOffline } from './connectionSlice';
 
 const { replayAction } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -47,11 +46,8 @@ export function syncWithServer(): AppThunk {
     }
     dispatch(setReplaying(true));
     const isQueueDrained = await dispatch(sendQueuedActions());
-    if (isQueueDrained) {
-      await dispatch(refetchQueries());
-      if (!selectIsOffline(getState())) {
-        dispatch(removeAcceptedActions());
-      }
+    if (isQueueDrained && (await dispatch(refetchQueries()))) {
+      dispatch(removeAcceptedActions());
     }
     dispatch(setReplaying(false));
     if (isQueueDrained && selectNextAction(getState())) {
@@ -77,11 +73,25 @@ function sendQueuedActions(): AppThunk<Promise<boolean>> {
   };
 }
 
-function refetchQueries(): AppThunk {
-  return async (dispatch) => {
-    const waitForQueries = () => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-    await waitForQueries(); // A response in flight may predate the replayed writes.
+/** Returns false if a query failed with a retryable error, and so still holds data from before the replay. */
+function refetchQueries(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    // A response in flight may predate the replayed writes, and RTK Query delays an invalidation until it arrives.
+    await dispatch(waitUntilQueriesFinish());
+    const startedAt = Date.now();
     dispatch(invalidateAllQueries());
-    await waitForQueries();
+    await dispatch(waitUntilQueriesFinish());
+    return !Object.values(getState().api.queries).some(
+      (query) => query?.error && query.startedTimeStamp >= startedAt && !isRefusal(query.error),
+    );
+  };
+}
+
+function waitUntilQueriesFinish(): AppThunk {
+  return async (dispatch) => {
+    const getRunningQueries = () => dispatch(api.util.getRunningQueriesThunk());
+    for (let queries = getRunningQueries(); queries.length > 0; queries = getRunningQueries()) {
+      await Promise.all(queries);
+    }
   };
 }

@@ -1,9 +1,21 @@
-import type { FeatureScreens } from '@/navigation';
+import type { FeatureScreens, ScreenMap } from '@/navigation';
+
+import { CrewEventScreen } from './screens/CrewEventScreen';
+import { KitchenScreen } from './screens/KitchenScreen';
+import { PrepTaskScreen } from './screens/PrepTaskScreen';
+import { RunSheetScreen } from './screens/RunSheetScreen';
 
 export type KitchenRoutes = {
+  PrepPlan: undefined;
   PrepTaskDetail: { taskId: string };
   RunSheet: { eventId: string };
   CrewEvent: { eventId: string };
+  EventAllergens: { eventId: string };
 };
 
-export const kitchenScreens: FeatureScreens = {};
+const staffScreens: ScreenMap = { PrepTaskDetail: PrepTaskScreen, CrewEvent: CrewEventScreen };
+
+export const kitchenScreens: FeatureScreens = {
+  management: { ...staffScreens, RunSheet: RunSheetScreen },
+  crew: { ...staffScreens, PrepPlan: KitchenScreen },
+};

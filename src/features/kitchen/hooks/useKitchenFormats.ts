@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import type { KitchenDish } from '@/api';
+import { useLocale } from '@/i18n';
+
+export function useKitchenFormats() {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, toLocalDate } = useLocale();
+  return {
+    /** Formats as `09:00` on `date`, and as `Wed 09:00` on any other day. */
+    formatTimeOnDay: (instant: string, date: string): string =>
+      toLocalDate(instant) === date
+        ? formatTime(instant)
+        : t('kitchen.weekdayTime', { weekday: formatDate(instant, 'weekday'), time: formatTime(instant) }),
+    /** Formats as `12 chosen + 64 undecided`, or as an empty string when nobody is undecided. */
+    formatMealChoices: ({ chosenCount, undecidedCount }: KitchenDish): string =>
+      undecidedCount > 0 ? t('kitchen.mealChoices', { chosen: chosenCount, undecided: undecidedCount }) : '',
+  };
+}

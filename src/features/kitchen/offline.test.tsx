@@ -1,0 +1,118 @@
+import { createFakeApi } from '@dev/fakeApi';
+import { buildKitchenDish, buildPrepTask, buildRunSheetItem } from '@dev/fakeApi/routes/kitchen';
+import { buildRecipe } from '@dev/fakeApi/routes/library';
+import { renderApp } from '@dev/testing/renderApp';
+import { setTestClock } from '@dev/testing/setTestClock';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { api } from '@/api';
+import { navigationRef } from '@/navigation';
+
+const DISH_NAMES = ['Barley salad', 'Leek soup', 'Lemon slices'];
+const RECIPES_ROUTE = 'GET /prep-tasks/recipes';
+
+setTestClock('2027-01-12T08:00:00Z');
+
+async function waitUntilSynced({ store }) {
+  await waitFor(() => {
+    const { actionQueue } = store.getState();
+    expect([actionQueue.actions, store.dispatch(api.util.getRunningQueriesThunk())]).toEqual([[], []]);
+  });
+}
+
+async function startOnline(role = 'crew') {
+  const prepTasks = DISH_NAMES.map((name) => buildPrepTask({ dish: buildKitchenDish({ name }) }));
+  const recipes = [buildRecipe({ name: 'Soda bread' })];
+  const fakeApi = createFakeApi({ prepTasks, recipes, runSheetItems: [buildRunSheetItem()] });
+  const context = await renderApp({ role, fakeApi });
+  await waitFor(() => expect(fakeApi.getCalls(RECIPES_ROUTE)).toHaveLength(1));
+  await waitUntilSynced(context);
+  return context;
+}
+
+async function setConnected({ fakeApi, deviceServices }, isConnected) {
+  fakeApi.state.isReachable = isConnected;
+  await act(async () => deviceServices.setConnected(isConnected));
+}
+
+async function restartOffline(context) {
+  await setConnected(context, false);
+  await context.persistor.flush();
+  await screen.unmountAsync();
+  return renderApp({ fakeApi: context.fakeApi, deviceServices: context.deviceServices, isSignedIn: false });
+}
+
+const tickTask = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
+
+it('keeps three ticks when an older list arrives before the replay', async () => {
+  const context = await startOnline();
+  await setConnected(context, false);
+  for (const name of DISH_NAMES) {
+    await tickTask(name);
+  }
+  context.fakeApi.state.isReachable = true;
+  context.fakeApi.state.prepTasks.forEach((task) => (task.durationMin = 45));
+  await act(() => context.store.dispatch(api.endpoints.listPrepTasks.initiate(undefined, { forceRefetch: true })));
+  await screen.findAllByText('45 min');
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
+});
+
+it('keeps a tick pending across a restart and sends it on reconnection', async () => {
+  const firstRun = await startOnline();
+  await setConnected(firstRun, false);
+  await tickTask('Barley salad');
+  const secondRun = await restartOffline(firstRun);
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  await setConnected(secondRun, true);
+  await waitUntilSynced(secondRun);
+  expect(screen.queryByText('Pending')).not.toBeOnTheScreen();
+  expect(secondRun.fakeApi.state.prepTasks[0].done).toBe(true);
+});
+
+it('shows the server’s message and undoes the tick after a refusal', async () => {
+  const { fakeApi } = await startOnline();
+  fakeApi.failNextCall('PUT /prep-tasks/:id', 422);
+  await tickTask('Barley salad');
+  expect(await screen.findByText('A change wasn’t saved: This value isn’t valid.')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Barley salad' })).not.toBeChecked();
+});
+
+it('draws the first screen from the cache with the time of the last sync', async () => {
+  await restartOffline(await startOnline());
+  expect(await screen.findByText('Leek soup')).toBeOnTheScreen();
+  expect(screen.getByText(/Last synced Tue,? 12 Jan, 0?8:00/)).toBeOnTheScreen();
+});
+
+it('opens a scaled recipe that was never opened online', async () => {
+  await restartOffline(await startOnline());
+  await userEvent.press(await screen.findByText('Leek soup'));
+  expect(await screen.findByText('1.8 kg')).toBeOnTheScreen();
+});
+
+it.each([
+  ['crew', 'CrewEvent', { eventId: 'event-1' }, 'Working Lunch'],
+  ['owner', 'RunSheet', { eventId: 'event-1' }, 'Load the van'],
+  ['owner', 'EventDetail', { eventId: 'event-1' }, 'Service time'],
+  ['owner', 'Tabs', { screen: 'Library', params: { section: 'recipes' } }, 'Soda bread'],
+])('opens for the %s role the %s route that was never opened online', async (role, routeName, params, expectedText) => {
+  await restartOffline(await startOnline(role));
+  await screen.findAllByRole('tab');
+  await act(async () => navigationRef.navigate(routeName, params));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([RECIPES_ROUTE, 'GET /events', 'GET /recipes'])('does not repeat %s after a mutation', async (route) => {
+  const context = await startOnline('owner');
+  const callCount = context.fakeApi.getCalls(route).length;
+  const rename = api.endpoints.updateAccount.initiate({ patchedAccountRequest: { name: 'Robin' } });
+  await act(() => context.store.dispatch(rename));
+  await waitUntilSynced(context);
+  expect(context.fakeApi.getCalls(route)).toHaveLength(callCount);
+});
+
+it('prefetches again when the portions of a task change', async () => {
+  const { fakeApi } = await startOnline();
+  fakeApi.state.prepTasks[1].dish.portions = 45;
+  await tickTask('Barley salad');
+  await waitFor(() => expect(fakeApi.getCalls(RECIPES_ROUTE)).toHaveLength(2));
+});

@@ -1,0 +1,36 @@
+import { createFakeApi } from '@dev/fakeApi';
+import { buildKitchenDish, buildPrepTask } from '@dev/fakeApi/routes/kitchen';
+import { renderScreen } from '@dev/testing/renderScreen';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { PrepTaskScreen } from './PrepTaskScreen';
+
+function renderTask(overrides) {
+  const fakeApi = createFakeApi({ prepTasks: [buildPrepTask({ id: 'task', ...overrides })] });
+  return renderScreen(PrepTaskScreen, { params: { taskId: 'task' }, fakeApi });
+}
+
+it('shows each line of the method as a step without its typed number', async () => {
+  await renderTask();
+  expect(await screen.findByText('Dress it while warm.')).toBeOnTheScreen();
+});
+
+it('does not describe an unverified dish as having no allergens', async () => {
+  await renderTask({ dish: buildKitchenDish({ allergensVerified: false }) });
+  expect(await screen.findByText('Not verified')).toBeOnTheScreen();
+  expect(screen.queryByText('No allergens listed')).not.toBeOnTheScreen();
+});
+
+it('records all portions when the extra ones are marked as done', async () => {
+  const { fakeApi } = await renderTask({ done: true, missingPortions: 12 });
+  await userEvent.press(await screen.findByRole('button', { name: 'Mark the extra portions as done' }));
+  await waitFor(() => expect(fakeApi.getCalls('PUT /prep-tasks/:id')[0].body).toEqual({ done: true, portions: 30 }));
+});
+
+it('saves a new duration', async () => {
+  await renderTask();
+  await userEvent.press(await screen.findByText('30 min'));
+  await userEvent.paste(await screen.findByLabelText('Minutes'), '75');
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText('75 min')).toBeOnTheScreen();
+});

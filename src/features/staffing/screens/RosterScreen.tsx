@@ -1,0 +1,56 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetWeekRosterQuery } from '@/api';
+import { Button, Header, IconButton, Row, Screen, Text } from '@/components';
+import { addDays, useLocale } from '@/i18n';
+
+import { RosterList } from '../components/RosterList';
+import { ShiftSheet } from '../components/ShiftSheet';
+import type { ShiftTarget } from '../hooks/useShiftForm';
+
+const DAYS_PER_WEEK = 7;
+
+export function RosterScreen() {
+  const { t } = useTranslation();
+  const { formatDate, getToday } = useLocale();
+  const [startDate, setStartDate] = useState(getToday);
+  const [sheetTarget, setSheetTarget] = useState<ShiftTarget | null>(null);
+  const query = useGetWeekRosterQuery({ startDate });
+  const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+  const addShift = () => setSheetTarget({});
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('staffing.roster')}
+          actions={<Button variant="header" icon={Plus} label={t('staffing.addShift')} onPress={addShift} />}
+        >
+          <Row>
+            <IconButton
+              icon={ChevronLeft}
+              variant="headerSubtle"
+              label={t('staffing.previousWeek')}
+              onPress={() => setStartDate(addDays(startDate, -DAYS_PER_WEEK))}
+            />
+            <Text variant="title" color="textOnHeader" aria-live="polite" isCentered fill>
+              {t('staffing.times', { start: formatDate(startDate), end: formatDate(endDate) })}
+            </Text>
+            <IconButton
+              icon={ChevronRight}
+              variant="headerSubtle"
+              label={t('staffing.nextWeek')}
+              onPress={() => setStartDate(addDays(startDate, DAYS_PER_WEEK))}
+            />
+          </Row>
+        </Header>
+      }
+    >
+      <RosterList query={query} hasEventTitles onAdd={addShift} onEdit={(shift) => setSheetTarget({ shift })} />
+      {sheetTarget && <ShiftSheet {...sheetTarget} onClose={() => setSheetTarget(null)} />}
+    </Screen>
+  );
+}
