@@ -11,7 +11,7 @@ class SupplyCostSerializer(BusinessModelSerializer[SupplyCost]):
 
 
 class NewSupplyCostSerializer(SupplyCostSerializer):
-    event_id = BusinessRelatedField(source="event", queryset=Event.objects.all())
+    event_id = BusinessRelatedField[Event](source="event", queryset=Event.objects.all())
 
     class Meta(SupplyCostSerializer.Meta):
         fields = [*SupplyCostSerializer.Meta.fields, "event_id"]

@@ -24,7 +24,7 @@ class SupplyCostViewSet(
         serializer.instance = add_supply_cost(business=self.business, **serializer.validated_data)
 
 
-class EventActivityFilter(filters.FilterSet):
+class EventActivityFilter(filters.FilterSet):  # type: ignore[misc]
     event_id = filters.UUIDFilter(required=True)
 
 

@@ -8,7 +8,7 @@ from tureen.events.models import Event
 from tureen.workflows.events.serializers import DATE_VALIDATORS
 
 
-class EventFilter(filters.FilterSet):
+class EventFilter(filters.FilterSet):  # type: ignore[misc]
     status = filters.ChoiceFilter(choices=Event.Status.choices)
     client_id = filters.UUIDFilter()
     is_cancelled = filters.BooleanFilter(method="filter_cancelled")

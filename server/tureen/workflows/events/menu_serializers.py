@@ -9,7 +9,7 @@ from tureen.library.models import Recipe, Station
 
 
 class EventDishSerializer(BusinessModelSerializer[EventDish]):
-    recipe_id = BusinessRelatedField(source="recipe", queryset=Recipe.objects.all())
+    recipe_id = BusinessRelatedField[Recipe](source="recipe", queryset=Recipe.objects.all())
 
     class Meta:
         model = EventDish
@@ -18,14 +18,16 @@ class EventDishSerializer(BusinessModelSerializer[EventDish]):
 
 
 class NewEventDishSerializer(EventDishSerializer):
-    event_id = BusinessRelatedField(source="event", queryset=Event.objects.all())
+    event_id = BusinessRelatedField[Event](source="event", queryset=Event.objects.all())
 
     class Meta(EventDishSerializer.Meta):
         fields = [*EventDishSerializer.Meta.fields, "event_id"]
 
 
 class EventChargeSerializer(BusinessModelSerializer[EventCharge]):
-    recipe_id = BusinessRelatedField(source="recipe", queryset=Recipe.objects.all(), allow_null=True, required=False)
+    recipe_id = BusinessRelatedField[Recipe](
+        source="recipe", queryset=Recipe.objects.all(), allow_null=True, required=False
+    )
     recipe_name = serializers.CharField(source="recipe.name", read_only=True, allow_null=True)
 
     class Meta:
@@ -34,7 +36,7 @@ class EventChargeSerializer(BusinessModelSerializer[EventCharge]):
 
 
 class NewEventChargeSerializer(EventChargeSerializer):
-    event_id = BusinessRelatedField(source="event", queryset=Event.objects.all())
+    event_id = BusinessRelatedField[Event](source="event", queryset=Event.objects.all())
 
     class Meta(EventChargeSerializer.Meta):
         fields = [*EventChargeSerializer.Meta.fields, "event_id"]

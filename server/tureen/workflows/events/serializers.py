@@ -57,14 +57,13 @@ class EventDetailSerializer(CrewEventDetailSerializer):
     incomplete_dish_names = serializers.ListField(child=serializers.CharField(), source="profit.incomplete_dish_names")
     next_step = serializers.ChoiceField(NextStep.choices, allow_null=True)
     deposit_amount = MoneyField(source="billing.deposit_amount")
-    paid_amount = MoneyField(source="billing.paid")
     balance_due = MoneyField(source="billing.balance")
 
 
 class EventChangesSerializer(BusinessModelSerializer[Event]):
     service_date = serializers.DateField(validators=DATE_VALIDATORS)
     service_time = serializers.TimeField(input_formats=["%H:%M"])
-    location_id = BusinessRelatedField(source="location", queryset=Location.objects.all())
+    location_id = BusinessRelatedField[Location](source="location", queryset=Location.objects.all())
 
     class Meta:
         model = Event

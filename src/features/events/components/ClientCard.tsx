@@ -8,7 +8,7 @@ import type { EventDetail } from '@/api';
 import { Button, IconTile, ListCard, ListRow, Row } from '@/components';
 import { buildEmailUrl, buildPhoneUrl } from '@/device/contactUrls';
 import { useDeviceServices } from '@/device/DeviceServices';
-import { isolateLeftToRight, joinDetails } from '@/i18n';
+import { isolateLeftToRight } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { spacing } from '@/theme';
 
@@ -17,7 +17,11 @@ export function ClientCard({ event, onEditContact }: { event: EventDetail; onEdi
   const deviceServices = useDeviceServices();
   const navigation = useAppNavigation();
   const { clientId, contactName, contactEmail, contactPhone } = event;
-  const contactDetails = joinDetails(contactEmail, contactPhone && isolateLeftToRight(contactPhone));
+  const [contactTitle, ...contactLines] = [
+    contactName,
+    contactEmail,
+    contactPhone && isolateLeftToRight(contactPhone),
+  ].filter(Boolean);
   return (
     <ListCard>
       <ListRow
@@ -28,12 +32,12 @@ export function ClientCard({ event, onEditContact }: { event: EventDetail; onEdi
       />
       <ListRow
         overline={t('events.edit.contact')}
-        title={contactName || contactDetails || t('events.notSet')}
-        subtitle={contactName && contactDetails}
+        title={contactTitle ?? t('events.notSet')}
+        subtitle={contactLines.join('\n')}
         leading={<IconTile icon={UserRound} />}
         onPress={onEditContact}
       />
-      {contactDetails !== '' && (
+      {Boolean(contactPhone || contactEmail) && (
         <Row gap="sm" wrap style={{ paddingVertical: spacing.md }}>
           {contactPhone !== '' && (
             <Button

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
-import { Column, Header, Row, StatusBadge, Text } from '@/components';
+import { Column, Header, Row, Skeleton, StatusBadge, Text } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
-import { spacing } from '@/theme';
+import { spacing, typeScale } from '@/theme';
 
 import { EventActionsButton } from './EventActionsButton';
 
@@ -20,13 +20,19 @@ function Statistic({ label, value }: { label: string; value: string }) {
   );
 }
 
+export function EventHeaderSkeleton() {
+  return (
+    <>
+      <Skeleton width="75%" height={typeScale.heading1.lineHeight} isOnHeader />
+      <Skeleton width="55%" height={typeScale.heading1.lineHeight} isOnHeader />
+    </>
+  );
+}
+
 /** The Overview's header is expanded with the key figures. */
-export function EventHeader({ event, isExpanded }: { event?: EventDetail; isExpanded: boolean }) {
+export function EventHeader({ event, isExpanded }: { event: EventDetail; isExpanded: boolean }) {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber, formatPercent, formatRelativeDay, formatWholeMoney } = useLocale();
-  if (!event) {
-    return <Header title={t('events.event')} />;
-  }
   const actions = <EventActionsButton event={event} />;
   if (!isExpanded) {
     const subtitle = joinDetails(

@@ -2,16 +2,17 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { useGetEventQuery } from '@/api';
-import { Screen, TabStrip } from '@/components';
+import { Header, Screen, TabStrip } from '@/components';
 import type { ScreenProps } from '@/navigation';
 
-import { EventHeader } from '../components/EventHeader';
+import { EventHeader, EventHeaderSkeleton } from '../components/EventHeader';
 import { EVENT_TABS, type EventTab } from '../eventTabs';
 
 export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>) {
   const { t } = useTranslation();
   const { eventId, tab = 'overview' } = route.params;
-  const event = useGetEventQuery({ id: eventId }).currentData;
+  const { currentData: event, isFetching } = useGetEventQuery({ id: eventId });
+  const isOverview = tab === 'overview';
   const TabBody = EVENT_TABS[tab];
   const allergyWarning = event?.hasAllergyAlert && { icon: TriangleAlert, description: t('status.flag.allergy') };
   const tabOptions = (Object.keys(EVENT_TABS) as EventTab[]).map((value) => ({
@@ -21,9 +22,17 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   }));
   const header = (
     <>
-      <EventHeader event={event} isExpanded={tab === 'overview'} />
+      {event ? (
+        <EventHeader event={event} isExpanded={isOverview} />
+      ) : (
+        <Header title={t('events.event')}>{isFetching && isOverview && <EventHeaderSkeleton />}</Header>
+      )}
       <TabStrip options={tabOptions} value={tab} onChange={(nextTab) => navigation.setParams({ tab: nextTab })} />
     </>
   );
-  return <Screen header={header}>{TabBody && <TabBody key={eventId} eventId={eventId} />}</Screen>;
+  return (
+    <Screen header={header}>
+      <TabBody key={eventId} eventId={eventId} />
+    </Screen>
+  );
 }

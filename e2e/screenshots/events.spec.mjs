@@ -1,0 +1,105 @@
+import { captureScreen, DETAIL_STATES, LIST_STATES } from './capture.mjs';
+
+const openList = (app) => app.navigate('Tabs', { screen: 'Events' });
+const pressRow = (app, text) =>
+  app
+    .getByRole('button', new RegExp(`^${text}`))
+    .last()
+    .click();
+const scrollToText = (app, text) =>
+  app
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+
+/** Returns an `open` function for the tab of the demo event that matches `search`. `interact` runs afterwards. */
+function openEvent(search, tab, interact = async () => {}) {
+  return async (app, { api }) => {
+    const { results } = await api.get(`/events?search=${search}`);
+    await app.navigate('EventDetail', { eventId: results[0].id, tab });
+    await interact(app);
+  };
+}
+
+captureScreen('events/calendar', { states: LIST_STATES, open: openList });
+captureScreen('events/calendar-free-month', {
+  async open(app) {
+    await openList(app);
+    for (let index = 0; index < 3; index += 1) {
+      await app.press(app.t('common.nextMonth'));
+    }
+  },
+});
+captureScreen('events/list', {
+  async open(app) {
+    await openList(app);
+    await app.press(app.t('events.list.showList'));
+    await app.press(app.t('common.all'), 'radio');
+  },
+});
+
+captureScreen('events/overview', { states: DETAIL_STATES, open: openEvent('Halden', 'overview') });
+captureScreen('events/overview-end', {
+  open: openEvent('Halden', 'overview', async (app) => {
+    await app.getByText(app.t('events.activity.status.draft')).waitFor();
+    await scrollToText(app, app.t('events.edit.contact'));
+  }),
+});
+captureScreen('events/service-time', {
+  open: openEvent('Halden', 'overview', (app) => pressRow(app, app.t('common.serviceTime'))),
+});
+captureScreen('events/actions', {
+  open: openEvent('Pembrook', 'overview', (app) => app.press(app.t('common.moreActions'))),
+});
+captureScreen('events/cancel', {
+  open: openEvent('Pembrook', 'overview', async (app) => {
+    await app.press(app.t('common.moreActions'));
+    await app.press(app.t('events.cancel.submit'));
+    await app.getByRole('textbox').waitFor();
+  }),
+});
+
+captureScreen('events/menu', { open: openEvent('Okafor', 'menu') });
+captureScreen('events/menu-end', {
+  open: openEvent('Okafor', 'menu', (app) => scrollToText(app, app.t('events.charges.title'))),
+});
+captureScreen('events/dish', {
+  open: openEvent('Okafor', 'menu', (app) => app.getByText(app.t('events.menu.mealChoice')).first().click()),
+});
+captureScreen('events/charge', { open: openEvent('Okafor', 'menu', (app) => pressRow(app, 'Prosecco')) });
+
+captureScreen('events/profit', { states: DETAIL_STATES, open: openEvent('Halden', 'profit') });
+captureScreen('events/profit-projected', { open: openEvent('Okafor', 'profit') });
+captureScreen('events/profit-completed', { open: openEvent('Brightwell', 'profit') });
+captureScreen('events/profit-loss', {
+  async open(app, session) {
+    // No demo event makes a loss, so the response is given a larger labour cost.
+    await app.page.route('**/events/*/profit', async (route) => {
+      const response = await route.fetch();
+      const json = await response.json();
+      const { revenue, food, supplies } = json.actual;
+      const loss = revenue * 0.2;
+      const labour = String(revenue - food - supplies + loss);
+      Object.assign(json.actual, { labour, profit: String(-loss), marginPercent: '-20' });
+      await route.fulfill({ response, json });
+    });
+    await openEvent('Halden', 'profit')(app, session);
+  },
+});
+captureScreen('events/food', {
+  open: openEvent('Halden', 'profit', (app) => pressRow(app, app.t('profit.parts.food'))),
+});
+captureScreen('events/supplies', {
+  open: openEvent('Halden', 'profit', (app) => pressRow(app, app.t('profit.parts.supplies'))),
+});
+captureScreen('events/supply-cost', {
+  open: openEvent('Halden', 'profit', (app) => app.press(app.t('profit.addSupplyCost'))),
+});
+
+captureScreen('events/reports', { states: LIST_STATES, open: (app) => app.navigate('Reports') });
+captureScreen('events/reports-end', {
+  async open(app) {
+    await app.navigate('Reports');
+    await scrollToText(app, app.t('profit.reports.byMonth'));
+  },
+});

@@ -1,0 +1,108 @@
+import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildEvent } from '@dev/fakeApi/routes/events';
+import { renderScreen } from '@dev/testing/renderScreen';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { EventDetailScreen } from './EventDetailScreen';
+
+async function renderEvent({ tab, event, ...state } = {}) {
+  const fakeApi = createFakeApi({ events: [buildEvent({ id: 'event-1', ...event })], ...state });
+  return { ...(await renderScreen(EventDetailScreen, { params: { eventId: 'event-1', tab }, fakeApi })), fakeApi };
+}
+
+async function pressButton(name) {
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+
+async function saveSheet() {
+  await pressButton('Save');
+  await screen.findByText('Saved');
+}
+
+describe('overview', () => {
+  it('sends only the edited field', async () => {
+    const { fakeApi } = await renderEvent();
+    await pressButton(/^Guests/);
+    await userEvent.paste(await screen.findByDisplayValue('120'), '152');
+    await saveSheet();
+    expect(fakeApi.getCalls('PATCH /events/:id')[0].body).toEqual({ headcount: 152 });
+  });
+
+  it('shows a refused value at its field', async () => {
+    const { fakeApi } = await renderEvent();
+    const fieldError = { field: 'headcount', message: 'The minimum is 40.' };
+    fakeApi.failNextCall('PATCH /events/:id', new FakeApiError(422, 'invalid_input', '', [fieldError]));
+    await pressButton(/^Guests/);
+    await pressButton('Save');
+    expect(await screen.findByText(fieldError.message)).toBeOnTheScreen();
+  });
+
+  it('names the deposit in the next step', async () => {
+    await renderEvent({ event: { status: 'contracted', nextStep: 'request_deposit' } });
+    expect(await screen.findByText(/A deposit of €2,275.92 confirms/)).toBeOnTheScreen();
+  });
+
+  it('confirms without a deposit after asking', async () => {
+    await renderEvent();
+    await pressButton('More actions');
+    await pressButton('Confirm without deposit');
+    await pressButton('Confirm event');
+    expect(await screen.findByText('Send the invoice')).toBeOnTheScreen();
+  });
+
+  it('shows the reason after a cancellation', async () => {
+    await renderEvent();
+    await pressButton('More actions');
+    await pressButton('Cancel event');
+    await userEvent.paste(await screen.findByLabelText('Reason'), 'Venue flooded');
+    await pressButton('Cancel event');
+    expect(await screen.findByText('Cancelled: Venue flooded')).toBeOnTheScreen();
+  });
+
+  it('keeps the headcount of a completed event editable, but not its price', async () => {
+    await renderEvent({ event: { status: 'completed', nextStep: null } });
+    expect(await screen.findByRole('button', { name: /^Guests/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Package/ })).toBeNull();
+  });
+
+  it('describes a logged change', async () => {
+    const activity = { id: 'activity-1', kind: 'price_per_head', oldValue: '58.000', newValue: '61.500' };
+    await renderEvent({ eventActivities: [{ ...activity, userName: 'Robin', createdAt: '2027-01-05T10:00:00Z' }] });
+    expect(await screen.findByText('Price per head changed from €58.00 to €61.50')).toBeOnTheScreen();
+  });
+});
+
+describe('menu', () => {
+  it('shows chosen and undecided portions', async () => {
+    await renderEvent({ tab: 'menu' });
+    expect(await screen.findByText('12 chosen + 108 undecided')).toBeOnTheScreen();
+  });
+
+  it('sends empty portions as null', async () => {
+    const { fakeApi } = await renderEvent({ tab: 'menu' });
+    await pressButton(/^Short rib/);
+    await saveSheet();
+    expect(fakeApi.getCalls('PATCH /event-dishes/:id')[0].body.portionsOverride).toBeNull();
+  });
+
+  it('sends a discount as a negative price at the reduced rate', async () => {
+    const { fakeApi } = await renderEvent({ tab: 'menu' });
+    await pressButton('Add a charge or discount');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Discount' }));
+    await userEvent.paste(screen.getByLabelText('Unit price'), '250');
+    await saveSheet();
+    expect(fakeApi.getCalls('POST /event-charges')[0].body).toMatchObject({
+      unitPrice: '-250',
+      taxCategory: 'reduced',
+    });
+  });
+
+  it('keeps the sign and rate of a discount that is saved again', async () => {
+    const values = { label: 'Loyalty', quantity: '1', unitPrice: '-50.00', taxCategory: 'standard', recipeId: null };
+    const eventCharges = [{ charge: { id: 'charge-1', ...values }, taxRate: '23', net: '-50.00' }];
+    const { fakeApi } = await renderEvent({ tab: 'menu', eventCharges });
+    await pressButton(/^Loyalty/);
+    await saveSheet();
+    expect(fakeApi.getCalls('PATCH /event-charges/:id')[0].body).toEqual(values);
+  });
+});

@@ -1,0 +1,59 @@
+import { createFakeApi } from '@dev/fakeApi';
+import { buildEventProfit, buildProfitAndLoss } from '@dev/fakeApi/routes/profit';
+import { renderScreen } from '@dev/testing/renderScreen';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { EventProfitScreen } from './EventProfitScreen';
+
+const params = { eventId: 'event-1' };
+
+function renderProfit(overrides) {
+  return renderScreen(EventProfitScreen, {
+    params,
+    fakeApi: createFakeApi({ eventProfit: buildEventProfit(overrides) }),
+  });
+}
+
+it('describes the waterfall in text', async () => {
+  await renderProfit();
+  const name = 'Revenue €6,960, Food -€1,790, Labour -€1,882, Supplies -€660, Profit €2,628';
+  expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+});
+
+it('labels a negative result as a loss', async () => {
+  await renderProfit({ actual: buildProfitAndLoss({ profit: '-120.00', marginPercent: '-1.7' }) });
+  expect(await screen.findByText('Expected loss, before VAT')).toBeOnTheScreen();
+});
+
+it('shows the projected profit while guests are undecided', async () => {
+  await renderProfit({ undecidedCount: 64, projected: buildProfitAndLoss({ profit: '2100.00' }) });
+  expect(await screen.findByText(/^Projected profit is €2,100.00 with 64 undecided/)).toBeOnTheScreen();
+});
+
+it('names an incomplete dish', async () => {
+  await renderProfit({ actual: buildProfitAndLoss({ incompleteDishNames: ['Posset'] }) });
+  expect(await screen.findByText(/leaves out: Posset/)).toBeOnTheScreen();
+});
+
+it('opens the recipe of a dish from the food cost', async () => {
+  const { onNavigate } = await renderProfit();
+  await userEvent.press(await screen.findByRole('button', { name: /^Food/ }));
+  await userEvent.press(await screen.findByRole('button', { name: /^Short rib/ }));
+  expect(onNavigate).toHaveBeenCalledWith('RecipeEditor', { recipeId: 'recipe-1' });
+});
+
+it('lists a supply cost after it is added', async () => {
+  await renderProfit();
+  await userEvent.press(await screen.findByRole('button', { name: 'Add a supply cost' }));
+  await userEvent.paste(await screen.findByLabelText('Description'), 'Ice');
+  await userEvent.paste(screen.getByLabelText('Amount'), '40');
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText('Linen, Ice')).toBeOnTheScreen();
+});
+
+it('shows "Not available" when the server refuses the role', async () => {
+  const fakeApi = createFakeApi();
+  fakeApi.failNextCall('GET /events/:id/profit', 403);
+  await renderScreen(EventProfitScreen, { params, role: 'crew', fakeApi });
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
