@@ -4053,11 +4053,11 @@ paths:
           type: boolean
           default: false
       - in: query
-        name: year
+        name: startDate
         schema:
-          type: integer
-          maximum: 2200
-          minimum: 2000
+          type: string
+          format: date
+        description: Any date in the first of twelve months.
         required: true
       tags:
       - reports

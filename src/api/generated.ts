@@ -1294,7 +1294,7 @@ const injectedRtkApi = api
           url: `/reports/profit`,
           params: {
             isCompletedOnly: queryArg.isCompletedOnly,
-            year: queryArg.year,
+            startDate: queryArg.startDate,
           },
         }),
         providesTags: ["reports"],
@@ -2309,7 +2309,8 @@ export type PreviewRecipeCostApiArg = {
 export type GetProfitReportApiResponse = /** status 200  */ ProfitReport;
 export type GetProfitReportApiArg = {
   isCompletedOnly?: boolean;
-  year: number;
+  /** Any date in the first of twelve months. */
+  startDate: string;
 };
 export type ListQuoteRequestsApiResponse =
   /** status 200  */ PaginatedQuoteRequestSummaryList;
