@@ -13,6 +13,7 @@ const DATE_STYLES = {
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
   month: { month: 'short' },
+  monthNarrow: { month: 'narrow' },
   weekday: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
   year: { year: 'numeric' },

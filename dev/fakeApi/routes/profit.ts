@@ -54,7 +54,7 @@ export const profitRoutes: FakeRoutes = {
     const figures = { ...buildProfitAndLoss(), eventCount: state.reportEventCount };
     return {
       total: figures,
-      months: [{ month: `${query.year}-01-01`, figures }],
+      months: [{ month: query.startDate ?? '', figures }],
       packages: [{ id: 'package-1', name: 'Winter Table', figures }],
       incompleteDishNames: [],
     };

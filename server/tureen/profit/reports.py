@@ -1,4 +1,4 @@
-"""A year's profit by month and by package. The database sums everything but the food of open events."""
+"""Twelve months' profit by month and by package. The database sums everything but the food of open events."""
 
 from collections import defaultdict
 from collections.abc import Iterator
@@ -61,13 +61,14 @@ class ProfitReport:
     incomplete_dish_names: list[str]
 
 
-def get_profit_report(*, business: Business, year: int, is_completed_only: bool = False) -> ProfitReport:
-    """Report the completed events served in `year`, and the booked ones unless `is_completed_only`."""
+def get_profit_report(*, business: Business, start_date: date, is_completed_only: bool = False) -> ProfitReport:
+    """Report twelve months from that of `start_date`: completed events, and booked ones unless `is_completed_only`."""
+    *month_starts, end_date = [get_month_start(start_date, month_offset) for month_offset in range(13)]
     events = Event.objects.filter(
         business=business,
         status__in=[Event.Status.COMPLETED, *(() if is_completed_only else BOOKED_STATUSES)],
-        service_at__gte=get_day_start(date(year, 1, 1), business.time_zone),
-        service_at__lt=get_day_start(date(year + 1, 1, 1), business.time_zone),
+        service_at__gte=get_day_start(month_starts[0], business.time_zone),
+        service_at__lt=get_day_start(end_date, business.time_zone),
     )
     open_events = list(events.filter(status__in=BOOKED_STATUSES).only("status", "headcount", "service_at", "package"))
     menu_costs = get_current_menu_costs(get_served_dishes_by_event(open_events), business.currency)
@@ -91,12 +92,17 @@ def get_profit_report(*, business: Business, year: int, is_completed_only: bool 
     return ProfitReport(
         total=add_subtotals(subtotals),
         months=[
-            MonthReport(date(year, month, 1), add_subtotals([row for row in subtotals if row.month == month]))
-            for month in range(1, 13)
+            MonthReport(month_start, add_subtotals([row for row in subtotals if row.month == month_start.month]))
+            for month_start in month_starts
         ],
         packages=build_package_reports(subtotals),
         incomplete_dish_names=sorted(incomplete_dish_names),
     )
+
+
+def get_month_start(start_date: date, month_offset: int) -> date:
+    year_offset, month_index = divmod(start_date.month - 1 + month_offset, 12)
+    return date(start_date.year + year_offset, month_index + 1, 1)
 
 
 def sum_stored_amounts(business: Business, events: QuerySet[Event]) -> Iterator[Subtotal]:

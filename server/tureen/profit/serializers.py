@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.fields import DATE_VALIDATORS, MoneyField, QuantityField
 from tureen.events.models import Event
 from tureen.events.serializers import SupplyCostSerializer
 
@@ -48,7 +48,7 @@ class EventProfitSerializer(serializers.Serializer[Any]):
 
 
 class ProfitReportQuerySerializer(serializers.Serializer[Any]):
-    year = serializers.IntegerField(min_value=2000, max_value=2200)
+    start_date = serializers.DateField(validators=DATE_VALIDATORS, help_text="Any date in the first of twelve months.")
     is_completed_only = serializers.BooleanField(default=False)
 
 

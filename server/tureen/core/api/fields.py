@@ -1,8 +1,10 @@
 """Decimal serializer fields. Each is a string in JSON."""
 
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
+from django.core.validators import MaxValueValidator, MinValueValidator
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -11,6 +13,7 @@ from tureen.core.money import round_money
 
 DECIMAL_SCHEMA = {"type": "string", "format": "decimal", "pattern": r"^-?\d+(\.\d+)?$"}
 MAX_AMOUNT = Decimal(10**11)
+DATE_VALIDATORS = [MinValueValidator(date(2000, 1, 1)), MaxValueValidator(date(2999, 12, 31))]
 
 
 @extend_schema_field(DECIMAL_SCHEMA)

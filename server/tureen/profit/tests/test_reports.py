@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 
 import pytest
@@ -26,7 +26,7 @@ def create_event(business, *, month=3, **attributes):
 
 @pytest.fixture
 def get_report(owner_api):
-    return lambda **query: owner_api.get("/api/v1/reports/profit", {"year": 2027, **query}).json()
+    return lambda **query: owner_api.get("/api/v1/reports/profit", {"startDate": "2027-01-01", **query}).json()
 
 
 def test_revenue_is_grouped_by_month(business, get_report):
@@ -73,8 +73,16 @@ def test_incomplete_dishes_of_open_and_completed_events_are_named(owner, get_rep
     assert get_report()["incompleteDishNames"] == ["Bisque", "Posset"]
 
 
-def test_year_out_of_range_is_rejected(get_report):
-    assert get_report(year=10_000)["fieldErrors"][0]["field"] == "year"
+def test_period_is_twelve_whole_months_across_a_year_end(business, get_report):
+    for month in (2, 3):
+        create_event(business, month=month)
+    report = get_report(startDate="2026-03-20")
+    assert (report["months"][0]["month"], report["months"][-1]["month"]) == ("2026-03-01", "2027-02-01")
+    assert report["total"]["eventCount"] == 1
+
+
+def test_start_date_out_of_range_is_rejected(get_report):
+    assert get_report(startDate="9999-12-31")["fieldErrors"][0]["field"] == "startDate"
 
 
 def test_query_count_does_not_grow_with_events(owner, get_report):
@@ -107,7 +115,7 @@ def test_database_sums_equal_the_event_profit(currency, charges, shifts, is_comp
         event = complete_event(user=owner, event_id=event.id)
 
     expected = get_event_profit(event, get_served_dishes(event)).projected
-    total = get_profit_report(business=owner.business, year=2027).total
+    total = get_profit_report(business=owner.business, start_date=date(2027, 1, 1)).total
     assert (total.revenue, total.food, total.labour) == (expected.revenue, expected.food, expected.labour)
     assert get_revenue_by_event([event], currency) == {event.id: expected.revenue}
 
@@ -116,6 +124,8 @@ def test_database_sums_equal_the_event_profit(currency, charges, shifts, is_comp
 def test_only_a_partial_credit_note_reduces_revenue(business, amount, expected_revenue):
     event = create_event(business)
     create_issued_credit_note(create_issued_invoice(event), amount=amount)
-    assert get_profit_report(business=business, year=2027).months[2].figures.revenue == expected_revenue
+    assert (
+        get_profit_report(business=business, start_date=date(2027, 1, 1)).months[2].figures.revenue == expected_revenue
+    )
     assert get_event_profit(event, []).actual.revenue == expected_revenue
     assert get_revenue_by_event([event], "EUR") == {event.id: expected_revenue}

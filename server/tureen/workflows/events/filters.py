@@ -3,9 +3,9 @@ from datetime import date, timedelta
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
+from tureen.core.api.fields import DATE_VALIDATORS
 from tureen.core.local_time import get_day_start
 from tureen.events.models import Event
-from tureen.workflows.events.serializers import DATE_VALIDATORS
 
 
 class EventFilter(filters.FilterSet):  # type: ignore[misc]

@@ -1,17 +1,13 @@
-from datetime import date
 from typing import Any
 
-from django.core.validators import MaxValueValidator, MinValueValidator
 from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.accounts.models import Location
-from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.fields import DATE_VALIDATORS, MoneyField, QuantityField
 from tureen.events.models import Event
 from tureen.workflows.events.menu_serializers import ServedDishSerializer
 from tureen.workflows.events.next_step import NextStep
-
-DATE_VALIDATORS = [MinValueValidator(date(2000, 1, 1)), MaxValueValidator(date(2999, 12, 31))]
 
 
 class EventOutlineSerializer(serializers.Serializer[Any]):

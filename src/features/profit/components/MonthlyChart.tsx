@@ -10,7 +10,6 @@ import { ChartLabel } from './ChartLabel';
 import { LegendSwatch } from './LegendSwatch';
 
 const PLOT_HEIGHT = 128;
-const MONTHS_PER_LABEL = 3;
 
 /** Each month's profit is drawn over its revenue. */
 export function MonthlyChart({ months }: { months: MonthReport[] }) {
@@ -24,13 +23,12 @@ export function MonthlyChart({ months }: { months: MonthReport[] }) {
           { part: getResultPart(figures.profit), columnIndex, from: 0, to: Number(figures.profit) },
         ],
   );
-  const labelledMonths = months.filter((_, index) => index % MONTHS_PER_LABEL === 1);
   return (
     <Column gap="sm" accessible role="img" aria-label={t('profit.reports.chart')}>
       <BarPlot bars={bars} columnCount={months.length} height={PLOT_HEIGHT} />
       <Row gap="none">
-        {labelledMonths.map(({ month }) => (
-          <ChartLabel key={month}>{formatDate(month, 'month')}</ChartLabel>
+        {months.map(({ month }) => (
+          <ChartLabel key={month}>{formatDate(month, 'monthNarrow')}</ChartLabel>
         ))}
       </Row>
       <Row gap="lg" justify="center" wrap>

@@ -9,15 +9,15 @@ it('shows the margin of each month and package', async () => {
   expect(await screen.findAllByText('37.8% margin')).toHaveLength(2);
 });
 
-it('loads the previous year', async () => {
-  const fakeApi = createFakeApi();
-  await renderScreen(ReportsScreen, { fakeApi });
-  await userEvent.press(screen.getByRole('button', { name: 'Previous year' }));
-  const currentYear = fakeApi.getCalls('GET /reports/profit')[0].query.year;
-  expect(await screen.findByText(`January ${currentYear - 1}`)).toBeOnTheScreen();
+it('loads a calendar year', async () => {
+  const year = String(new Date().getFullYear() - 1);
+  await renderScreen(ReportsScreen);
+  await userEvent.press(screen.getByRole('button', { name: 'Last 12 months' }));
+  await userEvent.press(await screen.findByRole('radio', { name: year }));
+  expect(await screen.findByText(`January ${year}`)).toBeOnTheScreen();
 });
 
-it('explains a year without events', async () => {
+it('explains a period without events', async () => {
   await renderScreen(ReportsScreen, { fakeApi: createFakeApi({ reportEventCount: 0 }) });
-  expect(await screen.findByText('Nothing to report for this year')).toBeOnTheScreen();
+  expect(await screen.findByText('No events in this period')).toBeOnTheScreen();
 });

@@ -1,23 +1,9 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ProfitReport, useGetProfitReportQuery } from '@/api';
-import {
-  Card,
-  EmptyState,
-  Header,
-  IconButton,
-  ListCard,
-  QueryView,
-  Row,
-  Screen,
-  SectionHeader,
-  SegmentedControl,
-  Text,
-} from '@/components';
+import { Card, EmptyState, Header, ListCard, QueryView, Screen, SectionHeader, SegmentedControl } from '@/components';
 import { useLocale } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { useAccount } from '@/state/hooks';
@@ -25,33 +11,10 @@ import { useAccount } from '@/state/hooks';
 import { getResultPart } from '../chartLayout';
 import { IncompleteCostNotice } from '../components/IncompleteCostNotice';
 import { MonthlyChart } from '../components/MonthlyChart';
+import { getPeriodStart, type Period, PeriodButton } from '../components/PeriodButton';
 import { ProfitBreakdown } from '../components/ProfitBreakdown';
 import { ProfitHeadline } from '../components/ProfitHeadline';
 import { ReportRow } from '../components/ReportRow';
-
-function YearStepper({ year, onChange }: { year: number; onChange: (year: number) => void }) {
-  const { t } = useTranslation();
-  const { formatDate } = useLocale();
-  return (
-    <Row gap="sm">
-      <IconButton
-        icon={ChevronLeft}
-        variant="headerSubtle"
-        label={t('profit.reports.previousYear')}
-        onPress={() => onChange(year - 1)}
-      />
-      <Text variant="heading3" color="textOnHeader" aria-live="polite">
-        {formatDate(`${year}-01-01`, 'year')}
-      </Text>
-      <IconButton
-        icon={ChevronRight}
-        variant="headerSubtle"
-        label={t('profit.reports.nextYear')}
-        onPress={() => onChange(year + 1)}
-      />
-    </Row>
-  );
-}
 
 function ReportSections({ report, isCompletedOnly }: { report: ProfitReport; isCompletedOnly: boolean }) {
   const { t } = useTranslation();
@@ -92,15 +55,15 @@ function ReportSections({ report, isCompletedOnly }: { report: ProfitReport; isC
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const { t } = useTranslation();
   const { getToday } = useLocale();
-  const [year, setYear] = useState(() => new Date(getToday()).getUTCFullYear());
+  const [period, setPeriod] = useState<Period>('last');
   const [isCompletedOnly, setIsCompletedOnly] = useState(false);
-  const reportQuery = useGetProfitReportQuery({ year, isCompletedOnly });
+  const reportQuery = useGetProfitReportQuery({ startDate: getPeriodStart(period, getToday()), isCompletedOnly });
   const scopeOptions = [
     { value: false, label: t('profit.reports.allBooked') },
     { value: true, label: t('profit.reports.completedOnly') },
   ];
   const header = (
-    <Header title={t('profit.reports.title')} actions={<YearStepper year={year} onChange={setYear} />}>
+    <Header title={t('profit.reports.title')} actions={<PeriodButton period={period} onChange={setPeriod} />}>
       <SegmentedControl options={scopeOptions} value={isCompletedOnly} onChange={setIsCompletedOnly} />
     </Header>
   );
