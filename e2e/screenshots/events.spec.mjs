@@ -38,6 +38,17 @@ captureScreen('events/list', {
   },
 });
 
+function openOnSmallPhone(open) {
+  return async (app, session) => {
+    await app.page.setViewportSize({ width: 320, height: 692 });
+    await open(app, session);
+  };
+}
+
+captureScreen('events/calendar-small', { open: openOnSmallPhone(openList) });
+captureScreen('events/overview-small', { open: openOnSmallPhone(openEvent('Marlowe', 'overview')) });
+captureScreen('events/profit-small', { open: openOnSmallPhone(openEvent('Okafor', 'profit')) });
+
 captureScreen('events/overview', { states: DETAIL_STATES, open: openEvent('Halden', 'overview') });
 captureScreen('events/overview-end', {
   open: openEvent('Halden', 'overview', async (app) => {

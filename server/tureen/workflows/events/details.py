@@ -5,7 +5,7 @@ from functools import cached_property
 from tureen.billing.selectors import BillingSummary, get_billing_summary
 from tureen.documents.models import Document
 from tureen.events.models import Event
-from tureen.guests.alerts import get_dietary_alerts
+from tureen.guests.alerts import load_dish_allergens, load_guest_notes, match_note
 from tureen.guests.menus import ServedDish, get_served_dishes
 from tureen.profit.calculation import ProfitAndLoss
 from tureen.profit.selectors import get_event_profit
@@ -32,7 +32,10 @@ class EventDetails:
 
     @property
     def has_allergy_alert(self) -> bool:
-        return any(alert.is_match for alert in get_dietary_alerts(self.event))
+        guest_notes = load_guest_notes([self.event])[self.event.id]
+        notes = {self.event.dietary_notes, *(guest.dietary for guest in guest_notes)} - {""}
+        dishes = load_dish_allergens(dish.recipe for dish in self.dishes) if notes else []
+        return any(match_note(note, dishes).is_match for note in notes)
 
     @property
     def next_step(self) -> NextStep | None:

@@ -3,7 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListCalendarDaysQuery, usePagedQuery } from '@/api';
-import { IconTile, ListCard, ListRow, QueryList, SectionHeader } from '@/components';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListCard,
+  ListRow,
+  QueryList,
+  SectionHeader,
+  Text,
+  useDescribeError,
+} from '@/components';
 import { getMonthStart, joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -11,11 +21,37 @@ import { buildRangeFilters, type DateRange, getCalendarRange, getMonthRange, get
 import { CalendarCard } from './CalendarCard';
 import { EventRow } from './EventRow';
 
+function NothingBookedCard() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        title={t('events.list.nothingBooked')}
+        subtitle={t('events.list.enterRequest')}
+        leading={<IconTile icon={CalendarPlus} />}
+        onPress={() => navigation.navigate('RequestEditor')}
+      />
+    </ListCard>
+  );
+}
+
+/** The illustrated error state would not fit below the calendar. */
+function LoadErrorCard({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  const describeError = useDescribeError();
+  return (
+    <Card>
+      <Text color="textSecondary">{describeError(error)}</Text>
+      <Button variant="secondary" isSmall label={t('common.tryAgain')} onPress={onRetry} />
+    </Card>
+  );
+}
+
 /** The month, above the events of the selected day, of the coming week when that is today, or else of the month. */
 export function EventCalendar() {
   const { t } = useTranslation();
   const { formatDate, getToday } = useLocale();
-  const navigation = useAppNavigation();
   const today = getToday();
   const [month, setMonth] = useState(today);
   const [pickedDate, setPickedDate] = useState('');
@@ -38,6 +74,8 @@ export function EventCalendar() {
   const { title, range } = getPeriod();
   const daysQuery = useListCalendarDaysQuery(getCalendarRange(month));
   const eventsQuery = usePagedQuery('listEvents', buildRangeFilters(range));
+  const refetch = () => Promise.all([eventsQuery.refetch(), daysQuery.refetch()]);
+  const hasLoadFailed = Boolean(eventsQuery.error) && !eventsQuery.currentData && !eventsQuery.isFetching;
   const days = daysQuery.currentData ?? [];
   const periodDays = days.filter(({ date }) => date >= range.dateFrom && date <= range.dateTo);
   const totals = joinDetails(
@@ -47,17 +85,8 @@ export function EventCalendar() {
   return (
     <QueryList
       variant="rows"
-      query={{ ...eventsQuery, refetch: () => Promise.all([eventsQuery.refetch(), daysQuery.refetch()]) }}
-      emptyState={
-        <ListCard>
-          <ListRow
-            title={t('events.list.nothingBooked')}
-            subtitle={t('events.list.enterRequest')}
-            leading={<IconTile icon={CalendarPlus} />}
-            onPress={() => navigation.navigate('RequestEditor')}
-          />
-        </ListCard>
-      }
+      query={hasLoadFailed ? { currentData: [], isFetching: false, refetch } : { ...eventsQuery, refetch }}
+      emptyState={hasLoadFailed ? <LoadErrorCard error={eventsQuery.error} onRetry={refetch} /> : <NothingBookedCard />}
       renderItem={(event) => <EventRow event={event} />}
       header={
         <>

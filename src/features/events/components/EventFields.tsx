@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
 import { IconTile, ListCard, ListRow, type LucideIcon } from '@/components';
-import { joinDetails, useLocale } from '@/i18n';
+import { isolateText, joinDetails, useLocale } from '@/i18n';
 
 import { isOpenStatus } from '../eventStatus';
 import { ClientCard } from './ClientCard';
@@ -46,8 +46,13 @@ export function EventFields({ event }: { event: EventDetail }) {
       </ListCard>
       <ClientCard event={event} onEditContact={() => setEditedSection('contact')} />
       <ListCard>
-        {renderRow('dietaryNotes', Salad, t('events.edit.dietaryNotes'), event.dietaryNotes)}
-        {renderRow('notes', StickyNote, t('events.edit.notes'), event.notes)}
+        {renderRow(
+          'dietaryNotes',
+          Salad,
+          t('events.edit.dietaryNotes'),
+          event.dietaryNotes && isolateText(event.dietaryNotes),
+        )}
+        {renderRow('notes', StickyNote, t('events.edit.notes'), event.notes && isolateText(event.notes))}
       </ListCard>
       {editedSection && <EventEditSheet event={event} section={editedSection} onClose={() => setEditedSection(null)} />}
     </>
