@@ -6,9 +6,13 @@ from django.conf import settings
 from django.contrib.auth.hashers import make_password
 from django.utils import timezone
 
+from dev.demo.logo import draw_logo
 from tureen.accounts.models import Business, Location, Role, User
+from tureen.accounts.team.services import invite_member
 from tureen.events.models import Event
 from tureen.library.models import Ingredient, Package, Recipe
+from tureen.media.models import MediaFile
+from tureen.media.services import create_media_file
 
 DEMO_ORDER_SLUG = "juniper-rye"
 ACCOUNTS_PATH = settings.BASE_DIR.parent / "dev" / "accounts.json"
@@ -51,6 +55,8 @@ def seed_business() -> Demo:
         bank_account_number="IE29AIBK93115212345678",
         bank_code="AIBKIE2D",
     )
+    business.logo = create_media_file(business=business, purpose=MediaFile.Purpose.LOGO, content=draw_logo())
+    business.save(update_fields=["logo"])
     Location.objects.create(business=business, name="Main kitchen", is_default=True)
     accounts = json.loads(ACCOUNTS_PATH.read_text(encoding="utf-8"))
     password_hash = make_password(accounts["password"])
@@ -68,3 +74,13 @@ def seed_business() -> Demo:
         for account in accounts["users"]
     )
     return Demo(business=business, users=users)
+
+
+def seed_invitation(demo: Demo) -> None:
+    invite_member(
+        actor=demo.get_user(Role.OWNER),
+        role=Role.CREW,
+        name="Sana Iqbal",
+        email="sana@juniperandrye.example",
+        hourly_rate=Decimal(17),
+    )

@@ -22,11 +22,11 @@ class NotificationViewSet(mixins.ListModelMixin, BusinessViewSet[Notification]):
     allowed_roles = ALL_ROLES
     filter_backends = []
 
-    def filter_queryset(self, queryset: QuerySet[Notification]) -> QuerySet[Notification]:
-        return queryset.filter(user=self.user)
+    def get_queryset(self) -> QuerySet[Notification]:
+        return self.user.notifications.all()
 
     def list_unread(self) -> QuerySet[Notification]:
-        return self.filter_queryset(self.get_queryset()).filter(read_at=None)
+        return self.get_queryset().filter(read_at=None)
 
     @extend_schema(responses=UnreadNotificationsSerializer)
     @action(detail=False, url_path="unread")

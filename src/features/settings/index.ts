@@ -1,2 +1,1 @@
 export { AddressFields } from './components/AddressFields';
-export { useCountryOptions } from './hooks/useCountryOptions';

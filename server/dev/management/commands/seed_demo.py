@@ -5,7 +5,7 @@ from django.db import transaction
 
 from dev.demo import accounting, billing, crm, documents, events, guests, inventory, kitchen, notifications, orders
 from dev.demo.bookings import seed_bookings
-from dev.demo.business import DEMO_ORDER_SLUG, seed_business
+from dev.demo.business import DEMO_ORDER_SLUG, seed_business, seed_invitation
 from dev.demo.library import seed_library
 from tureen.accounts.models import Business
 
@@ -22,6 +22,7 @@ SEED_STEPS = [
     events.seed_event_statuses,
     inventory.seed_inventory,
     accounting.seed_accounting,
+    seed_invitation,
     notifications.seed_notifications,
 ]
 

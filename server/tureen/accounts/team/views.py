@@ -17,11 +17,11 @@ from tureen.core.rate_limits import RateLimit, enforce_rate_limit
 INVITATION_LIMIT = RateLimit("invitation_per_business", max_count=60, window=timedelta(minutes=15))
 
 
-class ChoiceInFilter(filters.BaseInFilter, filters.ChoiceFilter):
+class ChoiceInFilter(filters.BaseInFilter, filters.ChoiceFilter):  # type: ignore[misc]
     """Accepts comma-separated choices."""
 
 
-class TeamMemberFilter(filters.FilterSet):
+class TeamMemberFilter(filters.FilterSet):  # type: ignore[misc]
     role = ChoiceInFilter(choices=Role.choices)
     is_active = filters.BooleanFilter()
 

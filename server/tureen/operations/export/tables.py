@@ -8,8 +8,9 @@ from django.db import models
 from encrypted_fields.fields import EncryptedFieldMixin
 
 from tureen.accounts.models import Business, DeviceSession, LoginChallenge
+from tureen.documents.models import DraftPdf
 
-CREDENTIAL_MODELS = (DeviceSession, LoginChallenge)
+OMITTED_MODELS = (DeviceSession, LoginChallenge, DraftPdf)  # Credentials and a cache.
 SECRET_FIELD_NAME_PATTERN = re.compile("password|token|secret")
 
 
@@ -30,7 +31,7 @@ def list_business_querysets(business: Business) -> list[models.QuerySet[Any]]:
     return [
         model._base_manager.filter(**{lookup: business.id}).order_by("pk")
         for model in apps.get_models(include_auto_created=True)
-        if model not in CREDENTIAL_MODELS and (lookup := find_business_lookup(model))
+        if model not in OMITTED_MODELS and (lookup := find_business_lookup(model))
     ]
 
 

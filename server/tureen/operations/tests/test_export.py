@@ -60,6 +60,7 @@ def test_only_credential_and_infrastructure_models_are_omitted(business):
     assert {model.__name__ for model in project_models - exported_models} == {
         "AccountLink",
         "DeviceSession",
+        "DraftPdf",
         "IdempotencyRecord",
         "LoginChallenge",
         "OutgoingEmail",

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Business } from '@/api';
+import { type Business, useListCountriesQuery } from '@/api';
 import { type ApiForm, Row } from '@/components';
-
-import { useCountryOptions } from '../hooks/useCountryOptions';
 
 type Address = Pick<Business, 'addressLine1' | 'addressLine2' | 'city' | 'region' | 'postalCode' | 'country'>;
 
 export function AddressFields<Values extends Address>({ form }: { form: ApiForm<Values> }) {
   const { t } = useTranslation();
-  const countryOptions = useCountryOptions();
+  const countryOptions = useListCountriesQuery().data ?? [];
   // TypeScript cannot derive the field names of a form whose values are a type parameter.
   const { AppField } = form as unknown as ApiForm<Address>;
   return (

@@ -33,10 +33,10 @@ export function TeamMemberRow({ member, onPress }: { member: TeamMember; onPress
           </>
         )
       }
-      hasChevron={Boolean(onPress)}
+      hasChevron={false}
       onPress={onPress}
     >
-      <Text variant="bodySmall" color="textTertiary">
+      <Text variant="bodySmall" color="textTertiary" numberOfLines={1}>
         {email}
       </Text>
       {status !== 'active' && (

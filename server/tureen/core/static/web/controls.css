@@ -27,6 +27,16 @@ legend {
   font: inherit;
   font-size: 1rem;
 }
+.field select {
+  appearance: none;
+  padding-inline-end: 42px;
+  background: var(--surface)
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 20 20'%3E%3Cpath d='M5 8l5 5 5-5' fill='none' stroke='%237b928b' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'/%3E%3C/svg%3E")
+    right 14px center / 20px no-repeat;
+}
+[dir='rtl'] .field select {
+  background-position: left 14px center;
+}
 .field textarea {
   resize: vertical;
 }
