@@ -4277,35 +4277,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
-  /requests/client-matches:
-    get:
-      operationId: listClientMatches
-      parameters:
-      - in: query
-        name: search
-        schema:
-          type: string
-          default: ''
-          maxLength: 200
-      tags:
-      - requests
-      security:
-      - bearerToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/ClientMatch'
-          description: ''
-        4XX:
-          description: The request was refused.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ErrorBody'
   /requests/overview:
     get:
       operationId: getRequestOverview
@@ -5089,13 +5060,11 @@ components:
             * `mollusc` - mollusc
             * `sulphite` - sulphite
           x-spec-enum-id: 7a9a8204930810fd
-        dishNames:
-          type: array
-          items:
-            type: string
+        dishCount:
+          type: integer
       required:
       - allergen
-      - dishNames
+      - dishCount
     AllergenMatrix:
       type: object
       properties:
@@ -5812,30 +5781,6 @@ components:
           type: string
       required:
       - url
-    ClientMatch:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        name:
-          type: string
-          maxLength: 200
-        contactName:
-          type: string
-          maxLength: 200
-        email:
-          oneOf:
-          - type: string
-            format: email
-            maxLength: 254
-          - type: string
-            maxLength: 0
-      required:
-      - contactName
-      - email
-      - id
-      - name
     ClientMergeRequest:
       type: object
       properties:
@@ -11301,7 +11246,7 @@ components:
           nullable: true
         suggestedClient:
           allOf:
-          - $ref: '#/components/schemas/ClientMatch'
+          - $ref: '#/components/schemas/SuggestedClient'
           nullable: true
       required:
       - booker
@@ -12590,6 +12535,26 @@ components:
       - count
       - stage
       - value
+    SuggestedClient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - email
+      - id
+      - name
     SupplyCost:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's

@@ -1365,18 +1365,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["requests"],
       }),
-      listClientMatches: build.query<
-        ListClientMatchesApiResponse,
-        ListClientMatchesApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/requests/client-matches`,
-          params: {
-            search: queryArg.search,
-          },
-        }),
-        providesTags: ["requests"],
-      }),
       getRequestOverview: build.query<
         GetRequestOverviewApiResponse,
         GetRequestOverviewApiArg
@@ -2348,10 +2336,6 @@ export type DeclineRequestApiResponse = /** status 200  */ RequestReceipt;
 export type DeclineRequestApiArg = {
   id: string;
   declineRequest: DeclineRequest;
-};
-export type ListClientMatchesApiResponse = /** status 200  */ ClientMatch[];
-export type ListClientMatchesApiArg = {
-  search?: string;
 };
 export type GetRequestOverviewApiResponse = /** status 200  */ RequestOverview;
 export type GetRequestOverviewApiArg = void;
@@ -4922,7 +4906,7 @@ export type AllergenMatch = {
     | "lupin"
     | "mollusc"
     | "sulphite";
-  dishNames: string[];
+  dishCount: number;
 };
 export type SameDayEvent = {
   id: string;
@@ -5044,10 +5028,9 @@ export type RequestReview = {
   dishes: RequestedDish[];
   draftProfit: ProfitAndLoss;
 };
-export type ClientMatch = {
+export type SuggestedClient = {
   id: string;
   name: string;
-  contactName: string;
   email: string;
 };
 export type QuoteRequestDetail = {
@@ -5079,7 +5062,7 @@ export type QuoteRequestDetail = {
   contactPhone: string;
   declineReason: string;
   eventId: string | null;
-  suggestedClient: ClientMatch | null;
+  suggestedClient: SuggestedClient | null;
 };
 export type QuestionnaireRequest = {
   packageId: string;
@@ -5531,7 +5514,6 @@ export const {
   useUpdateQuoteRequestMutation,
   useApproveRequestMutation,
   useDeclineRequestMutation,
-  useListClientMatchesQuery,
   useGetRequestOverviewQuery,
   useGetSetupProgressQuery,
   useCreateRunSheetItemMutation,
