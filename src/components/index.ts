@@ -4,6 +4,7 @@ export * from './controls/DecimalInput';
 export * from './controls/IconButton';
 export * from './controls/Input';
 export * from './controls/MonthCalendar';
+export * from './controls/OptionRow';
 export * from './controls/PickerButton';
 export * from './controls/SearchInput';
 export * from './controls/SegmentedControl';

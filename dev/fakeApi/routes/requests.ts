@@ -1,6 +1,5 @@
 import type {
   ApprovalResult,
-  ClientMatch,
   DeclineRequest,
   PackageOffer,
   Prefill,
@@ -120,13 +119,11 @@ export function createRequestsState() {
     hasPublishedPackage: true,
     draftPackageId: null,
   };
-  const clientMatches: ClientMatch[] = [{ id: 'client-2', name: 'Halden Labs', contactName: '', email: '' }];
   return {
     quoteRequests: [buildQuoteRequest()],
     packageOffers: [buildPackageOffer()],
     prefill: buildPrefill(),
     setupProgress,
-    clientMatches,
   };
 }
 
@@ -143,7 +140,6 @@ export const requestsRoutes: FakeRoutes = {
     pendingValue: '9884.00',
   }),
   'GET /requests/setup-progress': ({ state }) => state.setupProgress,
-  'GET /requests/client-matches': ({ state }) => state.clientMatches,
   'GET /requests/:id': ({ state, id }) => findRow(state.quoteRequests, id),
   'POST /requests': (): RequestReceipt => ({ id: 'request-2', number: 'R-1043', status: 'pending' }),
   'PUT /requests/:id': ({ state, id }): RequestReceipt => findRow(state.quoteRequests, id),

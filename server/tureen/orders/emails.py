@@ -7,7 +7,7 @@ from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
 from tureen.accounts.models import User
-from tureen.core.formats import format_date_time, format_money, format_number
+from tureen.core.formats import format_date_time, format_list, format_money, format_number
 from tureen.mail.content import EmailContent
 from tureen.mail.services import enqueue_email
 from tureen.notifications.models import Notification
@@ -112,6 +112,7 @@ def build_details(quote_request: QuoteRequest) -> list[tuple[str, str]]:
         (_("Date"), format_service_time(quote_request)),
         (_("Venue"), quote_request.venue),
         (_("Package"), quote_request.package.name),
+        (_("Menu"), format_list(list(quote_request.dishes.values_list("recipe__name", flat=True)))),
         (_("Guests"), format_number(quote_request.headcount, business)),
         (_("Allergies and dietary needs"), quote_request.dietary),
         (total_label, format_money(quote_request.totals.gross, business)),

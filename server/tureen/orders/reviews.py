@@ -32,7 +32,7 @@ class RequestedDish(NamedTuple):
 
 class AllergenMatch(NamedTuple):
     allergen: str
-    dish_names: list[str]
+    dish_count: int
 
 
 @dataclass(frozen=True)
@@ -128,6 +128,6 @@ def match_allergens(note: str, dishes: list[RequestedDish]) -> list[AllergenMatc
     ]
     alert = match_note(note, dish_allergens)
     return [
-        AllergenMatch(allergen, [dish.name for dish in alert.dishes if allergen in dish.allergens])
+        AllergenMatch(allergen, sum(allergen in dish.allergens for dish in alert.dishes))
         for allergen in alert.allergens
     ]

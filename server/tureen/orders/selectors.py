@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import Count, Q, QuerySet, Sum
+from django.db.models import Count, Q, Sum
 
 from tureen.accounts.models import Business
 from tureen.core.money import ZERO
@@ -8,8 +8,6 @@ from tureen.crm.models import Client
 from tureen.library.models import Ingredient, Package, Recipe
 from tureen.orders.models import QuoteRequest
 from tureen.profit.expressions import build_package_net
-
-MAX_CLIENT_MATCHES = 20
 
 
 def get_request_overview(*, business: Business) -> dict[str, Any]:
@@ -28,11 +26,6 @@ def get_setup_progress(*, business: Business) -> dict[str, Any]:
         "has_published_package": packages.filter(published=True).exists(),
         "draft_package_id": packages.filter(published=False).values_list("id", flat=True).first(),
     }
-
-
-def search_clients(*, business: Business, search: str) -> QuerySet[Client]:
-    is_match = Q(name__icontains=search) | Q(contact_name__icontains=search) | Q(email__icontains=search)
-    return Client.objects.filter(is_match, business=business).order_by("name")[:MAX_CLIENT_MATCHES]
 
 
 def suggest_client(quote_request: QuoteRequest) -> Client | None:

@@ -70,7 +70,10 @@ def assign_author(quote_request: QuoteRequest, author: User) -> None:
         quote_request.contact_phone = author.phone
     else:
         quote_request.channel = QuoteRequest.Channel.STAFF
-        quote_request.booker = quote_request.source_event.booker if quote_request.source_event else None
+        # The repeated event's booker can see the request only while they remain its contact.
+        booker = quote_request.source_event.booker if quote_request.source_event else None
+        if booker and booker.email == quote_request.contact_email.lower():
+            quote_request.booker = booker
 
 
 def create_dishes(quote_request: QuoteRequest, courses: list[CourseChoice]) -> None:

@@ -21,8 +21,6 @@ from tureen.orders.serializers.answers import (
 from tureen.orders.serializers.decisions import (
     ApprovalResultSerializer,
     ApprovalSerializer,
-    ClientMatchSerializer,
-    ClientSearchSerializer,
     DeclineSerializer,
     RequestReceiptSerializer,
 )
@@ -100,12 +98,6 @@ class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
     @action(detail=False, url_path="setup-progress")
     def get_setup_progress(self, request: Request) -> Response:
         return self.build_response(SetupProgressSerializer, selectors.get_setup_progress(business=self.business))
-
-    @extend_schema(parameters=[ClientSearchSerializer], responses=ClientMatchSerializer(many=True))
-    @action(detail=False, url_path="client-matches", pagination_class=None, filter_backends=[])
-    def list_client_matches(self, request: Request) -> Response:
-        clients = selectors.search_clients(business=self.business, **self.validate_query(ClientSearchSerializer))
-        return self.build_response(ClientMatchSerializer, clients, many=True)
 
 
 class QuestionnaireViewSet(BusinessViewSet[QuoteRequest]):

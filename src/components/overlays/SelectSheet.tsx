@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { spacing } from '@/theme';
 
 import type { Option, SelectionProps } from '../controls/Chip';
+import { OptionRow } from '../controls/OptionRow';
 import { SearchInput } from '../controls/SearchInput';
-import { CheckMark } from '../display/CheckMark';
 import { IconTile } from '../display/IconTile';
-import { ListRow } from '../display/ListRow';
 import { Column } from '../primitives/Stack';
-import { Touchable } from '../primitives/Touchable';
 import { Sheet } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 20;
@@ -22,20 +20,19 @@ export function SelectSheet<Value>({ title, options, value, onChange, onClose }:
   const [search, setSearch] = useState('');
 
   function renderOption(option: Option<Value>) {
-    const isSelected = option.value === value;
     const selectOption = () => {
       onClose();
       onChange(option.value);
     };
     return (
-      <Touchable key={String(option.value)} role="radio" aria-checked={isSelected} onPress={selectOption}>
-        <ListRow
-          title={option.label}
-          subtitle={option.description}
-          leading={option.icon && <IconTile icon={option.icon} />}
-          trailing={<CheckMark isChecked={isSelected} />}
-        />
-      </Touchable>
+      <OptionRow
+        key={String(option.value)}
+        title={option.label}
+        subtitle={option.description}
+        leading={option.icon && <IconTile icon={option.icon} />}
+        isChecked={option.value === value}
+        onPress={selectOption}
+      />
     );
   }
 

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -20,7 +21,7 @@ class BookingViewSet(BusinessViewSet[QuoteRequest]):
     allowed_roles = frozenset({Role.BOOKER})
     search_fields = ["number", "end_client", "event__title", "venue"]
 
-    def filter_queryset(self, queryset: QuerySet[QuoteRequest]) -> QuerySet[QuoteRequest]:
+    def filter_queryset(self, queryset: QuerySet[QuoteRequest, Any]) -> QuerySet[QuoteRequest, Any]:
         return super().filter_queryset(queryset.filter(booker=self.user))
 
     @extend_schema(operation_id="listBookings", responses=BookingSummarySerializer(many=True))

@@ -49,7 +49,7 @@ class CourseChoiceSerializer(serializers.Serializer[Any]):
 
 
 class QuestionnaireSerializer(BusinessModelSerializer[QuoteRequest]):
-    package_id = BusinessRelatedField(
+    package_id = BusinessRelatedField[Package](
         source="package",
         queryset=Package.objects.all(),
         error_messages={"null": gettext_lazy("Choose a package"), "does_not_exist": PACKAGE_UNAVAILABLE_MESSAGE},

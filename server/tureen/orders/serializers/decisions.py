@@ -15,7 +15,7 @@ class RequestReceiptSerializer(serializers.ModelSerializer[QuoteRequest]):
 
 
 class ApprovalSerializer(serializers.Serializer[Any]):
-    client_id = BusinessRelatedField(
+    client_id = BusinessRelatedField[Client](
         source="client",
         queryset=Client.objects.all(),
         required=False,
@@ -31,13 +31,3 @@ class ApprovalResultSerializer(serializers.Serializer[Event]):
 
 class DeclineSerializer(serializers.Serializer[Any]):
     reason = serializers.CharField(max_length=1000)
-
-
-class ClientSearchSerializer(serializers.Serializer[Any]):
-    search = serializers.CharField(max_length=200, default="", allow_blank=True)
-
-
-class ClientMatchSerializer(serializers.ModelSerializer[Client]):
-    class Meta:
-        model = Client
-        fields = ["id", "name", "contact_name", "email"]

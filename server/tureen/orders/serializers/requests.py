@@ -8,9 +8,9 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessModelSerializer
 from tureen.accounts.models import User
 from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.crm.models import Client
 from tureen.library.allergens import ALLERGEN_CODES
 from tureen.orders.models import QuoteRequest
-from tureen.orders.serializers.decisions import ClientMatchSerializer
 from tureen.profit.serializers import ProfitAndLossSerializer
 
 
@@ -20,6 +20,12 @@ class RequestBookerSerializer(serializers.ModelSerializer[User]):
         fields = ["name", "company"]
 
 
+class SuggestedClientSerializer(serializers.ModelSerializer[Client]):
+    class Meta:
+        model = Client
+        fields = ["id", "name", "email"]
+
+
 class SameDayEventSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     title = serializers.CharField()
@@ -27,7 +33,7 @@ class SameDayEventSerializer(serializers.Serializer[Any]):
 
 class AllergenMatchSerializer(serializers.Serializer[Any]):
     allergen = serializers.ChoiceField(ALLERGEN_CODES)
-    dish_names = serializers.ListField(child=serializers.CharField())
+    dish_count = serializers.IntegerField()
 
 
 class RequestedDishSerializer(serializers.Serializer[Any]):
@@ -99,10 +105,10 @@ class QuoteRequestDetailSerializer(QuoteRequestSummarySerializer):
             "suggested_client",
         ]
 
-    @extend_schema_field(ClientMatchSerializer(allow_null=True))
+    @extend_schema_field(SuggestedClientSerializer(allow_null=True))
     def get_suggested_client(self, quote_request: QuoteRequest) -> Any:
         client = self.context["suggested_client"]
-        return client and ClientMatchSerializer(client).data
+        return client and SuggestedClientSerializer(client).data
 
 
 class RequestOverviewSerializer(serializers.Serializer[Any]):

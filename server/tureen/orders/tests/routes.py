@@ -15,7 +15,6 @@ ROUTES = {
     "declineRequest": Route(MANAGEMENT_ROLES, 422, create_request),
     "getRequestOverview": Route(MANAGEMENT_ROLES, 200),
     "getSetupProgress": Route(MANAGEMENT_ROLES, 200),
-    "listClientMatches": Route(MANAGEMENT_ROLES, 200),
     "listPackageOffers": Route(AUTHOR_ROLES, 200),
     "previewAnswers": Route(AUTHOR_ROLES, 422),
     "previewRequestTotal": Route(AUTHOR_ROLES, 422),

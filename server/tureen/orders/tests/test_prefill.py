@@ -66,7 +66,11 @@ def test_book_again_keeps_a_bespoke_dish_for_the_owner(owner_api, event):
 
 
 def test_book_again_by_the_owner_keeps_the_booker(owner_api, booker, event, create_request):
-    assert create_request(owner_api, sourceEventId=event.id).booker == booker
+    assert create_request(owner_api, sourceEventId=event.id, contactEmail=booker.email).booker == booker
+
+
+def test_book_again_for_another_contact_has_no_booker(owner_api, event, create_request):
+    assert create_request(owner_api, sourceEventId=event.id, contactEmail="ciara@corrib.example").booker is None
 
 
 def test_edit_starts_from_the_bespoke_price_and_dishes(owner_api, create_request, recipes):

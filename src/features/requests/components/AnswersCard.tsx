@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { QuoteRequestDetail } from '@/api';
 import { Card, Column, Divider, IconButton, Row, Text } from '@/components';
+import { buildEmailUrl, buildPhoneUrl } from '@/device/contactUrls';
 import { useDeviceServices } from '@/device/DeviceServices';
-import { joinDetails } from '@/i18n';
+import { isolateLeftToRight, joinDetails } from '@/i18n';
 
 import { OrderDetails } from './OrderDetails';
 
@@ -13,23 +14,23 @@ export function AnswersCard({ request }: { request: QuoteRequestDetail }) {
   const { t } = useTranslation();
   const { openUrl } = useDeviceServices();
   const { booker, contactName, contactEmail, contactPhone } = request;
-  const contact = booker
-    ? t('requests.detail.booker', { name: joinDetails(booker.name, booker.company) })
-    : joinDetails(contactName, contactEmail);
+  const contactLines = booker
+    ? [t('requests.detail.booker', { name: joinDetails(booker.name, booker.company) })]
+    : [contactName, contactEmail, contactPhone && isolateLeftToRight(contactPhone)].filter(Boolean);
   const dishLabels = request.review.dishes.map(({ name, portions, isMealChoice }) =>
     isMealChoice ? t('requests.detail.dishPortions', { name, portions }) : name,
   );
   return (
-    <Card>
+    <Card gap="sm">
       <Row gap="sm">
         <Column gap="xxs" fill>
           <Text variant="caption" color="textSecondary">
             {t('common.endClient')}
           </Text>
           <Text variant="heading2">{request.endClient}</Text>
-          {contact !== '' && (
+          {contactLines.length > 0 && (
             <Text variant="bodySmall" color="textSecondary" selectable>
-              {contact}
+              {contactLines.join('\n')}
             </Text>
           )}
         </Column>
@@ -38,7 +39,7 @@ export function AnswersCard({ request }: { request: QuoteRequestDetail }) {
             icon={Phone}
             label={t('common.phone')}
             variant="secondary"
-            onPress={() => openUrl(`tel:${contactPhone.replace(/[^+\d]/g, '')}`)}
+            onPress={() => openUrl(buildPhoneUrl(contactPhone))}
           />
         )}
         {contactEmail !== '' && (
@@ -46,7 +47,7 @@ export function AnswersCard({ request }: { request: QuoteRequestDetail }) {
             icon={Mail}
             label={t('common.email')}
             variant="secondary"
-            onPress={() => openUrl(`mailto:${contactEmail.split('@').map(encodeURIComponent).join('@')}`)}
+            onPress={() => openUrl(buildEmailUrl(contactEmail))}
           />
         )}
       </Row>

@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ClientMatch, type QuoteRequestDetail, useApproveRequestMutation } from '@/api';
+import { type QuoteRequestDetail, type SuggestedClient, useApproveRequestMutation } from '@/api';
 import {
   Avatar,
   Button,
@@ -11,6 +11,7 @@ import {
   FieldFrame,
   FormSheet,
   IconTile,
+  OptionRow,
   useApiForm,
   useFormValue,
   useOverlays,
@@ -19,7 +20,6 @@ import { joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 import { ClientSearchSheet } from './ClientSearchSheet';
-import { OptionRow } from './OptionRow';
 
 export function ApprovalSheet({ request, onClose }: { request: QuoteRequestDetail; onClose: () => void }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function ApprovalSheet({ request, onClose }: { request: QuoteRequestDetai
   });
   const clientId = useFormValue(form, (values) => values.clientId);
 
-  function selectClient(client: ClientMatch): void {
+  function selectClient(client: SuggestedClient): void {
     setExistingClient(client);
     form.setFieldValue('clientId', client.id);
     setIsSearching(false);

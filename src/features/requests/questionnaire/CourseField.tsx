@@ -3,11 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DishOffer, PrefilledCourse } from '@/api';
-import { Button, Column, ListCard, ListRow, SectionHeader, Text, useField, useFormatAllergens } from '@/components';
+import {
+  Button,
+  Column,
+  ListCard,
+  ListRow,
+  OptionRow,
+  SectionHeader,
+  Text,
+  useField,
+  useFormatAllergens,
+} from '@/components';
 import { RecipePickerSheet } from '@/features/library';
 import { joinDetails } from '@/i18n';
-
-import { OptionRow } from '../components/OptionRow';
 
 /** `isBespoke` lets an owner remove any dish and add any recipe. */
 export function CourseField({ isBespoke }: { isBespoke: boolean }) {

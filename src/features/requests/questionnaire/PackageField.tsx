@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OfferedPackage, PackageOffer } from '@/api';
-import { FieldFrame, ListCard, ListRow, Row, StatusBadge, Text, useField } from '@/components';
+import { FieldFrame, ListCard, ListRow, OptionRow, Row, StatusBadge, Text, useField } from '@/components';
 import { PackageTile } from '@/features/library';
 import { joinDetails, useLocale } from '@/i18n';
 import { size } from '@/theme';
-
-import { OptionRow } from '../components/OptionRow';
 
 type PackageFieldProps = {
   offers: PackageOffer[];

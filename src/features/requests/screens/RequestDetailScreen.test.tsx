@@ -1,4 +1,5 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildClient } from '@dev/fakeApi/routes/crm';
 import { buildQuoteRequest, buildRequestReview } from '@dev/fakeApi/routes/requests';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -10,7 +11,8 @@ const suggestedClient = { id: 'client-1', name: 'Corrib Architects', contactName
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderDetail(overrides) {
-  const fakeApi = createFakeApi({ quoteRequests: [buildQuoteRequest(overrides)] });
+  const clients = [buildClient({ id: 'client-2', name: 'Halden Labs' })];
+  const fakeApi = createFakeApi({ quoteRequests: [buildQuoteRequest(overrides)], clients });
   return renderScreen(RequestDetailScreen, { params: { requestId: 'request-1' }, fakeApi });
 }
 
@@ -20,10 +22,10 @@ async function submitApproval(fakeApi) {
   return fakeApi.getCalls(APPROVE_ROUTE)[0].body;
 }
 
-it('names the dishes that match the dietary note', async () => {
-  const review = buildRequestReview({ allergenMatches: [{ allergen: 'milk', dishNames: ['Panna cotta'] }] });
+it('counts the dishes that match the dietary note', async () => {
+  const review = buildRequestReview({ allergenMatches: [{ allergen: 'milk', dishCount: 4 }] });
   await renderDetail({ dietary: 'No dairy', review });
-  expect(await screen.findByText('Milk in Panna cotta')).toBeOnTheScreen();
+  expect(await screen.findByText('Milk in 4 dishes')).toBeOnTheScreen();
 });
 
 it('omits the estimates when the package has no completed event', async () => {

@@ -13,7 +13,7 @@ it.each([
   ['38% after food', { hasCostHistory: false }],
   ['Cost incomplete', { isCostIncomplete: true }],
   ['Same day as Awards dinner', { sameDayEvents: [{ id: 'event-1', title: 'Awards dinner' }] }],
-  ['Allergy on this menu: Peanuts', { allergenMatches: [{ allergen: 'peanut', dishNames: ['Satay'] }] }],
+  ['Allergy on this menu: Peanuts', { allergenMatches: [{ allergen: 'peanut', dishCount: 1 }] }],
 ])('labels a pending request with "%s"', async (expectedText, review) => {
   await renderList({ quoteRequests: [buildQuoteRequest({ review: buildRequestReview(review) })] });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

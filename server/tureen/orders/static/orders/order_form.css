@@ -163,22 +163,7 @@ html {
 }
 
 .schedule {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: start;
-  gap: 12px 6px;
-}
-.schedule .field {
-  flex: 1 1 5.5rem;
-}
-.schedule .field:has([type='date']) {
-  flex-basis: 8.75rem;
-}
-.schedule .field:has([type='time']) {
-  flex-basis: 6.75rem;
-}
-.schedule .field input {
-  padding-inline: 10px;
+  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
 }
 .course-heading,
 .card .course-heading {

@@ -1,6 +1,8 @@
 import type { ComponentProps } from 'react';
 
-import { CheckMark, ListRow, Touchable } from '@/components';
+import { CheckMark } from '../display/CheckMark';
+import { ListRow } from '../display/ListRow';
+import { Touchable } from '../primitives/Touchable';
 
 type OptionRowProps = Pick<ComponentProps<typeof ListRow>, 'title' | 'subtitle' | 'leading' | 'children'> & {
   role?: 'radio' | 'checkbox';
