@@ -1,5 +1,6 @@
 """HTML to PDF, and PDF pages to images. The libraries load on first use, so processes without PDFs stay small."""
 
+import atexit
 import base64
 import io
 import threading
@@ -39,6 +40,10 @@ def load_stylesheet() -> tuple[Any, Any]:
         for weight in (400, 600, 700)
     )
     return CSS(string=font_faces + STYLESHEET_PATH.read_text(encoding="utf-8"), font_config=font_config), font_config
+
+
+# FontConfiguration deletes its temporary files in __del__, which fails once the interpreter has unloaded its module.
+atexit.register(load_stylesheet.cache_clear)
 
 
 def render_pdf(html: str, **options: Any) -> bytes:
