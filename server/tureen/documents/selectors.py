@@ -15,8 +15,10 @@ class Recipient:
 
 
 def filter_client_documents(documents: QuerySet[Document]) -> QuerySet[Document]:
-    """Keep the documents that a client or booker may read."""
-    return documents.filter(kind__in=Document.CLIENT_KINDS).exclude(status=Document.Status.DRAFT)
+    """Keep the documents that a client or booker may read: those whose email has, or may have, arrived."""
+    return documents.filter(kind__in=Document.CLIENT_KINDS).exclude(
+        status=Document.Status.DRAFT, may_have_been_sent=False
+    )
 
 
 def filter_readable_documents(documents: QuerySet[Document], user: User) -> QuerySet[Document]:

@@ -54,6 +54,11 @@ def test_drafts_and_team_documents_are_hidden(client, event, factory, kind):
     assert client.get(build_document_url(event, document)).status_code == 404
 
 
+def test_contract_that_may_have_been_sent_is_offered_for_signing(client, event, contract):
+    Document.objects.update(status="draft", sent_at=None, may_have_been_sent=True)
+    assert "Agree and sign" in get_page(client, event).text
+
+
 def test_link_opens_nothing_of_another_event(client, business, contract):
     other_event = EventFactory(business=business, client=contract.event.client)
     assert str(contract.id) not in get_page(client, other_event).text

@@ -11,7 +11,7 @@
         {% else %}
           {{ document.get_kind_display }} · {% blocktranslate with version=document.version %}Version {{ version }}{% endblocktranslate %}
         {% endif %}
-        <small>{{ document.signature.signed_at|default:document.sent_at|local_date:business }}</small>
+        <small>{{ document.signature.signed_at|default:document.sent_at|default:document.created_at|local_date:business }}</small>
       </span>
       {% if document.is_signed %}
         <span class="badge success">{% icon "signature" 13 %} {% translate "Signed" %}</span>

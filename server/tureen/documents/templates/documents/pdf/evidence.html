@@ -1,7 +1,7 @@
 {% extends "pdf/base.html" %}{% load i18n tureen %}
 {% block content %}
   <style>
-    .page-number { display: none; }
+    .footer-page { display: none; }
     .drawing { display: block; max-width: 260pt; max-height: 90pt; margin: 10pt 0; }
     .typed-name { margin: 10pt 0; font-family: 'Noto Serif', serif; font-size: 24pt; font-style: italic; }
     .evidence td:first-child { width: 27%; color: #475d56; }

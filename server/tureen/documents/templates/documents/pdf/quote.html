@@ -19,7 +19,7 @@
         <p class="label">{% translate "Caterer" %}</p>
         <strong>{{ business.name|isolate }}</strong>
         {% include "documents/pdf/address.html" with address=business %}
-        {% if business.tax_reg_no %}<strong>{{ business.registration_label|isolate }} {{ business.tax_reg_no|isolate }}</strong>{% endif %}
+        {% if business.tax_reg_no %}<strong>{% filter isolate %}{{ business.registration_label }} {{ business.tax_reg_no|isolate }}{% endfilter %}</strong>{% endif %}
       </td>
       <td>
         <p class="label">{% translate "Client" %}</p>
