@@ -8,10 +8,12 @@ from tureen.guests.models import Guest
 from tureen.workflows.rsvp.guest_list import import_guests
 
 # fmt: off
-# The lengths are coprime, so cycling through both lists repeats no name before the 272nd.
+# The lengths are coprime, so cycling through both lists repeats no name within an event.
 FIRST_NAMES = [
     "Ada", "Brian", "Clodagh", "Daniel", "Elif", "Fionn", "Grace", "Hugo", "Isla", "Jonas", "Keira", "Liam", "Mei",
-    "Niall", "Orla", "Rafael", "Sinéad",
+    "Niall", "Orla", "Rafael", "Sinéad", "Alan", "Amira", "Anna", "Arjun", "Beth", "Cian", "Dara", "Emma", "Femi",
+    "Gavin", "Hana", "Ivan", "Julia", "Kemi", "Lucy", "Mark", "Nora", "Oscar", "Paula", "Ruth", "Sam", "Tara", "Una",
+    "Victor", "Will", "Yara", "Zoe", "Áine",
 ]
 LAST_NAMES = [
     "Byrne", "Okafor", "Nowak", "Murphy", "Haddad", "Keane", "Silva", "Doyle", "Chen", "Quinn", "Larsen", "Healy",

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import unicodedata
 import zipfile
 import zlib
 from collections.abc import Callable, Iterable, Iterator, Sequence, Set
@@ -128,7 +129,10 @@ def read_sheets(content: bytes) -> list[list[TableRow]]:
 
 def format_cell(value: object) -> str:
     """Trim the lines of a cell, and keep its line breaks, which can separate the items of a list."""
-    return "" if value is None else "\n".join(filter(None, map(collapse_whitespace, str(value).splitlines())))
+    if value is None:
+        return ""
+    lines = unicodedata.normalize("NFC", str(value)).splitlines()
+    return "\n".join(filter(None, map(collapse_whitespace, lines)))
 
 
 def collect_rows(records: Iterable[Sequence[object]]) -> list[TableRow]:

@@ -35,6 +35,9 @@ def notify_new_allergy_matches(*events: Event, guest_ids: Collection[UUID] | Non
     A block that changes only some guests passes their `guest_ids`, so that the other guests are not read.
     """
     confirmed_ids = [event.id for event in events if event.status == Event.Status.CONFIRMED]
+    if not confirmed_ids:
+        yield
+        return
     # The rows are read again, because the caller's instances can hold unsaved or stale notes.
     stored_events = Event.objects.filter(id__in=confirmed_ids).select_related("business")
     previous_alerts = get_dietary_alerts_by_event(list(stored_events.all()), guest_ids=guest_ids)

@@ -50,5 +50,6 @@
     {% endif %}
     <p class="small muted">{% translate "Any dish may contain traces of other allergens, so please tell us about every allergy." %}</p>
   </div>
-  <div class="sticky-bar"><button class="button" type="submit">{% translate "Send my answer" %}</button></div>
+  {# Not in a sticky bar, so that nobody can send the form without passing the allergy field. #}
+  <button class="button" type="submit">{% translate "Send my answer" %}</button>
 </form>

@@ -31,7 +31,7 @@ export function DietaryNoteRow({ note }: { note: DietaryNote }) {
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(quotation, t('common.dishCount', { count: note.dishNames.length }))}
+      subtitle={quotation}
       leading={<MatrixMark kind="atRisk" />}
       trailing={note.allergens.map((allergen) => (
         <Row key={allergen} gap="xs" style={[styles.badge, { backgroundColor }]}>
@@ -42,7 +42,9 @@ export function DietaryNoteRow({ note }: { note: DietaryNote }) {
         </Row>
       ))}
     >
-      <Text variant="caption">{formatList(note.dishNames)}</Text>
+      <Text variant="caption">
+        {joinDetails(t('common.dishCount', { count: note.dishNames.length }), formatList(note.dishNames))}
+      </Text>
       {note.severity === 'own_meal' && (
         <Text variant="buttonSmall" color="danger">
           {t('guests.notes.ownMeal', { meal: note.mealName })}
