@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { QueryState } from '@/api';
+import { hasErrorCode, type QueryState } from '@/api';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { Divider } from '../display/Card';
@@ -61,6 +61,7 @@ export function QueryList<Item extends { id: string }>({
   const { t } = useTranslation();
   const { color } = useTheme();
   const items = getVisibleData(query);
+  const hasErrorNotice = query.error && !hasErrorCode(query.error, 'unreachable');
   const noMatchesState = { icon: Search, title: t('common.noMatches'), message: t('common.noMatchesFor', { search }) };
   return (
     <FlashList
@@ -76,7 +77,7 @@ export function QueryList<Item extends { id: string }>({
         )
       }
       ListHeaderComponent={
-        <Column style={Boolean(header || query.error) && styles.gapBelow}>
+        <Column style={Boolean(header || hasErrorNotice) && styles.gapBelow}>
           {header}
           {items && <RefreshErrorNotice error={query.error} onRetry={query.refetch} />}
         </Column>
