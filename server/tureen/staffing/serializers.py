@@ -3,6 +3,8 @@ from decimal import Decimal
 from typing import Any
 
 from django.core.validators import MaxValueValidator, MinValueValidator
+from django.utils.translation import gettext_lazy
+from django_stubs_ext import StrOrPromise
 from rest_framework import serializers
 
 from tureen.accounts.api import BusinessRelatedField
@@ -15,6 +17,7 @@ from tureen.staffing.models import Shift
 from tureen.staffing.selectors import get_shift_cost
 
 MAX_SHIFTS_PER_REQUEST = 50
+TIME_ERRORS: dict[str, StrOrPromise] = {"invalid": gettext_lazy("Choose a time.")}
 
 
 class EventReferenceSerializer(serializers.Serializer[Event]):
@@ -23,7 +26,7 @@ class EventReferenceSerializer(serializers.Serializer[Event]):
     id = serializers.UUIDField()
     title = serializers.CharField()
     status = serializers.ChoiceField(Event.Status.choices)
-    service_at = serializers.DateTimeField()
+    service_at = serializers.DateTimeField(error_messages=TIME_ERRORS)
     venue = serializers.CharField()
 
 
@@ -72,17 +75,21 @@ class RosterQuerySerializer(serializers.Serializer[Any]):
 
 
 class ShiftDetailsSerializer(serializers.Serializer[Any]):
-    user_id = BusinessRelatedField(
+    user_id = BusinessRelatedField[User](
         source="user", queryset=User.objects.filter(role__in=STAFF_ROLES), allow_null=True, required=False
     )
     duty = serializers.CharField(max_length=100, allow_blank=True, required=False)
-    date = serializers.DateField()
+    date = serializers.DateField(error_messages={"invalid": gettext_lazy("Choose a date.")})
     start_time = serializers.TimeField()
-    end_time = serializers.TimeField(help_text="A time before `startTime` is on the next day.")
+    end_time = serializers.TimeField(
+        error_messages=TIME_ERRORS, help_text="A time before `startTime` is on the next day."
+    )
     hourly_rate = MoneyField(min_value=ZERO, allow_null=True, required=False, help_text="Defaults to the user's rate.")
     allow_overlap = serializers.BooleanField(required=False, help_text="Confirms a `shift_overlap` refusal.")
 
 
 class ShiftCreationSerializer(ShiftDetailsSerializer):
-    event_id = BusinessRelatedField(source="event", queryset=Event.objects.all())
+    event_id = BusinessRelatedField[Event](
+        source="event", queryset=Event.objects.all(), error_messages={"null": gettext_lazy("Choose an event.")}
+    )
     count = serializers.IntegerField(min_value=1, max_value=MAX_SHIFTS_PER_REQUEST, default=1)

@@ -1,10 +1,11 @@
 import { type Account, api, type EventBriefing, prefetchFirstPage } from '@/api';
 import { buildEventListPrefetches } from '@/features/events';
+import { DIETARY_NOTE_PAGE_SIZE } from '@/features/guests';
 import { addDays } from '@/i18n';
 import { PREFETCH_OPTIONS, storeDetails } from '@/offline/prefetch';
 import type { AppThunk } from '@/state/store';
 
-const { getEvent, getLibrarySummary, listEventBriefings, listScaledRecipes } = api.endpoints;
+const { getAllergenMatrix, getEvent, getLibrarySummary, listEventBriefings, listScaledRecipes } = api.endpoints;
 
 function prefetchManagementTabs(briefings: EventBriefing[], today: string): AppThunk<void> {
   return (dispatch) => {
@@ -16,6 +17,16 @@ function prefetchManagementTabs(briefings: EventBriefing[], today: string): AppT
     dispatch(prefetchFirstPage('listIngredients', {}));
     dispatch(prefetchFirstPage('listRecipes', {}));
     dispatch(prefetchFirstPage('listPackages', { isArchived: false }));
+  };
+}
+
+/** A briefing holds only the first dietary notes of a large event. */
+function prefetchRemainingNotes({ event: { id }, alerts, noteCount }: EventBriefing): AppThunk<void> {
+  return (dispatch) => {
+    if (noteCount > alerts.length) {
+      dispatch(getAllergenMatrix.initiate({ id }, PREFETCH_OPTIONS));
+      dispatch(prefetchFirstPage('listDietaryNotes', { id, pageSize: DIETARY_NOTE_PAGE_SIZE }));
+    }
   };
 }
 
@@ -32,6 +43,7 @@ export function prefetchWeek(role: Account['role'], today: string): AppThunk<Pro
     }
     dispatch(storeDetails('getEventBriefing', briefings.data, ({ event }) => event.id));
     dispatch(storeDetails('getScaledRecipe', recipes.data, ({ taskId }) => taskId));
+    briefings.data.forEach((briefing) => dispatch(prefetchRemainingNotes(briefing)));
     if (role !== 'crew') {
       dispatch(prefetchManagementTabs(briefings.data, today));
     }

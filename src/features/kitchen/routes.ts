@@ -1,6 +1,7 @@
 import type { FeatureScreens, ScreenMap } from '@/navigation';
 
 import { CrewEventScreen } from './screens/CrewEventScreen';
+import { EventAllergensScreen } from './screens/EventAllergensScreen';
 import { KitchenScreen } from './screens/KitchenScreen';
 import { PrepTaskScreen } from './screens/PrepTaskScreen';
 import { RunSheetScreen } from './screens/RunSheetScreen';
@@ -13,7 +14,11 @@ export type KitchenRoutes = {
   EventAllergens: { eventId: string };
 };
 
-const staffScreens: ScreenMap = { PrepTaskDetail: PrepTaskScreen, CrewEvent: CrewEventScreen };
+const staffScreens: ScreenMap = {
+  PrepTaskDetail: PrepTaskScreen,
+  CrewEvent: CrewEventScreen,
+  EventAllergens: EventAllergensScreen,
+};
 
 export const kitchenScreens: FeatureScreens = {
   management: { ...staffScreens, RunSheet: RunSheetScreen },

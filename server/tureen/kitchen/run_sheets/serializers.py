@@ -14,7 +14,7 @@ class RunSheetItemSerializer(BusinessModelSerializer[RunSheetItem]):
 
 
 class NewRunSheetItemSerializer(RunSheetItemSerializer):
-    event_id = BusinessRelatedField(source="event", queryset=Event.objects.all())
+    event_id = BusinessRelatedField[Event](source="event", queryset=Event.objects.all())
 
     class Meta(RunSheetItemSerializer.Meta):
         fields = [*RunSheetItemSerializer.Meta.fields, "event_id"]

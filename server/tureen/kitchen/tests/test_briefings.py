@@ -1,10 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from tests.support.pdf_text import extract_pdf_text
+from tests.support.queries import count_queries
 from tureen.documents.tests.factories import DocumentFactory
 from tureen.documents.types import DOCUMENT_TYPES
 from tureen.events.models import Event
@@ -83,14 +82,11 @@ def test_later_event_is_listed_once_its_prep_is_in_the_week(business, event, cre
 
 
 @pytest.mark.parametrize("url", ["/api/v1/events/briefings", "/api/v1/prep-tasks/recipes"])
-def test_week_query_count_does_not_grow(business, satay_lunch, crew_api, url, django_assert_num_queries):
-    with CaptureQueriesContext(connection) as queries:
-        crew_api.get(url)
-    query_count = len(queries)
+def test_week_query_count_does_not_grow(business, satay_lunch, crew_api, url):
+    query_count = count_queries(lambda: crew_api.get(url))
     for item in RunSheetItemFactory.create_batch(3, business=business):
         create_prep_task(item.event)
-    with django_assert_num_queries(query_count):
-        crew_api.get(url)
+    assert count_queries(lambda: crew_api.get(url)) == query_count
 
 
 def test_run_sheet_moves_with_the_service_time(event, owner_api):

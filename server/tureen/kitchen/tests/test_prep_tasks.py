@@ -1,9 +1,8 @@
 from datetime import UTC, datetime
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
+from tests.support.queries import count_queries
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
 from tureen.guests.tests.factories import GuestFactory
@@ -55,15 +54,12 @@ def test_one_rsvp_does_not_shrink_the_mains(business, crew_api):
     assert sum(task["dish"]["portions"] for task in crew_api.get(URL).json()) == 140
 
 
-def test_list_query_count_does_not_grow(business, event, crew_api, django_assert_num_queries):
+def test_list_query_count_does_not_grow(business, event, crew_api):
     create_prep_task(event)
-    with CaptureQueriesContext(connection) as queries:
-        crew_api.get(URL)
-    query_count = len(queries)
+    query_count = count_queries(lambda: crew_api.get(URL))
     for day in (13, 15, 16):
         create_prep_task(create_january_event(business, day))
-    with django_assert_num_queries(query_count):
-        crew_api.get(URL)
+    assert count_queries(lambda: crew_api.get(URL)) == query_count
 
 
 def test_last_tick_wins(event, crew_api, owner_api):

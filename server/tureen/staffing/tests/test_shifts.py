@@ -2,12 +2,11 @@ from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from tests.support.clients import create_api_client
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import run_queued_jobs
+from tests.support.queries import count_queries
 from tureen.accounts.models import Business, Role
 from tureen.accounts.tests.factories import UserFactory
 from tureen.events.tests.factories import EventFactory
@@ -141,14 +140,11 @@ def test_roster_covers_seven_days(owner_api, event, start_date, expected_count):
 
 
 @pytest.mark.parametrize("path", ["shifts", "shifts/roster", "events/{id}/roster"])
-def test_query_count_does_not_grow(owner_api, crew, event, path, django_assert_num_queries):
+def test_query_count_does_not_grow(owner_api, crew, event, path):
     url = f"/api/v1/{path.format(id=event.id)}"
-    with CaptureQueriesContext(connection) as queries:
-        owner_api.get(url)
-    query_count = len(queries)
+    query_count = count_queries(lambda: owner_api.get(url))
     ShiftFactory.create_batch(3, event=event, user=crew)
-    with django_assert_num_queries(query_count):
-        owner_api.get(url)
+    assert count_queries(lambda: owner_api.get(url)) == query_count
 
 
 def test_cancellation_keeps_only_started_shifts(event):

@@ -8,7 +8,7 @@ import { Icon, Row, Text, Touchable } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { radius, size, spacing, typeScale, useTheme } from '@/theme';
 
-type PlanDay = { date: string; dueCount: number; hasAdvanceNotice: boolean };
+type PlanDay = { date: string; isLoaded: boolean; dueCount: number; hasAdvanceNotice: boolean };
 type DayStripProps = { days: PlanDay[]; selectedDate: string; onSelect: (date: string) => void };
 
 function DayTab({ day, isSelected, onPress }: { day: PlanDay; isSelected: boolean; onPress: () => void }) {
@@ -21,7 +21,10 @@ function DayTab({ day, isSelected, onPress }: { day: PlanDay; isSelected: boolea
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={joinDetails(formatDate(day.date, 'long'), t('kitchen.taskCount', { count: day.dueCount }))}
+      aria-label={joinDetails(
+        formatDate(day.date, 'long'),
+        day.isLoaded && t('kitchen.taskCount', { count: day.dueCount }),
+      )}
       onPress={onPress}
       style={[styles.day, { backgroundColor: isSelected ? headerButton : headerControl }]}
     >
@@ -32,7 +35,7 @@ function DayTab({ day, isSelected, onPress }: { day: PlanDay; isSelected: boolea
         {formatNumber(day.date.slice(-2))}
       </Text>
       <Row gap="xs" style={styles.count}>
-        <Icon icon={day.dueCount > 0 ? ListChecks : idleIcon} color={color} size="badge" />
+        {day.isLoaded && <Icon icon={day.dueCount > 0 ? ListChecks : idleIcon} color={color} size="badge" />}
         {day.dueCount > 0 && (
           <Text variant="caption" color={color}>
             {formatNumber(day.dueCount)}

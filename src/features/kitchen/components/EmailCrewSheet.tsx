@@ -19,7 +19,9 @@ export function EmailCrewSheet({ onClose }: { onClose: () => void }) {
   const [emailPrepSheet] = useEmailPrepSheetMutation();
   const query = useActiveStaff();
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
-  const crewIds = (query.currentData ?? []).filter(({ role }) => role === 'crew').map(({ id }) => id);
+  const crewIds = (query.currentData ?? [])
+    .filter(({ role, status }) => role === 'crew' && status === 'active')
+    .map(({ id }) => id);
   const userIds = chosenIds ?? (crewIds.length <= MAX_RECIPIENTS ? crewIds : []);
 
   async function sendEmails(): Promise<void> {

@@ -67,11 +67,15 @@ export const PrepTaskRow = memo(function PrepTaskRow({ task, date, groupedBy, is
       <TaskCheckbox label={task.dish.name} tick={tick} />
       <Touchable onPress={() => navigation.navigate('PrepTaskDetail', { taskId: task.id })} style={styles.content}>
         <Column gap="xxs" fill>
-          <Row gap="xs" wrap style={styles.titleLine}>
-            <Text variant="title" color={isFinished ? 'textTertiary' : undefined} style={isFinished && styles.struck}>
+          <Row gap="xs" wrap>
+            <Text
+              variant="title"
+              color={isFinished ? 'textTertiary' : undefined}
+              style={[styles.title, isFinished && styles.struck]}
+            >
               {task.dish.name}
             </Text>
-            {isNext && <Badge tone="accent" label={t('kitchen.next')} />}
+            {isNext && !isPastDue && <Badge tone="accent" label={t('kitchen.next')} />}
             <TaskBadges task={task} tick={tick} isPastDue={isPastDue} />
           </Row>
           {groupedBy === 'station' ? <EventDetails task={task} date={date} /> : <StationDetails task={task} />}
@@ -96,7 +100,7 @@ export const PrepTaskRow = memo(function PrepTaskRow({ task, date, groupedBy, is
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
-  titleLine: { columnGap: spacing.sm },
+  title: { marginEnd: spacing.xxs },
   struck: { textDecorationLine: 'line-through' },
   stationIcon: { paddingTop: spacing.xxs },
   timing: { maxWidth: '35%' },

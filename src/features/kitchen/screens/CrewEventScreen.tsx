@@ -17,17 +17,18 @@ import { useSharePdf } from '../hooks/useSharePdf';
 function DietarySection({ briefing: { alerts, event, noteCount } }: { briefing: EventBriefing }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openMatrix = () => navigation.navigate('EventAllergens', { eventId: event.id });
   return (
     <>
-      <SectionHeader title={t('kitchen.dietaryAlerts')} detail={noteCount === 0 ? t('kitchen.noNotes') : undefined} />
+      <SectionHeader
+        title={t('kitchen.dietaryAlerts')}
+        action={<Button variant="plain" label={t('kitchen.allergenMatrix')} onPress={openMatrix} />}
+      />
+      {noteCount === 0 && <Text color="textSecondary">{t('kitchen.noNotes')}</Text>}
       <DietaryAlertCard alerts={alerts.filter(isMatch)} />
       <DietaryAlertCard alerts={alerts.filter((alert) => !isMatch(alert))} />
       {noteCount > alerts.length && (
-        <Button
-          variant="secondary"
-          label={t('kitchen.allNotes', { notes: noteCount })}
-          onPress={() => navigation.navigate('EventAllergens', { eventId: event.id })}
-        />
+        <Button variant="secondary" label={t('kitchen.allNotes', { notes: noteCount })} onPress={openMatrix} />
       )}
     </>
   );

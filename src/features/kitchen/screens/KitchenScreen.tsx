@@ -57,10 +57,11 @@ export function KitchenScreen() {
   const [chosenDate, setChosenDate] = useState(today);
   const date = chosenDate < today ? today : chosenDate;
   const { tasks, dueTasks } = getDayPlan(date);
+  const isLoaded = query.currentData !== undefined;
   const days = Array.from({ length: PLAN_DAY_COUNT }, (_, index) => {
     const plan = getDayPlan(addDays(today, index));
     const dueCount = plan.dueTasks.length;
-    return { date: addDays(today, index), dueCount, hasAdvanceNotice: plan.tasks.length > dueCount };
+    return { date: addDays(today, index), isLoaded, dueCount, hasAdvanceNotice: plan.tasks.length > dueCount };
   });
 
   function buildStationSection(station: Station): ListSection {

@@ -2,20 +2,22 @@
 {% load i18n tureen %}
 {% block sheet %}
 {% for start_date, recipes in days %}
-<h2>{{ start_date|weekday_date:business }}</h2>
 <table class="rows">
+  <col class="tick-column"><col style="width: 52pt"><col><col style="width: 96pt"><col class="narrow-column">
   <thead>
+    {# The day is in the table's header, which repeats on every page. #}
+    <tr><td colspan="5" class="day panel-title">{{ start_date|weekday_date:business }}</td></tr>
     <tr>
-      <th class="tick-column"></th>
-      <th style="width: 46pt">{% translate "Start" context "time" %}</th>
+      <th></th>
+      <th>{% translate "Start" context "time" %}</th>
       <th>{% translate "Dish" %}</th>
-      <th style="width: 90pt">{% translate "Allergens" %}</th>
-      <th class="end narrow-column">{% translate "Portions" %}</th>
+      <th>{% translate "Allergens" %}</th>
+      <th class="end">{% translate "Portions" %}</th>
     </tr>
   </thead>
   {% regroup recipes by planned.task.get_station_display as stations %}
   {% for station, station_recipes in stations %}
-  <tr style="break-after: avoid"><td colspan="5" class="label" style="background: #f3f8f8; padding: 3pt">{{ station }}</td></tr>
+  <tr class="station"><td colspan="5" class="label">{{ station }}</td></tr>
   {% for recipe in station_recipes %}
   {% include "kitchen/parts/prep_task.html" with task=recipe.planned.task dish=recipe.planned.dish %}
   {% endfor %}
