@@ -18,6 +18,7 @@ from tureen.media.serializers import MediaFileSerializer
 
 MAX_LINE_COUNT = 200
 MAX_LINE_QUANTITY = Decimal(100_000)
+NO_YIELD_MESSAGE = gettext_lazy("Enter how many portions this makes.")
 LINE_LIST_OPTIONS: dict[str, Any] = {
     "many": True,
     "max_length": MAX_LINE_COUNT,
@@ -41,6 +42,7 @@ class RecipeCostInputSerializer(BusinessModelSerializer[Recipe]):
     class Meta:
         model = Recipe
         fields = ["yield_portions", "sell_price", "lines"]
+        extra_kwargs = {"yield_portions": {"error_messages": {"null": NO_YIELD_MESSAGE, "min_value": NO_YIELD_MESSAGE}}}
 
     def validate_lines(self, lines: list[dict[str, Any]]) -> list[IngredientLine]:
         ingredients = resolve_item_ids(

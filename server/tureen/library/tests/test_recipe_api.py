@@ -74,6 +74,12 @@ def test_invalid_quantity_is_refused_at_its_line(owner_api, flour, qty):
     assert response.json()["fieldErrors"][0]["field"] == "lines[1].qty"
 
 
+@pytest.mark.parametrize("yield_portions", [None, 0])
+def test_missing_yield_is_refused(owner_api, yield_portions):
+    response = owner_api.post(URL, build_body(yieldPortions=yield_portions))
+    assert response.json()["message"] == "Enter how many portions this makes."
+
+
 def test_ingredient_of_another_business_is_refused(owner_api, other_business):
     assert owner_api.post(URL, build_body(build_line(IngredientFactory(business=other_business)))).status_code == 422
 
@@ -111,3 +117,7 @@ def test_listing_fifty_recipes_takes_a_constant_query_count(owner_api, business,
         RecipeLineFactory(recipe=recipe, ingredient=flour)
     with django_assert_max_num_queries(3):
         assert [row["costPerPortion"] for row in owner_api.get(URL).json()["results"]] == ["0.10"] * 50
+
+
+def test_preview_of_a_recipe_without_lines_costs_nothing(owner_api):
+    assert owner_api.post(f"{URL}/cost-preview", build_body(sellPrice="0")).json()["costPerPortion"] == "0.00"

@@ -25,7 +25,7 @@ export function RecipeFields({ form, recipe }: { form: RecipeForm; recipe?: Reci
           {(field) => <field.IntegerField label={t('library.yield')} suffix={t('library.portions')} fill />}
         </form.AppField>
         <form.AppField name="sellPrice">
-          {(field) => <field.MoneyField label={t('library.sellPrice')} suffix={t('library.perPortion')} fill />}
+          {(field) => <field.MoneyField label={t('library.sellPrice')} fill />}
         </form.AppField>
       </Row>
       <RecipeLinesCard form={form} costedLines={cost?.lines ?? []} />
