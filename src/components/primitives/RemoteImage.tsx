@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import { useMemo } from 'react';
 
 import { API_PATH } from '@/api/baseQuery';
 import { useAppSelector, useServerUrl } from '@/state/hooks';
@@ -8,9 +9,13 @@ export function RemoteImage({ url, ...props }: Omit<ImageProps, 'source'> & { ur
   const apiUrl = useServerUrl() + API_PATH;
   const accessToken = useAppSelector((state) => state.session.tokens?.accessToken);
   const apiPath = url.startsWith('/') ? url : url.split(API_PATH)[1];
+  // A new source object with headers can start a new download.
+  const apiSource = useMemo(
+    () => ({ uri: apiUrl + apiPath, headers: { Authorization: `Bearer ${accessToken}` } }),
+    [apiUrl, apiPath, accessToken],
+  );
   if (!apiPath) {
     return <Image transition={150} {...props} source={{ uri: url }} />;
   }
-  const source = { uri: apiUrl + apiPath, headers: { Authorization: `Bearer ${accessToken}` } };
-  return <Image transition={150} cachePolicy="memory" {...props} source={source} />;
+  return <Image cachePolicy="memory" {...props} source={apiSource} />;
 }

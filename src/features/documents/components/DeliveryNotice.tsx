@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { DocumentDetail } from '@/api';
 import { Notice } from '@/components';
-import { joinDetails } from '@/i18n';
+import { joinDetails, useLocale } from '@/i18n';
 
 import { useDescribeStatus } from '../hooks/useDescribeStatus';
 import { type DisplayStatus, useDisplayStatus } from '../hooks/useDisplayStatus';
@@ -12,21 +12,23 @@ import { displayStatusAppearances } from './DocumentStatusBadge';
 /** Reports the latest send. Renders nothing for a draft that nobody has tried to send. */
 export function DeliveryNotice({ document }: { document: DocumentDetail }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useLocale();
   const describeStatus = useDescribeStatus();
   const status = useDisplayStatus(document);
   if (status === 'draft') {
     return null;
   }
-  const deliveryDetails: Partial<Record<DisplayStatus, string>> = {
+  const detailsByStatus: Partial<Record<DisplayStatus, string>> = {
     queued: t('documents.delivery.queued'),
     sending: '',
+    viewed: document.viewedAt ? formatDateTime(document.viewedAt, 'medium') : '',
     failed: document.deliveryError,
     unknown: document.deliveryError,
   };
   const { labelKey, ...appearance } = displayStatusAppearances[status];
   return (
     <View role="status" aria-live="polite">
-      <Notice {...appearance} message={joinDetails(t(labelKey), deliveryDetails[status] ?? describeStatus(document))} />
+      <Notice {...appearance} message={joinDetails(t(labelKey), detailsByStatus[status] ?? describeStatus(document))} />
     </View>
   );
 }
