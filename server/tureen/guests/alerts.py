@@ -1,7 +1,7 @@
 """Matches dietary notes against the allergens of dishes. Nothing is stored, so a result is never stale."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
@@ -97,13 +97,9 @@ def match_event_notes(
     return [alert for severity in Severity for alert in alerts if alert.severity is severity]
 
 
-def load_guest_notes(
-    events: Sequence[Event], guest_ids: Collection[UUID] | None = None
-) -> defaultdict[UUID, list[GuestNote]]:
+def load_guest_notes(events: Sequence[Event]) -> defaultdict[UUID, list[GuestNote]]:
     """Return the notes by event ID. A guest who has not answered may still come, so only a refusal excludes one."""
     guests = Guest.objects.filter(event__in=events).exclude(dietary="").exclude(rsvp=Guest.Rsvp.NO)
-    if guest_ids is not None:
-        guests = guests.filter(id__in=guest_ids)
     notes_by_event_id = defaultdict(list)
     for event_id, *values in guests.order_by("sort_key").values_list("event_id", *GuestNote._fields):
         notes_by_event_id[event_id].append(GuestNote(*values))
@@ -122,11 +118,9 @@ def load_event_dishes(events: Sequence[Event]) -> defaultdict[UUID, list[DishAll
     return dishes_by_event_id
 
 
-def get_dietary_alerts_by_event(
-    events: Sequence[Event], *, guest_ids: Collection[UUID] | None = None
-) -> dict[UUID, list[DietaryAlert]]:
-    """Return an alert for every note, matched or not, by event ID. `guest_ids` limits the guests that are read."""
-    notes, dishes = load_guest_notes(events, guest_ids), load_event_dishes(events)
+def get_dietary_alerts_by_event(events: Sequence[Event]) -> dict[UUID, list[DietaryAlert]]:
+    """Return an alert for every note, matched or not, by event ID."""
+    notes, dishes = load_guest_notes(events), load_event_dishes(events)
     return {event.id: match_event_notes(event.dietary_notes, notes[event.id], dishes[event.id]) for event in events}
 
 

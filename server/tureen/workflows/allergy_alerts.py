@@ -1,6 +1,6 @@
 """Notifies owners, managers and crew when a write creates an allergy match on a confirmed event."""
 
-from collections.abc import Collection, Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from functools import partial
 from typing import NamedTuple
@@ -11,7 +11,15 @@ from django.utils.translation import gettext as _
 from tureen.accounts.selectors import list_management_users
 from tureen.core.formats import format_date_time, format_list, format_number
 from tureen.events.models import Event
-from tureen.guests.alerts import DietaryAlert, Severity, get_dietary_alerts_by_event
+from tureen.guests.alerts import (
+    DietaryAlert,
+    GuestNote,
+    Severity,
+    get_dietary_alerts_by_event,
+    load_event_dishes,
+    match_event_notes,
+)
+from tureen.guests.models import Guest
 from tureen.library.allergens import get_allergen_labels
 from tureen.mail.content import EmailContent
 from tureen.notifications.models import Notification
@@ -29,23 +37,38 @@ class MatchKey(NamedTuple):
 
 
 @contextmanager
-def notify_new_allergy_matches(*events: Event, guest_ids: Collection[UUID] | None = None) -> Iterator[None]:
-    """Compare the matches of the confirmed `events` before and after the block. Use it inside the write's transaction.
-
-    A block that changes only some guests passes their `guest_ids`, so that the other guests are not read.
-    """
+def notify_new_allergy_matches(*events: Event) -> Iterator[None]:
+    """Compare the matches of the confirmed `events` before and after the block, inside the write's transaction."""
     confirmed_ids = [event.id for event in events if event.status == Event.Status.CONFIRMED]
     if not confirmed_ids:
         yield
         return
     # The rows are read again, because the caller's instances can hold unsaved or stale notes.
     stored_events = Event.objects.filter(id__in=confirmed_ids).select_related("business")
-    previous_alerts = get_dietary_alerts_by_event(list(stored_events.all()), guest_ids=guest_ids)
+    previous_alerts = get_dietary_alerts_by_event(list(stored_events.all()))
     yield
     updated_events = list(stored_events.all())
-    current_alerts = get_dietary_alerts_by_event(updated_events, guest_ids=guest_ids)
+    current_alerts = get_dietary_alerts_by_event(updated_events)
     for event in updated_events:
         notify_alert_changes(event, previous_alerts[event.id], current_alerts[event.id])
+
+
+def save_guest_and_notify(*, event: Event, guest: Guest, changes: Mapping[str, object]) -> None:
+    """Apply `changes` to one guest of the locked `event`. The other guests are not read, so the lock is brief."""
+    previous_notes = list_active_notes(guest)
+    for name, value in changes.items():
+        setattr(guest, name, value)
+    guest.save()
+    notes = list_active_notes(guest)
+    if event.status == Event.Status.CONFIRMED and notes != previous_notes:
+        dishes = load_event_dishes([event])[event.id]
+        notify_alert_changes(event, match_event_notes("", previous_notes, dishes), match_event_notes("", notes, dishes))
+
+
+def list_active_notes(guest: Guest) -> list[GuestNote]:
+    if not guest.dietary or guest.rsvp == Guest.Rsvp.NO:
+        return []
+    return [GuestNote(guest.id, guest.name, guest.dietary, guest.meal_recipe_id)]
 
 
 def notify_alert_changes(event: Event, previous_alerts: list[DietaryAlert], current_alerts: list[DietaryAlert]) -> None:

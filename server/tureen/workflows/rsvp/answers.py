@@ -1,6 +1,6 @@
 """A guest's own answer, from the shared link or a personal one."""
 
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from uuid import UUID
 
 from django.db import transaction
@@ -10,7 +10,7 @@ from tureen.events.models import Event
 from tureen.events.status import lock_event
 from tureen.guests.models import Guest
 from tureen.guests.rules import require_capacity, require_open_rsvp
-from tureen.workflows.allergy_alerts import notify_new_allergy_matches
+from tureen.workflows.allergy_alerts import save_guest_and_notify
 
 TOKEN_LENGTH = 32
 
@@ -55,8 +55,4 @@ def submit_personal_answer(*, guest: Guest, answer: Answer) -> None:
 
 def save_answer(locked_event: Event, guest: Guest, answer: Answer) -> None:
     require_open_rsvp(locked_event)
-    guest.rsvp, guest.meal_recipe_id, guest.dietary = answer.rsvp, answer.meal_recipe_id, answer.dietary
-    # Most answers have no note, and skipping the comparison releases the event's lock sooner.
-    events_to_compare = [locked_event] if answer.dietary else []
-    with notify_new_allergy_matches(*events_to_compare, guest_ids=[guest.id]):
-        guest.save()
+    save_guest_and_notify(event=locked_event, guest=guest, changes=asdict(answer))

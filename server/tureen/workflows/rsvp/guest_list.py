@@ -14,7 +14,7 @@ from tureen.events.status import lock_event, require_open_event
 from tureen.guests.models import Guest
 from tureen.guests.rules import require_capacity
 from tureen.guests.selectors import get_meal_names_by_id
-from tureen.workflows.allergy_alerts import notify_new_allergy_matches
+from tureen.workflows.allergy_alerts import notify_new_allergy_matches, save_guest_and_notify
 
 IMPORT_BATCH_SIZE = 500
 
@@ -35,9 +35,8 @@ def create_guest(*, business: Business, event_id: UUID, **details: Any) -> Guest
     event = lock_open_event(business=business, event_id=event_id)
     validate_meal(details, get_meal_names_by_id(event))
     require_capacity(event, 1)
-    guest = Guest(business=business, event=event, **details)
-    with notify_new_allergy_matches(event, guest_ids=[guest.id]):
-        guest.save()
+    guest = Guest(business=business, event=event)
+    save_guest_and_notify(event=event, guest=guest, changes=details)
     return guest
 
 
@@ -48,10 +47,7 @@ def update_guest(*, business: Business, guest: Guest, **changes: Any) -> None:
     guest.refresh_from_db()  # The guest may have answered before the lock was granted.
     if guest.invited_at and changes.get("email", guest.email) != guest.email:
         guest.revoke_invitation()  # The old address may belong to someone else.
-    for name, value in changes.items():
-        setattr(guest, name, value)
-    with notify_new_allergy_matches(event, guest_ids=[guest.id]):
-        guest.save()
+    save_guest_and_notify(event=event, guest=guest, changes=changes)
 
 
 @transaction.atomic

@@ -43,6 +43,16 @@ def test_choosing_an_already_matched_dish_notifies(event, satay):
     assert "own meal" in Notification.objects.get().body
 
 
+def test_guest_added_with_a_matching_note_notifies(event):
+    create_guest(business=event.business, event_id=event.id, name="Ann", dietary="peanuts")
+    assert Notification.objects.count() == 1
+
+
+def test_accepting_after_declining_notifies(event):
+    update_guest(business=event.business, guest=GuestFactory(event=event, dietary="peanuts", rsvp="no"), rsvp="yes")
+    assert Notification.objects.count() == 1
+
+
 def test_rewording_a_note_does_not_notify(event):
     update_guest(business=event.business, guest=GuestFactory(event=event, dietary="peanuts"), dietary="No peanuts!")
     assert not Notification.objects.exists()
