@@ -36,7 +36,7 @@ export function CourseCard({ course, packageDishes, onChange, ...rowActions }: C
   }
 
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="sm" style={{ paddingVertical: spacing.sm }}>
       <Row gap="xs" justify="space-between" wrap style={styles.header}>
         <Touchable onPress={() => setOpenSheet('actions')} style={styles.title}>
           <Text variant="heading3">{name}</Text>
@@ -89,7 +89,6 @@ export function CourseCard({ course, packageDishes, onChange, ...rowActions }: C
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm },
   header: { marginEnd: -spacing.sm },
   title: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs, minHeight: size.touchTargetMin },
 });
