@@ -68,6 +68,8 @@ class PasswordForm(forms.Form):
         max_length=1000,
         strip=False,
         validators=[validate_password],
+        # Django's own message has no Arabic translation.
+        error_messages={"password_too_short": _("This password is too short. Use at least 10 characters.")},
         widget=forms.PasswordInput({"autocomplete": "new-password"}),
     )
     repeated_password = forms.CharField(

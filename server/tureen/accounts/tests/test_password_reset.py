@@ -50,6 +50,10 @@ def test_weak_password_is_refused(link_path, password):
     assert list(submit_password(link_path, password).context["form"].errors) == ["password"]
 
 
+def test_short_password_error_is_translated(link_path):
+    assert "قصيرة" in submit_password(f"{link_path}?lang=ar", "short").text
+
+
 def test_mismatched_passwords_are_refused(client, link_path):
     response = client.post(link_path, {"password": PASSWORD, "repeated_password": PASSWORD + "x"})
     assert list(response.context["form"].errors) == ["repeated_password"]
