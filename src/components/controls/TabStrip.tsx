@@ -1,6 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef } from 'react';
 import { I18nManager, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useDeviceServices } from '@/device/DeviceServices';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
 import { Icon } from '../primitives/Icon';
@@ -8,8 +10,33 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { SelectionProps } from './Chip';
 
+const FADE_WIDTH = 44;
+
+/** Shows that more tabs follow, even when the last visible one ends exactly at the edge. */
+function EndFade() {
+  const { background } = useTheme().color;
+  const endX = useDeviceServices().direction === 'rtl' ? 0 : 1;
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      start={{ x: 1 - endX, y: 0 }}
+      end={{ x: endX, y: 0 }}
+      style={styles.fade}
+    />
+  );
+}
+
+export function TabStrip<Value extends string>(props: SelectionProps<Value>) {
+  return (
+    <View>
+      <ScrollingTabs {...props} />
+      <EndFade />
+    </View>
+  );
+}
+
 /** Underlined tabs that scroll to keep the selected one centred. An option's icon is drawn as a warning. */
-export function TabStrip<Value extends string>({ options, value, onChange }: SelectionProps<Value>) {
+function ScrollingTabs<Value extends string>({ options, value, onChange }: SelectionProps<Value>) {
   const { color } = useTheme();
   const windowWidth = useWindowDimensions().width;
   const scrollRef = useRef<ScrollView>(null);
@@ -71,7 +98,8 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Sel
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: borderWidth.default },
-  content: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  fade: { position: 'absolute', top: 0, bottom: spacing.xs, end: 0, width: FADE_WIDTH, pointerEvents: 'none' },
+  content: { paddingStart: spacing.sm, paddingEnd: spacing.xxxl, paddingTop: spacing.xs },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',
