@@ -3,8 +3,11 @@ import { getVisibleData, QueryView } from '@/components';
 
 import { BalanceCard } from './BalanceCard';
 import { BillingActionBar } from './BillingActionBar';
+import { InvoiceListCard } from './InvoiceListCard';
 import { MilestonesCard } from './MilestonesCard';
 import { PaymentList } from './PaymentList';
+
+const UNPAID_STATUSES = ['outstanding', 'overdue'];
 
 export function PaymentsTab({ eventId }: { eventId: string }) {
   const billingQuery = useGetEventBillingQuery({ id: eventId });
@@ -16,6 +19,7 @@ export function PaymentsTab({ eventId }: { eventId: string }) {
           <>
             <BalanceCard billing={billing} />
             <PaymentList billing={billing} />
+            <InvoiceListCard invoices={billing.invoices.filter(({ status }) => UNPAID_STATUSES.includes(status))} />
             <MilestonesCard milestones={billing.milestones} />
           </>
         )}

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
 import { type DocumentDetail, type InvoiceDetail, useGetInvoiceQuery } from '@/api';
-import { Header, ListCard, Notice, QueryBoundary, Screen, ScrollBody } from '@/components';
+import { Header, Notice, QueryBoundary, Screen, ScrollBody } from '@/components';
 import { DocumentPreviewCard, RecipientsCard, ShareDocumentButton, useDocument } from '@/features/documents';
 import { joinDetails } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/navigation';
 import { BuyerCard } from '../components/BuyerCard';
 import { InvoiceActions } from '../components/InvoiceActions';
 import { InvoiceBar } from '../components/InvoiceBar';
-import { InvoiceRow } from '../components/InvoiceRow';
+import { InvoiceListCard } from '../components/InvoiceListCard';
 import { InvoiceStatusCard } from '../components/InvoiceStatusCard';
 import { InvoiceTotalsCard } from '../components/InvoiceTotalsCard';
 import { TaxNumberSheet } from '../components/TaxNumberSheet';
@@ -62,15 +62,9 @@ function InvoiceBody({ detail, document, onRefresh }: InvoiceBodyProps) {
         {corrections.isOutdated && <Notice tone="warning" icon={History} message={t('billing.outdated')} />}
         <DocumentPreviewCard documentId={document.id} />
         <InvoiceTotalsCard {...detail} />
-        {corrections.relatedInvoices.length > 0 && (
-          <ListCard>
-            {corrections.relatedInvoices.map((relatedInvoice) => (
-              <InvoiceRow key={relatedInvoice.id} invoice={relatedInvoice} />
-            ))}
-          </ListCard>
-        )}
-        <BuyerCard invoice={invoice} />
+        <InvoiceListCard invoices={corrections.relatedInvoices} />
         <RecipientsCard recipients={recipients} onChange={setRecipients} />
+        <BuyerCard invoice={invoice} />
         <InvoiceActions {...detail} document={document} />
       </ScrollBody>
       <InvoiceBar {...detail} document={document} hasRecipients={recipients.length > 0} onSend={sendInvoice} />

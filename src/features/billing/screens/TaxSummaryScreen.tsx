@@ -31,7 +31,7 @@ import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
 import { HeadlineAmount } from '../components/HeadlineAmount';
-import { getTaxPeriod, TAX_PERIOD_NAMES } from '../taxPeriods';
+import { findTaxPeriodName, getTaxPeriod, TAX_PERIOD_NAMES, type TaxPeriodName } from '../taxPeriods';
 
 export function TaxSummaryScreen() {
   const { t } = useTranslation();
@@ -49,15 +49,10 @@ export function TaxSummaryScreen() {
   const period = useFormValue(form, (values) => values);
   const summaryQuery = useGetTaxSummaryQuery(period);
   const summary = getVisibleData(summaryQuery);
-  const options = TAX_PERIOD_NAMES.map((name) => ({
-    value: getTaxPeriod(name, today),
-    label: t(`billing.tax.periods.${name}`),
-  }));
-  const selectedOption = options.find(
-    ({ value }) => value.dateFrom === period.dateFrom && value.dateTo === period.dateTo,
-  );
+  const options = TAX_PERIOD_NAMES.map((name) => ({ value: name, label: t(`billing.tax.periods.${name}`) }));
 
-  function selectPeriod({ dateFrom, dateTo }: typeof period): void {
+  function selectPeriod(name?: TaxPeriodName): void {
+    const { dateFrom, dateTo } = name ? getTaxPeriod(name, today) : period;
     form.setFieldValue('dateFrom', dateFrom);
     form.setFieldValue('dateTo', dateTo);
   }
@@ -78,7 +73,7 @@ export function TaxSummaryScreen() {
       }
     >
       <ScrollBody onRefresh={summaryQuery.refetch}>
-        <ChipRow options={options} value={selectedOption?.value ?? period} onChange={selectPeriod} />
+        <ChipRow options={options} value={findTaxPeriodName(period, today)} onChange={selectPeriod} />
         <Row align="flex-start">
           <form.AppField name="dateFrom">
             {(field) => <field.DateField label={t('billing.tax.from')} fill />}
