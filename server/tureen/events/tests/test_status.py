@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.queries import count_queries
 from tureen.crm.tests.factories import LeadFactory
 from tureen.events.models import Event
 from tureen.events.status import advance_status
@@ -54,3 +55,12 @@ def test_activity_of_another_business_is_hidden(other_business, owner_api):
     event = EventFactory(business=other_business)
     advance_status(event=event, status=Event.Status.QUOTED, user=None)
     assert owner_api.get("/api/v1/event-activities", {"eventId": event.id}).json()["results"] == []
+
+
+def test_activity_query_count_does_not_grow_with_rows(owner, owner_api):
+    event = EventFactory(business=owner.business)
+    query_counts = set()
+    for status in ("quoted", "contracted", "confirmed"):
+        advance_status(event=event, status=status, user=owner)
+        query_counts.add(count_queries(lambda: owner_api.get("/api/v1/event-activities", {"eventId": event.id})))
+    assert len(query_counts) == 1
