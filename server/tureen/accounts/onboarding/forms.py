@@ -1,7 +1,7 @@
 from typing import Any, cast
 
 from django import forms
-from django.contrib.auth.password_validation import validate_password
+from django.contrib.auth.password_validation import get_default_password_validators
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
@@ -67,7 +67,7 @@ class PasswordForm(forms.Form):
         help_text=_("At least 10 characters. A few unrelated words work well."),
         max_length=1000,
         strip=False,
-        validators=[validate_password],
+        validators=[validator.validate for validator in get_default_password_validators()],
         # Django's own message has no Arabic translation.
         error_messages={"password_too_short": _("This password is too short. Use at least 10 characters.")},
         widget=forms.PasswordInput({"autocomplete": "new-password"}),
