@@ -3750,6 +3750,231 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /price-list/apply:
+    post:
+      operationId: applyPriceList
+      parameters:
+      - in: query
+        name: decimalSeparator
+        schema:
+          enum:
+          - .
+          - ','
+          type: string
+          x-spec-enum-id: c9fd0364d1878ff7
+          minLength: 1
+        description: |-
+          * `.` - .
+          * `,` - ,
+      - in: query
+        name: defaultSupplier
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: nameColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: packCountColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: packPriceColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: packSizeColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: skipNew
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: skipRejected
+        schema:
+          type: boolean
+          default: false
+        description: Otherwise one rejected row refuses the file.
+      - in: query
+        name: supplierColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: unitColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: unitCostColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      tags:
+      - price-list
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PriceListFileRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceListCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /price-list/export:
+    get:
+      operationId: exportPriceList
+      tags:
+      - price-list
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /price-list/review:
+    post:
+      operationId: reviewPriceList
+      parameters:
+      - in: query
+        name: decimalSeparator
+        schema:
+          enum:
+          - .
+          - ','
+          type: string
+          x-spec-enum-id: c9fd0364d1878ff7
+          minLength: 1
+        description: |-
+          * `.` - .
+          * `,` - ,
+      - in: query
+        name: defaultSupplier
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: nameColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: packCountColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: packPriceColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: packSizeColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: skipNew
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: supplierColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: unitColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      - in: query
+        name: unitCostColumn
+        schema:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      tags:
+      - price-list
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PriceListFileRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceListReview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /questionnaire/answers-preview:
     post:
       operationId: previewAnswers
@@ -4036,6 +4261,110 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RecipeCost'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/import:
+    post:
+      operationId: createImportedRecipe
+      tags:
+      - recipes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewedRecipeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/import-photo:
+    post:
+      operationId: importRecipePhoto
+      tags:
+      - recipes
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RecipePhotoRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipeDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/import-text:
+    post:
+      operationId: importRecipeText
+      tags:
+      - recipes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipeTextRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipeDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/import-url:
+    post:
+      operationId: importRecipeUrl
+      tags:
+      - recipes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipeUrlRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipeDraft'
           description: ''
         4XX:
           description: The request was refused.
@@ -6575,6 +6904,27 @@ components:
       - allergensVerified
       - id
       - name
+    DishOverTarget:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        previousPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - id
+      - name
+      - percent
+      - previousPercent
     DocumentDetail:
       type: object
       description: Every role reads this, so it has no amount and no email address.
@@ -7953,6 +8303,20 @@ components:
       - supplier
       - unit
       - unitCost
+    IngredientMatch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        isExact:
+          type: boolean
+      required:
+      - id
+      - isExact
+      - name
     IngredientRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -10812,6 +11176,194 @@ components:
           description: The portions made. Defaults to all of them.
       required:
       - done
+    PriceListColumn:
+      type: object
+      properties:
+        heading:
+          type: string
+        example:
+          type: string
+      required:
+      - example
+      - heading
+    PriceListCounts:
+      type: object
+      properties:
+        new:
+          type: integer
+        changed:
+          type: integer
+        unchanged:
+          type: integer
+        rejected:
+          type: integer
+      required:
+      - changed
+      - new
+      - rejected
+      - unchanged
+    PriceListFileRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    PriceListMapping:
+      type: object
+      description: The index of each column in the file, counting from 0.
+      properties:
+        nameColumn:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        packPriceColumn:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        packSizeColumn:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        unitColumn:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        packCountColumn:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        unitCostColumn:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        supplierColumn:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+      required:
+      - nameColumn
+      - packCountColumn
+      - packPriceColumn
+      - packSizeColumn
+      - supplierColumn
+      - unitColumn
+      - unitCostColumn
+    PriceListPrice:
+      type: object
+      properties:
+        supplier:
+          type: string
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        unitCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        packSize:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        packPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - packPrice
+      - packSize
+      - supplier
+      - unit
+      - unitCost
+    PriceListReview:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceListColumn'
+        mapping:
+          $ref: '#/components/schemas/PriceListMapping'
+        isMappingComplete:
+          type: boolean
+        counts:
+          $ref: '#/components/schemas/PriceListCounts'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceListRow'
+          description: The first 500 new, changed and rejected rows.
+        dishesOverTarget:
+          type: array
+          items:
+            $ref: '#/components/schemas/DishOverTarget'
+      required:
+      - columns
+      - counts
+      - dishesOverTarget
+      - isMappingComplete
+      - mapping
+      - rows
+    PriceListRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        name:
+          type: string
+        status:
+          enum:
+          - new
+          - changed
+          - unchanged
+          - rejected
+          type: string
+          description: |-
+            * `new` - New
+            * `changed` - Changed
+            * `unchanged` - Unchanged
+            * `rejected` - Rejected
+          x-spec-enum-id: c6406586758c6da9
+        before:
+          allOf:
+          - $ref: '#/components/schemas/PriceListPrice'
+          nullable: true
+        after:
+          allOf:
+          - $ref: '#/components/schemas/PriceListPrice'
+          nullable: true
+        error:
+          type: string
+      required:
+      - after
+      - before
+      - error
+      - name
+      - rowNumber
+      - status
     PriceQueryRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -11615,6 +12167,121 @@ components:
       required:
       - lines
       - yieldPortions
+    RecipeDraft:
+      type: object
+      properties:
+        name:
+          type: string
+        yieldPortions:
+          type: integer
+          nullable: true
+        method:
+          type: string
+        sourceUrl:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeDraftLine'
+      required:
+      - lines
+      - method
+      - name
+      - sourceUrl
+      - yieldPortions
+    RecipeDraftLine:
+      type: object
+      properties:
+        originalText:
+          type: string
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          - null
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+          nullable: true
+        name:
+          type: string
+        suggestedAllergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - Milk
+              * `egg` - Eggs
+              * `fish` - Fish
+              * `shellfish` - Shellfish
+              * `tree_nut` - Tree nuts
+              * `peanut` - Peanuts
+              * `wheat` - Wheat
+              * `soy` - Soy
+              * `sesame` - Sesame
+              * `gluten` - Gluten
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `lupin` - Lupin
+              * `mollusc` - Molluscs
+              * `sulphite` - Sulphites
+            x-spec-enum-id: 47a2c240849f40b3
+        match:
+          allOf:
+          - $ref: '#/components/schemas/IngredientMatch'
+          nullable: true
+        reviewReason:
+          enum:
+          - no_quantity
+          - unknown_unit
+          - range
+          - uncertain_quantity
+          - null
+          type: string
+          description: |-
+            * `no_quantity` - No Quantity
+            * `unknown_unit` - Unknown Unit
+            * `range` - Range
+            * `uncertain_quantity` - Uncertain Quantity
+          x-spec-enum-id: 2bef02936f831bdf
+          nullable: true
+      required:
+      - match
+      - name
+      - originalText
+      - qty
+      - reviewReason
+      - suggestedAllergens
+      - unit
     RecipeInputRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -11745,6 +12412,14 @@ components:
       - ingredientId
       - qty
       - unit
+    RecipePhotoRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     RecipeSummary:
       type: object
       properties:
@@ -11840,6 +12515,24 @@ components:
       - overnight
       - sellPrice
       - station
+    RecipeTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - text
+    RecipeUrlRequest:
+      type: object
+      properties:
+        url:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - url
     Recipient:
       type: object
       properties:
@@ -12085,6 +12778,74 @@ components:
       - isMealChoice
       - name
       - portions
+    ReviewedLineRequest:
+      type: object
+      description: A row of a list that is replaced whole. DRF skips the required
+        check of nested fields in a PATCH.
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null creates an ingredient called `name`.
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        name:
+          type: string
+          maxLength: 200
+      required:
+      - ingredientId
+      - name
+      - qty
+      - unit
+    ReviewedRecipeRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        yieldPortions:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        method:
+          type: string
+          maxLength: 20000
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewedLineRequest'
+      required:
+      - lines
+      - name
+      - yieldPortions
     Roster:
       type: object
       properties:

@@ -25,6 +25,7 @@ export const addTagTypes = [
   "payments",
   "prep-sheet",
   "prep-tasks",
+  "price-list",
   "questionnaire",
   "recipes",
   "reports",
@@ -1190,6 +1191,60 @@ const injectedRtkApi = api
         query: () => ({ url: `/prep-tasks/recipes` }),
         providesTags: ["prep-tasks"],
       }),
+      applyPriceList: build.mutation<
+        ApplyPriceListApiResponse,
+        ApplyPriceListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/price-list/apply`,
+          method: "POST",
+          body: queryArg.priceListFileRequest,
+          params: {
+            decimalSeparator: queryArg.decimalSeparator,
+            defaultSupplier: queryArg.defaultSupplier,
+            nameColumn: queryArg.nameColumn,
+            packCountColumn: queryArg.packCountColumn,
+            packPriceColumn: queryArg.packPriceColumn,
+            packSizeColumn: queryArg.packSizeColumn,
+            skipNew: queryArg.skipNew,
+            skipRejected: queryArg.skipRejected,
+            supplierColumn: queryArg.supplierColumn,
+            unitColumn: queryArg.unitColumn,
+            unitCostColumn: queryArg.unitCostColumn,
+          },
+        }),
+        invalidatesTags: ["price-list"],
+      }),
+      exportPriceList: build.query<
+        ExportPriceListApiResponse,
+        ExportPriceListApiArg
+      >({
+        query: () => ({ url: `/price-list/export` }),
+        providesTags: ["price-list"],
+      }),
+      reviewPriceList: build.mutation<
+        ReviewPriceListApiResponse,
+        ReviewPriceListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/price-list/review`,
+          method: "POST",
+          body: queryArg.priceListFileRequest,
+          params: {
+            decimalSeparator: queryArg.decimalSeparator,
+            defaultSupplier: queryArg.defaultSupplier,
+            nameColumn: queryArg.nameColumn,
+            packCountColumn: queryArg.packCountColumn,
+            packPriceColumn: queryArg.packPriceColumn,
+            packSizeColumn: queryArg.packSizeColumn,
+            skipNew: queryArg.skipNew,
+            supplierColumn: queryArg.supplierColumn,
+            unitColumn: queryArg.unitColumn,
+            unitCostColumn: queryArg.unitCostColumn,
+          },
+        }),
+        invalidatesTags: ["price-list"],
+      }),
       previewAnswers: build.query<
         PreviewAnswersApiResponse,
         PreviewAnswersApiArg
@@ -1285,6 +1340,50 @@ const injectedRtkApi = api
           body: queryArg.recipeCostInputRequest,
         }),
         providesTags: ["recipes"],
+      }),
+      createImportedRecipe: build.mutation<
+        CreateImportedRecipeApiResponse,
+        CreateImportedRecipeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipes/import`,
+          method: "POST",
+          body: queryArg.reviewedRecipeRequest,
+        }),
+        invalidatesTags: ["recipes"],
+      }),
+      importRecipePhoto: build.mutation<
+        ImportRecipePhotoApiResponse,
+        ImportRecipePhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipes/import-photo`,
+          method: "POST",
+          body: queryArg.recipePhotoRequest,
+        }),
+        invalidatesTags: ["recipes"],
+      }),
+      importRecipeText: build.mutation<
+        ImportRecipeTextApiResponse,
+        ImportRecipeTextApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipes/import-text`,
+          method: "POST",
+          body: queryArg.recipeTextRequest,
+        }),
+        invalidatesTags: ["recipes"],
+      }),
+      importRecipeUrl: build.mutation<
+        ImportRecipeUrlApiResponse,
+        ImportRecipeUrlApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipes/import-url`,
+          method: "POST",
+          body: queryArg.recipeUrlRequest,
+        }),
+        invalidatesTags: ["recipes"],
       }),
       getProfitReport: build.query<
         GetProfitReportApiResponse,
@@ -2241,6 +2340,42 @@ export type GetScaledRecipeApiArg = {
 };
 export type ListScaledRecipesApiResponse = /** status 200  */ ScaledRecipe[];
 export type ListScaledRecipesApiArg = void;
+export type ApplyPriceListApiResponse = /** status 200  */ PriceListCounts;
+export type ApplyPriceListApiArg = {
+  /** * `.` - .
+   * `,` - , */
+  decimalSeparator?: "." | ",";
+  defaultSupplier?: string;
+  nameColumn?: number | null;
+  packCountColumn?: number | null;
+  packPriceColumn?: number | null;
+  packSizeColumn?: number | null;
+  skipNew?: boolean;
+  /** Otherwise one rejected row refuses the file. */
+  skipRejected?: boolean;
+  supplierColumn?: number | null;
+  unitColumn?: number | null;
+  unitCostColumn?: number | null;
+  priceListFileRequest: PriceListFileRequest;
+};
+export type ExportPriceListApiResponse = /** status 200  */ Blob;
+export type ExportPriceListApiArg = void;
+export type ReviewPriceListApiResponse = /** status 200  */ PriceListReview;
+export type ReviewPriceListApiArg = {
+  /** * `.` - .
+   * `,` - , */
+  decimalSeparator?: "." | ",";
+  defaultSupplier?: string;
+  nameColumn?: number | null;
+  packCountColumn?: number | null;
+  packPriceColumn?: number | null;
+  packSizeColumn?: number | null;
+  skipNew?: boolean;
+  supplierColumn?: number | null;
+  unitColumn?: number | null;
+  unitCostColumn?: number | null;
+  priceListFileRequest: PriceListFileRequest;
+};
 export type PreviewAnswersApiResponse = /** status 200  */ Prefill;
 export type PreviewAnswersApiArg = {
   prefillSourceRequest: PrefillSourceRequest;
@@ -2293,6 +2428,22 @@ export type DuplicateRecipeApiArg = {
 export type PreviewRecipeCostApiResponse = /** status 200  */ RecipeCost;
 export type PreviewRecipeCostApiArg = {
   recipeCostInputRequest: RecipeCostInputRequest;
+};
+export type CreateImportedRecipeApiResponse = /** status 201  */ Recipe;
+export type CreateImportedRecipeApiArg = {
+  reviewedRecipeRequest: ReviewedRecipeRequest;
+};
+export type ImportRecipePhotoApiResponse = /** status 200  */ RecipeDraft;
+export type ImportRecipePhotoApiArg = {
+  recipePhotoRequest: RecipePhotoRequest;
+};
+export type ImportRecipeTextApiResponse = /** status 200  */ RecipeDraft;
+export type ImportRecipeTextApiArg = {
+  recipeTextRequest: RecipeTextRequest;
+};
+export type ImportRecipeUrlApiResponse = /** status 200  */ RecipeDraft;
+export type ImportRecipeUrlApiArg = {
+  recipeUrlRequest: RecipeUrlRequest;
 };
 export type GetProfitReportApiResponse = /** status 200  */ ProfitReport;
 export type GetProfitReportApiArg = {
@@ -4566,6 +4717,67 @@ export type ScaledRecipe = {
   /** All dietary notes of the event. */
   noteCount: number;
 };
+export type PriceListCounts = {
+  new: number;
+  changed: number;
+  unchanged: number;
+  rejected: number;
+};
+export type PriceListFileRequest = {
+  file: Blob;
+};
+export type PriceListColumn = {
+  heading: string;
+  example: string;
+};
+export type PriceListMapping = {
+  nameColumn: number | null;
+  packPriceColumn: number | null;
+  packSizeColumn: number | null;
+  unitColumn: number | null;
+  packCountColumn: number | null;
+  unitCostColumn: number | null;
+  supplierColumn: number | null;
+};
+export type PriceListPrice = {
+  supplier: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  unitCost: string | null;
+  packSize: string | null;
+  packPrice: string | null;
+};
+export type PriceListRow = {
+  rowNumber: number;
+  name: string;
+  /** * `new` - New
+   * `changed` - Changed
+   * `unchanged` - Unchanged
+   * `rejected` - Rejected */
+  status: "new" | "changed" | "unchanged" | "rejected";
+  before: PriceListPrice | null;
+  after: PriceListPrice | null;
+  error: string;
+};
+export type DishOverTarget = {
+  id: string;
+  name: string;
+  previousPercent: string;
+  percent: string;
+};
+export type PriceListReview = {
+  columns: PriceListColumn[];
+  mapping: PriceListMapping;
+  isMappingComplete: boolean;
+  counts: PriceListCounts;
+  /** The first 500 new, changed and rejected rows. */
+  rows: PriceListRow[];
+  dishesOverTarget: DishOverTarget[];
+};
 export type OfferedPackage = {
   id: string;
   name: string;
@@ -4839,6 +5051,82 @@ export type RecipeCostInputRequest = {
   yieldPortions: number;
   sellPrice?: string;
   lines: RecipeLineDraftRequest[];
+};
+export type ReviewedLineRequest = {
+  /** Null creates an ingredient called `name`. */
+  ingredientId: string | null;
+  qty: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  name: string;
+};
+export type ReviewedRecipeRequest = {
+  name: string;
+  yieldPortions: number;
+  method?: string;
+  sourceUrl?: string;
+  lines: ReviewedLineRequest[];
+};
+export type IngredientMatch = {
+  id: string;
+  name: string;
+  isExact: boolean;
+};
+export type RecipeDraftLine = {
+  originalText: string;
+  qty: string | null;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: ("g" | "kg" | "ml" | "l" | "each" | null) | null;
+  name: string;
+  suggestedAllergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  match: IngredientMatch | null;
+  /** * `no_quantity` - No Quantity
+   * `unknown_unit` - Unknown Unit
+   * `range` - Range
+   * `uncertain_quantity` - Uncertain Quantity */
+  reviewReason:
+    | ("no_quantity" | "unknown_unit" | "range" | "uncertain_quantity" | null)
+    | null;
+};
+export type RecipeDraft = {
+  name: string;
+  yieldPortions: number | null;
+  method: string;
+  sourceUrl: string;
+  lines: RecipeDraftLine[];
+};
+export type RecipePhotoRequest = {
+  file: Blob;
+};
+export type RecipeTextRequest = {
+  text: string;
+};
+export type RecipeUrlRequest = {
+  url: string;
 };
 export type ReportFigures = {
   revenue: string;
@@ -5497,6 +5785,9 @@ export const {
   useSetPrepTaskDurationMutation,
   useGetScaledRecipeQuery,
   useListScaledRecipesQuery,
+  useApplyPriceListMutation,
+  useExportPriceListQuery,
+  useReviewPriceListMutation,
   usePreviewAnswersQuery,
   useListPackageOffersQuery,
   usePreviewRequestTotalQuery,
@@ -5507,6 +5798,10 @@ export const {
   useDeleteRecipeMutation,
   useDuplicateRecipeMutation,
   usePreviewRecipeCostQuery,
+  useCreateImportedRecipeMutation,
+  useImportRecipePhotoMutation,
+  useImportRecipeTextMutation,
+  useImportRecipeUrlMutation,
   useGetProfitReportQuery,
   useListQuoteRequestsQuery,
   useCreateQuoteRequestMutation,
