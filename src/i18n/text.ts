@@ -8,10 +8,14 @@ export function isolateText(text: string): string {
   return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
+export function hasRightToLeftText(text: string): boolean {
+  return RIGHT_TO_LEFT_CHARACTER.test(text);
+}
+
 /** Joins the non-empty `parts` with a middle dot. In mixed-direction text, each part keeps its own order. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   const texts = parts.filter((part): part is string => Boolean(part));
-  const needsIsolation = texts.some((text) => RIGHT_TO_LEFT_CHARACTER.test(text));
+  const needsIsolation = texts.some(hasRightToLeftText);
   return texts.map((text) => (needsIsolation ? isolateText(text) : text)).join(' · ');
 }
 

@@ -1,5 +1,5 @@
 import { api, type SignInResult } from '@/api';
-import { getDirection, type Language } from '@/i18n/languages';
+import { getDirection, type Language, resolveLanguage } from '@/i18n/languages';
 
 import { setLanguage } from './preferencesSlice';
 import { clearUserData, setAccount, setTokens } from './sessionSlice';
@@ -7,7 +7,9 @@ import type { AppThunk } from './store';
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { deviceServices }) => {
-    dispatch(setTokens(await deviceServices.tokenStorage.load()));
+    await dispatch(applyLanguageDirection());
+    // A keychain entry that cannot be decrypted, as after a restore to another phone, requires a new sign-in.
+    dispatch(setTokens(await deviceServices.tokenStorage.load().catch(() => null)));
   };
 }
 
@@ -33,13 +35,20 @@ export function endSession(): AppThunk {
   };
 }
 
-/** Restarts the app if the layout direction changes. */
 export function changeLanguage(language: Language): AppThunk {
-  return async (dispatch, _getState, { deviceServices, flushStorage }) => {
+  return async (dispatch, _getState, { flushStorage }) => {
     dispatch(setLanguage(language));
     await flushStorage();
-    if (getDirection(language) !== deviceServices.direction) {
-      await deviceServices.restartWithDirection(getDirection(language));
+    await dispatch(applyLanguageDirection());
+  };
+}
+
+/** Restarts the app if its layout direction is not the language's, as on a Hebrew phone that gets English. */
+function applyLanguageDirection(): AppThunk {
+  return async (_dispatch, getState, { deviceServices }) => {
+    const direction = getDirection(resolveLanguage(getState().preferences.language, deviceServices.getLocale()));
+    if (direction !== deviceServices.direction) {
+      await deviceServices.restartWithDirection(direction);
     }
   };
 }

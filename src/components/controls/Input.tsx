@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServices';
+import { hasRightToLeftText } from '@/i18n';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
 import { Icon, type LucideIcon } from '../primitives/Icon';
@@ -51,7 +52,7 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   // A line height shifts single-line text off centre on iOS.
   const { lineHeight, ...textStyle } = useTextStyle('bodyLarge');
-  const isLatinValue = ['email', 'tel', 'url', 'decimal'].includes(props.inputMode ?? '');
+  const isLeftToRight = props.inputMode === 'decimal' || !hasRightToLeftText(props.value || props.placeholder || '');
   return (
     <View style={[useControlBoxStyle({ isFocused, hasError }), Boolean(accessory) && styles.withAccessory, boxStyle]}>
       {icon && <Icon icon={icon} />}
@@ -77,7 +78,7 @@ export function Input({
           styles.input,
           textStyle,
           { color: color.textPrimary, textAlign: direction === 'rtl' ? 'right' : 'left' },
-          isLatinValue && { writingDirection: 'ltr' },
+          isLeftToRight && { writingDirection: 'ltr' },
           props.multiline && [styles.multiline, { lineHeight }],
         ]}
       />

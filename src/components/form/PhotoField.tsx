@@ -17,7 +17,8 @@ import { ActionSheet } from '../overlays/ActionSheet';
 import { RemoteImage } from '../primitives/RemoteImage';
 import { Row } from '../primitives/Stack';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useField } from './formContext';
+import { useField, useFieldContext } from './formContext';
+import { registerUpload } from './pendingUploads';
 import { useMediaUpload } from './useMediaUpload';
 
 const THUMBNAIL_SIZE = 64;
@@ -27,6 +28,7 @@ export function PhotoField({ purpose, ...frameProps }: FieldProps & Pick<MediaUp
   const { t } = useTranslation();
   const { value, setValue } = useField<MediaFile | null>();
   const { upload, startUpload } = useMediaUpload(purpose, setValue);
+  const { form } = useFieldContext();
   const pickImage = usePickImage();
   const describeError = useDescribeError();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -36,7 +38,7 @@ export function PhotoField({ purpose, ...frameProps }: FieldProps & Pick<MediaUp
   async function choosePhoto(source: ImageSource): Promise<void> {
     const file = await pickImage(source);
     if (file) {
-      await startUpload(file);
+      await registerUpload(form, startUpload(file));
     }
   }
 
@@ -63,7 +65,13 @@ export function PhotoField({ purpose, ...frameProps }: FieldProps & Pick<MediaUp
           isLoading={upload !== null && !hasFailed}
           onPress={() => setIsMenuOpen(true)}
         />
-        {hasFailed && <Button variant="plain" label={t('common.tryAgain')} onPress={() => startUpload(upload.file)} />}
+        {hasFailed && (
+          <Button
+            variant="plain"
+            label={t('common.tryAgain')}
+            onPress={() => registerUpload(form, startUpload(upload.file))}
+          />
+        )}
       </Row>
       {isMenuOpen && (
         <ActionSheet

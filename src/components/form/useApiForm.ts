@@ -9,6 +9,7 @@ import { useOverlays } from '../overlays/OverlayContext';
 import { DateField } from './DateField';
 import { fieldContext, formContext } from './formContext';
 import { DecimalField, IntegerField, MoneyField } from './NumberFields';
+import { waitForUploads } from './pendingUploads';
 import { PhotoField } from './PhotoField';
 import { ChipField, SelectField, SwitchField } from './SelectionFields';
 import { TextField } from './TextField';
@@ -72,6 +73,7 @@ export function useApiForm<Values>({ defaultValues, onSubmit }: ApiFormOptions<V
   });
 
   async function submit(): Promise<void> {
+    await waitForUploads(form);
     if (!form.state.isSubmitting) {
       setFieldErrors(form, []);
       await form.handleSubmit();
