@@ -9,7 +9,7 @@ test('approval creates a draft event and proposal with revenue of price × 50', 
   await app.press('Approve and open event');
 
   await app.press('P&L', 'tab');
-  await expect(app.getByText(/^Draft$/).first()).toBeVisible();
+  await expect(app.getByText(/50 guests · Draft/)).toBeVisible();
   await expect(app.getByRole('button', /^Revenue/)).toContainText('€2,900.00');
   await app.press('Docs', 'tab');
   await expect(app.getByRole('button', /^Proposal/)).toContainText('Draft');

@@ -70,7 +70,7 @@ class OrderForm(forms.ModelForm[QuoteRequest]):
             "date": forms.DateInput({"type": "date"}),
             "service_time": forms.TimeInput({"type": "time"}),
             "headcount": forms.NumberInput({"inputmode": "numeric", "max": MAX_HEADCOUNT}),
-            "dietary": forms.Textarea({"rows": 2}),
+            "dietary": forms.Textarea({"rows": 2, "dir": "auto"}),
             "contact_name": forms.TextInput({"autocomplete": "name"}),
             "contact_email": forms.EmailInput({"autocomplete": "email", "dir": "ltr"}),
             "contact_phone": forms.TelInput({"autocomplete": "tel"}),

@@ -22,35 +22,37 @@ export function AnswersCard({ request }: { request: QuoteRequestDetail }) {
   );
   return (
     <Card gap="sm">
-      <Row gap="sm">
-        <Column gap="xxs" fill>
-          <Text variant="caption" color="textSecondary">
-            {t('common.endClient')}
-          </Text>
-          <Text variant="heading2">{request.endClient}</Text>
-          {contactLines.length > 0 && (
-            <Text variant="bodySmall" color="textSecondary" selectable>
-              {contactLines.join('\n')}
+      <Column gap="xxs">
+        <Row gap="sm">
+          <Column gap="xxs" fill>
+            <Text variant="caption" color="textSecondary">
+              {t('common.endClient')}
             </Text>
+            <Text variant="heading2">{request.endClient}</Text>
+          </Column>
+          {contactPhone !== '' && (
+            <IconButton
+              icon={Phone}
+              label={t('common.phone')}
+              variant="secondary"
+              onPress={() => openUrl(buildPhoneUrl(contactPhone))}
+            />
           )}
-        </Column>
-        {contactPhone !== '' && (
-          <IconButton
-            icon={Phone}
-            label={t('common.phone')}
-            variant="secondary"
-            onPress={() => openUrl(buildPhoneUrl(contactPhone))}
-          />
+          {contactEmail !== '' && (
+            <IconButton
+              icon={Mail}
+              label={t('common.email')}
+              variant="secondary"
+              onPress={() => openUrl(buildEmailUrl(contactEmail))}
+            />
+          )}
+        </Row>
+        {contactLines.length > 0 && (
+          <Text variant="bodySmall" color="textSecondary" selectable>
+            {contactLines.join('\n')}
+          </Text>
         )}
-        {contactEmail !== '' && (
-          <IconButton
-            icon={Mail}
-            label={t('common.email')}
-            variant="secondary"
-            onPress={() => openUrl(buildEmailUrl(contactEmail))}
-          />
-        )}
-      </Row>
+      </Column>
       <Divider />
       <OrderDetails order={request} dishLabels={dishLabels} />
     </Card>

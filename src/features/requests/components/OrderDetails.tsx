@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Column, Divider, Row, Text } from '@/components';
-import { useLocale } from '@/i18n';
+import { joinDetails, useLocale } from '@/i18n';
 
 type OrderDetailsProps = {
   order: { serviceAt: string; headcount: number; venue: string; packageName: string };
@@ -22,7 +22,7 @@ function LabelledValue({ label, value }: { label: string; value: string }) {
 /** The time, headcount, venue and menu of a request or a booking, as the content of a `Card`. */
 export function OrderDetails({ order, dishLabels }: OrderDetailsProps) {
   const { t } = useTranslation();
-  const { formatDateTime, formatList, formatNumber, getToday, toLocalDate } = useLocale();
+  const { formatDateTime, formatNumber, getToday, toLocalDate } = useLocale();
   const isThisYear = toLocalDate(order.serviceAt).slice(0, 4) === getToday().slice(0, 4);
   return (
     <>
@@ -38,7 +38,7 @@ export function OrderDetails({ order, dishLabels }: OrderDetailsProps) {
       <Column gap="xxs">
         <LabelledValue label={t('requests.detail.menu')} value={order.packageName} />
         <Text variant="bodySmall" color="textSecondary">
-          {formatList(dishLabels)}
+          {joinDetails(...dishLabels)}
         </Text>
       </Column>
     </>
