@@ -3159,6 +3159,201 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /locations:
+    get:
+      operationId: listLocations
+      tags:
+      - locations
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLocation
+      tags:
+      - locations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/{id}:
+    put:
+      operationId: updateLocation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteLocation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/{id}/build-orders:
+    post:
+      operationId: buildPurchaseOrders
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventSelectionRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/{id}/shortfalls:
+    get:
+      operationId: getShortfalls
+      description: Without `eventIds`, covers the contracted and confirmed events
+        whose prep starts before today + 7 days.
+      parameters:
+      - in: query
+        name: eventIds
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+        explode: false
+        style: form
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShortfallReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/{id}/stock-summary:
+    get:
+      operationId: getStockSummary
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /media:
     post:
       operationId: uploadMedia
@@ -3298,6 +3493,44 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UnreadNotifications'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /open-events:
+    get:
+      operationId: listOpenEvents
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - open-events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOpenEventList'
           description: ''
         4XX:
           description: The request was refused.
@@ -3968,6 +4201,259 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PriceListReview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchase-orders:
+    get:
+      operationId: listPurchaseOrders
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 3d440a9c84ec2248
+          enum:
+          - draft
+          - received
+          - sent
+        description: |-
+          * `draft` - Draft
+          * `sent` - Sent
+          * `received` - Received
+      tags:
+      - purchase-orders
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPurchaseOrderList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createPurchaseOrder
+      tags:
+      - purchase-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderCreationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchase-orders/{id}:
+    get:
+      operationId: getPurchaseOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchase-orders
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: updatePurchaseOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchase-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderChangesRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deletePurchaseOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchase-orders
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchase-orders/{id}/pdf:
+    get:
+      operationId: downloadPurchaseOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchase-orders
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchase-orders/{id}/receive:
+    post:
+      operationId: receivePurchaseOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchase-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderReceiptRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchase-orders/{id}/send:
+    post:
+      operationId: sendPurchaseOrder
+      description: Queues the email. The order stays a draft until the SMTP server
+        accepts it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchase-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderSendRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
           description: ''
         4XX:
           description: The request was refused.
@@ -4870,6 +5356,193 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Roster'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stock-items:
+    get:
+      operationId: listStockItems
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - stock-items
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stock-items/{id}:
+    get:
+      operationId: getStockItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stock-items
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stock-items/count:
+    post:
+      operationId: recordStockCount
+      tags:
+      - stock-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockCountRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stock-items/transfer:
+    post:
+      operationId: recordStockTransfer
+      tags:
+      - stock-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockTransferRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stock-items/waste:
+    post:
+      operationId: recordStockWaste
+      tags:
+      - stock-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockRemovalRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stock-movements:
+    get:
+      operationId: listStockMovements
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - stock-movements
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockMovementList'
           description: ''
         4XX:
           description: The request was refused.
@@ -6515,6 +7188,43 @@ components:
           maxLength: 1000
       required:
       - reason
+    DeliveredLineRequest:
+      type: object
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          x-spec-enum-id: e0f5390f2cc1bedf
+          description: |-
+            Must be the ingredient's current unit.
+
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - ingredientId
+      - qty
+      - unit
+      - unitPrice
     DeviceRequest:
       type: object
       properties:
@@ -7498,6 +8208,19 @@ components:
       - recipeName
       - taxCategory
       - unitPrice
+    EventDemand:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - eventId
+      - qty
     EventDetail:
       type: object
       properties:
@@ -7876,6 +8599,15 @@ components:
       - shifts
       - totalCost
       - totalHours
+    EventSelectionRequest:
+      type: object
+      properties:
+        eventIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
     EventSummary:
       type: object
       properties:
@@ -9047,6 +9779,38 @@ components:
       - publishedPackageCount
       - recipeCount
       - suppliers
+    Location:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        isDefault:
+          type: boolean
+          default: false
+      required:
+      - id
+      - isDefault
+      - name
+    LocationRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        isDefault:
+          type: boolean
+          default: false
+      required:
+      - name
     MatrixColumn:
       type: object
       properties:
@@ -9563,6 +10327,47 @@ components:
       - photo
       - pricePerHead
       - published
+    OpenEvent:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        status:
+          enum:
+          - draft
+          - quoted
+          - contracted
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `quoted` - Quoted
+            * `contracted` - Contracted
+            * `confirmed` - Confirmed
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 1b15825e11ecc283
+        serviceAt:
+          type: string
+          format: date-time
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+      required:
+      - headcount
+      - id
+      - serviceAt
+      - status
+      - title
     OrderLink:
       type: object
       properties:
@@ -9575,6 +10380,43 @@ components:
       required:
       - qrCode
       - url
+    OrderedLineRequest:
+      type: object
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          x-spec-enum-id: e0f5390f2cc1bedf
+          description: |-
+            Must be the ingredient's current unit.
+
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - ingredientId
+      - qty
+      - unit
+      - unitPrice
     Package:
       type: object
       properties:
@@ -9949,6 +10791,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedOpenEventList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenEvent'
+      required:
+      - nextCursor
+      - results
     PaginatedPackageSummaryList:
       type: object
       properties:
@@ -9959,6 +10814,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PackageSummary'
+      required:
+      - nextCursor
+      - results
+    PaginatedPurchaseOrderList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PurchaseOrder'
       required:
       - nextCursor
       - results
@@ -9998,6 +10866,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Shift'
+      required:
+      - nextCursor
+      - results
+    PaginatedStockItemList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockItem'
+      required:
+      - nextCursor
+      - results
+    PaginatedStockMovementList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockMovement'
       required:
       - nextCursor
       - results
@@ -11503,6 +12397,183 @@ components:
       - months
       - packages
       - total
+    PurchaseOrder:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+          maxLength: 20
+        status:
+          enum:
+          - draft
+          - sent
+          - received
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `sent` - Sent
+            * `received` - Received
+          x-spec-enum-id: 3d440a9c84ec2248
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        supplier:
+          type: string
+          maxLength: 200
+        supplierEmail:
+          type: string
+        note:
+          type: string
+          maxLength: 500
+        deliveryState:
+          enum:
+          - sending
+          - failed
+          - unknown
+          - null
+          type: string
+          description: |-
+            * `sending` - sending
+            * `failed` - failed
+            * `unknown` - unknown
+          x-spec-enum-id: 536c520195d056fe
+          nullable: true
+        deliveryError:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        receivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PurchaseOrderLine'
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - createdAt
+      - deliveryError
+      - deliveryState
+      - id
+      - lines
+      - locationId
+      - locationName
+      - note
+      - number
+      - receivedAt
+      - sentAt
+      - status
+      - supplier
+      - supplierEmail
+      - total
+    PurchaseOrderChangesRequest:
+      type: object
+      properties:
+        supplier:
+          type: string
+          maxLength: 200
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderedLineRequest'
+      required:
+      - lines
+      - supplier
+    PurchaseOrderCreationRequest:
+      type: object
+      properties:
+        supplier:
+          type: string
+          maxLength: 200
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderedLineRequest'
+        locationId:
+          type: string
+          format: uuid
+      required:
+      - lines
+      - locationId
+      - supplier
+    PurchaseOrderLine:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        ingredient:
+          $ref: '#/components/schemas/StockIngredient'
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        orderedQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Null until received.
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - amount
+      - ingredient
+      - orderedQty
+      - qty
+      - unitPrice
+    PurchaseOrderReceiptRequest:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeliveredLineRequest'
+        shouldUpdatePrices:
+          type: boolean
+          default: false
+      required:
+      - lines
+    PurchaseOrderSendRequest:
+      type: object
+      properties:
+        recipient:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+        isResend:
+          type: boolean
+          default: false
+      required:
+      - recipient
     QuestionnaireRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -13254,6 +14325,84 @@ components:
       - date
       - endTime
       - startTime
+    Shortfall:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ingredient's ID.
+        name:
+          type: string
+        supplier:
+          type: string
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        requiredQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        stockQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        orderedQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        shortQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventDemand'
+      required:
+      - events
+      - id
+      - name
+      - orderedQty
+      - requiredQty
+      - shortQty
+      - stockQty
+      - supplier
+      - unit
+    ShortfallReport:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenEvent'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shortfall'
+        unconvertedLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnconvertedLine'
+        isCoveredByDrafts:
+          type: boolean
+      required:
+      - events
+      - isCoveredByDrafts
+      - items
+      - unconvertedLines
     SignInResult:
       type: object
       properties:
@@ -13296,6 +14445,276 @@ components:
       - count
       - stage
       - value
+    StockCountRequest:
+      type: object
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          x-spec-enum-id: e0f5390f2cc1bedf
+          description: |-
+            Must be the ingredient's current unit.
+
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+        locationId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - ingredientId
+      - locationId
+      - qty
+      - unit
+    StockIngredient:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        supplier:
+          type: string
+          maxLength: 200
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        unitCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        packSize:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: In the ingredient's unit.
+      required:
+      - id
+      - name
+      - packSize
+      - supplier
+      - unit
+      - unitCost
+    StockItem:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        ingredient:
+          $ref: '#/components/schemas/StockIngredient'
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: The sum of the movements.
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - id
+      - ingredient
+      - locationId
+      - locationName
+      - qty
+      - value
+    StockMovement:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - count
+          - waste
+          - transfer
+          - delivery
+          - event
+          type: string
+          description: |-
+            * `count` - Count
+            * `waste` - Waste
+            * `transfer` - Transfer
+            * `delivery` - Delivery
+            * `event` - Event
+          x-spec-enum-id: 4183dbd92755c247
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: Negative when stock is removed.
+        note:
+          type: string
+          maxLength: 500
+        createdAt:
+          type: string
+          format: date-time
+        userName:
+          type: string
+        eventTitle:
+          type: string
+          nullable: true
+        orderNumber:
+          type: string
+          nullable: true
+        otherLocationName:
+          type: string
+          nullable: true
+      required:
+      - createdAt
+      - eventTitle
+      - id
+      - kind
+      - note
+      - orderNumber
+      - otherLocationName
+      - qty
+      - userName
+    StockRemovalRequest:
+      type: object
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          x-spec-enum-id: e0f5390f2cc1bedf
+          description: |-
+            Must be the ingredient's current unit.
+
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+        locationId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - ingredientId
+      - locationId
+      - qty
+      - unit
+    StockSummary:
+      type: object
+      properties:
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        itemCount:
+          type: integer
+        unpricedCount:
+          type: integer
+      required:
+      - itemCount
+      - unpricedCount
+      - value
+    StockTransferRequest:
+      type: object
+      properties:
+        ingredientId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          x-spec-enum-id: e0f5390f2cc1bedf
+          description: |-
+            Must be the ingredient's current unit.
+
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+        locationId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+        targetLocationId:
+          type: string
+          format: uuid
+      required:
+      - ingredientId
+      - locationId
+      - qty
+      - targetLocationId
+      - unit
     SuggestedClient:
       type: object
       properties:
@@ -13459,6 +14878,47 @@ components:
       required:
       - accessToken
       - refreshToken
+    UnconvertedLine:
+      type: object
+      properties:
+        ingredientName:
+          type: string
+        recipeId:
+          type: string
+          format: uuid
+        recipeName:
+          type: string
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        unit:
+          enum:
+          - g
+          - kg
+          - ml
+          - l
+          - each
+          type: string
+          description: |-
+            * `g` - g
+            * `kg` - kg
+            * `ml` - ml
+            * `l` - l
+            * `each` - each
+          x-spec-enum-id: e0f5390f2cc1bedf
+        eventIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - eventIds
+      - ingredientName
+      - qty
+      - recipeId
+      - recipeName
+      - unit
     UnreadNotifications:
       type: object
       properties:

@@ -18,20 +18,25 @@ export const addTagTypes = [
   "invoices",
   "leads",
   "library-summary",
+  "locations",
   "media",
   "notifications",
+  "open-events",
   "order-link",
   "packages",
   "payments",
   "prep-sheet",
   "prep-tasks",
   "price-list",
+  "purchase-orders",
   "questionnaire",
   "recipes",
   "reports",
   "requests",
   "run-sheet-items",
   "shifts",
+  "stock-items",
+  "stock-movements",
   "supply-costs",
   "tax-summary",
   "team-members",
@@ -995,6 +1000,75 @@ const injectedRtkApi = api
         query: () => ({ url: `/library-summary` }),
         providesTags: ["library-summary"],
       }),
+      listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
+        {
+          query: () => ({ url: `/locations` }),
+          providesTags: ["locations"],
+        },
+      ),
+      createLocation: build.mutation<
+        CreateLocationApiResponse,
+        CreateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations`,
+          method: "POST",
+          body: queryArg.locationRequest,
+        }),
+        invalidatesTags: ["locations"],
+      }),
+      updateLocation: build.mutation<
+        UpdateLocationApiResponse,
+        UpdateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.locationRequest,
+        }),
+        invalidatesTags: ["locations"],
+      }),
+      deleteLocation: build.mutation<
+        DeleteLocationApiResponse,
+        DeleteLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["locations"],
+      }),
+      buildPurchaseOrders: build.mutation<
+        BuildPurchaseOrdersApiResponse,
+        BuildPurchaseOrdersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${queryArg.id}/build-orders`,
+          method: "POST",
+          body: queryArg.eventSelectionRequest,
+        }),
+        invalidatesTags: ["locations"],
+      }),
+      getShortfalls: build.query<GetShortfallsApiResponse, GetShortfallsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/locations/${queryArg.id}/shortfalls`,
+            params: {
+              eventIds: queryArg.eventIds,
+            },
+          }),
+          providesTags: ["locations"],
+        },
+      ),
+      getStockSummary: build.query<
+        GetStockSummaryApiResponse,
+        GetStockSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${queryArg.id}/stock-summary`,
+        }),
+        providesTags: ["locations"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -1045,6 +1119,20 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/notifications/unread` }),
         providesTags: ["notifications"],
+      }),
+      listOpenEvents: build.query<
+        ListOpenEventsApiResponse,
+        ListOpenEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/open-events`,
+          params: {
+            cursor: queryArg.cursor,
+            locationId: queryArg.locationId,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["open-events"],
       }),
       getOrderLink: build.query<GetOrderLinkApiResponse, GetOrderLinkApiArg>({
         query: () => ({ url: `/order-link` }),
@@ -1244,6 +1332,89 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["price-list"],
+      }),
+      listPurchaseOrders: build.query<
+        ListPurchaseOrdersApiResponse,
+        ListPurchaseOrdersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders`,
+          params: {
+            cursor: queryArg.cursor,
+            locationId: queryArg.locationId,
+            pageSize: queryArg.pageSize,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["purchase-orders"],
+      }),
+      createPurchaseOrder: build.mutation<
+        CreatePurchaseOrderApiResponse,
+        CreatePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders`,
+          method: "POST",
+          body: queryArg.purchaseOrderCreationRequest,
+        }),
+        invalidatesTags: ["purchase-orders"],
+      }),
+      getPurchaseOrder: build.query<
+        GetPurchaseOrderApiResponse,
+        GetPurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({ url: `/purchase-orders/${queryArg.id}` }),
+        providesTags: ["purchase-orders"],
+      }),
+      updatePurchaseOrder: build.mutation<
+        UpdatePurchaseOrderApiResponse,
+        UpdatePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.purchaseOrderChangesRequest,
+        }),
+        invalidatesTags: ["purchase-orders"],
+      }),
+      deletePurchaseOrder: build.mutation<
+        DeletePurchaseOrderApiResponse,
+        DeletePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["purchase-orders"],
+      }),
+      downloadPurchaseOrder: build.query<
+        DownloadPurchaseOrderApiResponse,
+        DownloadPurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({ url: `/purchase-orders/${queryArg.id}/pdf` }),
+        providesTags: ["purchase-orders"],
+      }),
+      receivePurchaseOrder: build.mutation<
+        ReceivePurchaseOrderApiResponse,
+        ReceivePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}/receive`,
+          method: "POST",
+          body: queryArg.purchaseOrderReceiptRequest,
+        }),
+        invalidatesTags: ["purchase-orders"],
+      }),
+      sendPurchaseOrder: build.mutation<
+        SendPurchaseOrderApiResponse,
+        SendPurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}/send`,
+          method: "POST",
+          body: queryArg.purchaseOrderSendRequest,
+        }),
+        invalidatesTags: ["purchase-orders"],
       }),
       previewAnswers: build.query<
         PreviewAnswersApiResponse,
@@ -1556,6 +1727,72 @@ const injectedRtkApi = api
           providesTags: ["shifts"],
         },
       ),
+      listStockItems: build.query<
+        ListStockItemsApiResponse,
+        ListStockItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stock-items`,
+          params: {
+            cursor: queryArg.cursor,
+            locationId: queryArg.locationId,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["stock-items"],
+      }),
+      getStockItem: build.query<GetStockItemApiResponse, GetStockItemApiArg>({
+        query: (queryArg) => ({ url: `/stock-items/${queryArg.id}` }),
+        providesTags: ["stock-items"],
+      }),
+      recordStockCount: build.mutation<
+        RecordStockCountApiResponse,
+        RecordStockCountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stock-items/count`,
+          method: "POST",
+          body: queryArg.stockCountRequest,
+        }),
+        invalidatesTags: ["stock-items"],
+      }),
+      recordStockTransfer: build.mutation<
+        RecordStockTransferApiResponse,
+        RecordStockTransferApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stock-items/transfer`,
+          method: "POST",
+          body: queryArg.stockTransferRequest,
+        }),
+        invalidatesTags: ["stock-items"],
+      }),
+      recordStockWaste: build.mutation<
+        RecordStockWasteApiResponse,
+        RecordStockWasteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stock-items/waste`,
+          method: "POST",
+          body: queryArg.stockRemovalRequest,
+        }),
+        invalidatesTags: ["stock-items"],
+      }),
+      listStockMovements: build.query<
+        ListStockMovementsApiResponse,
+        ListStockMovementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stock-movements`,
+          params: {
+            cursor: queryArg.cursor,
+            itemId: queryArg.itemId,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["stock-movements"],
+      }),
       createSupplyCost: build.mutation<
         CreateSupplyCostApiResponse,
         CreateSupplyCostApiArg
@@ -2246,6 +2483,35 @@ export type GetPipelineSummaryApiResponse = /** status 200  */ PipelineSummary;
 export type GetPipelineSummaryApiArg = void;
 export type GetLibrarySummaryApiResponse = /** status 200  */ LibrarySummary;
 export type GetLibrarySummaryApiArg = void;
+export type ListLocationsApiResponse = /** status 200  */ Location[];
+export type ListLocationsApiArg = void;
+export type CreateLocationApiResponse = /** status 201  */ Location;
+export type CreateLocationApiArg = {
+  locationRequest: LocationRequest;
+};
+export type UpdateLocationApiResponse = /** status 200  */ Location;
+export type UpdateLocationApiArg = {
+  id: string;
+  locationRequest: LocationRequest;
+};
+export type DeleteLocationApiResponse = unknown;
+export type DeleteLocationApiArg = {
+  id: string;
+};
+export type BuildPurchaseOrdersApiResponse = unknown;
+export type BuildPurchaseOrdersApiArg = {
+  id: string;
+  eventSelectionRequest: EventSelectionRequest;
+};
+export type GetShortfallsApiResponse = /** status 200  */ ShortfallReport;
+export type GetShortfallsApiArg = {
+  eventIds?: string[];
+  id: string;
+};
+export type GetStockSummaryApiResponse = /** status 200  */ StockSummary;
+export type GetStockSummaryApiArg = {
+  id: string;
+};
 export type UploadMediaApiResponse = /** status 201  */ MediaFile;
 export type UploadMediaApiArg = {
   mediaUploadRequest: MediaUploadRequest;
@@ -2271,6 +2537,15 @@ export type MarkAllNotificationsReadApiArg = void;
 export type GetUnreadNotificationsApiResponse =
   /** status 200  */ UnreadNotifications;
 export type GetUnreadNotificationsApiArg = void;
+export type ListOpenEventsApiResponse =
+  /** status 200  */ PaginatedOpenEventList;
+export type ListOpenEventsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  locationId?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
 export type GetOrderLinkApiResponse = /** status 200  */ OrderLink;
 export type GetOrderLinkApiArg = void;
 export type ListPackagesApiResponse =
@@ -2375,6 +2650,50 @@ export type ReviewPriceListApiArg = {
   unitColumn?: number | null;
   unitCostColumn?: number | null;
   priceListFileRequest: PriceListFileRequest;
+};
+export type ListPurchaseOrdersApiResponse =
+  /** status 200  */ PaginatedPurchaseOrderList;
+export type ListPurchaseOrdersApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  locationId?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** * `draft` - Draft
+   * `sent` - Sent
+   * `received` - Received */
+  status?: "draft" | "received" | "sent";
+};
+export type CreatePurchaseOrderApiResponse = /** status 201  */ PurchaseOrder;
+export type CreatePurchaseOrderApiArg = {
+  purchaseOrderCreationRequest: PurchaseOrderCreationRequest;
+};
+export type GetPurchaseOrderApiResponse = /** status 200  */ PurchaseOrder;
+export type GetPurchaseOrderApiArg = {
+  id: string;
+};
+export type UpdatePurchaseOrderApiResponse = /** status 200  */ PurchaseOrder;
+export type UpdatePurchaseOrderApiArg = {
+  id: string;
+  purchaseOrderChangesRequest: PurchaseOrderChangesRequest;
+};
+export type DeletePurchaseOrderApiResponse = unknown;
+export type DeletePurchaseOrderApiArg = {
+  id: string;
+};
+export type DownloadPurchaseOrderApiResponse = /** status 200  */ Blob;
+export type DownloadPurchaseOrderApiArg = {
+  id: string;
+};
+export type ReceivePurchaseOrderApiResponse = /** status 200  */ PurchaseOrder;
+export type ReceivePurchaseOrderApiArg = {
+  id: string;
+  purchaseOrderReceiptRequest: PurchaseOrderReceiptRequest;
+};
+export type SendPurchaseOrderApiResponse = /** status 200  */ PurchaseOrder;
+export type SendPurchaseOrderApiArg = {
+  id: string;
+  purchaseOrderSendRequest: PurchaseOrderSendRequest;
 };
 export type PreviewAnswersApiResponse = /** status 200  */ Prefill;
 export type PreviewAnswersApiArg = {
@@ -2531,6 +2850,42 @@ export type GetWeekRosterApiResponse = /** status 200  */ Roster;
 export type GetWeekRosterApiArg = {
   /** The first of seven days. Defaults to today. */
   startDate?: string;
+};
+export type ListStockItemsApiResponse =
+  /** status 200  */ PaginatedStockItemList;
+export type ListStockItemsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  locationId?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** A search term. */
+  search?: string;
+};
+export type GetStockItemApiResponse = /** status 200  */ StockItem;
+export type GetStockItemApiArg = {
+  id: string;
+};
+export type RecordStockCountApiResponse = /** status 200  */ StockItem;
+export type RecordStockCountApiArg = {
+  stockCountRequest: StockCountRequest;
+};
+export type RecordStockTransferApiResponse = /** status 200  */ StockItem;
+export type RecordStockTransferApiArg = {
+  stockTransferRequest: StockTransferRequest;
+};
+export type RecordStockWasteApiResponse = /** status 200  */ StockItem;
+export type RecordStockWasteApiArg = {
+  stockRemovalRequest: StockRemovalRequest;
+};
+export type ListStockMovementsApiResponse =
+  /** status 200  */ PaginatedStockMovementList;
+export type ListStockMovementsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  itemId?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
 };
 export type CreateSupplyCostApiResponse = /** status 201  */ NewSupplyCost;
 export type CreateSupplyCostApiArg = {
@@ -4430,6 +4785,77 @@ export type LibrarySummary = {
   draftPackageCount: number;
   suppliers: string[];
 };
+export type Location = {
+  id: string;
+  name: string;
+  isDefault: boolean;
+};
+export type LocationRequest = {
+  name: string;
+  isDefault?: boolean;
+};
+export type EventSelectionRequest = {
+  eventIds?: string[];
+};
+export type OpenEvent = {
+  id: string;
+  title: string;
+  /** * `draft` - Draft
+   * `quoted` - Quoted
+   * `contracted` - Contracted
+   * `confirmed` - Confirmed
+   * `completed` - Completed
+   * `cancelled` - Cancelled */
+  status:
+    "draft" | "quoted" | "contracted" | "confirmed" | "completed" | "cancelled";
+  serviceAt: string;
+  headcount: number;
+};
+export type EventDemand = {
+  eventId: string;
+  qty: string;
+};
+export type Shortfall = {
+  /** The ingredient's ID. */
+  id: string;
+  name: string;
+  supplier: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  requiredQty: string;
+  stockQty: string;
+  orderedQty: string;
+  shortQty: string;
+  events: EventDemand[];
+};
+export type UnconvertedLine = {
+  ingredientName: string;
+  recipeId: string;
+  recipeName: string;
+  qty: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  eventIds: string[];
+};
+export type ShortfallReport = {
+  events: OpenEvent[];
+  items: Shortfall[];
+  unconvertedLines: UnconvertedLine[];
+  isCoveredByDrafts: boolean;
+};
+export type StockSummary = {
+  value: string;
+  itemCount: number;
+  unpricedCount: number;
+};
 export type MediaFile = {
   id: string;
   url: string;
@@ -4479,6 +4905,10 @@ export type PaginatedNotificationList = {
 export type UnreadNotifications = {
   count: number;
   newest: Notification[];
+};
+export type PaginatedOpenEventList = {
+  nextCursor: string | null;
+  results: OpenEvent[];
 };
 export type OrderLink = {
   url: string;
@@ -4777,6 +5207,99 @@ export type PriceListReview = {
   /** The first 500 new, changed and rejected rows. */
   rows: PriceListRow[];
   dishesOverTarget: DishOverTarget[];
+};
+export type StockIngredient = {
+  id: string;
+  name: string;
+  supplier: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  unitCost: string | null;
+  /** In the ingredient's unit. */
+  packSize: string | null;
+};
+export type PurchaseOrderLine = {
+  ingredient: StockIngredient;
+  qty: string;
+  /** Null until received. */
+  orderedQty: string | null;
+  unitPrice: string | null;
+  amount: string | null;
+};
+export type PurchaseOrder = {
+  id: string;
+  number: string;
+  /** * `draft` - Draft
+   * `sent` - Sent
+   * `received` - Received */
+  status: "draft" | "sent" | "received";
+  locationId: string;
+  locationName: string;
+  supplier: string;
+  supplierEmail: string;
+  note: string;
+  /** * `sending` - sending
+   * `failed` - failed
+   * `unknown` - unknown */
+  deliveryState: ("sending" | "failed" | "unknown" | null) | null;
+  deliveryError: string;
+  createdAt: string;
+  sentAt: string | null;
+  receivedAt: string | null;
+  lines: PurchaseOrderLine[];
+  total: string;
+};
+export type PaginatedPurchaseOrderList = {
+  nextCursor: string | null;
+  results: PurchaseOrder[];
+};
+export type OrderedLineRequest = {
+  ingredientId: string;
+  qty: string;
+  /** Must be the ingredient's current unit.
+    
+    * `g` - g
+    * `kg` - kg
+    * `ml` - ml
+    * `l` - l
+    * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  unitPrice: string | null;
+};
+export type PurchaseOrderCreationRequest = {
+  supplier: string;
+  lines: OrderedLineRequest[];
+  locationId: string;
+};
+export type PurchaseOrderChangesRequest = {
+  supplier: string;
+  lines: OrderedLineRequest[];
+};
+export type DeliveredLineRequest = {
+  ingredientId: string;
+  qty: string;
+  /** Must be the ingredient's current unit.
+    
+    * `g` - g
+    * `kg` - kg
+    * `ml` - ml
+    * `l` - l
+    * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  unitPrice: string | null;
+};
+export type PurchaseOrderReceiptRequest = {
+  lines: DeliveredLineRequest[];
+  shouldUpdatePrices?: boolean;
+};
+export type PurchaseOrderSendRequest = {
+  recipient: string;
+  note?: string;
+  isResend?: boolean;
 };
 export type OfferedPackage = {
   id: string;
@@ -5482,6 +6005,83 @@ export type ShiftDetailsRequest = {
   /** Confirms a `shift_overlap` refusal. */
   allowOverlap?: boolean;
 };
+export type StockItem = {
+  id: string;
+  locationId: string;
+  locationName: string;
+  ingredient: StockIngredient;
+  /** The sum of the movements. */
+  qty: string;
+  value: string | null;
+};
+export type PaginatedStockItemList = {
+  nextCursor: string | null;
+  results: StockItem[];
+};
+export type StockCountRequest = {
+  ingredientId: string;
+  qty: string;
+  /** Must be the ingredient's current unit.
+    
+    * `g` - g
+    * `kg` - kg
+    * `ml` - ml
+    * `l` - l
+    * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  locationId: string;
+  note?: string;
+};
+export type StockTransferRequest = {
+  ingredientId: string;
+  qty: string;
+  /** Must be the ingredient's current unit.
+    
+    * `g` - g
+    * `kg` - kg
+    * `ml` - ml
+    * `l` - l
+    * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  locationId: string;
+  note?: string;
+  targetLocationId: string;
+};
+export type StockRemovalRequest = {
+  ingredientId: string;
+  qty: string;
+  /** Must be the ingredient's current unit.
+    
+    * `g` - g
+    * `kg` - kg
+    * `ml` - ml
+    * `l` - l
+    * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  locationId: string;
+  note?: string;
+};
+export type StockMovement = {
+  id: string;
+  /** * `count` - Count
+   * `waste` - Waste
+   * `transfer` - Transfer
+   * `delivery` - Delivery
+   * `event` - Event */
+  kind: "count" | "waste" | "transfer" | "delivery" | "event";
+  /** Negative when stock is removed. */
+  qty: string;
+  note: string;
+  createdAt: string;
+  userName: string;
+  eventTitle: string | null;
+  orderNumber: string | null;
+  otherLocationName: string | null;
+};
+export type PaginatedStockMovementList = {
+  nextCursor: string | null;
+  results: StockMovement[];
+};
 export type NewSupplyCost = {
   id: string;
   label: string;
@@ -5763,12 +6363,20 @@ export const {
   useDeleteLeadMutation,
   useGetPipelineSummaryQuery,
   useGetLibrarySummaryQuery,
+  useListLocationsQuery,
+  useCreateLocationMutation,
+  useUpdateLocationMutation,
+  useDeleteLocationMutation,
+  useBuildPurchaseOrdersMutation,
+  useGetShortfallsQuery,
+  useGetStockSummaryQuery,
   useUploadMediaMutation,
   useDownloadMediaQuery,
   useListNotificationsQuery,
   useMarkNotificationReadMutation,
   useMarkAllNotificationsReadMutation,
   useGetUnreadNotificationsQuery,
+  useListOpenEventsQuery,
   useGetOrderLinkQuery,
   useListPackagesQuery,
   useCreatePackageMutation,
@@ -5788,6 +6396,14 @@ export const {
   useApplyPriceListMutation,
   useExportPriceListQuery,
   useReviewPriceListMutation,
+  useListPurchaseOrdersQuery,
+  useCreatePurchaseOrderMutation,
+  useGetPurchaseOrderQuery,
+  useUpdatePurchaseOrderMutation,
+  useDeletePurchaseOrderMutation,
+  useDownloadPurchaseOrderQuery,
+  useReceivePurchaseOrderMutation,
+  useSendPurchaseOrderMutation,
   usePreviewAnswersQuery,
   useListPackageOffersQuery,
   usePreviewRequestTotalQuery,
@@ -5819,6 +6435,12 @@ export const {
   useUpdateShiftMutation,
   useDeleteShiftMutation,
   useGetWeekRosterQuery,
+  useListStockItemsQuery,
+  useGetStockItemQuery,
+  useRecordStockCountMutation,
+  useRecordStockTransferMutation,
+  useRecordStockWasteMutation,
+  useListStockMovementsQuery,
   useCreateSupplyCostMutation,
   useUpdateSupplyCostMutation,
   useDeleteSupplyCostMutation,
