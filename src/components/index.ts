@@ -27,6 +27,7 @@ export * from './domain/LanguageSheet';
 export * from './domain/StationTile';
 export * from './domain/StatusBadge';
 export * from './domain/statusAppearances';
+export * from './form/FieldErrorText';
 export * from './form/FieldFrame';
 export * from './form/FormSheet';
 export * from './form/formContext';

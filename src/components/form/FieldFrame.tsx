@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../primitives/Text';
+import { ErrorMessage } from './ErrorScroller';
 
 export type FieldProps = {
   label: string;
@@ -24,9 +25,7 @@ export function FieldFrame({
       </Text>
       {children}
       {error ? (
-        <Text variant="label" color="danger" role="alert">
-          {error}
-        </Text>
+        <ErrorMessage message={error} />
       ) : (
         Boolean(help) && (
           <Text variant="bodySmall" color="textTertiary">

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use, useRef } from 'react';
 import { RefreshControl, type RefreshControlProps, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, spacing, useTheme } from '@/theme';
 
+import { ErrorScroller } from '../form/ErrorScroller';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 
 /** Keeps the focused field above a `StickyBar`, which rises with the keyboard. */
@@ -31,14 +32,16 @@ export function useRefreshControl(onRefresh?: () => unknown): ReactElement<Refre
 }
 
 export function ScrollBody({ children, onRefresh }: { children: ReactNode; onRefresh?: () => unknown }) {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[useContentPadding(), { flexGrow: 1, gap: spacing.cardGap }]}
     >
-      {children}
+      <ErrorScroller scrollRef={scrollRef}>{children}</ErrorScroller>
     </KeyboardAwareScrollView>
   );
 }

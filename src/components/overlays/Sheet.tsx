@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use, useEffect, useId, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
+import { ErrorScroller } from '../form/ErrorScroller';
 import { Column, Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Modal } from './Modal';
@@ -31,11 +33,17 @@ export type SheetProps = {
 const SheetDepthContext = createContext(0);
 
 /** A bottom sheet, open while it is mounted. To open a sheet over another, render it among that one's children. */
-export function Sheet({ title, message, onClose, shouldClose, isDismissed, footer, hasList, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  // A modal covers every screen, so the sheet is withdrawn while another screen is on top of its own.
+  return useIsFocused() && <SheetModal {...props} />;
+}
+
+function SheetModal({ title, message, onClose, shouldClose, isDismissed, footer, hasList, children }: SheetProps) {
   const { t } = useTranslation();
   const { color } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetId = useId();
+  const scrollRef = useRef<ScrollView>(null);
   const depth = use(SheetDepthContext);
   const { setSheetIds } = useOverlays();
   const [isClosing, setIsClosing] = useState(false);
@@ -81,13 +89,17 @@ export function Sheet({ title, message, onClose, shouldClose, isDismissed, foote
             {hasList ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.gutters, styles.content]}>
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.gutters, styles.content]}
+              >
                 {Boolean(message) && (
                   <Text variant="bodyLarge" color="textSecondary">
                     {message}
                   </Text>
                 )}
-                {children}
+                <ErrorScroller scrollRef={scrollRef}>{children}</ErrorScroller>
               </ScrollView>
             )}
             {Boolean(footer) && (

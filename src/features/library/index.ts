@@ -1,4 +1,8 @@
+export { Amount } from './components/Amount';
+export { EditorLayout } from './components/EditorLayout';
+export { EditorLoader } from './components/EditorLoader';
 export { IngredientPickerSheet } from './components/IngredientPickerSheet';
 export { PackageTile } from './components/PackageTile';
+export { QuantityInput } from './components/QuantityInput';
 export { RecipePickerSheet } from './components/RecipePickerSheet';
 export { useShareOrderLink } from './hooks/useShareOrderLink';

@@ -2,10 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Icon, Row, Sheet, Text, Touchable } from '@/components';
+import { Button, Column, FieldErrorText, Icon, Row, Sheet, Text, Touchable } from '@/components';
 import { size } from '@/theme';
-
-import { FieldErrorText } from './FieldErrorText';
 
 type CompactFieldProps = { label: string; valueText: string; leading?: ReactNode; children: ReactNode };
 

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeSummary } from '@/api';
-import { Button, useField, useOverlays } from '@/components';
+import { Button, FieldErrorText, useField, useOverlays } from '@/components';
 
 import { type CourseValues, EMPTY_COURSE } from '../hooks/usePackageForm';
 import { moveItem, removeItem } from '../lists';
 import { CourseCard } from './CourseCard';
 import { CourseSheet } from './CourseSheet';
-import { FieldErrorText } from './FieldErrorText';
 
 /** `previewDishes` are newer than the form's copies when a recipe was edited while the package was open. */
 export function CoursesField({ previewDishes }: { previewDishes: RecipeSummary[] }) {

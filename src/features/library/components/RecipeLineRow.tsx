@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CostedLine } from '@/api';
-import { Column, Icon, Row, Text, Touchable } from '@/components';
+import { Column, FieldErrorText, Icon, Row, Text, Touchable } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { radius, size, spacing, useTheme } from '@/theme';
 
 import type { LineValues } from '../hooks/useRecipeForm';
 import type { Unit } from '../units';
-import { FieldErrorText } from './FieldErrorText';
 import { FixLineSheet } from './FixLineSheet';
 import { QuantityInput } from './QuantityInput';
 import { type RowActions, RowActionSheet } from './RowActionSheet';

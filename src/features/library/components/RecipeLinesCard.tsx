@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CostedLine, Ingredient } from '@/api';
-import { Button, Card, SectionHeader, Text, useFormValue } from '@/components';
+import { Button, Card, FieldErrorText, SectionHeader, Text, useFormValue } from '@/components';
 import { spacing } from '@/theme';
 
 import type { RecipeForm } from '../hooks/useRecipeForm';
 import { replaceItem } from '../lists';
 import { BASE_UNITS } from '../units';
-import { FieldErrorText } from './FieldErrorText';
 import { IngredientPickerSheet } from './IngredientPickerSheet';
 import { RecipeLineRow } from './RecipeLineRow';
 

@@ -6,11 +6,11 @@ import type { DishOffer, PrefilledCourse } from '@/api';
 import {
   Button,
   Column,
+  FieldErrorText,
   ListCard,
   ListRow,
   OptionRow,
   SectionHeader,
-  Text,
   useField,
   useFormatAllergens,
 } from '@/components';
@@ -21,7 +21,7 @@ import { joinDetails } from '@/i18n';
 export function CourseField({ isBespoke }: { isBespoke: boolean }) {
   const { t } = useTranslation();
   const formatAllergens = useFormatAllergens();
-  const { value: course, setValue, error } = useField<PrefilledCourse | undefined>();
+  const { value: course, setValue } = useField<PrefilledCourse | undefined>();
   const [isAddingDish, setIsAddingDish] = useState(false);
   // After a change to a package with fewer courses, the field updates before its parent unmounts it.
   if (!course) {
@@ -64,11 +64,7 @@ export function CourseField({ isBespoke }: { isBespoke: boolean }) {
           course.isMealChoice && t('requests.form.mealChoice'),
         )}
       />
-      {Boolean(error) && (
-        <Text variant="label" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <FieldErrorText />
       <ListCard>
         {dishes.map(renderDish)}
         {isBespoke && (
