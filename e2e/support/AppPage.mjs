@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 import { createInstance } from 'i18next';
@@ -6,9 +6,7 @@ import { createInstance } from 'i18next';
 import { previewUrl } from './environment.mjs';
 
 function createTranslator(locale) {
-  const directory = `src/i18n/locales/${locale.split('-')[0]}`;
-  const fileNames = readdirSync(directory).filter((name) => name.endsWith('.json'));
-  const translation = Object.assign({}, ...fileNames.map((name) => JSON.parse(readFileSync(`${directory}/${name}`))));
+  const translation = JSON.parse(readFileSync(`src/i18n/locales/${locale.replace(/-[A-Z]{2}$/, '')}.json`));
   const i18n = createInstance({
     lng: locale,
     resources: { [locale]: { translation } },
