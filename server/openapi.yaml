@@ -47,6 +47,219 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /accounting/authorizations:
+    post:
+      operationId: startAccountingAuthorization
+      tags:
+      - accounting
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountingAuthorizationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountingAuthorization'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /accounting/connection:
+    get:
+      operationId: getAccountingOverview
+      tags:
+      - accounting
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountingOverview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: disconnectAccounting
+      tags:
+      - accounting
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /accounting/mapping:
+    get:
+      operationId: getAccountingMapping
+      description: Return the provider's current accounts and tax codes, with the
+        saved or suggested mapping.
+      tags:
+      - accounting
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountingMappingForm'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: saveAccountingMapping
+      description: Save the mapping, and queue every record from the start date that
+        has not synced.
+      tags:
+      - accounting
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountingMappingRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /accounting/organisation:
+    put:
+      operationId: selectAccountingOrganisation
+      tags:
+      - accounting
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountingOrganisationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /accounting/syncs:
+    get:
+      operationId: listAccountingSyncs
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 0c3c598141e500b1
+          enum:
+          - failed
+          - queued
+          - synced
+        description: |-
+          * `queued` - Queued
+          * `synced` - Synced
+          * `failed` - Failed
+      tags:
+      - accounting
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAccountingSyncList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /accounting/syncs/{id}/retry:
+    post:
+      operationId: retryAccountingSync
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounting
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /accounting/syncs/retry:
+    post:
+      operationId: retryFailedAccountingSyncs
+      tags:
+      - accounting
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/login:
     post:
       operationId: startSignIn
@@ -349,6 +562,27 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /business/tax-proposal:
+    get:
+      operationId: getTaxProposal
+      description: The settings that sign-up proposes for the business's country.
+      tags:
+      - business
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaxProposal'
           description: ''
         4XX:
           description: The request was refused.
@@ -2842,6 +3076,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/accounting-syncs:
+    get:
+      operationId: listInvoiceSyncs
+      description: Return the invoice's row, and the failed rows of its event and
+        client.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AccountingSync'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /invoices/{id}/buyer:
     put:
       operationId: updateInvoiceBuyer
@@ -3952,6 +4217,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ScaledRecipe'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /prep-tasks/library-recipes:
+    get:
+      operationId: listPlannedRecipes
+      description: The costed library recipes of the listed tasks, for offline use.
+      tags:
+      - prep-tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Recipe'
           description: ''
         4XX:
           description: The request was refused.
@@ -6024,6 +6312,370 @@ components:
       - name
       - phone
       - role
+    AccountingAuthorization:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
+    AccountingAuthorizationRequest:
+      type: object
+      properties:
+        provider:
+          enum:
+          - quickbooks
+          - xero
+          type: string
+          description: |-
+            * `quickbooks` - quickbooks
+            * `xero` - xero
+          x-spec-enum-id: d836e68a0bb6f5ad
+          writeOnly: true
+      required:
+      - provider
+    AccountingConnection:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        provider:
+          enum:
+          - quickbooks
+          - xero
+          type: string
+          description: |-
+            * `quickbooks` - quickbooks
+            * `xero` - xero
+          x-spec-enum-id: d836e68a0bb6f5ad
+        providerName:
+          type: string
+        status:
+          enum:
+          - needs_organisation
+          - needs_mapping
+          - needs_reconnect
+          - active
+          type: string
+          description: |-
+            * `needs_organisation` - Needs Organisation
+            * `needs_mapping` - Needs Mapping
+            * `needs_reconnect` - Needs Reconnect
+            * `active` - Active
+          x-spec-enum-id: 6f55971749a18ece
+        organisationId:
+          type: string
+          nullable: true
+        organisationName:
+          type: string
+          nullable: true
+        organisationOptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingOption'
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        nextAttemptAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - nextAttemptAt
+      - organisationId
+      - organisationName
+      - organisationOptions
+      - provider
+      - providerName
+      - startDate
+      - status
+    AccountingMapping:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        revenueAccountId:
+          type: string
+          maxLength: 100
+        paymentAccountId:
+          type: string
+          maxLength: 100
+        taxMappings:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingTaxMapping'
+      required:
+      - paymentAccountId
+      - revenueAccountId
+      - startDate
+      - taxMappings
+    AccountingMappingForm:
+      type: object
+      properties:
+        provider:
+          enum:
+          - quickbooks
+          - xero
+          type: string
+          description: |-
+            * `quickbooks` - quickbooks
+            * `xero` - xero
+          x-spec-enum-id: d836e68a0bb6f5ad
+        providerName:
+          type: string
+        organisationName:
+          type: string
+        revenueAccounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingOption'
+        paymentAccounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingOption'
+        taxCodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingTaxCode'
+        mapping:
+          $ref: '#/components/schemas/AccountingMapping'
+      required:
+      - mapping
+      - organisationName
+      - paymentAccounts
+      - provider
+      - providerName
+      - revenueAccounts
+      - taxCodes
+    AccountingMappingRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        revenueAccountId:
+          type: string
+          maxLength: 100
+        paymentAccountId:
+          type: string
+          maxLength: 100
+        taxMappings:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingTaxMappingRequest'
+      required:
+      - paymentAccountId
+      - revenueAccountId
+      - startDate
+      - taxMappings
+    AccountingOption:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
+    AccountingOrganisationRequest:
+      type: object
+      properties:
+        organisationId:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - organisationId
+    AccountingOverview:
+      type: object
+      properties:
+        providers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingProvider'
+        connection:
+          allOf:
+          - $ref: '#/components/schemas/AccountingConnection'
+          nullable: true
+        counts:
+          $ref: '#/components/schemas/AccountingSyncCounts'
+      required:
+      - connection
+      - counts
+      - providers
+    AccountingProvider:
+      type: object
+      properties:
+        id:
+          enum:
+          - quickbooks
+          - xero
+          type: string
+          description: |-
+            * `quickbooks` - quickbooks
+            * `xero` - xero
+          x-spec-enum-id: d836e68a0bb6f5ad
+        name:
+          type: string
+        isConfigured:
+          type: boolean
+      required:
+      - id
+      - isConfigured
+      - name
+    AccountingSync:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        id:
+          type: string
+          format: uuid
+        provider:
+          enum:
+          - quickbooks
+          - xero
+          type: string
+          description: |-
+            * `quickbooks` - quickbooks
+            * `xero` - xero
+          x-spec-enum-id: d836e68a0bb6f5ad
+        providerName:
+          type: string
+        kind:
+          enum:
+          - contact
+          - invoice
+          - credit_note
+          - payment
+          - refund
+          type: string
+          description: |-
+            * `contact` - Contact
+            * `invoice` - Invoice
+            * `credit_note` - Credit Note
+            * `payment` - Payment
+            * `refund` - Refund
+          x-spec-enum-id: c2f10a9ec73f3c54
+        status:
+          enum:
+          - queued
+          - synced
+          - failed
+          type: string
+          description: |-
+            * `queued` - Queued
+            * `synced` - Synced
+            * `failed` - Failed
+          x-spec-enum-id: 0c3c598141e500b1
+        error:
+          type: string
+          nullable: true
+        clientName:
+          type: string
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        invoiceId:
+          type: string
+          format: uuid
+          nullable: true
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+        number:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+        syncedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amount
+      - clientName
+      - date
+      - documentId
+      - error
+      - eventId
+      - id
+      - invoiceId
+      - kind
+      - number
+      - provider
+      - providerName
+      - status
+      - syncedAt
+    AccountingSyncCounts:
+      type: object
+      properties:
+        queued:
+          type: integer
+        synced:
+          type: integer
+        failed:
+          type: integer
+      required:
+      - failed
+      - queued
+      - synced
+    AccountingTaxCode:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+      required:
+      - id
+      - name
+      - rate
+    AccountingTaxMapping:
+      type: object
+      properties:
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxCodeId:
+          type: string
+          maxLength: 100
+      required:
+      - taxCodeId
+      - taxRate
+    AccountingTaxMappingRequest:
+      type: object
+      properties:
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        taxCodeId:
+          type: string
+          maxLength: 100
+      required:
+      - taxCodeId
+      - taxRate
     AllergenMatch:
       type: object
       properties:
@@ -10661,6 +11313,19 @@ components:
       - photo
       - pricePerHead
       - published
+    PaginatedAccountingSyncList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountingSync'
+      required:
+      - nextCursor
+      - results
     PaginatedBookingSummaryList:
       type: object
       properties:
@@ -13601,6 +14266,7 @@ components:
         url:
           type: string
           minLength: 1
+          format: uri
           maxLength: 2000
       required:
       - url
@@ -14754,6 +15420,32 @@ components:
       - amount
       - id
       - label
+    TaxProposal:
+      type: object
+      properties:
+        currency:
+          type: string
+        taxLabel:
+          type: string
+        registrationLabel:
+          type: string
+        reducedTaxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Null where the owner must enter the rate.
+        standardTaxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+      required:
+      - currency
+      - reducedTaxRate
+      - registrationLabel
+      - standardTaxRate
+      - taxLabel
     TaxSummary:
       type: object
       properties:

@@ -1,6 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "account",
+  "accounting",
   "auth",
   "bookings",
   "business",
@@ -62,6 +63,91 @@ const injectedRtkApi = api
           body: queryArg.patchedAccountRequest,
         }),
         invalidatesTags: ["account"],
+      }),
+      startAccountingAuthorization: build.mutation<
+        StartAccountingAuthorizationApiResponse,
+        StartAccountingAuthorizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/authorizations`,
+          method: "POST",
+          body: queryArg.accountingAuthorizationRequest,
+        }),
+        invalidatesTags: ["accounting"],
+      }),
+      getAccountingOverview: build.query<
+        GetAccountingOverviewApiResponse,
+        GetAccountingOverviewApiArg
+      >({
+        query: () => ({ url: `/accounting/connection` }),
+        providesTags: ["accounting"],
+      }),
+      disconnectAccounting: build.mutation<
+        DisconnectAccountingApiResponse,
+        DisconnectAccountingApiArg
+      >({
+        query: () => ({ url: `/accounting/connection`, method: "DELETE" }),
+        invalidatesTags: ["accounting"],
+      }),
+      getAccountingMapping: build.query<
+        GetAccountingMappingApiResponse,
+        GetAccountingMappingApiArg
+      >({
+        query: () => ({ url: `/accounting/mapping` }),
+        providesTags: ["accounting"],
+      }),
+      saveAccountingMapping: build.mutation<
+        SaveAccountingMappingApiResponse,
+        SaveAccountingMappingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/mapping`,
+          method: "PUT",
+          body: queryArg.accountingMappingRequest,
+        }),
+        invalidatesTags: ["accounting"],
+      }),
+      selectAccountingOrganisation: build.mutation<
+        SelectAccountingOrganisationApiResponse,
+        SelectAccountingOrganisationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/organisation`,
+          method: "PUT",
+          body: queryArg.accountingOrganisationRequest,
+        }),
+        invalidatesTags: ["accounting"],
+      }),
+      listAccountingSyncs: build.query<
+        ListAccountingSyncsApiResponse,
+        ListAccountingSyncsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/syncs`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["accounting"],
+      }),
+      retryAccountingSync: build.mutation<
+        RetryAccountingSyncApiResponse,
+        RetryAccountingSyncApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/syncs/${queryArg.id}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["accounting"],
+      }),
+      retryFailedAccountingSyncs: build.mutation<
+        RetryFailedAccountingSyncsApiResponse,
+        RetryFailedAccountingSyncsApiArg
+      >({
+        query: () => ({ url: `/accounting/syncs/retry`, method: "POST" }),
+        invalidatesTags: ["accounting"],
       }),
       startSignIn: build.mutation<StartSignInApiResponse, StartSignInApiArg>({
         query: (queryArg) => ({
@@ -162,6 +248,13 @@ const injectedRtkApi = api
         ExportBusinessDataApiArg
       >({
         query: () => ({ url: `/business/export` }),
+        providesTags: ["business"],
+      }),
+      getTaxProposal: build.query<
+        GetTaxProposalApiResponse,
+        GetTaxProposalApiArg
+      >({
+        query: () => ({ url: `/business/tax-proposal` }),
         providesTags: ["business"],
       }),
       listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
@@ -905,6 +998,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["invoices"],
       }),
+      listInvoiceSyncs: build.query<
+        ListInvoiceSyncsApiResponse,
+        ListInvoiceSyncsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}/accounting-syncs`,
+        }),
+        providesTags: ["invoices"],
+      }),
       updateInvoiceBuyer: build.mutation<
         UpdateInvoiceBuyerApiResponse,
         UpdateInvoiceBuyerApiArg
@@ -1270,6 +1372,13 @@ const injectedRtkApi = api
         GetScaledRecipeApiArg
       >({
         query: (queryArg) => ({ url: `/prep-tasks/${queryArg.id}/recipe` }),
+        providesTags: ["prep-tasks"],
+      }),
+      listPlannedRecipes: build.query<
+        ListPlannedRecipesApiResponse,
+        ListPlannedRecipesApiArg
+      >({
+        query: () => ({ url: `/prep-tasks/library-recipes` }),
         providesTags: ["prep-tasks"],
       }),
       listScaledRecipes: build.query<
@@ -1944,6 +2053,45 @@ export type UpdateAccountApiResponse = /** status 200  */ Account;
 export type UpdateAccountApiArg = {
   patchedAccountRequest: PatchedAccountRequest;
 };
+export type StartAccountingAuthorizationApiResponse =
+  /** status 200  */ AccountingAuthorization;
+export type StartAccountingAuthorizationApiArg = {
+  accountingAuthorizationRequest: AccountingAuthorizationRequestWrite;
+};
+export type GetAccountingOverviewApiResponse =
+  /** status 200  */ AccountingOverview;
+export type GetAccountingOverviewApiArg = void;
+export type DisconnectAccountingApiResponse = unknown;
+export type DisconnectAccountingApiArg = void;
+export type GetAccountingMappingApiResponse =
+  /** status 200  */ AccountingMappingForm;
+export type GetAccountingMappingApiArg = void;
+export type SaveAccountingMappingApiResponse = unknown;
+export type SaveAccountingMappingApiArg = {
+  accountingMappingRequest: AccountingMappingRequest;
+};
+export type SelectAccountingOrganisationApiResponse = unknown;
+export type SelectAccountingOrganisationApiArg = {
+  accountingOrganisationRequest: AccountingOrganisationRequest;
+};
+export type ListAccountingSyncsApiResponse =
+  /** status 200  */ PaginatedAccountingSyncList;
+export type ListAccountingSyncsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** * `queued` - Queued
+   * `synced` - Synced
+   * `failed` - Failed */
+  status?: "failed" | "queued" | "synced";
+};
+export type RetryAccountingSyncApiResponse = unknown;
+export type RetryAccountingSyncApiArg = {
+  id: string;
+};
+export type RetryFailedAccountingSyncsApiResponse = unknown;
+export type RetryFailedAccountingSyncsApiArg = void;
 export type StartSignInApiResponse = /** status 200  */ Challenge;
 export type StartSignInApiArg = {
   credentialsRequest: CredentialsRequest;
@@ -1992,6 +2140,8 @@ export type UpdateBankDetailsApiArg = {
 };
 export type ExportBusinessDataApiResponse = /** status 200  */ Blob;
 export type ExportBusinessDataApiArg = void;
+export type GetTaxProposalApiResponse = /** status 200  */ TaxProposal;
+export type GetTaxProposalApiArg = void;
 export type ListClientsApiResponse =
   /** status 200  */ PaginatedClientSummaryList;
 export type ListClientsApiArg = {
@@ -2431,6 +2581,10 @@ export type DeleteInvoiceApiResponse = unknown;
 export type DeleteInvoiceApiArg = {
   id: string;
 };
+export type ListInvoiceSyncsApiResponse = /** status 200  */ AccountingSync[];
+export type ListInvoiceSyncsApiArg = {
+  id: string;
+};
 export type UpdateInvoiceBuyerApiResponse = /** status 200  */ InvoiceDetail;
 export type UpdateInvoiceBuyerApiArg = {
   id: string;
@@ -2613,6 +2767,8 @@ export type GetScaledRecipeApiResponse = /** status 200  */ ScaledRecipe;
 export type GetScaledRecipeApiArg = {
   id: string;
 };
+export type ListPlannedRecipesApiResponse = /** status 200  */ Recipe[];
+export type ListPlannedRecipesApiArg = void;
 export type ListScaledRecipesApiResponse = /** status 200  */ ScaledRecipe[];
 export type ListScaledRecipesApiArg = void;
 export type ApplyPriceListApiResponse = /** status 200  */ PriceListCounts;
@@ -3064,6 +3220,122 @@ export type PatchedAccountRequest = {
     | "tr"
     | "zh-Hans";
 };
+export type AccountingAuthorization = {
+  url: string;
+};
+export type AccountingAuthorizationRequest = {};
+export type AccountingAuthorizationRequestWrite = {
+  /** * `quickbooks` - quickbooks
+   * `xero` - xero */
+  provider: "quickbooks" | "xero";
+};
+export type AccountingProvider = {
+  /** * `quickbooks` - quickbooks
+   * `xero` - xero */
+  id: "quickbooks" | "xero";
+  name: string;
+  isConfigured: boolean;
+};
+export type AccountingOption = {
+  id: string;
+  name: string;
+};
+export type AccountingConnection = {
+  id: string;
+  /** * `quickbooks` - quickbooks
+   * `xero` - xero */
+  provider: "quickbooks" | "xero";
+  providerName: string;
+  /** * `needs_organisation` - Needs Organisation
+   * `needs_mapping` - Needs Mapping
+   * `needs_reconnect` - Needs Reconnect
+   * `active` - Active */
+  status: "needs_organisation" | "needs_mapping" | "needs_reconnect" | "active";
+  organisationId: string | null;
+  organisationName: string | null;
+  organisationOptions: AccountingOption[];
+  startDate: string | null;
+  nextAttemptAt: string | null;
+};
+export type AccountingSyncCounts = {
+  queued: number;
+  synced: number;
+  failed: number;
+};
+export type AccountingOverview = {
+  providers: AccountingProvider[];
+  connection: AccountingConnection | null;
+  counts: AccountingSyncCounts;
+};
+export type AccountingTaxCode = {
+  id: string;
+  name: string;
+  rate: string;
+};
+export type AccountingTaxMapping = {
+  taxRate: string;
+  taxCodeId: string;
+};
+export type AccountingMapping = {
+  startDate: string;
+  revenueAccountId: string;
+  paymentAccountId: string;
+  taxMappings: AccountingTaxMapping[];
+};
+export type AccountingMappingForm = {
+  /** * `quickbooks` - quickbooks
+   * `xero` - xero */
+  provider: "quickbooks" | "xero";
+  providerName: string;
+  organisationName: string;
+  revenueAccounts: AccountingOption[];
+  paymentAccounts: AccountingOption[];
+  taxCodes: AccountingTaxCode[];
+  mapping: AccountingMapping;
+};
+export type AccountingTaxMappingRequest = {
+  taxRate: string;
+  taxCodeId: string;
+};
+export type AccountingMappingRequest = {
+  startDate: string;
+  revenueAccountId: string;
+  paymentAccountId: string;
+  taxMappings: AccountingTaxMappingRequest[];
+};
+export type AccountingOrganisationRequest = {
+  organisationId: string;
+};
+export type AccountingSync = {
+  id: string;
+  /** * `quickbooks` - quickbooks
+   * `xero` - xero */
+  provider: "quickbooks" | "xero";
+  providerName: string;
+  /** * `contact` - Contact
+   * `invoice` - Invoice
+   * `credit_note` - Credit Note
+   * `payment` - Payment
+   * `refund` - Refund */
+  kind: "contact" | "invoice" | "credit_note" | "payment" | "refund";
+  /** * `queued` - Queued
+   * `synced` - Synced
+   * `failed` - Failed */
+  status: "queued" | "synced" | "failed";
+  error: string | null;
+  clientName: string;
+  eventId: string | null;
+  invoiceId: string | null;
+  documentId: string | null;
+  number: string | null;
+  date: string | null;
+  amount: string | null;
+  syncedAt: string | null;
+};
+export type PaginatedAccountingSyncList = {
+  nextCursor: string | null;
+  results: AccountingSync[];
+};
 export type Challenge = {
   challengeId: string;
 };
@@ -3354,6 +3626,14 @@ export type PatchedBankDetailsRequest = {
   /** A BIC or a domestic routing code. */
   bankCode?: string;
   paymentLinkUrl?: string;
+};
+export type TaxProposal = {
+  currency: string;
+  taxLabel: string;
+  registrationLabel: string;
+  /** Null where the owner must enter the rate. */
+  reducedTaxRate: string | null;
+  standardTaxRate: string | null;
 };
 export type ClientSummary = {
   id: string;
@@ -5147,6 +5427,63 @@ export type ScaledRecipe = {
   /** All dietary notes of the event. */
   noteCount: number;
 };
+export type CostedLine = {
+  ingredient: Ingredient;
+  qty: string;
+  /** * `g` - g
+   * `kg` - kg
+   * `ml` - ml
+   * `l` - l
+   * `each` - each */
+  unit: "g" | "kg" | "ml" | "l" | "each";
+  cost: string | null;
+  /** * `no_price` - No Price
+   * `unconvertible_unit` - Unconvertible Unit */
+  incompleteReason: ("no_price" | "unconvertible_unit" | null) | null;
+};
+export type Recipe = {
+  /** Of the lines that have a cost. */
+  costPerPortion: string;
+  isCostComplete: boolean;
+  foodCost: DishFoodCost | null;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+  id: string;
+  name: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  sellPrice: string;
+  overnight: boolean;
+  isArchived: boolean;
+  lines: CostedLine[];
+  yieldPortions: number;
+  activeMinutes: number;
+  leadHours: number;
+  method: string;
+  sourceUrl: string;
+  photo: MediaFile | null;
+};
 export type PriceListCounts = {
   new: number;
   changed: number;
@@ -5426,63 +5763,6 @@ export type PriceQueryRequest = {
 export type PaginatedRecipeSummaryList = {
   nextCursor: string | null;
   results: RecipeSummary[];
-};
-export type CostedLine = {
-  ingredient: Ingredient;
-  qty: string;
-  /** * `g` - g
-   * `kg` - kg
-   * `ml` - ml
-   * `l` - l
-   * `each` - each */
-  unit: "g" | "kg" | "ml" | "l" | "each";
-  cost: string | null;
-  /** * `no_price` - No Price
-   * `unconvertible_unit` - Unconvertible Unit */
-  incompleteReason: ("no_price" | "unconvertible_unit" | null) | null;
-};
-export type Recipe = {
-  /** Of the lines that have a cost. */
-  costPerPortion: string;
-  isCostComplete: boolean;
-  foodCost: DishFoodCost | null;
-  allergens: (
-    | "milk"
-    | "egg"
-    | "fish"
-    | "shellfish"
-    | "tree_nut"
-    | "peanut"
-    | "wheat"
-    | "soy"
-    | "sesame"
-    | "gluten"
-    | "celery"
-    | "mustard"
-    | "lupin"
-    | "mollusc"
-    | "sulphite"
-  )[];
-  allergensVerified: boolean;
-  id: string;
-  name: string;
-  /** * `cold` - Cold
-   * `hot` - Hot
-   * `pastry` - Pastry
-   * `bakery` - Bakery
-   * `butchery` - Butchery
-   * `other` - Other */
-  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
-  sellPrice: string;
-  overnight: boolean;
-  isArchived: boolean;
-  lines: CostedLine[];
-  yieldPortions: number;
-  activeMinutes: number;
-  leadHours: number;
-  method: string;
-  sourceUrl: string;
-  photo: MediaFile | null;
 };
 export type RecipeLineInputRequest = {
   ingredientId: string;
@@ -6258,6 +6538,15 @@ export type PatchedTeamMemberRequest = {
 export const {
   useGetAccountQuery,
   useUpdateAccountMutation,
+  useStartAccountingAuthorizationMutation,
+  useGetAccountingOverviewQuery,
+  useDisconnectAccountingMutation,
+  useGetAccountingMappingQuery,
+  useSaveAccountingMappingMutation,
+  useSelectAccountingOrganisationMutation,
+  useListAccountingSyncsQuery,
+  useRetryAccountingSyncMutation,
+  useRetryFailedAccountingSyncsMutation,
   useStartSignInMutation,
   useSignOutMutation,
   useRefreshTokensMutation,
@@ -6271,6 +6560,7 @@ export const {
   useGetBankDetailsQuery,
   useUpdateBankDetailsMutation,
   useExportBusinessDataQuery,
+  useGetTaxProposalQuery,
   useListClientsQuery,
   useCreateClientMutation,
   useGetClientQuery,
@@ -6352,6 +6642,7 @@ export const {
   useListInvoicesQuery,
   useGetInvoiceQuery,
   useDeleteInvoiceMutation,
+  useListInvoiceSyncsQuery,
   useUpdateInvoiceBuyerMutation,
   useCreateCreditNoteMutation,
   useSendInvoiceReminderMutation,
@@ -6392,6 +6683,7 @@ export const {
   useUpdatePrepTaskMutation,
   useSetPrepTaskDurationMutation,
   useGetScaledRecipeQuery,
+  useListPlannedRecipesQuery,
   useListScaledRecipesQuery,
   useApplyPriceListMutation,
   useExportPriceListQuery,
