@@ -15,11 +15,13 @@ import { type SessionState, setTokens } from '@/state/sessionSlice';
 import type { ThunkDependencies } from '@/state/store';
 
 import { type ApiError, isApiError } from './errors';
+import { sendWithProgress, type UploadProgressListener } from './uploadProgress';
 
 export const API_PATH = '/api/v1';
 const REQUEST_TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
+type ApiRequest = FetchArgs & { onUploadProgress?: UploadProgressListener };
 type QueryResult = { data: unknown; error?: undefined } | { error: ApiError };
 
 function getState(queryApi: BaseQueryApi) {
@@ -46,8 +48,8 @@ function encodeUpload(request: FetchArgs): FetchArgs {
   return { ...request, body, timeout: UPLOAD_TIMEOUT_MS };
 }
 
-async function sendRequest(request: FetchArgs, queryApi: BaseQueryApi): Promise<QueryResult> {
-  const { deviceServices, serverUrl, fetch: fetchFn } = queryApi.extra as ThunkDependencies;
+async function sendRequest({ onUploadProgress, ...request }: ApiRequest, queryApi: BaseQueryApi): Promise<QueryResult> {
+  const { deviceServices, serverUrl, fetch: injectedFetch } = queryApi.extra as ThunkDependencies;
   const { session, preferences } = getState(queryApi);
   const prepareHeaders = (headers: Headers) => {
     headers.set('Accept-Language', resolveLanguage(preferences.language, deviceServices.getLocale()));
@@ -55,8 +57,13 @@ async function sendRequest(request: FetchArgs, queryApi: BaseQueryApi): Promise<
       headers.set('Authorization', `Bearer ${session.tokens.accessToken}`);
     }
   };
+  const encodedRequest = encodeUpload(request);
+  const fetchWithProgress =
+    onUploadProgress &&
+    ((input: RequestInfo) => sendWithProgress(input as Request, encodedRequest.body, onUploadProgress));
+  const fetchFn = injectedFetch ?? fetchWithProgress;
   const query = fetchBaseQuery({ baseUrl: serverUrl + API_PATH, fetchFn, prepareHeaders, timeout: REQUEST_TIMEOUT_MS });
-  const response = await query(encodeUpload(request), queryApi, {});
+  const response = await query(encodedRequest, queryApi, {});
   const result = response.error ? { error: toApiError(response.error) } : { data: response.data };
   if (!queryApi.signal.aborted) {
     queryApi.dispatch(setServerReachable(result.error?.status !== null));
@@ -80,7 +87,7 @@ async function refreshTokens(refreshToken: string, queryApi: BaseQueryApi): Prom
   }
 }
 
-async function sendAuthorizedRequest(request: FetchArgs, queryApi: BaseQueryApi): Promise<QueryResult> {
+async function sendAuthorizedRequest(request: ApiRequest, queryApi: BaseQueryApi): Promise<QueryResult> {
   const getTokens = () => getState(queryApi).session.tokens;
   const sentTokens = getTokens();
   const result = await sendRequest(request, queryApi);
@@ -101,7 +108,7 @@ async function sendAuthorizedRequest(request: FetchArgs, queryApi: BaseQueryApi)
 }
 
 /** Adds an Idempotency-Key to each POST. The key is reused while the outcome of an identical request is unknown. */
-export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (request, queryApi) => {
+export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, queryApi) => {
   if (queryApi.type !== 'mutation' || request.method !== 'POST' || request.headers) {
     return sendAuthorizedRequest(request, queryApi);
   }

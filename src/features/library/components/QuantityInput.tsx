@@ -10,15 +10,23 @@ import { type Unit, UNITS } from '../units';
 
 const BOX_WIDTH = 104;
 
-type QuantityInputProps = { name: string; unit: Unit; onChangeUnit: (unit: Unit) => void; hasWarning: boolean };
+type QuantityInputProps = {
+  name: string;
+  unit: Unit | null;
+  onChangeUnit: (unit: Unit) => void;
+  hasWarning: boolean;
+  /** Defaults to true for an empty quantity. */
+  autoFocus?: boolean;
+};
 
 /** The quantity of the enclosing `form.AppField`, with a unit selector in the same box. */
-export function QuantityInput({ name, unit, onChangeUnit, hasWarning }: QuantityInputProps) {
+export function QuantityInput({ name, unit, onChangeUnit, hasWarning, autoFocus }: QuantityInputProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { value, setValue, error } = useField<string>();
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const warningBorder = { borderColor: useColor('warning'), borderWidth: borderWidth.emphasis };
+  const unitName = unit ? t(`units.name.${unit}`) : t('common.unit');
   const unitLabel = t('library.unitOf', { name });
   return (
     <>
@@ -26,17 +34,17 @@ export function QuantityInput({ name, unit, onChangeUnit, hasWarning }: Quantity
         label={t('library.quantityOf', { name })}
         value={value}
         onChange={setValue}
-        autoFocus={value === ''}
+        autoFocus={autoFocus ?? value === ''}
         hasError={Boolean(error)}
         boxStyle={{ ...styles.box, width: BOX_WIDTH * Math.max(fontScale, 1), ...(hasWarning && warningBorder) }}
         accessory={
           <Touchable
             aria-label={unitLabel}
-            aria-valuetext={t(`units.name.${unit}`)}
+            aria-valuetext={unitName}
             onPress={() => setIsUnitSheetOpen(true)}
             style={styles.unit}
           >
-            <Text variant="bodyStrong">{t(`units.name.${unit}`)}</Text>
+            <Text variant="bodyStrong">{unitName}</Text>
             <Icon icon={ChevronDown} size="badge" />
           </Touchable>
         }
@@ -46,7 +54,7 @@ export function QuantityInput({ name, unit, onChangeUnit, hasWarning }: Quantity
           title={unitLabel}
           options={UNITS.map((option) => ({ value: option, label: t(`units.name.${option}`) }))}
           value={unit}
-          onChange={onChangeUnit}
+          onChange={(option) => option && onChangeUnit(option)}
           onClose={() => setIsUnitSheetOpen(false)}
         />
       )}

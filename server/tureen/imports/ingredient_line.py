@@ -1,0 +1,61 @@
+import re
+from dataclasses import replace
+
+from tureen.core.text import collapse_whitespace
+from tureen.imports.drafts import DraftLine, ReviewReason
+from tureen.imports.parsing.amounts import Amount, prepare_line
+from tureen.imports.parsing.line_amount import find_line_amount, follows_connector
+from tureen.imports.parsing.normalization import fold_text
+from tureen.imports.parsing.vocabulary import get_words_pattern
+from tureen.library.items import MAX_NAME_LENGTH
+
+MAX_LINE_LENGTH = 500
+NAME_PUNCTUATION = " -:;,.*/)…・="
+
+
+def parse_ingredient_line(text: str, language: str) -> DraftLine:
+    original_text = collapse_whitespace(text)[:MAX_LINE_LENGTH]
+    line = prepare_line(original_text, language)
+    amount = find_line_amount(line, language)
+    name = extract_name(line, amount, language)
+    if language == "en" and name:
+        tagged_name, has_tagged_unit = tag_english_line(line, amount)
+        name = tagged_name or name
+        if amount and has_tagged_unit and not amount.has_unit_term:
+            amount = replace(amount, unit=None)  # 2 garlic cloves
+    name = name[:MAX_NAME_LENGTH]
+    if amount is None:
+        return DraftLine(original_text, None, None, name, ReviewReason.NO_QUANTITY)
+    review_reason = amount.review_reason if amount.unit else ReviewReason.UNKNOWN_UNIT
+    return DraftLine(original_text, round(amount.quantity, 4), amount.unit, name, review_reason)
+
+
+def extract_name(line: str, amount: Amount | None, language: str) -> str:
+    """Return the words before `amount` or else after it, without remarks."""
+    before, after = (line[: amount.start], line[amount.end :].lstrip()) if amount else ("", line)
+    connector = get_words_pattern("connectors", language)
+    if amount and follows_connector(amount, line, language):
+        before = ""
+    if amount and (leading_connector := re.match(rf"x |{connector}", fold_text(after))):
+        after = after[leading_connector.end() :]
+    return remove_remarks(before) or remove_remarks(after)
+
+
+def remove_remarks(text: str) -> str:
+    while "(" in text:
+        text = re.sub(r"\([^()]*(?:\)|$)", " ", text)
+    return collapse_whitespace(re.split(r", |; | - ", text.strip(NAME_PUNCTUATION))[0]).strip(NAME_PUNCTUATION)
+
+
+def tag_english_line(line: str, amount: Amount | None) -> tuple[str, bool]:
+    """Return the name without size and preparation, and whether any word is a unit."""
+    from ingredient_parser import parse_ingredient  # Loaded on first use to keep idle processes small.
+
+    if amount and amount.start == 0 and amount.is_measure:
+        line = f"2 {amount.unit} {line[amount.end :]}"  # The tagger knows fewer spellings of numbers and units.
+    try:
+        parsed = parse_ingredient(line, separate_names=False, string_units=True)
+    except (ArithmeticError, LookupError, ValueError):  # Raised for malformed numbers such as "1/0".
+        return "", False
+    has_unit = any(getattr(tagged_amount, "unit", "") for tagged_amount in parsed.amount[:1])
+    return " ".join(name.text for name in parsed.name), has_unit

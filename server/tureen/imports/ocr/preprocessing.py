@@ -1,0 +1,50 @@
+"""Converts a photograph of a page to level, dark text on a white background."""
+
+from itertools import pairwise
+
+from PIL import Image, ImageFilter, ImageMath, ImageOps
+
+WHITE = 255
+BACKGROUND_SAMPLE_SIDE = 200
+SKEW_SAMPLE_SIDE = 700
+MAX_SKEW_DEGREES = 15
+INK_THRESHOLD = 190
+PAPER_LEVEL = 0.88  # Pixels above this share of the local background become white, which removes sensor noise.
+
+
+def prepare_page(photo: Image.Image) -> Image.Image:
+    page = flatten_shadows(convert_to_greyscale(photo))
+    return page.rotate(estimate_skew(page), Image.Resampling.BICUBIC, expand=True, fillcolor=WHITE)
+
+
+def convert_to_greyscale(photo: Image.Image) -> Image.Image:
+    page = Image.new("L", photo.size, WHITE)
+    luminance, alpha = photo.convert("LA").split()
+    page.paste(luminance, mask=alpha)
+    return page
+
+
+def flatten_shadows(page: Image.Image) -> Image.Image:
+    """Divide each pixel by the brightness of the paper around it."""
+    sample = page.reduce(max(1, max(page.size) // BACKGROUND_SAMPLE_SIDE))
+    paper = sample.filter(ImageFilter.MaxFilter(7)).filter(ImageFilter.MinFilter(7))
+    flattened: Image.Image = ImageMath.lambda_eval(
+        lambda images: images["page"] * round(WHITE / PAPER_LEVEL) / images["paper"],
+        page=page,
+        paper=paper.resize(page.size, Image.Resampling.BILINEAR),
+    )
+    return flattened.convert("L")
+
+
+def estimate_skew(page: Image.Image) -> float:
+    """Return the counter-clockwise rotation in degrees that gives the sharpest edges between rows of text."""
+    ink = ImageOps.invert(page.point(lambda level: WHITE * (level > INK_THRESHOLD)))
+    ink.thumbnail((SKEW_SAMPLE_SIDE, SKEW_SAMPLE_SIDE))
+
+    def score_angle(degrees: float) -> tuple[int, float]:
+        rotated = ink.rotate(degrees, Image.Resampling.BILINEAR)
+        row_means = rotated.resize((1, ink.height), Image.Resampling.BOX).tobytes()
+        return sum((upper - lower) ** 2 for upper, lower in pairwise(row_means)), -abs(degrees)
+
+    coarse_degrees = max(range(-MAX_SKEW_DEGREES, MAX_SKEW_DEGREES + 1), key=score_angle)
+    return max((coarse_degrees + step / 5 for step in range(-4, 5)), key=score_angle)

@@ -1,0 +1,65 @@
+from collections import Counter
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
+
+from tureen.accounts.models import Business
+from tureen.core.errors import DomainError
+from tureen.imports.price_lists.changes import ChangeStatus, PriceChange
+from tureen.imports.price_lists.reading import PriceListOptions, is_mapping_complete, read_price_list
+from tureen.imports.price_lists.selectors import plan_price_changes
+from tureen.imports.recipes.matching import suggest_allergens
+from tureen.library.models import Ingredient
+
+UPDATED_FIELDS = ["supplier", "unit_cost", "pack_size", "pack_price"]
+
+
+class IncompleteMappingError(DomainError):
+    code = "incomplete_mapping"
+    status_code = 422
+    user_message = gettext_lazy("Choose the columns that hold the name and the price.")
+
+
+class RejectedRowsError(DomainError):
+    code = "rejected_rows"
+    status_code = 422
+
+
+def apply_price_list(
+    *, business: Business, content: bytes, options: PriceListOptions, skips_rejected: bool
+) -> Counter[str]:
+    """Write every new and changed row in one statement. Return the number of rows by status."""
+    price_list = read_price_list(content, options)
+    if not is_mapping_complete(price_list.mapping):
+        raise IncompleteMappingError(f"mapping={price_list.mapping} lacks a name or a price column")
+    with transaction.atomic():
+        # A concurrent import of the same file would otherwise create each new ingredient twice.
+        Business.objects.select_for_update(no_key=True).get(id=business.id)
+        ingredients = Ingredient.objects.select_for_update(no_key=True)
+        changes = plan_price_changes(ingredients, business=business, price_list=price_list, options=options)
+        if not skips_rejected:
+            require_no_rejection(changes)
+        Ingredient.objects.bulk_create(
+            (
+                Ingredient(
+                    business_id=business.id,
+                    allergens=[] if change.before else suggest_allergens(change.after.name),
+                    **change.after._asdict(),
+                )
+                for change in changes
+                if change.after and change.after != change.before
+            ),
+            update_conflicts=True,
+            unique_fields=["id"],
+            update_fields=UPDATED_FIELDS,
+        )
+    return Counter(change.status for change in changes)
+
+
+def require_no_rejection(changes: list[PriceChange]) -> None:
+    for change in changes:
+        if change.status == ChangeStatus.REJECTED:
+            details = {"row_number": change.quote.row_number, "reason": change.error}
+            message = _("Nothing was imported. Row %(row_number)d: %(reason)s") % details
+            raise RejectedRowsError(f"row_number={change.quote.row_number} is rejected", user_message=message)
