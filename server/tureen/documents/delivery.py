@@ -1,6 +1,5 @@
 """Applies the outcome of a document's email."""
 
-import smtplib
 from functools import partial
 from typing import Any
 
@@ -52,14 +51,15 @@ def mark_sent(document: Document, email: OutgoingEmail) -> None:
         advance_status(event=document.event, status=Event.Status.QUOTED, user=document.sent_by)
 
 
-def describe_delivery_error(document: Document) -> str:
-    """Return the user-facing reason why the latest send did not succeed, or an empty string."""
-    if document.delivery_state == DeliveryState.UNKNOWN:
+def describe_delivery_error(email: OutgoingEmail | None) -> str:
+    """Return the user-facing reason why `email` was not sent, or an empty string."""
+    if email and email.status == OutgoingEmail.Status.UNKNOWN:
         return _("The connection to the mail server was lost. Ask a recipient whether it arrived before you resend.")
-    if document.email is None or document.delivery_state != DeliveryState.FAILED:
+    if email is None or email.status != OutgoingEmail.Status.FAILED:
         return ""
-    if document.email.error.startswith(smtplib.SMTPRecipientsRefused.__name__):
-        return _("The mail server refused the recipients. Check the addresses and try again.")
+    if email.refused_recipient:
+        message = _("The mail server refused %(address)s. Check the address and try again.")
+        return message % {"address": email.refused_recipient}
     return _("The mail server couldn’t be reached or refused the email. Try again.")
 
 
@@ -69,4 +69,4 @@ def build_failure_notice(document: Document) -> EmailContent:
         heading = _("May have been sent: %(document)s, %(event)s") % values
     else:
         heading = _("Not sent: %(document)s, %(event)s") % values
-    return EmailContent(subject=heading, heading=heading, paragraphs=[describe_delivery_error(document)])
+    return EmailContent(subject=heading, heading=heading, paragraphs=[describe_delivery_error(document.email)])

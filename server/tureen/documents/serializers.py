@@ -87,7 +87,7 @@ class DocumentDetailSerializer(DocumentSummarySerializer):
         return get_content_version(document)
 
     def get_delivery_error(self, document: Document) -> str:
-        return describe_delivery_error(document)
+        return describe_delivery_error(document.email)
 
     @extend_schema_field(RecipientSerializer(many=True))
     def get_recipients(self, document: Document) -> Any:

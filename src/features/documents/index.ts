@@ -1,7 +1,7 @@
 export { DeliveryNotice } from './components/DeliveryNotice';
 export { DocsTab } from './components/DocsTab';
 export { DocumentPreviewCard } from './components/DocumentPreviewCard';
-export { DocumentStatusBadge } from './components/DocumentStatusBadge';
+export { displayStatusAppearances, DocumentStatusBadge } from './components/DocumentStatusBadge';
 export { DocumentThumbnail } from './components/DocumentThumbnail';
 export { EventDocumentList } from './components/EventDocumentList';
 export { RecipientsCard } from './components/RecipientsCard';

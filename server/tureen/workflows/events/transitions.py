@@ -11,6 +11,7 @@ from tureen.core.errors import DomainError
 from tureen.events.models import CompletedDish, Event
 from tureen.events.status import advance_status, lock_event
 from tureen.guests.menus import get_served_dishes
+from tureen.inventory.stock.services import deduct_event_stock
 from tureen.profit.selectors import get_menu_costs
 from tureen.staffing.services import cancel_event_shifts
 
@@ -35,7 +36,7 @@ def confirm_event(*, user: User, event_id: UUID) -> Event:
 
 @transaction.atomic
 def complete_event(*, user: User, event_id: UUID) -> Event:
-    """Complete the event, and freeze its projected portions at the current ingredient costs."""
+    """Complete the event, freeze its projected portions at the current ingredient costs, and deduct its stock."""
     event = lock_event(business=user.business, event_id=event_id)
     dish_costs = get_menu_costs(event, get_served_dishes(event)).projected
     apply_transition(event=event, status=Event.Status.COMPLETED, user=user)
@@ -50,6 +51,7 @@ def complete_event(*, user: User, event_id: UUID) -> Event:
         )
         for position, dish in enumerate(dish_costs)
     )
+    deduct_event_stock(user=user, event=event)
     return event
 
 

@@ -6,12 +6,13 @@ from django.db import transaction
 from django.db.models import Q, QuerySet
 
 from tureen.events.models import Event, EventCharge, EventDish
+from tureen.inventory.unit_changes import convert_inventory_unit
 from tureen.kitchen.planning import sync_prep_tasks
 from tureen.library.items import assign_fields
 from tureen.library.models import Ingredient, Recipe
 from tureen.library.recipes.selectors import IngredientLine
 from tureen.library.recipes.services import save_recipe
-from tureen.library.selectors import get_recipe_costings
+from tureen.library.selectors import get_recipe_allergens
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches
 
 PREP_FIELDS = ("station", "active_minutes", "lead_hours", "overnight")
@@ -32,6 +33,7 @@ def update_ingredient(*, ingredient: Ingredient, changes: dict[str, Any]) -> Non
     events = lock_serving_events(Recipe.objects.filter(lines__ingredient=ingredient)) if added_allergens else []
     with notify_new_allergy_matches(*events):
         assign_fields(ingredient, changes)
+        convert_inventory_unit(ingredient=ingredient)
         ingredient.save()
 
 
@@ -51,4 +53,4 @@ def update_recipe(*, recipe: Recipe, changes: dict[str, Any]) -> None:
 
 def adds_allergens(recipe: Recipe, new_lines: list[IngredientLine]) -> bool:
     new_allergens = {code for line in new_lines for code in line.ingredient.allergens}
-    return bool(new_allergens) and not new_allergens.issubset(get_recipe_costings([recipe])[recipe.id].allergens)
+    return bool(new_allergens) and not new_allergens.issubset(get_recipe_allergens([recipe.id])[recipe.id].allergens)

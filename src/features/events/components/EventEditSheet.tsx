@@ -1,15 +1,31 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type EventDetail, type PatchedEventChangesRequest, useUpdateEventMutation } from '@/api';
+import {
+  type EventDetail,
+  type PatchedEventChangesRequest,
+  useListLocationsQuery,
+  useUpdateEventMutation,
+} from '@/api';
 import { type ApiForm, FormSheet, useApiForm, useOverlays } from '@/components';
 import { useLocale } from '@/i18n';
 
 export type EventSection =
-  'title' | 'serviceAt' | 'venue' | 'headcount' | 'price' | 'dietaryNotes' | 'notes' | 'contact';
+  'title' | 'serviceAt' | 'venue' | 'headcount' | 'price' | 'dietaryNotes' | 'notes' | 'contact' | 'location';
 
 type EventValues = Required<PatchedEventChangesRequest>;
 type EventEditSheetProps = { event: EventDetail; section: EventSection; onClose: () => void };
+
+function LocationField({ form }: { form: ApiForm<EventValues> }) {
+  const { t } = useTranslation();
+  const { data: locations = [] } = useListLocationsQuery();
+  const options = locations.map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <form.AppField name="locationId">
+      {(field) => <field.ChipField label={t('events.help.location')} options={options} />}
+    </form.AppField>
+  );
+}
 
 function SectionFields({ form, section }: { form: ApiForm<EventValues>; section: EventSection }): ReactNode {
   const { t } = useTranslation();
@@ -27,6 +43,8 @@ function SectionFields({ form, section }: { form: ApiForm<EventValues>; section:
       );
     case 'venue':
       return <form.AppField name="venue">{(field) => <field.TextField label={t('common.venue')} />}</form.AppField>;
+    case 'location':
+      return <LocationField form={form} />;
     case 'headcount':
       return (
         <form.AppField name="headcount">

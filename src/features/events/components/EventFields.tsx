@@ -1,3 +1,4 @@
+import Boxes from 'lucide-react-native/icons/boxes';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Salad from 'lucide-react-native/icons/salad';
@@ -52,6 +53,7 @@ export function EventFields({ event }: { event: EventDetail }) {
           t('events.edit.dietaryNotes'),
           event.dietaryNotes && isolateText(event.dietaryNotes),
         )}
+        {renderRow('location', Boxes, t('events.edit.location'), event.locationName)}
         {renderRow('notes', StickyNote, t('events.edit.notes'), event.notes && isolateText(event.notes))}
       </ListCard>
       {editedSection && <EventEditSheet event={event} section={editedSection} onClose={() => setEditedSection(null)} />}

@@ -10,7 +10,10 @@ import { IngredientRow } from './IngredientRow';
 import { NewIngredientSheet } from './NewIngredientSheet';
 import { type PickerProps, PickerSheet } from './PickerSheet';
 
-export function IngredientPickerSheet({ excludedIds = [], ...pickerProps }: PickerProps<Ingredient>) {
+export function IngredientPickerSheet({
+  excludedIds = [],
+  ...pickerProps
+}: PickerProps<Ingredient> & { title?: string }) {
   const { t } = useTranslation();
   const { search, searchInputProps } = useSearch();
   const query = usePagedQuery('listIngredients', { search });

@@ -1,0 +1,29 @@
+from django.db.models import OuterRef, Prefetch, QuerySet, Subquery, TextField, Value
+from django.db.models.functions import Coalesce, NullIf
+
+from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine, SupplierContact
+
+
+def select_orders() -> QuerySet[PurchaseOrder]:
+    """Return orders with their lines by name, and `supplier_email`: the last recipient, else the remembered one."""
+    lines = PurchaseOrderLine.objects.select_related("ingredient").order_by("ingredient__name")
+    contacts = SupplierContact.objects.filter(business=OuterRef("business"), supplier=OuterRef("supplier"))
+    supplier_email = Coalesce(
+        NullIf("recipient", Value("")), Subquery(contacts.values("email")), Value(""), output_field=TextField()
+    )
+    return (
+        PurchaseOrder.objects.select_related("business", "location", "email")
+        .prefetch_related(Prefetch("lines", lines))
+        .annotate(supplier_email=supplier_email)
+    )
+
+
+def lock_orders(orders: QuerySet[PurchaseOrder]) -> QuerySet[PurchaseOrder]:
+    """Lock `orders`, then read them in a new statement, because a join is not repeated after waiting for a lock."""
+    order_ids = list(orders.select_for_update(no_key=True).order_by("id").values_list("id", flat=True))
+    return select_orders().filter(id__in=order_ids)
+
+
+def lock_order(order: PurchaseOrder) -> PurchaseOrder:
+    """Return the current state of `order`, locked until the transaction ends."""
+    return lock_orders(PurchaseOrder.objects.filter(id=order.id)).get()

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Location, useCreateLocationMutation, useDeleteLocationMutation, useUpdateLocationMutation } from '@/api';
+import { Button, FormSheet, useApiForm, useOverlays } from '@/components';
+
+/** Edits `location`, or creates one without it. */
+export function LocationFormSheet({ location, onClose }: { location?: Location; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { confirm, showToast } = useOverlays();
+  const [createLocation] = useCreateLocationMutation();
+  const [updateLocation] = useUpdateLocationMutation();
+  const [deleteLocation] = useDeleteLocationMutation();
+  const { form, submit, hasUnsavedChanges } = useApiForm({
+    defaultValues: { name: location?.name ?? '', isDefault: false },
+    async onSubmit(locationRequest) {
+      const request = location
+        ? updateLocation({ id: location.id, locationRequest })
+        : createLocation({ locationRequest });
+      await request.unwrap();
+      onClose();
+      showToast(t('common.saved'));
+    },
+  });
+
+  async function confirmDeletion({ id, name }: Location): Promise<void> {
+    if (
+      await confirm({
+        title: t('inventory.deleteTitle', { name }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })
+    ) {
+      await deleteLocation({ id }).unwrap();
+      onClose();
+    }
+  }
+
+  return (
+    <FormSheet
+      title={location?.name ?? t('inventory.location.add')}
+      submit={submit}
+      hasUnsavedChanges={hasUnsavedChanges}
+      onClose={onClose}
+      footer={
+        location?.isDefault === false && (
+          <Button label={t('common.delete')} variant="danger" onPress={() => confirmDeletion(location)} />
+        )
+      }
+    >
+      <form.AppField name="name">{(field) => <field.TextField label={t('common.name')} />}</form.AppField>
+      {!location?.isDefault && (
+        <form.AppField name="isDefault">
+          {(field) => <field.SwitchField label={t('inventory.location.default')} />}
+        </form.AppField>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import type { OpenEvent, Shortfall } from '@/api';
+import { Divider, Sheet, SummaryRow } from '@/components';
+import { joinDetails, useLocale } from '@/i18n';
+
+type ShortfallSheetProps = { shortfall: Shortfall; events: OpenEvent[]; onClose: () => void };
+
+/** Shows which events need the ingredient, and how the shortfall follows from that. */
+export function ShortfallSheet({ shortfall, events, onClose }: ShortfallSheetProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatQuantity } = useLocale();
+  const formatSubtraction = (qty: string) => formatQuantity(0 - Number(qty), shortfall.unit);
+  return (
+    <Sheet title={shortfall.name} message={shortfall.supplier} onClose={onClose}>
+      {events.map(({ id, title, serviceAt }) => {
+        const demand = shortfall.events.find(({ eventId }) => eventId === id);
+        const label = joinDetails(title, formatDate(serviceAt));
+        return demand && <SummaryRow key={id} label={label} value={formatQuantity(demand.qty, shortfall.unit)} />;
+      })}
+      <Divider />
+      <SummaryRow label={t('inventory.stock.inStock')} value={formatSubtraction(shortfall.stockQty)} />
+      <SummaryRow label={t('inventory.shortfalls.onOrder')} value={formatSubtraction(shortfall.orderedQty)} />
+      <Divider />
+      <SummaryRow
+        label={t('inventory.shortfalls.toBuy')}
+        value={formatQuantity(shortfall.shortQty, shortfall.unit)}
+        isTotal
+      />
+    </Sheet>
+  );
+}
