@@ -72,6 +72,7 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 WSGI_APPLICATION = "config.wsgi.application"
 APPEND_SLASH = False
+DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024  # Excludes uploaded files.
 
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 300, "CONN_HEALTH_CHECKS": True}}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -122,7 +123,7 @@ STORAGES: dict[str, dict[str, Any]] = {
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 
-vars().update(env.email("EMAIL_URL"))
+vars().update(env.email("EMAIL_URL", backend="tureen.mail.smtp.EmailBackend"))
 DEFAULT_FROM_EMAIL: str = env.str("EMAIL_FROM")
 EMAIL_TIMEOUT = env.int("EMAIL_TIMEOUT", default=30)
 
@@ -137,11 +138,36 @@ LOGGING: dict[str, Any] = {
 
 PAYMENT_GATEWAY: str = env.str("PAYMENT_GATEWAY", default="")
 
+# A provider without a client ID and secret is shown as not set up.
+ACCOUNTING_PROVIDERS: dict[str, dict[str, str]] = {
+    "quickbooks": {
+        "client_id": env.str("QUICKBOOKS_CLIENT_ID", default=""),
+        "client_secret": env.str("QUICKBOOKS_CLIENT_SECRET", default=""),
+        "scope": "com.intuit.quickbooks.accounting",
+        "authorization_url": "https://appcenter.intuit.com/connect/oauth2",
+        "token_url": "https://oauth.platform.intuit.com/oauth2/v1/tokens/bearer",
+        "revocation_url": "https://developer.api.intuit.com/v2/oauth2/tokens/revoke",
+        "api_url": env.str("QUICKBOOKS_API_URL", default="https://quickbooks.api.intuit.com"),
+    },
+    "xero": {
+        "client_id": env.str("XERO_CLIENT_ID", default=""),
+        "client_secret": env.str("XERO_CLIENT_SECRET", default=""),
+        "scope": (
+            "offline_access accounting.contacts accounting.invoices accounting.payments "
+            "accounting.banktransactions accounting.settings.read"
+        ),
+        "authorization_url": "https://login.xero.com/identity/connect/authorize",
+        "token_url": "https://identity.xero.com/connect/token",
+        "revocation_url": "https://identity.xero.com/connect/revocation",
+        "api_url": "https://api.xero.com",
+    },
+}
+
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["tureen.accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["tureen.core.api.parsers.LimitedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["tureen.core.api.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "tureen.core.api.pagination.CursorPagination",
     "DEFAULT_FILTER_BACKENDS": [
         "django_filters.rest_framework.DjangoFilterBackend",

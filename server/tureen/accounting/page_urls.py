@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tureen.accounting.connections.pages import handle_callback
+
+urlpatterns = [path("accounting/<slug:provider>/callback", handle_callback, name="accounting_callback")]

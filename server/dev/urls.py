@@ -1,0 +1,8 @@
+from django.urls import include, path
+
+from config import urls
+
+urlpatterns = [path("mock-accounting/", include("dev.mock_accounting.urls")), *urls.urlpatterns]
+
+handler404 = urls.handler404
+handler500 = urls.handler500
