@@ -19,6 +19,14 @@ for (const [command, message] of PREREQUISITES) {
   }
 }
 
+// DEV_HOST is this computer's LAN address, for a phone on the same Wi-Fi. Without it, everything stays on loopback.
+const lanHost = process.env.DEV_HOST;
+if (lanHost) {
+  process.env.PUBLIC_URL ??= `http://${lanHost}:8000`;
+  process.env.ALLOWED_HOSTS ??= `127.0.0.1,localhost,${lanHost}`;
+  process.env.REACT_NATIVE_PACKAGER_HOSTNAME = lanHost;
+}
+
 console.log('Preparing the database and the demo caterer…');
 compileServerCatalogues();
 runCommand(`${MANAGE} prepare_database`);
@@ -35,9 +43,9 @@ console.log(`
 startServices(
   {
     mail: buildMailInboxCommand({ smtpPort: 1025, webPort: 1080 }),
-    api: `${MANAGE} runserver 127.0.0.1:8000`,
+    api: `${MANAGE} runserver ${lanHost ? '0.0.0.0' : '127.0.0.1'}:8000`,
     worker: `${MANAGE} procrastinate worker`,
-    metro: 'node -r ./dev/disableLanProbe.cjs node_modules/expo/bin/cli start --localhost',
+    metro: `node -r ./dev/disableLanProbe.cjs node_modules/expo/bin/cli start ${lanHost ? '--lan' : '--localhost'}`,
   },
   { EXPO_PUBLIC_FOLDER: 'dev/preview/public' },
 );

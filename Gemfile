@@ -1,0 +1,6 @@
+# `npm run ios` installs CocoaPods through this file.
+source 'https://rubygems.org'
+
+ruby '>= 3.1'
+
+gem 'cocoapods', '~> 1.16'
