@@ -10,7 +10,6 @@ type ShortfallSheetProps = { shortfall: Shortfall; events: OpenEvent[]; onClose:
 export function ShortfallSheet({ shortfall, events, onClose }: ShortfallSheetProps) {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useLocale();
-  const formatSubtraction = (qty: string) => formatQuantity(0 - Number(qty), shortfall.unit);
   return (
     <Sheet title={shortfall.name} message={shortfall.supplier} onClose={onClose}>
       {events.map(({ id, title, serviceAt }) => {
@@ -19,8 +18,12 @@ export function ShortfallSheet({ shortfall, events, onClose }: ShortfallSheetPro
         return demand && <SummaryRow key={id} label={label} value={formatQuantity(demand.qty, shortfall.unit)} />;
       })}
       <Divider />
-      <SummaryRow label={t('inventory.stock.inStock')} value={formatSubtraction(shortfall.stockQty)} />
-      <SummaryRow label={t('inventory.shortfalls.onOrder')} value={formatSubtraction(shortfall.orderedQty)} />
+      <SummaryRow label={t('common.total')} value={formatQuantity(shortfall.requiredQty, shortfall.unit)} />
+      <SummaryRow label={t('inventory.stock.inStock')} value={formatQuantity(shortfall.stockQty, shortfall.unit)} />
+      <SummaryRow
+        label={t('inventory.shortfalls.onOrder')}
+        value={formatQuantity(shortfall.orderedQty, shortfall.unit)}
+      />
       <Divider />
       <SummaryRow
         label={t('inventory.shortfalls.toBuy')}

@@ -3,10 +3,12 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { type Shortfall, useBuildPurchaseOrdersMutation, useGetShortfallsQuery, usePagedQuery } from '@/api';
 import { Button, QueryList, SectionHeader, useOverlays } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { DraftOrders } from './DraftOrders';
 import { EventSelectionSheet } from './EventSelectionSheet';
@@ -75,10 +77,12 @@ export function ShortfallsTab({ locationId, eventIds, onChangeEventIds, onReview
         header={
           report &&
           lineCount > 0 && (
-            <SectionHeader
-              title={t('inventory.shortfalls.itemCount', { count: report.items.length })}
-              action={<Button {...selectAction} label={selectionLabel} icon={CalendarDays} variant="plain" />}
-            />
+            <View style={styles.heading}>
+              <SectionHeader
+                title={t('inventory.shortfalls.itemCount', { count: report.items.length })}
+                action={<Button {...selectAction} label={selectionLabel} icon={CalendarDays} variant="plain" />}
+              />
+            </View>
           )
         }
         renderItem={(shortfall) => <ShortfallRow shortfall={shortfall} onPress={() => setOpenShortfall(shortfall)} />}
@@ -117,3 +121,6 @@ export function ShortfallsTab({ locationId, eventIds, onChangeEventIds, onReview
     </>
   );
 }
+
+// The button's touch target overlaps the list's spacing, so this heading is as tall as one without a button.
+const styles = StyleSheet.create({ heading: { marginTop: -spacing.sm, marginBottom: -spacing.md } });
