@@ -50,7 +50,7 @@ captureScreen('documents/signed', { open: openDemoDocument('SendDocument', 'Hald
 captureSendState('outdated', 'Saltmarsh', { isOutdated: true });
 captureSendState('failed', 'Pembrook', {
   deliveryState: 'failed',
-  deliveryError: 'The mail server refused the recipients. Check the addresses and try again.',
+  deliveryError: 'The mail server refused maeve@client.example. Check the address and try again.',
 });
 
 captureScreen('documents/queued', {

@@ -21,6 +21,10 @@ Status = OutgoingEmail.Status
 class EmailNotAcceptedError(Exception):
     """The SMTP server has certainly not accepted the message."""
 
+    def __init__(self, message: str, *, refused_recipient: str = "") -> None:
+        super().__init__(message)
+        self.refused_recipient = refused_recipient
+
 
 class EmailOutcomeUnknownError(Exception):
     """The SMTP connection failed after transmission had started."""
@@ -45,6 +49,7 @@ def deliver_email(*, email_id: UUID) -> None:
         if email.remaining_attempts > 0:
             emails.update(status=Status.QUEUED)
             raise
+        email.refused_recipient = error.refused_recipient
         finish_email(email, Status.FAILED, str(error))
     else:
         finish_email(email, Status.SENT)
@@ -76,7 +81,9 @@ def transmit_email(email: OutgoingEmail) -> None:
         raise EmailNotAcceptedError(repr(error)) from error
     try:
         connection.send_messages([message])
-    except (smtplib.SMTPResponseException, smtplib.SMTPRecipientsRefused, ValueError) as error:
+    except smtplib.SMTPRecipientsRefused as error:
+        raise EmailNotAcceptedError(repr(error), refused_recipient=next(iter(error.recipients))) from error
+    except (smtplib.SMTPResponseException, ValueError) as error:
         raise EmailNotAcceptedError(repr(error)) from error
     except OSError as error:
         raise EmailOutcomeUnknownError(repr(error)) from error

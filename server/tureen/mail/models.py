@@ -24,4 +24,5 @@ class OutgoingEmail(UuidModel):
     attachments = models.JSONField(default=list)
     remaining_attempts = models.PositiveSmallIntegerField()
     error = models.TextField(blank=True)
+    refused_recipient = models.TextField(blank=True, db_default="")
     finished_at = models.DateTimeField(null=True)

@@ -15,7 +15,6 @@ PRIORITY_NORMAL = 0
 PRIORITY_URGENT = 10
 
 
-@transaction.atomic(savepoint=False)
 def enqueue_email(
     *,
     recipients: Sequence[str],
@@ -24,17 +23,37 @@ def enqueue_email(
     max_attempts: int = DEFAULT_MAX_ATTEMPTS,
     priority: int = PRIORITY_NORMAL,
 ) -> OutgoingEmail:
-    """Render `content` in the active language and queue it. The job commits with the caller's transaction."""
-    context = {"content": content, "sender": sender}
-    email = OutgoingEmail.objects.create(
-        recipients=list(recipients),
-        sender_name=collapse_whitespace(sender.name),
-        reply_to=sender.reply_to,
-        subject=collapse_whitespace(content.subject),
-        text_body=render_to_string("mail/message.txt", context),
-        html_body=render_to_string("mail/message.html", context),
-        attachments=[asdict(attachment) for attachment in content.attachments],
-        remaining_attempts=max_attempts,
+    [email] = enqueue_email_copies(
+        recipient_lists=[recipients], content=content, sender=sender, max_attempts=max_attempts, priority=priority
     )
-    send_email.configure(priority=priority).defer(email_id=str(email.id))
     return email
+
+
+@transaction.atomic(savepoint=False)
+def enqueue_email_copies(
+    *,
+    recipient_lists: Sequence[Sequence[str]],
+    content: EmailContent,
+    sender: EmailSender,
+    max_attempts: int = DEFAULT_MAX_ATTEMPTS,
+    priority: int = PRIORITY_NORMAL,
+) -> list[OutgoingEmail]:
+    """Render `content` in the active language and queue one message per item of `recipient_lists`.
+
+    The jobs commit with the caller's transaction.
+    """
+    context = {"content": content, "sender": sender}
+    fields = {
+        "sender_name": collapse_whitespace(sender.name),
+        "reply_to": sender.reply_to,
+        "subject": collapse_whitespace(content.subject),
+        "text_body": render_to_string("mail/message.txt", context),
+        "html_body": render_to_string("mail/message.html", context),
+        "attachments": [asdict(attachment) for attachment in content.attachments],
+        "remaining_attempts": max_attempts,
+    }
+    emails = OutgoingEmail.objects.bulk_create(
+        OutgoingEmail(recipients=list(recipients), **fields) for recipients in recipient_lists
+    )
+    send_email.configure(priority=priority).batch_defer(*({"email_id": str(email.id)} for email in emails))
+    return emails

@@ -118,7 +118,7 @@ def test_failed_send_keeps_an_editable_draft(owner_api, proposal, monkeypatch):
 
 def test_refused_recipients_get_a_readable_error(owner_api, proposal, monkeypatch):
     fail_smtp(monkeypatch, smtplib.SMTPRecipientsRefused({"maeve@client.example": (550, b"No such user")}))
-    assert "Check the addresses" in get_detail(owner_api, deliver(owner_api, proposal))["deliveryError"]
+    assert "refused maeve@client.example" in get_detail(owner_api, deliver(owner_api, proposal))["deliveryError"]
 
 
 def test_failed_send_notifies_the_sender(owner_api, owner, manager, proposal, monkeypatch):
