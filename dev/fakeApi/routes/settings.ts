@@ -6,6 +6,7 @@ import type {
   PatchedBankDetailsRequest,
   PatchedBusinessRequest,
   RegionOption,
+  TaxProposal,
 } from '@/api';
 
 import { buildPage, createId, type FakeRequest, type FakeRoutes } from '../routing';
@@ -67,6 +68,13 @@ export const settingsRoutes: FakeRoutes = {
   'PATCH /business/bank-details': ({ state, body }: FakeRequest<PatchedBankDetailsRequest>): BankDetails =>
     Object.assign(state.bankDetails, body),
   'GET /business/export': () => 'archive',
+  'GET /business/tax-proposal': (): TaxProposal => ({
+    currency: 'EUR',
+    taxLabel: 'USt',
+    registrationLabel: 'USt-IdNr.',
+    reducedTaxRate: '7',
+    standardTaxRate: '19',
+  }),
   'GET /countries': (): RegionOption[] => [
     { value: 'DE', label: 'Germany' },
     { value: 'IE', label: 'Ireland' },

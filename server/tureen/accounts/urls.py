@@ -19,6 +19,7 @@ urlpatterns = [
     path(
         "business/bank-details", BankDetailsViewSet.as_view({"get": "get_bank_details", "patch": "update_bank_details"})
     ),
+    path("business/tax-proposal", BusinessSettingsViewSet.as_view({"get": "get_tax_proposal"})),
     path("countries", RegionOptionViewSet.as_view({"get": "list_countries"})),
     path("currencies", RegionOptionViewSet.as_view({"get": "list_currencies"})),
     path("time-zones", RegionOptionViewSet.as_view({"get": "list_time_zones"})),

@@ -1,1 +1,2 @@
 export { AddressFields } from './components/AddressFields';
+export { MissingSettingsNotices } from './components/MissingSettingsNotices';

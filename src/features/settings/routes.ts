@@ -10,7 +10,8 @@ import { TaxSettingsScreen } from './screens/TaxSettingsScreen';
 export type SettingsRoutes = {
   Settings: undefined;
   BusinessProfile: undefined;
-  TaxSettings: undefined;
+  /** `shouldPropose` fills in the usual settings of the business's country. */
+  TaxSettings: { shouldPropose?: boolean } | undefined;
   PaymentSettings: undefined;
   ContractTerms: undefined;
   Devices: undefined;

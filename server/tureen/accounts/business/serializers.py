@@ -9,6 +9,7 @@ from tureen.accounts.api import BusinessModelSerializer
 from tureen.accounts.business.identifiers import is_unusual_tax_number, normalize_bank_account_number
 from tureen.accounts.contract_terms import get_default_contract_terms
 from tureen.accounts.models import Business
+from tureen.core.api.fields import QuantityField
 
 
 class BusinessLogoSerializer(serializers.Serializer[Any]):
@@ -72,6 +73,14 @@ class BusinessSerializer(BusinessModelSerializer[Business]):
 
     def validate_order_slug(self, order_slug: str) -> str:
         return order_slug.lower()
+
+
+class TaxProposalSerializer(serializers.Serializer[Any]):
+    currency = serializers.CharField()
+    tax_label = serializers.CharField()
+    registration_label = serializers.CharField()
+    reduced_tax_rate = QuantityField(allow_null=True, help_text="Null where the owner must enter the rate.")
+    standard_tax_rate = QuantityField(allow_null=True)
 
 
 class BankDetailsSerializer(serializers.ModelSerializer[Business]):

@@ -5,8 +5,14 @@ from rest_framework.response import Response
 from tureen.accounts import regions
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.business import services
-from tureen.accounts.business.serializers import BankDetailsSerializer, BusinessSerializer, RegionOptionSerializer
+from tureen.accounts.business.serializers import (
+    BankDetailsSerializer,
+    BusinessSerializer,
+    RegionOptionSerializer,
+    TaxProposalSerializer,
+)
 from tureen.accounts.models import ALL_ROLES, MANAGEMENT_ROLES, OWNER_ROLES, Business
+from tureen.accounts.onboarding.proposals import propose_regional_settings
 
 
 class BusinessSettingsViewSet(BusinessViewSet[Business]):
@@ -20,6 +26,11 @@ class BusinessSettingsViewSet(BusinessViewSet[Business]):
         changes = self.validate_body(BusinessSerializer, partial=True)
         business = services.update_business(business=self.business, changes=changes)
         return self.build_response(BusinessSerializer, business)
+
+    @extend_schema(responses=TaxProposalSerializer)
+    def get_tax_proposal(self, request: Request) -> Response:
+        """The settings that sign-up proposes for the business's country."""
+        return self.build_response(TaxProposalSerializer, propose_regional_settings(self.business.country))
 
 
 class BankDetailsViewSet(BusinessViewSet[Business]):

@@ -18,6 +18,7 @@ ROUTES = {
     "updateBusiness": Route(MANAGEMENT_ROLES, 200),
     "getBankDetails": Route(OWNER_ROLES, 200),
     "updateBankDetails": Route(OWNER_ROLES, 200),
+    "getTaxProposal": Route(MANAGEMENT_ROLES, 200),
     "listCountries": Route(ALL_ROLES, 200),
     "listCurrencies": Route(ALL_ROLES, 200),
     "listTimeZones": Route(ALL_ROLES, 200),

@@ -114,3 +114,10 @@ def test_logo_must_be_a_logo_upload_of_the_business(business, owner_api):
 )
 def test_options_use_the_request_language(owner_api, path, expected_option):
     assert expected_option in owner_api.get(f"/api/v1/{path}", headers={"Accept-Language": "ar"}).json()
+
+
+@pytest.mark.parametrize(("country", "expected_values"), [("DE", ("EUR", "7")), ("US", ("USD", None))])
+def test_tax_proposal_follows_the_country(manager_api, country, expected_values):
+    manager_api.patch(BUSINESS_PATH, {"country": country})
+    proposal = manager_api.get(f"{BUSINESS_PATH}/tax-proposal").json()
+    assert (proposal["currency"], proposal["reducedTaxRate"]) == expected_values

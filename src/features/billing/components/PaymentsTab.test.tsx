@@ -1,5 +1,6 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildEventBilling, buildPayment } from '@dev/fakeApi/routes/billing';
+import { buildBusiness } from '@dev/fakeApi/routes/settings';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
@@ -59,4 +60,14 @@ it('previews the refund of a cancellation', async () => {
   await renderTab({ nextAction: 'settle_cancellation', availableActions: ['settle_cancellation'] });
   await pressButton('Settle cancellation');
   expect(await screen.findByText('€1,727.00')).toBeOnTheScreen();
+});
+
+it.each([
+  [{ hasPaymentMethod: false }, /No bank details yet/, 'PaymentSettings'],
+  [{ addressLine1: '' }, /No business address yet/, 'BusinessProfile'],
+])('links a business with %j to its settings', async (businessFields, buttonName, expectedRoute) => {
+  const fakeApi = createFakeApi({ business: buildBusiness(businessFields) });
+  const { onNavigate } = await renderScreen(EventPayments, { fakeApi });
+  await pressButton(buttonName);
+  expect(onNavigate).toHaveBeenCalledWith(expectedRoute, undefined);
 });

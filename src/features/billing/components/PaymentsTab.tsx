@@ -1,5 +1,6 @@
 import { useGetEventBillingQuery } from '@/api';
 import { getVisibleData, QueryView } from '@/components';
+import { MissingSettingsNotices } from '@/features/settings';
 
 import { BalanceCard } from './BalanceCard';
 import { BillingActionBar } from './BillingActionBar';
@@ -17,6 +18,7 @@ export function PaymentsTab({ eventId }: { eventId: string }) {
       <QueryView query={billingQuery}>
         {(billing) => (
           <>
+            {Number(billing.balance) > 0 && <MissingSettingsNotices />}
             <BalanceCard billing={billing} />
             <PaymentList billing={billing} />
             <InvoiceListCard invoices={billing.invoices.filter(({ status }) => UNPAID_STATUSES.includes(status))} />

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { type DocumentDetail, type InvoiceDetail, useGetInvoiceQuery } from '@/api';
 import { Header, Notice, QueryBoundary, Screen, ScrollBody } from '@/components';
+import { InvoiceSyncCard } from '@/features/accounting';
 import { DocumentPreviewCard, RecipientsCard, ShareDocumentButton, useDocument } from '@/features/documents';
+import { MissingSettingsNotices } from '@/features/settings';
 import { joinDetails } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 
@@ -58,7 +60,8 @@ function InvoiceBody({ detail, document, onRefresh }: InvoiceBodyProps) {
   return (
     <>
       <ScrollBody onRefresh={onRefresh}>
-        {invoice.status !== 'draft' && <InvoiceStatusCard invoice={invoice} />}
+        {invoice.status === 'draft' ? <MissingSettingsNotices /> : <InvoiceStatusCard invoice={invoice} />}
+        {invoice.status !== 'draft' && <InvoiceSyncCard invoiceId={invoice.id} />}
         {corrections.isOutdated && <Notice tone="warning" icon={History} message={t('billing.outdated')} />}
         <DocumentPreviewCard documentId={document.id} />
         <InvoiceTotalsCard {...detail} />

@@ -27,7 +27,11 @@ function BusinessProfileForm({ business }: { business: Business }) {
     defaultValues: business,
     async saveChanges({ logo, ...changes }) {
       await updateBusiness({ patchedBusinessRequest: { ...changes, logoId: logo && logo.id } }).unwrap();
-      navigation.goBack();
+      if (changes.country) {
+        navigation.replace('TaxSettings', { shouldPropose: true });
+      } else {
+        navigation.goBack();
+      }
     },
   });
   return (

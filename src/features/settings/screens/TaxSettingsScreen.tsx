@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import { type Business, useListCurrenciesQuery, useUpdateBusinessMutation } from '@/api';
 import { Notice, Row } from '@/components';
-import { useAppNavigation } from '@/navigation';
+import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { BusinessEditor, EditorBody } from '../components/BusinessEditor';
+import { TaxProposalNotice } from '../components/TaxProposalNotice';
 import { useSettingsForm } from '../hooks/useSettingsForm';
 
-export function TaxSettingsScreen() {
+export function TaxSettingsScreen({ route }: ScreenProps<'TaxSettings'>) {
   const { t } = useTranslation();
   return (
-    <BusinessEditor title={t('settings.tax.title')}>{(business) => <TaxForm business={business} />}</BusinessEditor>
+    <BusinessEditor title={t('settings.tax.title')}>
+      {(business) => <TaxForm business={business} {...route.params} />}
+    </BusinessEditor>
   );
 }
 
-function TaxForm({ business }: { business: Business }) {
+function TaxForm({ business, shouldPropose }: { business: Business; shouldPropose?: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const currencyOptions = useListCurrenciesQuery(undefined, { skip: business.isCurrencyLocked }).data ?? [];
@@ -33,6 +36,7 @@ function TaxForm({ business }: { business: Business }) {
   });
   return (
     <EditorBody {...formState}>
+      {shouldPropose && <TaxProposalNotice form={form} />}
       <form.AppField name="taxRegNo">
         {(field) => (
           <field.TextField
