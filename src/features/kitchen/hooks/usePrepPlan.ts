@@ -1,13 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { type PrepTask, useListPrepTasksQuery } from '@/api';
 import { addMinutes } from '@/features/staffing';
 import { useLocale } from '@/i18n';
 
 import { useNow } from './useNow';
 
+/** Brings in the ticks that other cooks make. */
+const POLLING_INTERVAL_MS = 60_000;
+
 /** Assigns tasks to days on the phone, so that a plan cached yesterday is still right today. */
 export function usePrepPlan() {
   const { toLocalDate } = useLocale();
-  const query = useListPrepTasksQuery();
+  const query = useListPrepTasksQuery(undefined, { pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0 });
   const now = useNow();
   const today = toLocalDate(now);
 

@@ -1,12 +1,14 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildPrepTask } from '@dev/fakeApi/routes/kitchen';
 import { buildNotification } from '@dev/fakeApi/routes/notifications';
+import { buildQuoteRequest } from '@dev/fakeApi/routes/requests';
 import { buildShift } from '@dev/fakeApi/routes/staffing';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { api } from '@/api';
 import { navigationRef } from '@/navigation';
 import { invalidateAllQueries } from '@/offline/cacheMiddleware';
 
@@ -74,4 +76,14 @@ it.each([
   });
   await renderApp({ role: 'crew', deviceServices });
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(expectedRoute));
+});
+
+it('lists a request as soon as its notification arrives', async () => {
+  const { fakeApi, store } = await renderApp({ fakeApi: createFakeApi({ notifications: [] }) });
+  await screen.findByText('Share order link');
+  await waitFor(() => expect(store.dispatch(api.util.getRunningQueriesThunk())).toEqual([]));
+  fakeApi.state.quoteRequests.push(buildQuoteRequest({ endClient: 'Larkin Choir' }));
+  fakeApi.state.notifications.unshift(buildNotification());
+  await act(() => store.dispatch(api.endpoints.getUnreadNotifications.initiate(undefined, { forceRefetch: true })));
+  expect(await screen.findByText('Larkin Choir')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { useAccount } from '@/state/hooks';
 import { openNotificationTarget, type PressData } from '../targets';
 import { useNewNotificationAlerts } from './useNewNotificationAlerts';
 import { useNotificationPermission } from './useNotificationPermission';
+import { useRefetchOnNotification } from './useRefetchOnNotification';
 import { useReminders } from './useReminders';
 
 export function useLocalNotifications(): void {
@@ -15,6 +16,7 @@ export function useLocalNotifications(): void {
   const [markRead] = useMarkNotificationReadMutation();
   const isPermitted = useNotificationPermission() === 'granted';
   useNewNotificationAlerts(isPermitted);
+  useRefetchOnNotification();
   useReminders(isPermitted);
 
   useEffect(

@@ -6,7 +6,7 @@ import { useAccount } from '@/state/hooks';
 
 import type { PressData } from '../targets';
 
-const POLLING_INTERVAL_MS = 60_000;
+const POLLING_INTERVAL_MS = 20_000;
 /** Keeps a first sign-in on a new device from displaying old unread notifications. */
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_STORED_ID_COUNT = 500;
