@@ -1,3 +1,4 @@
+import type { Prefill } from '@/api';
 import type { FeatureScreens } from '@/navigation';
 
 import { RequestDetailScreen } from './screens/RequestDetailScreen';
@@ -5,8 +6,9 @@ import { RequestEditorScreen } from './screens/RequestEditorScreen';
 
 export type RequestsRoutes = {
   RequestDetail: { requestId: string };
-  /** Pass one ID, or no params: `eventId` for "Book again", `leadId` to start from a lead, `requestId` to edit. */
-  RequestEditor: { eventId?: string; leadId?: string; requestId?: string } | undefined;
+  /** Pass at most one: `eventId` for "Book again", `leadId` for a lead, `requestId` to edit, or `initialAnswers`. */
+  RequestEditor:
+    { eventId?: string; leadId?: string; requestId?: string; initialAnswers?: Partial<Prefill> } | undefined;
 };
 
 export const requestsScreens: FeatureScreens = {

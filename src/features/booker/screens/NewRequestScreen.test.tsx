@@ -1,7 +1,9 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildPackageOffer, buildPrefill } from '@dev/fakeApi/routes/requests';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '@/navigation';
 
 import { NewRequestScreen } from './NewRequestScreen';
 
@@ -56,4 +58,15 @@ it('sends the new price after the server reports a price change', async () => {
   await screen.findByText('The price has just changed.');
   await sendRequest();
   await waitFor(() => expect(fakeApi.getCalls('POST /requests')[1]?.body.pricePerHead).toBe('60.00'));
+});
+
+it.each([
+  ['Keep editing', 'The Boathouse'],
+  ['Discard', buildPrefill().venue],
+])('asks before Book again replaces typed answers, and "%s" leaves the venue %s', async (answer, expectedVenue) => {
+  await renderScreen(NewRequestScreen, { role: 'booker' });
+  await userEvent.paste(await screen.findByLabelText('Venue'), 'The Boathouse');
+  await act(async () => navigationRef.setParams({ eventId: 'event-1' }));
+  await userEvent.press(await screen.findByRole('button', { name: answer }));
+  await waitFor(() => expect(screen.getByLabelText('Venue')).toHaveDisplayValue(expectedVenue));
 });

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type QuestionnaireRequest, useCreateQuoteRequestMutation } from '@/api';
@@ -17,10 +17,27 @@ export function NewRequestScreen({ navigation, route }: BottomTabScreenProps<Tab
   const [createRequest] = useCreateQuoteRequestMutation();
   // The tab stays mounted, so a new key is what clears the form.
   const [formKey, setFormKey] = useState(0);
-  const eventId = route.params?.eventId;
+  const requestedEventId = route.params?.eventId;
+  const [eventId, setEventId] = useState(requestedEventId);
+  const [isDirty, setIsDirty] = useState(false);
+
+  const openRequestedEvent = useEffectEvent(async () => {
+    if (requestedEventId === eventId) {
+      return;
+    }
+    if (!isDirty || (await confirmDiscard())) {
+      setEventId(requestedEventId);
+    } else {
+      navigation.setParams({ eventId });
+    }
+  });
+  useEffect(() => {
+    openRequestedEvent();
+  }, [requestedEventId]);
 
   function resetForm(): void {
     navigation.setParams({ eventId: undefined });
+    setEventId(undefined);
     setFormKey(formKey + 1);
   }
 
@@ -49,7 +66,12 @@ export function NewRequestScreen({ navigation, route }: BottomTabScreenProps<Tab
   );
   return (
     <Screen header={header}>
-      <Questionnaire key={eventId ?? formKey} source={eventId ? { eventId } : undefined} onSubmit={sendRequest} />
+      <Questionnaire
+        key={eventId ?? formKey}
+        source={eventId ? { eventId } : undefined}
+        onDirtyChange={setIsDirty}
+        onSubmit={sendRequest}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildClient } from '@dev/fakeApi/routes/crm';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ClientDetailScreen } from './ClientDetailScreen';
 
@@ -23,4 +23,20 @@ it('merges a duplicate after a confirmation', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Merge' }));
   await screen.findByText('Clients merged');
   expect(fakeApi.state.clients.map(({ id }) => id)).toEqual(['client']);
+});
+
+it('starts a request with the client’s details', async () => {
+  const { onNavigate } = await renderClient();
+  await userEvent.press(await screen.findByRole('button', { name: 'More actions' }));
+  await userEvent.press(await screen.findByText('New request'));
+  const initialAnswers = expect.objectContaining({ endClient: buildClient().name, contactEmail: buildClient().email });
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('RequestEditor', { initialAnswers }));
+});
+
+it('does not offer to delete a client with events', async () => {
+  await renderClient();
+  await screen.findByText('Halden Labs awards dinner');
+  await userEvent.press(screen.getByRole('button', { name: 'More actions' }));
+  await screen.findByText('Edit client');
+  expect(screen.queryByText('Delete')).toBeNull();
 });

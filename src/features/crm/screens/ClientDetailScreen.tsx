@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,6 +50,17 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
     }
   }
 
+  function openNewRequest(): void {
+    const initialAnswers = client && {
+      endClient: client.name,
+      contactName: client.contactName,
+      contactEmail: client.email,
+      contactPhone: client.phone,
+      language: client.language,
+    };
+    navigation.navigate('RequestEditor', { initialAnswers });
+  }
+
   const moreButton = client && (
     <IconButton
       icon={Ellipsis}
@@ -77,7 +89,7 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
             emptyState={{
               icon: CalendarDays,
               title: t('crm.noEvents'),
-              action: { label: t('tabs.NewRequest'), onPress: () => navigation.navigate('RequestEditor') },
+              action: { label: t('tabs.NewRequest'), onPress: openNewRequest },
             }}
             renderItem={(event) => <EventRow event={event} />}
           />
@@ -88,9 +100,15 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
           title={client.name}
           onClose={closeSheet}
           actions={[
+            { label: t('tabs.NewRequest'), icon: Plus, onPress: openNewRequest },
             { label: t('crm.editClient'), icon: Pencil, onPress: () => setSheet('form') },
             { label: t('crm.mergeDuplicate'), icon: Merge, onPress: () => setSheet('merge') },
-            { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+            !eventsQuery.currentData?.length && {
+              label: t('common.delete'),
+              icon: Trash,
+              isDestructive: true,
+              onPress: confirmDeletion,
+            },
           ]}
         />
       )}

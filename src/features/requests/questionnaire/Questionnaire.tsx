@@ -9,7 +9,9 @@ import { useAccount } from '@/state/hooks';
 
 import { QuestionnaireForm, type QuestionnaireFormProps } from './QuestionnaireForm';
 
-type QuestionnaireProps = Pick<QuestionnaireFormProps, 'onSubmit'> & { source?: PrefillSourceRequest };
+type QuestionnaireProps = Pick<QuestionnaireFormProps, 'initialAnswers' | 'onDirtyChange' | 'onSubmit'> & {
+  source?: PrefillSourceRequest;
+};
 
 function NoPackagesState() {
   const { t } = useTranslation();
@@ -23,12 +25,12 @@ function NoPackagesState() {
 }
 
 /** The order page's questions as the body of a `Screen`, prefilled from `source` if there is one. */
-export function Questionnaire({ source, onSubmit }: QuestionnaireProps) {
+export function Questionnaire({ source, ...props }: QuestionnaireProps) {
   const offersQuery = useListPackageOffersQuery();
   const prefillQuery = usePreviewAnswersQuery(source ? { prefillSourceRequest: source } : skipToken);
 
   function renderForm(offers: PackageOffer[]) {
-    const formProps = { offers, onSubmit, reloadOffers: () => offersQuery.refetch().unwrap() };
+    const formProps = { ...props, offers, reloadOffers: () => offersQuery.refetch().unwrap() };
     if (offers.length === 0 && !source?.requestId) {
       return (
         <ScrollBody onRefresh={offersQuery.refetch}>

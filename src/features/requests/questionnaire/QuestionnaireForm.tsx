@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isRefusal, type PackageOffer, type Prefill, type QuestionnaireRequest } from '@/api';
@@ -16,19 +17,32 @@ import { RunningTotal } from './RunningTotal';
 export type QuestionnaireFormProps = {
   offers: PackageOffer[];
   prefill?: Prefill;
+  /** Used when there is no `prefill`. */
+  initialAnswers?: Partial<Prefill>;
+  onDirtyChange?: (hasUnsavedChanges: boolean) => void;
   reloadOffers: () => Promise<PackageOffer[]>;
   onSubmit: (body: QuestionnaireRequest) => Promise<void>;
 };
 
-export function QuestionnaireForm({ offers, prefill, reloadOffers, onSubmit }: QuestionnaireFormProps) {
+export function QuestionnaireForm({
+  offers,
+  prefill,
+  initialAnswers,
+  reloadOffers,
+  onDirtyChange,
+  onSubmit,
+}: QuestionnaireFormProps) {
   const { t } = useTranslation();
   const isBooker = useAccount().role === 'booker';
   const { form, submit, hasUnsavedChanges } = useApiForm({
-    defaultValues: buildAnswers(prefill ?? {}, useLocale().language),
+    defaultValues: buildAnswers(prefill ?? initialAnswers ?? {}, useLocale().language),
     onSubmit: submitAnswers,
   });
   const courseCount = useFormValue(form, (values) => values.courses.length);
   useDiscardGuard(hasUnsavedChanges);
+  useEffect(() => {
+    onDirtyChange?.(hasUnsavedChanges);
+  }, [hasUnsavedChanges, onDirtyChange]);
 
   function selectOffer(offer: PackageOffer, previousAnswers?: Answers): void {
     form.setFieldValue('packageId', offer.package.id);

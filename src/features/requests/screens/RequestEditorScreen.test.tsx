@@ -56,3 +56,8 @@ it('shows a course’s error and keeps the answers', async () => {
   expect(await screen.findByText('Choose 1 dish.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Venue')).toHaveDisplayValue('The Print Loft');
 });
+
+it('starts with the initial answers of its route', async () => {
+  await renderScreen(RequestEditorScreen, { params: { initialAnswers: { endClient: 'Larkin Choir' } } });
+  expect(await screen.findByLabelText('Who is the event for?')).toHaveDisplayValue('Larkin Choir');
+});

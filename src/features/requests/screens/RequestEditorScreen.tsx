@@ -11,7 +11,7 @@ export function RequestEditorScreen({ navigation, route }: ScreenProps<'RequestE
   const { showToast } = useOverlays();
   const [createRequest] = useCreateQuoteRequestMutation();
   const [updateRequest] = useUpdateQuoteRequestMutation();
-  const { eventId, leadId, requestId } = route.params ?? {};
+  const { eventId, leadId, requestId, initialAnswers } = route.params ?? {};
 
   async function saveRequest(body: QuestionnaireRequest): Promise<void> {
     if (requestId) {
@@ -28,7 +28,11 @@ export function RequestEditorScreen({ navigation, route }: ScreenProps<'RequestE
   const newRequestTitle = t(eventId ? 'requests.form.bookAgain' : 'tabs.NewRequest');
   return (
     <Screen header={<Header title={requestId ? t('requests.form.editTitle') : newRequestTitle} isPlain />}>
-      <Questionnaire source={route.params} onSubmit={saveRequest} />
+      <Questionnaire
+        source={initialAnswers ? undefined : route.params}
+        initialAnswers={initialAnswers}
+        onSubmit={saveRequest}
+      />
     </Screen>
   );
 }
