@@ -8,7 +8,8 @@ import { RecipeEditorScreen } from './screens/RecipeEditorScreen';
 export type LibraryRoutes = {
   IngredientEditor: { ingredientId?: string } | undefined;
   RecipeEditor: { recipeId?: string; sourceUrl?: string } | undefined;
-  PackageEditor: { packageId?: string } | undefined;
+  /** `shouldPublish` opens the editor with its Published switch on. */
+  PackageEditor: { packageId?: string; shouldPublish?: boolean } | undefined;
   OrderPagePreview: undefined;
 };
 

@@ -21,22 +21,25 @@ import { usePackageCostPreview, usePackageForm } from '../hooks/usePackageForm';
 
 export function PackageEditorScreen({ route }: ScreenProps<'PackageEditor'>) {
   const { t } = useTranslation();
-  const id = route.params?.packageId;
+  const { packageId: id, shouldPublish } = route.params ?? {};
   const query = useGetPackageQuery(id ? { id } : skipToken);
   if (!id) {
-    return <PackageEditor />;
+    return <PackageEditor shouldPublish={shouldPublish} />;
   }
   return (
     <EditorLoader key={id} title={t('library.editPackage')} query={query}>
-      {(menuPackage) => <PackageEditor menuPackage={menuPackage} />}
+      {(menuPackage) => <PackageEditor menuPackage={menuPackage} shouldPublish={shouldPublish} />}
     </EditorLoader>
   );
 }
 
-function PackageEditor({ menuPackage }: { menuPackage?: Package }) {
+function PackageEditor({ menuPackage, shouldPublish }: { menuPackage?: Package; shouldPublish?: boolean }) {
   const { t } = useTranslation();
   const closeEditor = useCloseEditor();
-  const { form, submit, hasUnsavedChanges } = usePackageForm(menuPackage ?? {}, () => closeEditor(t('common.saved')));
+  const { form, submit, hasUnsavedChanges } = usePackageForm(
+    { ...menuPackage, published: shouldPublish ?? menuPackage?.published },
+    () => closeEditor(t('common.saved')),
+  );
   const hasDishes = useFormValue(form, (values) => values.courses.some((course) => course.dishes.length > 0));
   const preview = usePackageCostPreview(form);
   const cost = (preview.data ?? menuPackage)?.cost;

@@ -14,7 +14,8 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }) {
     {
       name: 'package',
       isDone: progress.hasPublishedPackage,
-      onPress: () => navigate('PackageEditor', { packageId: progress.draftPackageId ?? undefined }),
+      onPress: () =>
+        navigate('PackageEditor', { packageId: progress.draftPackageId ?? undefined, shouldPublish: true }),
     },
   ] as const;
   const nextStep = steps.find((step) => !step.isDone);
