@@ -10,6 +10,9 @@ import type { LucideIcon } from '@/components';
 export type DocumentKind = DocumentSummary['kind'];
 export type VersionedKind = Exclude<DocumentKind, 'invoice'>;
 
+/** The kinds that need an open event, and whose sends are queued. */
+export const QUOTE_KINDS: DocumentKind[] = ['proposal', 'contract'];
+
 export const documentIcons: Record<DocumentKind, LucideIcon> = {
   proposal: FileText,
   contract: FilePenLine,

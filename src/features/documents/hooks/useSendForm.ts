@@ -8,9 +8,7 @@ import { useApiForm, useDiscardGuard, useFormValue } from '@/components';
 import { enqueueAction } from '@/offline/replay';
 import { useAppDispatch } from '@/state/hooks';
 
-import type { DocumentKind } from '../documentKinds';
-
-const QUEUED_KINDS: DocumentKind[] = ['proposal', 'contract'];
+import { QUOTE_KINDS } from '../documentKinds';
 
 export function useSendForm(document: DocumentDetail) {
   const { id, contentVersion } = document;
@@ -27,7 +25,7 @@ export function useSendForm(document: DocumentDetail) {
         contentVersion,
         isResend: document.isReleased,
       };
-      return QUEUED_KINDS.includes(document.kind)
+      return QUOTE_KINDS.includes(document.kind)
         ? dispatch(enqueueAction({ targetId: id, url: `/documents/${id}/send`, method: 'POST', body }))
         : sendDocument({ id, documentSendRequest: body }).unwrap();
     },

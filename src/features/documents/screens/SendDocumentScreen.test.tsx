@@ -102,3 +102,8 @@ it('discards a new version after a confirmation', async () => {
   await screen.findByText('Previous screen');
   expect(fakeApi.state.documents).toEqual([]);
 });
+
+it('does not offer to send the draft proposal of a closed event', async () => {
+  await renderDocument({ isEventOpen: false });
+  expect(screen.getByRole('button', { name: 'Send proposal' })).toBeDisabled();
+});
