@@ -11,7 +11,7 @@ type RequestAction = Action & { meta: { arg: RequestDetails } };
 /** Mutations that change no row, or that refetch by themselves. */
 const NON_INVALIDATING_ENDPOINTS = ['replayAction', 'shareDownload', 'signOut', 'uploadMedia'];
 /** Lists that only fill the cache of a detail endpoint, through `storeDetails`. */
-const UNSTORED_ENDPOINTS = ['listScaledRecipes'];
+const UNSTORED_ENDPOINTS = ['listPlannedRecipes', 'listScaledRecipes'];
 
 /** Refetches every query on screen. Costs, portions and statuses derive from one another, so any write can change them. */
 export function invalidateAllQueries() {
@@ -36,7 +36,7 @@ export function createCacheMiddleware(): Middleware {
     const request = (action as RequestAction).meta.arg;
     const cacheKey = request.queryCacheKey;
     const data = state.api.queries[cacheKey]?.data;
-    const storedData = state.offlineCache.entries[cacheKey];
+    const storedData = state.offlineCache.entries[cacheKey]?.data;
 
     if (action.type === 'api/executeQuery/pending' && data === undefined && storedData !== undefined) {
       const patch = { op: 'replace' as const, path: [], value: storedData };

@@ -1,6 +1,7 @@
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
 import type { api } from '@/api';
+import type { RootState } from '@/state/store';
 
 import { storeResponses } from './offlineCacheSlice';
 
@@ -8,6 +9,15 @@ type Endpoints = typeof api.endpoints;
 
 /** Without a subscription, a query is stored for offline use but not refetched after each mutation. */
 export const PREFETCH_OPTIONS = { subscribe: false, forceRefetch: true };
+
+/** Stores `data` that no query owns. `selectEntry` reads it. */
+export function storeEntry(key: string, data: unknown) {
+  return storeResponses({ entries: { [key]: data }, receivedAt: new Date().toISOString() });
+}
+
+export function selectEntry(state: RootState, key: string): unknown {
+  return state.offlineCache.entries[key]?.data;
+}
 
 /** Stores each of `rows` as the response of `endpointName` to `{ id }`, so that one list request serves many screens. */
 export function storeDetails<Name extends keyof Endpoints, Row extends Endpoints[Name]['Types']['ResultType']>(

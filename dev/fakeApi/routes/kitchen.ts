@@ -108,6 +108,7 @@ export const kitchenRoutes: FakeRoutes = {
     }),
   'PUT /prep-tasks/:id/duration': ({ state, id, body }: FakeRequest<PrepTaskDurationRequest>): PrepTask =>
     Object.assign(findRow(state.prepTasks, id), body),
+  'GET /prep-tasks/library-recipes': ({ state }) => state.recipes,
   'GET /prep-tasks/recipes': ({ state }): ScaledRecipe[] =>
     state.prepTasks.map((task) => readScaledRecipe(state, task)),
   'GET /prep-tasks/:id/recipe': ({ state, id }): ScaledRecipe => readScaledRecipe(state, findRow(state.prepTasks, id)),

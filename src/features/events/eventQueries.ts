@@ -1,4 +1,3 @@
-import { api, prefetchFirstPage } from '@/api';
 import { addDays, getMonthStart } from '@/i18n';
 
 import { type EventStatus, isOpenStatus } from './eventStatus';
@@ -29,14 +28,4 @@ export function buildListFilters(filter: ListFilter, today: string) {
     return { dateFrom: today, isCancelled: false };
   }
   return filter === 'all' ? { isNewestFirst: true } : { status: filter, isNewestFirst: !isOpenStatus(filter) };
-}
-
-/** Returns the thunks that cache what the Events tab first shows, for use offline. */
-export function buildEventListPrefetches(today: string) {
-  return [
-    api.util.prefetch('getUpcomingTotals', undefined, { force: true }),
-    api.util.prefetch('listCalendarDays', getCalendarRange(today), { force: true }),
-    prefetchFirstPage('listEvents', buildRangeFilters(getWeekRange(today))),
-    prefetchFirstPage('listEvents', buildListFilters('upcoming', today)),
-  ];
 }

@@ -1,2 +1,2 @@
 export { EventRow } from './components/EventRow';
-export { buildEventListPrefetches } from './eventQueries';
+export { prefetchEvent, prefetchEventsTab } from './eventPrefetch';

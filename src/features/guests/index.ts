@@ -1,2 +1,3 @@
-export { AllergensTab, DIETARY_NOTE_PAGE_SIZE } from './components/allergens/AllergensTab';
+export { prefetchAllergens } from './components/allergens/allergenPrefetch';
+export { AllergensTab } from './components/allergens/AllergensTab';
 export { GuestsTab } from './components/GuestsTab';

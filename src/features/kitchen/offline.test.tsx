@@ -1,4 +1,5 @@
 import { createFakeApi } from '@dev/fakeApi';
+import { buildEvent } from '@dev/fakeApi/routes/events';
 import { buildKitchenDish, buildPrepTask, buildRunSheetItem } from '@dev/fakeApi/routes/kitchen';
 import { buildRecipe } from '@dev/fakeApi/routes/library';
 import { renderApp } from '@dev/testing/renderApp';
@@ -7,6 +8,8 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { api } from '@/api';
 import { navigationRef } from '@/navigation';
+
+import { prefetchWeek } from './prefetchWeek';
 
 const DISH_NAMES = ['Barley salad', 'Leek soup', 'Lemon slices'];
 const RECIPES_ROUTE = 'GET /prep-tasks/recipes';
@@ -22,8 +25,9 @@ async function waitUntilSynced({ store }) {
 
 async function startOnline(role = 'crew') {
   const prepTasks = DISH_NAMES.map((name) => buildPrepTask({ dish: buildKitchenDish({ name }) }));
-  const recipes = [buildRecipe({ name: 'Soda bread' })];
-  const fakeApi = createFakeApi({ prepTasks, recipes, runSheetItems: [buildRunSheetItem()] });
+  const recipes = [buildRecipe({ id: 'recipe-1', name: 'Soda bread' })];
+  const events = [buildEvent({ id: 'event-1', serviceAt: '2027-01-16T12:00:00Z' })];
+  const fakeApi = createFakeApi({ events, prepTasks, recipes, runSheetItems: [buildRunSheetItem()] });
   const context = await renderApp({ role, fakeApi });
   await waitFor(() => expect(fakeApi.getCalls(RECIPES_ROUTE)).toHaveLength(1));
   await waitUntilSynced(context);
@@ -93,6 +97,7 @@ it.each([
   ['crew', 'CrewEvent', { eventId: 'event-1' }, 'Working Lunch'],
   ['owner', 'RunSheet', { eventId: 'event-1' }, 'Load the van'],
   ['owner', 'EventDetail', { eventId: 'event-1' }, 'Service time'],
+  ['owner', 'RecipeEditor', { recipeId: 'recipe-1' }, 'Cost per portion'],
   ['owner', 'Tabs', { screen: 'Library', params: { section: 'recipes' } }, 'Soda bread'],
 ])('opens for the %s role the %s route that was never opened online', async (role, routeName, params, expectedText) => {
   await restartOffline(await startOnline(role));
@@ -115,4 +120,36 @@ it('prefetches again when the portions of a task change', async () => {
   fakeApi.state.prepTasks[1].dish.portions = 45;
   await tickTask('Barley salad');
   await waitFor(() => expect(fakeApi.getCalls(RECIPES_ROUTE)).toHaveLength(2));
+});
+
+it.each([
+  ['menu', 'Short rib'],
+  ['profit', 'Add a supply cost'],
+  ['allergens', 'Not listed'],
+  ['guests', 'Add a guest'],
+  ['staff', 'Add shift'],
+  ['docs', 'For the client'],
+  ['payments', 'Still to collect'],
+])('opens an event’s %s tab that was never opened online', async (tab, expectedText) => {
+  await restartOffline(await startOnline('owner'));
+  await screen.findAllByRole('tab');
+  await act(async () => navigationRef.navigate('EventDetail', { eventId: 'event-1', tab }));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('lists an upcoming event three days after the last sync', async () => {
+  const context = await startOnline('owner');
+  await setConnected(context, false);
+  jest.setSystemTime(new Date('2027-01-15T08:00:00Z'));
+  await restartOffline(context);
+  await userEvent.press(await screen.findByRole('tab', { name: 'Events' }));
+  expect(await screen.findByText('Halden Labs awards dinner')).toBeOnTheScreen();
+});
+
+it('does not prefetch an unchanged event’s tabs again within the hour', async () => {
+  const context = await startOnline('owner');
+  await act(() => context.store.dispatch(prefetchWeek('owner', '2027-01-12')));
+  await waitFor(() => expect(context.fakeApi.getCalls('GET /events/:id')).toHaveLength(2));
+  await waitUntilSynced(context);
+  expect(context.fakeApi.getCalls('GET /events/:id/pricing')).toHaveLength(1);
 });

@@ -1,31 +1,31 @@
 import { type Account, api, type EventBriefing, prefetchFirstPage } from '@/api';
-import { buildEventListPrefetches } from '@/features/events';
-import { DIETARY_NOTE_PAGE_SIZE } from '@/features/guests';
-import { addDays } from '@/i18n';
+import { prefetchEvent, prefetchEventsTab } from '@/features/events';
+import { prefetchAllergens } from '@/features/guests';
 import { PREFETCH_OPTIONS, storeDetails } from '@/offline/prefetch';
 import type { AppThunk } from '@/state/store';
 
-const { getAllergenMatrix, getEvent, getLibrarySummary, listEventBriefings, listScaledRecipes } = api.endpoints;
+const { getLibrarySummary, listEventBriefings, listPlannedRecipes, listScaledRecipes } = api.endpoints;
 
-function prefetchManagementTabs(briefings: EventBriefing[], today: string): AppThunk<void> {
-  return (dispatch) => {
-    // The Events tab's queries contain the date, and an offline start may be tomorrow morning.
-    const eventListPrefetches = [today, addDays(today, 1)].flatMap<AppThunk<unknown>>(buildEventListPrefetches);
-    eventListPrefetches.forEach((prefetch) => dispatch(prefetch));
-    briefings.forEach(({ event }) => dispatch(getEvent.initiate({ id: event.id }, PREFETCH_OPTIONS)));
+function prefetchLibrary(): AppThunk {
+  return async (dispatch, getState) => {
     dispatch(getLibrarySummary.initiate(undefined, PREFETCH_OPTIONS));
     dispatch(prefetchFirstPage('listIngredients', {}));
     dispatch(prefetchFirstPage('listRecipes', {}));
     dispatch(prefetchFirstPage('listPackages', { isArchived: false }));
+    const recipes = await dispatch(listPlannedRecipes.initiate(undefined, PREFETCH_OPTIONS));
+    if (recipes.isSuccess && getState().session.tokens) {
+      dispatch(storeDetails('getRecipe', recipes.data, ({ id }) => id));
+    }
   };
 }
 
-/** A briefing holds only the first dietary notes of a large event. */
-function prefetchRemainingNotes({ event: { id }, alerts, noteCount }: EventBriefing): AppThunk<void> {
-  return (dispatch) => {
-    if (noteCount > alerts.length) {
-      dispatch(getAllergenMatrix.initiate({ id }, PREFETCH_OPTIONS));
-      dispatch(prefetchFirstPage('listDietaryNotes', { id, pageSize: DIETARY_NOTE_PAGE_SIZE }));
+/** Loads one group at a time, so that the screen in use keeps most of the connection. */
+function prefetchManagementTabs(briefings: EventBriefing[], today: string): AppThunk {
+  return async (dispatch, getState) => {
+    for (const prefetch of [prefetchEventsTab(today), prefetchLibrary(), ...briefings.map(prefetchEvent)]) {
+      if (getState().session.tokens) {
+        await dispatch(prefetch);
+      }
     }
   };
 }
@@ -43,7 +43,10 @@ export function prefetchWeek(role: Account['role'], today: string): AppThunk<Pro
     }
     dispatch(storeDetails('getEventBriefing', briefings.data, ({ event }) => event.id));
     dispatch(storeDetails('getScaledRecipe', recipes.data, ({ taskId }) => taskId));
-    briefings.data.forEach((briefing) => dispatch(prefetchRemainingNotes(briefing)));
+    // A briefing holds only the first dietary notes of a large event.
+    briefings.data
+      .filter(({ alerts, noteCount }) => noteCount > alerts.length)
+      .forEach(({ event }) => dispatch(prefetchAllergens(event.id)));
     if (role !== 'crew') {
       dispatch(prefetchManagementTabs(briefings.data, today));
     }

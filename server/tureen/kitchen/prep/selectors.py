@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
@@ -8,9 +8,12 @@ from django.db.models import Q
 from tureen.accounts.models import Business
 from tureen.core.local_time import convert_to_local, get_day_start, get_local_today
 from tureen.events.models import Event
+from tureen.guests.alerts import DietaryAlert, DishAllergens, load_guest_notes, match_event_notes
 from tureen.guests.menus import ServedDish, get_served_dishes_by_event
 from tureen.kitchen.models import PrepTask
-from tureen.library.selectors import get_recipe_costings
+from tureen.library.models import Recipe
+from tureen.library.recipes.selectors import RecipeDetail, build_recipe_details
+from tureen.library.selectors import get_recipe_allergens
 
 PLAN_LENGTH = timedelta(days=7)
 OVERNIGHT_NOTICE = timedelta(hours=24)
@@ -22,6 +25,10 @@ class KitchenDish(ServedDish):
     allergens_verified: bool
 
     @property
+    def dish_allergens(self) -> DishAllergens:
+        return DishAllergens(self.recipe.id, self.recipe.name, self.allergens, self.allergens_verified)
+
+    @property
     def course_name(self) -> str:
         return self.event_dish.course_name if self.event_dish else ""
 
@@ -30,6 +37,7 @@ class KitchenDish(ServedDish):
 class PlannedTask:
     task: PrepTask
     dish: KitchenDish
+    menu: list[KitchenDish]
     first_listed_date: date
 
     @property
@@ -61,15 +69,17 @@ def list_planned_tasks(*, business: Business) -> list[PlannedTask]:
     return build_planned_tasks(list(tasks), business)
 
 
+def list_planned_recipes(*, business: Business) -> list[RecipeDetail]:
+    recipe_ids = PrepTask.objects.filter(build_plan_filter(business)).values("recipe_id")
+    return build_recipe_details(Recipe.objects.filter(id__in=recipe_ids))
+
+
 def build_planned_tasks(tasks: Sequence[PrepTask], business: Business) -> list[PlannedTask]:
     """Leave out a task whose dish a concurrent menu change has just removed."""
-    dishes = {
-        (event_id, dish.recipe.id): dish
-        for event_id, event_dishes in get_kitchen_dishes_by_event({task.event for task in tasks}).items()
-        for dish in event_dishes
-    }
+    menus = get_kitchen_dishes_by_event({task.event for task in tasks})
+    dishes = {(event_id, dish.recipe.id): dish for event_id, menu in menus.items() for dish in menu}
     return [
-        PlannedTask(task, dish, get_first_listed_date(task, business.time_zone))
+        PlannedTask(task, dish, menus[task.event_id], get_first_listed_date(task, business.time_zone))
         for task in tasks
         if (dish := dishes.get((task.event_id, task.recipe_id)))
     ]
@@ -79,17 +89,19 @@ def get_first_listed_date(task: PrepTask, time_zone: str) -> date:
     return convert_to_local(task.start_at - OVERNIGHT_NOTICE if task.overnight else task.start_at, time_zone).date()
 
 
+def match_menu_notes(menus_by_event: Mapping[Event, list[KitchenDish]]) -> dict[UUID, list[DietaryAlert]]:
+    """Return an alert for every dietary note by event ID, from menus that are already loaded."""
+    notes = load_guest_notes(list(menus_by_event))
+    return {
+        event.id: match_event_notes(event.dietary_notes, notes[event.id], [dish.dish_allergens for dish in menu])
+        for event, menu in menus_by_event.items()
+    }
+
+
 def get_kitchen_dishes_by_event(events: Iterable[Event]) -> dict[UUID, list[KitchenDish]]:
     dishes_by_event_id = get_served_dishes_by_event(list(events))
-    costings = get_recipe_costings(dish.recipe for dishes in dishes_by_event_id.values() for dish in dishes)
+    declarations = get_recipe_allergens(dish.recipe.id for dishes in dishes_by_event_id.values() for dish in dishes)
     return {
-        event_id: [
-            KitchenDish(
-                **vars(dish),
-                allergens=costings[dish.recipe.id].allergens,
-                allergens_verified=costings[dish.recipe.id].allergens_verified,
-            )
-            for dish in dishes
-        ]
+        event_id: [KitchenDish(**vars(dish), **declarations[dish.recipe.id]._asdict()) for dish in dishes]
         for event_id, dishes in dishes_by_event_id.items()
     }

@@ -11,13 +11,14 @@ from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
 from tureen.kitchen.models import PrepTask
 from tureen.kitchen.prep import selectors, serializers, services
 from tureen.kitchen.prep.recipes import build_scaled_recipes
+from tureen.library.recipes.serializers import RecipeSerializer
 
 
 class PrepTaskViewSet(BusinessViewSet[PrepTask]):
     queryset = PrepTask.objects.select_related("event")
     serializer_class = serializers.PrepTaskSerializer
     allowed_roles = STAFF_ROLES
-    allowed_roles_by_action = {"set_prep_task_duration": MANAGEMENT_ROLES}
+    allowed_roles_by_action = {"set_prep_task_duration": MANAGEMENT_ROLES, "list_planned_recipes": MANAGEMENT_ROLES}
     pagination_class = None
     filter_backends = []
 
@@ -61,3 +62,9 @@ class PrepTaskViewSet(BusinessViewSet[PrepTask]):
         """The recipe of every listed task, so that the app can store the week for offline use in one request."""
         recipes = build_scaled_recipes(selectors.list_planned_tasks(business=self.business))
         return self.build_response(serializers.ScaledRecipeSerializer, recipes, many=True)
+
+    @extend_schema(responses=RecipeSerializer(many=True))
+    @action(detail=False, url_path="library-recipes")
+    def list_planned_recipes(self, request: Request) -> Response:
+        """The costed library recipes of the listed tasks, for offline use."""
+        return self.build_response(RecipeSerializer, selectors.list_planned_recipes(business=self.business), many=True)

@@ -8,6 +8,7 @@ ROUTES = {
     "updatePrepTask": Route(STAFF_ROLES, 422, create_user_prep_task),
     "setPrepTaskDuration": Route(MANAGEMENT_ROLES, 422, create_user_prep_task),
     "listScaledRecipes": Route(STAFF_ROLES, 200),
+    "listPlannedRecipes": Route(MANAGEMENT_ROLES, 200),
     "getScaledRecipe": Route(STAFF_ROLES, 200, create_user_prep_task),
     "downloadPrepSheet": Route(STAFF_ROLES, 200),
     "emailPrepSheet": Route(MANAGEMENT_ROLES, 422),

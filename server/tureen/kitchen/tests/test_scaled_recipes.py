@@ -2,9 +2,11 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.queries import count_queries
 from tureen.guests.tests.factories import GuestFactory
 from tureen.kitchen.prep.scaling import scale_quantity
 from tureen.kitchen.tests.factories import create_prep_task
+from tureen.library.tests.factories import RecipeLineFactory
 
 
 def get_recipe(api, task):
@@ -43,3 +45,17 @@ def test_recipe_lists_the_guests_whose_note_matches_it(event, crew_api):
 def test_week_list_holds_the_same_recipe_as_the_detail(event, crew_api):
     task = create_prep_task(event)
     assert crew_api.get("/api/v1/prep-tasks/recipes").json() == [get_recipe(crew_api, task)]
+
+
+def test_planned_library_recipe_equals_its_library_detail(event, owner_api):
+    recipe_id = create_prep_task(event).recipe_id
+    expected_recipe = owner_api.get(f"/api/v1/recipes/{recipe_id}").json()
+    assert owner_api.get("/api/v1/prep-tasks/library-recipes").json() == [expected_recipe]
+
+
+def test_planned_library_recipe_query_count_does_not_grow(event, owner_api):
+    query_counts = []
+    for _ in range(2):
+        RecipeLineFactory(recipe=create_prep_task(event).recipe)
+        query_counts.append(count_queries(lambda: owner_api.get("/api/v1/prep-tasks/library-recipes")))
+    assert query_counts[0] == query_counts[1]

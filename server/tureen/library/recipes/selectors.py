@@ -1,12 +1,14 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from uuid import UUID
 
 from django.db import models
 
 from tureen.library.costing import CostLine, RecipeCosting, calculate_line_cost, calculate_recipe_costing
 from tureen.library.food_cost import FoodCost, calculate_food_cost
-from tureen.library.models import Ingredient, Recipe
+from tureen.library.models import Ingredient, Recipe, RecipeLine
 from tureen.library.selectors import get_recipe_costings
 
 
@@ -60,6 +62,18 @@ def get_costed_recipes(recipes: Sequence[Recipe]) -> list[CostedRecipe]:
 
 def get_recipe_lines(recipe: Recipe) -> list[IngredientLine]:
     return [IngredientLine(line.qty, line.unit, line.ingredient) for line in recipe.lines.select_related("ingredient")]
+
+
+def build_recipe_details(recipes: models.QuerySet[Recipe]) -> list[RecipeDetail]:
+    recipes_by_id = recipes.select_related("photo").in_bulk()
+    rows = RecipeLine.objects.filter(recipe_id__in=recipes_by_id).values_list(
+        "recipe_id", "ingredient_id", "qty", "unit"
+    )
+    ingredients = Ingredient.objects.in_bulk({ingredient_id for _, ingredient_id, _, _ in rows})
+    lines_by_recipe_id: defaultdict[UUID, list[IngredientLine]] = defaultdict(list)
+    for recipe_id, ingredient_id, qty, unit in rows:
+        lines_by_recipe_id[recipe_id].append(IngredientLine(qty, unit, ingredients[ingredient_id]))
+    return [build_recipe_detail(recipe, lines_by_recipe_id[recipe.id]) for recipe in recipes_by_id.values()]
 
 
 def build_recipe_detail(recipe: Recipe, lines: Sequence[IngredientLine]) -> RecipeDetail:

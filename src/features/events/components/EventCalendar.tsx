@@ -2,7 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListCalendarDaysQuery, usePagedQuery } from '@/api';
+import { useListCalendarDaysQuery } from '@/api';
 import {
   Button,
   Card,
@@ -18,10 +18,11 @@ import { getMonthStart, joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 import { buildRangeFilters, type DateRange, getCalendarRange, getMonthRange, getWeekRange } from '../eventQueries';
+import { useEventList } from '../hooks/useEventList';
 import { CalendarCard } from './CalendarCard';
 import { EventRow } from './EventRow';
 
-function NothingBookedCard() {
+function NothingBookedCard({ date }: { date: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -30,7 +31,7 @@ function NothingBookedCard() {
         title={t('events.list.nothingBooked')}
         subtitle={t('events.list.enterRequest')}
         leading={<IconTile icon={CalendarPlus} />}
-        onPress={() => navigation.navigate('RequestEditor')}
+        onPress={() => navigation.navigate('RequestEditor', { initialAnswers: { date } })}
       />
     </ListCard>
   );
@@ -73,7 +74,7 @@ export function EventCalendar() {
 
   const { title, range } = getPeriod();
   const daysQuery = useListCalendarDaysQuery(getCalendarRange(month));
-  const eventsQuery = usePagedQuery('listEvents', buildRangeFilters(range));
+  const eventsQuery = useEventList(buildRangeFilters(range));
   const refetch = () => Promise.all([eventsQuery.refetch(), daysQuery.refetch()]);
   const hasLoadFailed = Boolean(eventsQuery.error) && !eventsQuery.currentData && !eventsQuery.isFetching;
   const days = daysQuery.currentData ?? [];
@@ -86,7 +87,13 @@ export function EventCalendar() {
     <QueryList
       variant="rows"
       query={hasLoadFailed ? { currentData: [], isFetching: false, refetch } : { ...eventsQuery, refetch }}
-      emptyState={hasLoadFailed ? <LoadErrorCard error={eventsQuery.error} onRetry={refetch} /> : <NothingBookedCard />}
+      emptyState={
+        hasLoadFailed ? (
+          <LoadErrorCard error={eventsQuery.error} onRetry={refetch} />
+        ) : (
+          <NothingBookedCard date={pickedDate >= today ? pickedDate : ''} />
+        )
+      }
       renderItem={(event) => <EventRow event={event} />}
       header={
         <>

@@ -2,12 +2,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '@/api';
 import { ChipRow, QueryList, SearchInput, useSearch } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { buildListFilters, type ListFilter } from '../eventQueries';
 import { PROGRESS_STATUSES } from '../eventStatus';
+import { useEventList } from '../hooks/useEventList';
 import { EventRow } from './EventRow';
 
 const STATUSES = [...PROGRESS_STATUSES, 'cancelled' as const];
@@ -26,7 +26,7 @@ export function FilteredEventList({ isSearching }: { isSearching: boolean }) {
   return (
     <QueryList
       variant="rows"
-      query={usePagedQuery('listEvents', { ...buildListFilters(filter, getToday()), search })}
+      query={useEventList({ ...buildListFilters(filter, getToday()), search })}
       search={search}
       renderItem={(event) => <EventRow event={event} />}
       emptyState={{

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { type AllergenMatrix, type DietaryNote, useGetAllergenMatrixQuery, usePagedQuery } from '@/api';
 import { Column, ListCard, Notice, QueryBoundary, QueryList, SectionHeader } from '@/components';
 
+import { DIETARY_NOTE_PAGE_SIZE } from './allergenPrefetch';
 import { DietaryNoteRow } from './DietaryNoteRow';
 import { MatrixCard } from './MatrixCard';
 
-/** The API's maximum, so that the one page cached for offline use holds as many notes as possible. */
-export const DIETARY_NOTE_PAGE_SIZE = 200;
 const MAX_NOTES_PER_CARD = 20;
 
 type NoteGroup = { id: string; isMatch: boolean; hasHeading: boolean; notes: DietaryNote[] };
