@@ -15,11 +15,15 @@ class NonexistentLocalTimeError(DomainError):
     user_message = gettext_lazy("That time doesn’t exist on this date, because the clocks change. Choose another time.")
 
 
+def combine_local_time(local_date: date, local_time: time, time_zone: str) -> datetime:
+    """Return the UTC instant of a wall-clock time. A time that a clock change skips resolves to after the change."""
+    return datetime.combine(local_date, local_time, tzinfo=ZoneInfo(time_zone)).astimezone(UTC)
+
+
 def convert_to_utc(local_date: date, local_time: time, time_zone: str) -> datetime:
     """Return the instant of a wall-clock time. A repeated time resolves to its first occurrence."""
-    local_datetime = datetime.combine(local_date, local_time, tzinfo=ZoneInfo(time_zone))
-    instant = local_datetime.astimezone(UTC)
-    if convert_to_local(instant, time_zone).time() != local_datetime.time():
+    instant = combine_local_time(local_date, local_time, time_zone)
+    if convert_to_local(instant, time_zone).time() != local_time:
         raise NonexistentLocalTimeError(f"local time {local_date}T{local_time} does not exist in time_zone={time_zone}")
     return instant
 
@@ -34,4 +38,4 @@ def get_local_today(time_zone: str) -> date:
 
 def get_day_start(local_date: date, time_zone: str) -> datetime:
     """Return the UTC instant at which `local_date` begins in `time_zone`."""
-    return datetime.combine(local_date, time.min, tzinfo=ZoneInfo(time_zone)).astimezone(UTC)
+    return combine_local_time(local_date, time.min, time_zone)

@@ -11,7 +11,7 @@ from django.db import transaction
 from django.db.models.fields.files import FieldFile
 from django.utils.translation import gettext_lazy
 
-from tureen.accounts.models import Business
+from tureen.accounts.business.services import lock_currency
 from tureen.core.errors import DomainError
 from tureen.documents.models import Document, DraftPdf, Signature
 from tureen.documents.types import use_document_type
@@ -108,7 +108,7 @@ def freeze_document(document: Document) -> None:
     document.page_count = pdf.page_count
     document.pdf.save(f"{document.id}.pdf", ContentFile(pdf.content))
     DraftPdf.objects.filter(document=document).delete()
-    Business.objects.filter(id=document.business_id, is_currency_locked=False).update(is_currency_locked=True)
+    lock_currency(business=document.event.business)
 
 
 def unfreeze_document(document: Document) -> None:

@@ -16,6 +16,15 @@ class Notification(BusinessOwnedModel):
         SHIFT_CHANGED = "shift_changed"
         SHIFT_CANCELLED = "shift_cancelled"
 
+    # The other kinds can name an amount or a client's contact.
+    CREW_KINDS = (
+        Kind.ALLERGY_ALERT,
+        Kind.EVENT_CANCELLED,
+        Kind.SHIFT_ASSIGNED,
+        Kind.SHIFT_CHANGED,
+        Kind.SHIFT_CANCELLED,
+    )
+
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="notifications", db_index=False)
     kind = models.CharField(max_length=30, choices=Kind)
     title = models.TextField()
@@ -24,4 +33,9 @@ class Notification(BusinessOwnedModel):
     read_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [models.Index(fields=["user", "-created_at"])]
+        indexes = [
+            models.Index(fields=["user", "-created_at"]),
+            models.Index(
+                fields=["user", "-created_at"], condition=models.Q(read_at=None), name="unread_notification_index"
+            ),
+        ]

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Callable, Iterable
 from uuid import UUID
 
@@ -5,7 +6,7 @@ from django.utils import translation
 
 from tureen.accounts.models import Business, User
 from tureen.mail.content import EmailContent
-from tureen.mail.services import enqueue_email
+from tureen.mail.services import enqueue_email_copies
 from tureen.notifications.models import Notification
 
 
@@ -20,22 +21,18 @@ def notify_users(
 ) -> None:
     """Create a Notification for each of `users`, from the content's heading and first paragraph, and email them.
 
-    `build_content` is called once per user, with that user's language active.
+    `build_content` is called once per language of `users`, with that language active.
     """
-    notifications = []
+    users_by_language: defaultdict[str, list[User]] = defaultdict(list)
     for user in users:
-        with translation.override(user.locale):
+        users_by_language[user.locale].append(user)
+    notifications = []
+    for language, recipients in users_by_language.items():
+        with translation.override(language):
             content = build_content()
             if should_email:
-                enqueue_email(recipients=[user.email], content=content, sender=business.email_sender)
-        notifications.append(
-            Notification(
-                business=business,
-                user=user,
-                kind=kind,
-                target_id=target_id,
-                title=content.heading,
-                body=content.paragraphs[0],
-            )
-        )
+                recipient_lists = [[user.email] for user in recipients]
+                enqueue_email_copies(recipient_lists=recipient_lists, content=content, sender=business.email_sender)
+        fields = {"kind": kind, "target_id": target_id, "title": content.heading, "body": content.paragraphs[0]}
+        notifications += [Notification(business=business, user=user, **fields) for user in recipients]
     Notification.objects.bulk_create(notifications)

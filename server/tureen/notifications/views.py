@@ -9,7 +9,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
-from tureen.accounts.models import ALL_ROLES
+from tureen.accounts.models import ALL_ROLES, Role
 from tureen.notifications.models import Notification
 from tureen.notifications.serializers import NotificationSerializer, UnreadNotificationsSerializer
 
@@ -23,6 +23,8 @@ class NotificationViewSet(mixins.ListModelMixin, BusinessViewSet[Notification]):
     filter_backends = []
 
     def get_queryset(self) -> QuerySet[Notification]:
+        if self.user.role == Role.CREW:  # A former manager still has that role's notifications.
+            return self.user.notifications.filter(kind__in=Notification.CREW_KINDS)
         return self.user.notifications.all()
 
     def list_unread(self) -> QuerySet[Notification]:

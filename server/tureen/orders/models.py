@@ -5,7 +5,7 @@ from django.db.models import Q
 
 from tureen.accounts.models import BusinessOwnedModel, User
 from tureen.core.languages import LANGUAGE_CHOICES
-from tureen.core.local_time import convert_to_utc
+from tureen.core.local_time import combine_local_time
 from tureen.core.models import MoneyField
 from tureen.core.tax import Totals
 from tureen.crm.models import Lead
@@ -52,7 +52,13 @@ class QuoteRequest(BusinessOwnedModel):
     decline_reason = models.TextField(max_length=1000, blank=True)
 
     class Meta:
-        indexes = [models.Index(fields=["business", "status", "-created_at"])]
+        indexes = [
+            models.Index(
+                fields=["business", "status", "-created_at"],
+                include=["price_per_head", "headcount"],
+                name="request_status_index",
+            )
+        ]
         constraints = [
             models.UniqueConstraint(fields=["business", "number"], name="request_number_unique"),
             models.UniqueConstraint(
@@ -69,7 +75,7 @@ class QuoteRequest(BusinessOwnedModel):
 
     @property
     def service_at(self) -> datetime:
-        return convert_to_utc(self.date, self.service_time, self.business.time_zone)
+        return combine_local_time(self.date, self.service_time, self.business.time_zone)
 
     @property
     def totals(self) -> Totals:

@@ -2,6 +2,7 @@ from copy import copy
 from dataclasses import dataclass
 from datetime import date, time, timedelta
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from django.core.exceptions import ValidationError
@@ -101,6 +102,16 @@ def move_event_shifts(*, event: Event, offset: timedelta) -> None:
         shift.end += offset
         notify_assignee(shift, Notification.Kind.SHIFT_CHANGED)
     Shift.objects.bulk_update(shifts, ["start", "end"])
+
+
+def notify_venue_change(*, event: Event) -> None:
+    for shift in event.shifts.select_related("user"):
+        notify_assignee(shift, Notification.Kind.SHIFT_CHANGED)
+
+
+def unassign_future_shifts(*, member: User, **kwargs: Any) -> None:
+    """Receive `member_deactivated`. The shifts keep their cost and appear as unassigned."""
+    member.shifts.filter(start__gt=timezone.now()).update(user=None)
 
 
 def lock_shift(*, business: Business, shift_id: UUID) -> Shift:

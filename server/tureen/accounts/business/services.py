@@ -7,6 +7,7 @@ from django.utils.text import slugify
 from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business, Location
+from tureen.accounts.signals import time_zone_changed
 
 MAX_SLUG_BASE_LENGTH = 50
 FALLBACK_SLUG_BASE = "catering"
@@ -31,11 +32,20 @@ def create_business(*, name: str, **attributes: Any) -> Business:
 def update_business(*, business: Business, changes: dict[str, Any]) -> Business:
     business = Business.objects.select_for_update(no_key=True).get(id=business.id)
     if business.is_currency_locked and changes.get("currency", business.currency) != business.currency:
-        raise ValidationError({"currency": _("The currency can’t change after a document has been sent.")})
+        raise ValidationError(
+            {"currency": _("The currency can’t change after a document has been sent or a payment recorded.")}
+        )
+    previous_time_zone = business.time_zone
     for field_name, value in changes.items():
         setattr(business, field_name, value)
     try:
         business.save(update_fields=changes)
     except IntegrityError as error:  # `order_slug` is the only unique field.
         raise ValidationError({"order_slug": _("Another business uses this link. Try a different one.")}) from error
+    if business.time_zone != previous_time_zone:
+        time_zone_changed.send(sender=Business, business=business, previous_time_zone=previous_time_zone)
     return business
+
+
+def lock_currency(*, business: Business) -> None:
+    Business.objects.filter(id=business.id, is_currency_locked=False).update(is_currency_locked=True)

@@ -12,6 +12,7 @@ from tureen.accounts.links import create_link_url, list_links
 from tureen.accounts.models import MANAGEMENT_ROLES, AccountLink, Business, Role, User
 from tureen.accounts.selectors import list_management_users
 from tureen.accounts.sign_in.services import revoke_tokens
+from tureen.accounts.signals import member_deactivated
 from tureen.core.errors import DomainError
 from tureen.core.rate_limits import RateLimit, enforce_rate_limit
 from tureen.mail.content import EmailContent, EmailLink
@@ -131,4 +132,5 @@ def deactivate_member(*, actor: User, member: User) -> User:
     member = update_member(actor=actor, member=member, changes={"is_active": False})
     check_is_not_last_owner(member)
     revoke_tokens(user=member)
+    member_deactivated.send(sender=User, member=member)
     return member

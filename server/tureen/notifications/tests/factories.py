@@ -12,7 +12,7 @@ class NotificationFactory(factory.django.DjangoModelFactory):
 
     user = factory.SubFactory(UserFactory)
     business = factory.SelfAttribute("user.business")
-    kind = Notification.Kind.REQUEST_RECEIVED
-    title = "New request"
-    body = "Acme asked for 50 guests."
+    kind = Notification.Kind.SHIFT_ASSIGNED
+    title = "You have a new shift"
+    body = "Awards dinner"
     target_id = factory.LazyFunction(uuid.uuid4)

@@ -54,3 +54,10 @@ def test_each_user_is_notified_and_emailed_in_their_language(business, mailoutbo
     run_queued_jobs()
     assert dict(Notification.objects.values_list("user__locale", "title")) == {"en": "en", "ar": "ar"}
     assert [email.subject for email in mailoutbox] == ["en", "ar"]
+
+
+def test_manager_who_becomes_crew_loses_the_notifications_with_amounts(manager, manager_api, owner_api):
+    for kind in (Notification.Kind.PAYMENT_RECEIVED, Notification.Kind.SHIFT_ASSIGNED):
+        NotificationFactory(user=manager, kind=kind)
+    owner_api.patch(f"/api/v1/team-members/{manager.id}", {"role": "crew"})
+    assert [row["kind"] for row in manager_api.get(NOTIFICATIONS_PATH).json()["results"]] == ["shift_assigned"]
