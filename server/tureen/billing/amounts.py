@@ -30,12 +30,14 @@ def prorate_totals(totals: Totals, gross: Decimal, currency: str) -> Totals:
     """Split `gross` across the rates of `totals` in proportion, and extract the tax from each part."""
     if gross == totals.gross:
         return totals
+    # A rate is negative when a deposit paid for more than is now charged at it, such as after a rate change.
+    charged_totals = Totals(tuple(rate_total for rate_total in totals.by_rate if rate_total.gross > 0))
     parts = []
     cumulative_weight = allocated_gross = ZERO
-    for rate_total in totals.by_rate:
+    for rate_total in charged_totals.by_rate:
         # Rounding the running sum, instead of each part, makes the parts sum to `gross`.
         cumulative_weight += rate_total.gross
-        part = round_money(gross * cumulative_weight / totals.gross, currency) - allocated_gross
+        part = round_money(gross * cumulative_weight / charged_totals.gross, currency) - allocated_gross
         allocated_gross += part
         tax = round_money(part * rate_total.tax_rate / (HUNDRED + rate_total.tax_rate), currency)
         if part:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from functools import cached_property
 
-from tureen.billing.amounts import subtract_totals, sum_totals
+from tureen.billing.amounts import prorate_totals, subtract_totals, sum_totals
 from tureen.billing.models import Invoice, Payment
 from tureen.core.money import ZERO
 from tureen.core.tax import Totals
@@ -65,6 +65,10 @@ class Ledger:
         return next((payment for payment in self.payments if payment.status in Payment.OPEN_STATUSES), None)
 
     @property
+    def open_deposit_request(self) -> Payment | None:
+        return self.open_request if self.open_request and self.open_request.kind == Payment.Kind.DEPOSIT else None
+
+    @property
     def is_cancelled(self) -> bool:
         return self.event.status == Event.Status.CANCELLED
 
@@ -92,10 +96,10 @@ class Ledger:
     @property
     def uninvoiced_deposit_totals(self) -> Totals:
         """The paid and requested deposits that no deposit invoice covers."""
-        deposits = self.paid_deposits
-        if self.open_request and self.open_request.kind == Payment.Kind.DEPOSIT:
-            deposits.append(self.open_request)
-        return subtract_totals(sum_totals(map(get_unrefunded_totals, deposits)), [self.invoiced_deposit_totals])
+        deposit_totals = list(map(get_unrefunded_totals, self.paid_deposits))
+        if request := self.open_deposit_request:
+            deposit_totals.append(prorate_totals(request.totals, self.requested_amount, self.event.business.currency))
+        return subtract_totals(sum_totals(deposit_totals), [self.invoiced_deposit_totals])
 
     @property
     def final_invoice_totals(self) -> Totals:

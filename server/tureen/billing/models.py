@@ -73,6 +73,10 @@ class Invoice(TaxedModel):
         indexes = [
             models.Index(fields=["business", "-issued_at"]),
             models.Index(fields=["business", "due_date"], condition=Q(amount_due__gt=0), name="unpaid_invoice_index"),
+            models.Index(
+                fields=["business"], include=["amount_due", "amount_paid", "due_date"], name="receivables_index"
+            ),
+            models.Index(fields=["event"], condition=Q(kind="credit_note"), name="credit_note_index"),
         ]
         constraints = [
             models.UniqueConstraint(
@@ -108,6 +112,11 @@ class Invoice(TaxedModel):
     @property
     def lines(self) -> list[snapshots.InvoiceLine]:
         return [snapshots.parse_line(data) for data in self.lines_data]
+
+    @property
+    def net_before_deposits(self) -> Decimal:
+        """The net total without the lines that deduct a deposit invoice, which have a negative quantity."""
+        return sum((line.net for line in self.lines if line.quantity > 0), ZERO)
 
     @property
     def reduced_tax_rate(self) -> Decimal | None:

@@ -87,13 +87,14 @@ def get_milestones(ledger: Ledger) -> Milestones:
 
 
 def list_available_actions(ledger: Ledger, *, is_signed: bool) -> list[BillingAction]:
+    is_unsettled = can_settle_cancellation(ledger)
     availability = {
         BillingAction.REQUEST_DEPOSIT: is_signed and ledger.unpaid_deposit_amount > 0,
-        BillingAction.REQUEST_BALANCE: is_price_agreed(ledger) and ledger.balance > 0,
+        BillingAction.REQUEST_BALANCE: is_price_agreed(ledger) and ledger.balance > 0 and not is_unsettled,
         BillingAction.RECORD_PAYMENT: ledger.balance > 0,
         BillingAction.INVOICE_DEPOSIT: can_invoice_deposit(ledger),
         BillingAction.INVOICE_EVENT: not (ledger.closing_invoice or ledger.is_cancelled),
-        BillingAction.SETTLE_CANCELLATION: can_settle_cancellation(ledger),
+        BillingAction.SETTLE_CANCELLATION: is_unsettled,
         BillingAction.WITHDRAW_REQUEST: ledger.open_request is not None,
     }
     return [action for action, is_available in availability.items() if is_available]

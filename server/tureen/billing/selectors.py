@@ -5,11 +5,14 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db import models
+from django.db.models import Q
 
 from tureen.billing.country_rules import TAX_ON_RECEIPT_COUNTRIES
 from tureen.billing.ledger import Ledger, load_ledger
-from tureen.billing.models import Invoice, Payment
+from tureen.billing.models import Invoice
+from tureen.core.money import ZERO
 from tureen.events.models import Event
+from tureen.events.pricing import calculate_event_totals
 
 
 class DepositStatus(models.TextChoices):
@@ -33,7 +36,7 @@ class BillingSummary:
 
 
 def get_deposit_status(ledger: Ledger) -> DepositStatus:
-    if ledger.open_request and ledger.open_request.kind == Payment.Kind.DEPOSIT:
+    if ledger.open_deposit_request:
         return DepositStatus.REQUESTED
     return DepositStatus.PAID if ledger.paid_deposits else DepositStatus.NONE
 
@@ -69,15 +72,35 @@ def get_credited_net_by_event(events: Iterable[Event]) -> defaultdict[UUID, Deci
     """Return the net amount of each event's partial credit notes, which reduces its revenue.
 
     A fully credited invoice is replaced by a new one, and a credited deposit is billed by the final invoice, so
-    neither counts.
+    neither counts. Nor does a credit for a price that fell after the invoice, because revenue has already fallen.
     """
     credit_notes = Invoice.objects.filter(
         event__in=events,
         issued_at__isnull=False,
+        kind=Invoice.Kind.CREDIT_NOTE,
         credited_invoice__kind=Invoice.Kind.FINAL,
         credited_invoice__is_fully_credited=False,
     )
     credited_net_by_event: defaultdict[UUID, Decimal] = defaultdict(Decimal)
-    for credit_note in credit_notes.only("event_id", "totals_data"):
+    credited_invoice_ids = set()
+    for credit_note in credit_notes.only("event_id", "credited_invoice_id", "totals_data"):
         credited_net_by_event[credit_note.event_id] += credit_note.totals.net
+        credited_invoice_ids.add(credit_note.credited_invoice_id)
+    if not credited_invoice_ids:
+        return credited_net_by_event
+    credited_invoices = Invoice.objects.filter(id__in=credited_invoice_ids).select_related("event__business")
+    for invoice in credited_invoices.prefetch_related("event__charges"):
+        price_reduction = max(invoice.net_before_deposits - calculate_event_totals(invoice.event).net, ZERO)
+        credited_net_by_event[invoice.event_id] = max(credited_net_by_event[invoice.event_id] - price_reduction, ZERO)
     return credited_net_by_event
+
+
+def get_cancellation_net_by_event(events: Iterable[Event]) -> defaultdict[UUID, Decimal]:
+    """Return the net amount of each event's cancellation invoice, less its credit notes."""
+    is_charge = Q(kind=Invoice.Kind.CANCELLATION, is_fully_credited=False)
+    is_credit = Q(credited_invoice__kind=Invoice.Kind.CANCELLATION, credited_invoice__is_fully_credited=False)
+    invoices = Invoice.objects.filter(is_charge | is_credit, event__in=events, issued_at__isnull=False)
+    net_by_event: defaultdict[UUID, Decimal] = defaultdict(Decimal)
+    for invoice in invoices.only("event_id", "kind", "totals_data"):
+        net_by_event[invoice.event_id] += -invoice.totals.net if invoice.is_credit_note else invoice.totals.net
+    return net_by_event

@@ -13,7 +13,7 @@ from django.db.models import Aggregate, Count, QuerySet, Sum
 from django.db.models.functions import ExtractMonth
 
 from tureen.accounts.models import Business
-from tureen.billing.selectors import get_credited_net_by_event
+from tureen.billing.selectors import get_cancellation_net_by_event, get_credited_net_by_event
 from tureen.core.local_time import convert_to_local, get_day_start
 from tureen.events.models import CompletedDish, Event, EventCharge, SupplyCost
 from tureen.guests.menus import get_served_dishes_by_event
@@ -64,12 +64,12 @@ class ProfitReport:
 def get_profit_report(*, business: Business, start_date: date, is_completed_only: bool = False) -> ProfitReport:
     """Report twelve months from that of `start_date`: completed events, and booked ones unless `is_completed_only`."""
     *month_starts, end_date = [get_month_start(start_date, month_offset) for month_offset in range(13)]
-    events = Event.objects.filter(
+    period_events = Event.objects.filter(
         business=business,
-        status__in=[Event.Status.COMPLETED, *(() if is_completed_only else BOOKED_STATUSES)],
         service_at__gte=get_day_start(month_starts[0], business.time_zone),
         service_at__lt=get_day_start(end_date, business.time_zone),
     )
+    events = period_events.filter(status__in=[Event.Status.COMPLETED, *(() if is_completed_only else BOOKED_STATUSES)])
     open_events = list(events.filter(status__in=BOOKED_STATUSES).only("status", "headcount", "service_at", "package"))
     menu_costs = get_current_menu_costs(get_served_dishes_by_event(open_events), business.currency)
     credited_nets = get_credited_net_by_event(events)
@@ -84,6 +84,8 @@ def get_profit_report(*, business: Business, start_date: date, is_completed_only
             for event in events.filter(id__in=credited_nets)
         ),
     ]
+    if not is_completed_only:
+        subtotals += list_cancellation_subtotals(business, period_events.filter(status=Event.Status.CANCELLED))
     uncosted_dishes = CompletedDish.objects.filter(event__in=events, cost=None).order_by()
     incomplete_dish_names = {
         *uncosted_dishes.values_list("recipe__name", flat=True).distinct(),
@@ -120,6 +122,13 @@ def sum_stored_amounts(business: Business, events: QuerySet[Event]) -> Iterator[
         month = ExtractMonth(f"{prefix}service_at", tzinfo=ZoneInfo(business.time_zone))
         for row in rows.values_list(month, f"{prefix}package_id").annotate(subtotal=aggregate):
             yield Subtotal(field_name, *row)
+
+
+def list_cancellation_subtotals(business: Business, cancelled_events: QuerySet[Event]) -> Iterator[Subtotal]:
+    charged_nets = get_cancellation_net_by_event(cancelled_events)
+    for event in cancelled_events.filter(id__in=charged_nets):
+        yield build_subtotal(business, event, "revenue", charged_nets[event.id])
+        yield build_subtotal(business, event, "event_count", Decimal(1))
 
 
 def build_subtotal(business: Business, event: Event, field_name: str, amount: Decimal) -> Subtotal:

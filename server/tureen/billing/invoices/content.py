@@ -30,7 +30,7 @@ def populate_draft(invoice: Invoice, ledger: Ledger) -> None:
     invoice.language = client.language
     invoice.issue_date = get_local_today(business.time_zone)
     invoice.supply_date = get_supply_date(invoice, ledger)
-    invoice.due_date = invoice.issue_date + timedelta(days=business.payment_term_days)
+    invoice.due_date = get_due_date(invoice, ledger)
     invoice.seller_data = asdict(Seller.copy_from(business))
     invoice.buyer_data = invoice.buyer_data or asdict(build_default_buyer(client, business))
     with translation.override(invoice.language):
@@ -59,6 +59,12 @@ def get_supply_date(invoice: Invoice, ledger: Ledger) -> date:
     if invoice.kind == Invoice.Kind.CANCELLATION:
         return invoice.issue_date
     return get_local_date(ledger.event.service_at, ledger.event.business)
+
+
+def get_due_date(invoice: Invoice, ledger: Ledger) -> date:
+    if invoice.kind == Invoice.Kind.DEPOSIT and ledger.open_deposit_request:
+        return max(ledger.open_deposit_request.date, invoice.issue_date)
+    return invoice.issue_date + timedelta(days=ledger.event.business.payment_term_days)
 
 
 def build_lines(invoice: Invoice, ledger: Ledger) -> list[InvoiceLine]:

@@ -83,7 +83,8 @@ def create_credit_note(
     if amount is not None:
         creditable_totals = Totals(tuple(total for total in totals.by_rate if tax_rate in (None, total.tax_rate)))
         validate_amount(amount, max_amount=min(totals.gross, creditable_totals.gross), business=business)
-        totals = prorate_totals(creditable_totals, amount, business.currency)
+        if amount < totals.gross:
+            totals = prorate_totals(creditable_totals, amount, business.currency)
     delete_drafts([draft for draft in ledger.drafts if draft.credited_invoice_id == invoice.id])
     return create_draft(
         ledger,

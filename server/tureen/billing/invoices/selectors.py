@@ -49,9 +49,9 @@ def sum_receivables(business: Business) -> dict[str, Any]:
     filters = build_status_filters(business)
     return Invoice.objects.filter(business=business).aggregate(
         outstanding_amount=Sum("amount_due", default=ZERO),
-        outstanding_count=Count("id", filter=filters[InvoiceStatus.OUTSTANDING]),
+        outstanding_count=Count("due_date", filter=filters[InvoiceStatus.OUTSTANDING]),
         overdue_amount=Sum("amount_due", filter=filters[InvoiceStatus.OVERDUE], default=ZERO),
-        overdue_count=Count("id", filter=filters[InvoiceStatus.OVERDUE]),
+        overdue_count=Count("due_date", filter=filters[InvoiceStatus.OVERDUE]),
         paid_amount=Sum("amount_paid", default=ZERO),
     )
 
@@ -95,7 +95,7 @@ def get_reissue_kind(invoice: Invoice, ledger: Ledger) -> str | None:
 
 
 def is_outdated(invoice: Invoice, ledger: Ledger) -> bool:
-    """Return whether the event's price has changed since its final invoice was issued."""
+    """Return whether the event's price has changed since its final invoice, by more than a credit note corrects."""
     if invoice != ledger.closing_invoice or ledger.is_cancelled:
         return False
-    return ledger.final_invoice_totals.net != invoice.totals.net
+    return not ledger.get_uncredited_totals(invoice).net <= ledger.final_invoice_totals.net <= invoice.totals.net

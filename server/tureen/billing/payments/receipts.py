@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext_lazy
 
+from tureen.accounts.business.services import lock_currency
 from tureen.accounts.models import Business, User
 from tureen.billing.amounts import prorate_totals, subtract_totals
 from tureen.billing.ledger import Ledger, load_ledger
@@ -79,6 +80,7 @@ def save_receipt(
     payment.date = date
     payment.provider_ref = provider_ref
     payment.save()
+    lock_currency(business=event.business)
     update_ledger(event)
     if should_confirm:
         advance_status(event=event, status=Event.Status.CONFIRMED, user=user)
@@ -88,7 +90,7 @@ def save_receipt(
 
 
 def is_deposit_covered(ledger: Ledger, amount: Decimal) -> bool:
-    if ledger.open_request and ledger.open_request.kind == Payment.Kind.DEPOSIT:
+    if ledger.open_deposit_request:
         return amount >= ledger.requested_amount
     return ledger.paid + amount >= ledger.deposit_amount
 

@@ -11,6 +11,7 @@ from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.models import Payment
 from tureen.billing.payments.emails import build_request_email, email_payer
 from tureen.billing.payments.services import withdraw_pending_payments
+from tureen.billing.selectors import can_settle_cancellation
 from tureen.core.errors import DomainError
 from tureen.core.formats import get_local_date
 from tureen.core.local_time import get_local_today
@@ -51,8 +52,8 @@ def request_payment(*, business: Business, event_id: UUID, kind: str) -> Payment
     if not (has_signed_contract(event) if is_deposit else is_price_agreed(ledger)):
         raise ContractNotSignedError(f"event_id={event_id} has no signed contract, required for {kind=}")
     amount = ledger.unpaid_deposit_amount if is_deposit else ledger.balance
-    if amount <= 0:
-        raise NothingToRequestError(f"event_id={event_id} has {amount=} for {kind=}")
+    if amount <= 0 or can_settle_cancellation(ledger):
+        raise NothingToRequestError(f"event_id={event_id} has status={event.status} and {amount=} for {kind=}")
     withdraw_pending_payments(event=event)
     payment = Payment(
         business=business,

@@ -11,8 +11,10 @@ from tureen.billing.tax_summary.selectors import sum_tax_entries
 from tureen.billing.tests.factories import (
     create_contracted_event,
     create_draft_invoice,
+    create_issued_credit_note,
     create_issued_invoice,
     pay_deposit,
+    request_deposit,
     update_row,
 )
 from tureen.documents.signing.services import sign_contract
@@ -109,3 +111,37 @@ def test_blank_tax_number_rolls_back_the_settlement(business, wedding, owner_api
     update_row(business, tax_reg_no="")
     assert cancel_and_settle(owner_api, wedding, "2200.00").json()["code"] == "tax_reg_no_missing"
     assert (Invoice.objects.count(), Refund.objects.count()) == (0, 0)
+
+
+def test_recorded_payment_locks_the_currency(wedding, owner_api):
+    assert owner_api.patch("/api/v1/business", {"currency": "JPY"}).status_code == 422
+
+
+def test_deposit_invoice_is_due_with_its_request(event):
+    request = request_deposit(event)
+    assert create_issued_invoice(event, Invoice.Kind.DEPOSIT).due_date == request.date
+
+
+def test_deposit_invoice_is_limited_to_a_price_that_fell_after_the_request(business):
+    event = create_contracted_event(business, **WEDDING_PRICE)
+    request_deposit(event)
+    update_row(event, headcount=20)
+    assert create_issued_invoice(event, Invoice.Kind.DEPOSIT).totals.gross == 1870
+
+
+def test_client_is_not_asked_to_pay_the_invoice_of_an_unsettled_cancellation(wedding, client):
+    create_issued_invoice(wedding)
+    update_row(wedding, status=Event.Status.CANCELLED)
+    assert client.get(f"/client/{wedding.client_token}").context["due_payment"] is None
+
+
+def test_client_is_asked_to_pay_the_rest_of_a_cancellation_charge(wedding, owner_api, client):
+    cancel_and_settle(owner_api, wedding, "5000")
+    assert client.get(f"/client/{wedding.client_token}").context["due_payment"].amount == 1073
+
+
+def test_report_counts_the_cancellation_charge_as_revenue(wedding, owner_api):
+    cancel_and_settle(owner_api, wedding, "2200.00")
+    create_issued_credit_note(wedding.invoices.get(), amount=Decimal(550))
+    total = owner_api.get("/api/v1/reports/profit", {"startDate": "2027-01-01"}).json()["total"]
+    assert (total["revenue"], total["eventCount"]) == ("1500.00", 1)

@@ -3,8 +3,10 @@ from decimal import Decimal
 import pytest
 from django.core.exceptions import ValidationError
 
+from tureen.billing.amounts import sum_totals
 from tureen.billing.invoices.drafts import create_credit_note
 from tureen.billing.invoices.issuing import InvoiceNotAllowedError
+from tureen.billing.invoices.selectors import get_invoice_detail
 from tureen.billing.models import Invoice
 from tureen.billing.selectors import get_credited_net_by_event
 from tureen.billing.tests.factories import (
@@ -96,3 +98,39 @@ def test_payments_carry_over_to_the_reissued_invoice(invoice):
     update_row(event, headcount=22)
     reissued_invoice = create_issued_invoice(event)
     assert (reissued_invoice.totals.gross, reissued_invoice.amount_due) == (1415, 415)
+
+
+@pytest.mark.parametrize(("headcount", "expected_net"), [(18, 0), (19, 50), (17, 0), (22, 100)])
+def test_credit_for_a_lowered_headcount_does_not_reduce_revenue_twice(invoice, headcount, expected_net):
+    update_row(invoice.event, headcount=headcount)
+    create_issued_credit_note(invoice, amount=Decimal(107), tax_rate=Decimal(7))
+    assert get_credited_net_by_event([invoice.event])[invoice.event_id] == expected_net
+
+
+@pytest.mark.parametrize(("headcount", "is_outdated"), [(17, True), (18, False), (20, False), (21, True)])
+def test_invoice_is_outdated_until_a_lower_price_is_credited(invoice, headcount, is_outdated):
+    update_row(invoice.event, headcount=headcount)
+    create_issued_credit_note(invoice, amount=Decimal(107), tax_rate=Decimal(7))
+    assert get_invoice_detail(invoice).corrections.is_outdated is is_outdated
+
+
+@pytest.fixture
+def invoice_after_rate_change(event):
+    """Bills 2,900.00 at 13.5% and deducts a deposit invoice of 870.00 at 9%: 2,343.20 with tax."""
+    pay_deposit(event)
+    create_issued_invoice(event, Invoice.Kind.DEPOSIT)
+    update_row(event.business, reduced_tax_rate=Decimal("13.5"))
+    return create_issued_invoice(event)
+
+
+def test_partial_credit_skips_a_rate_that_the_invoice_only_deducts(invoice_after_rate_change):
+    credit_note = create_issued_credit_note(invoice_after_rate_change, amount=Decimal("113.50"))
+    assert list_taxes(credit_note) == [Decimal("13.50")]
+
+
+def test_last_credit_at_one_rate_cancels_every_rate(invoice_after_rate_change):
+    credit_notes = [
+        create_issued_credit_note(invoice_after_rate_change, amount=Decimal(amount), tax_rate=Decimal("13.5"))
+        for amount in ("343.20", "2000")
+    ]
+    assert sum_totals(credit_note.totals for credit_note in credit_notes) == invoice_after_rate_change.totals

@@ -7,6 +7,7 @@ from tureen.billing.bank_transfer import BankTransfer, get_bank_transfer
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.models import Payment
 from tureen.billing.payments.gateway import load_gateway
+from tureen.billing.selectors import can_settle_cancellation
 from tureen.billing.snapshots import Seller
 from tureen.client_portal.payments.forms import CardPaymentForm
 from tureen.core.money import ZERO
@@ -28,7 +29,7 @@ def find_due_payment(ledger: Ledger) -> DuePayment | None:
     """Return what the client has been asked to pay: the open request, or else the unpaid invoices."""
     request = ledger.open_request
     unpaid_invoices = [invoice for invoice in ledger.issued_invoices if invoice.amount_due]
-    if not (request or unpaid_invoices):
+    if not (request or unpaid_invoices) or can_settle_cancellation(ledger):
         return None
     amount = ledger.requested_amount or sum((invoice.amount_due for invoice in unpaid_invoices), ZERO)
     reference = unpaid_invoices[-1].number if unpaid_invoices else ledger.event.title[:MAX_REFERENCE_LENGTH]
