@@ -31,6 +31,7 @@ class Event(BusinessOwnedModel):
     package_name = models.CharField(max_length=200)
     price_per_head = MoneyField(validators=NON_NEGATIVE)
     headcount = models.PositiveIntegerField(validators=HEADCOUNT_VALIDATORS)
+    min_guests = models.PositiveIntegerField(default=1, db_default=1, help_text="The package's minimum at approval.")
     service_at = models.DateTimeField()
     venue = models.CharField(max_length=300, blank=True)
     contact_name = models.CharField(max_length=200, blank=True)
@@ -43,7 +44,10 @@ class Event(BusinessOwnedModel):
     rsvp_token = models.CharField(max_length=32, unique=True, default=generate_link_token)
 
     class Meta:
-        indexes = [models.Index(fields=["business", "service_at"])]
+        indexes = [
+            models.Index(fields=["business", "service_at"]),
+            models.Index(fields=["business", "status", "service_at"]),
+        ]
         constraints = [
             models.CheckConstraint(condition=Q(headcount__range=(1, MAX_HEADCOUNT)), name="event_headcount_in_range")
         ]
@@ -83,6 +87,7 @@ class CompletedDish(BusinessOwnedModel):
 
     class Meta:
         ordering = ["position"]
+        indexes = [models.Index(fields=["event"], condition=Q(cost=None), name="uncosted_dish_index")]
         constraints = [models.UniqueConstraint(fields=["event", "recipe"], name="recipe_frozen_once_per_event")]
 
 

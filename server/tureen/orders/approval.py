@@ -86,6 +86,7 @@ def create_draft_event(quote_request: QuoteRequest, *, client: Client, title: st
         package_name=quote_request.package.name,
         price_per_head=quote_request.price_per_head,
         headcount=quote_request.headcount,
+        min_guests=min(quote_request.package.min_guests, quote_request.headcount),
         service_at=quote_request.service_at,
         venue=quote_request.venue,
         contact_name=quote_request.contact_name,

@@ -19,6 +19,7 @@ class EventFactory(BusinessOwnedFactory):
     client = create_in_same_business(ClientFactory)
     package = create_in_same_business(PackageFactory)
     package_name = factory.SelfAttribute("package.name")
+    min_guests = factory.SelfAttribute("package.min_guests")
     location = factory.LazyAttribute(lambda event: get_default_location(business=event.business))
     price_per_head = Decimal(58)
     headcount = 50

@@ -3,9 +3,12 @@
 from functools import cached_property
 
 from tureen.billing.selectors import BillingSummary, get_billing_summary
+from tureen.core.formats import get_local_date
+from tureen.core.local_time import get_local_today
 from tureen.documents.models import Document
 from tureen.events.models import Event
-from tureen.guests.alerts import load_dish_allergens, load_guest_notes, match_note
+from tureen.guests.alerts import load_dish_allergens, load_guest_notes, match_menu
+from tureen.guests.allergens import detect_allergens
 from tureen.guests.menus import ServedDish, get_served_dishes
 from tureen.profit.calculation import ProfitAndLoss
 from tureen.profit.selectors import get_event_profit
@@ -33,12 +36,22 @@ class EventDetails:
     @property
     def has_allergy_alert(self) -> bool:
         guest_notes = load_guest_notes([self.event])[self.event.id]
-        notes = {self.event.dietary_notes, *(guest.dietary for guest in guest_notes)} - {""}
-        dishes = load_dish_allergens(dish.recipe for dish in self.dishes) if notes else []
-        return any(match_note(note, dishes).is_match for note in notes)
+        notes = {self.event.dietary_notes, *(guest.dietary for guest in guest_notes)}
+        mentioned_codes = frozenset(code for note in notes for code in detect_allergens(note))
+        dishes = load_dish_allergens(dish.recipe for dish in self.dishes) if mentioned_codes else []
+        return bool(match_menu(mentioned_codes, dishes).dishes)
 
     @property
     def next_step(self) -> NextStep | None:
         sent_contracts = self.event.documents.filter(kind=Document.Kind.CONTRACT).exclude(status=Document.Status.DRAFT)
         is_contract_sent = self.event.status == Event.Status.QUOTED and sent_contracts.exists()
-        return select_next_step(status=self.event.status, billing=self.billing, is_contract_sent=is_contract_sent)
+        business = self.event.business
+        days_until_service = (
+            get_local_date(self.event.service_at, business) - get_local_today(business.time_zone)
+        ).days
+        return select_next_step(
+            status=self.event.status,
+            billing=self.billing,
+            is_contract_sent=is_contract_sent,
+            is_service_near=days_until_service <= business.payment_term_days,
+        )

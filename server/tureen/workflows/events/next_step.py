@@ -20,7 +20,9 @@ class NextStep(models.TextChoices):
     SETTLE_CANCELLATION = "settle_cancellation"
 
 
-def select_next_step(*, status: str, billing: BillingSummary, is_contract_sent: bool) -> NextStep | None:
+def select_next_step(
+    *, status: str, billing: BillingSummary, is_contract_sent: bool, is_service_near: bool = True
+) -> NextStep | None:
     if status == Event.Status.CANCELLED:
         return NextStep.SETTLE_CANCELLATION if billing.is_settlement_due else None
     if billing.is_deposit_invoice_due:
@@ -31,7 +33,7 @@ def select_next_step(*, status: str, billing: BillingSummary, is_contract_sent: 
         return NextStep.AWAIT_SIGNATURE if is_contract_sent else NextStep.SEND_CONTRACT
     if status == Event.Status.CONTRACTED:
         return select_deposit_step(billing)
-    return select_closing_step(status, billing)
+    return select_closing_step(status, billing, is_service_near=is_service_near)
 
 
 def select_deposit_step(billing: BillingSummary) -> NextStep:
@@ -41,7 +43,9 @@ def select_deposit_step(billing: BillingSummary) -> NextStep:
     return NextStep.REQUEST_DEPOSIT if is_deposit_needed else NextStep.CONFIRM
 
 
-def select_closing_step(status: str, billing: BillingSummary) -> NextStep | None:
+def select_closing_step(status: str, billing: BillingSummary, *, is_service_near: bool) -> NextStep | None:
+    if status == Event.Status.CONFIRMED and not is_service_near:  # An invoice would be overdue before the event.
+        return None
     if not billing.has_final_invoice and billing.total > 0:
         return NextStep.SEND_INVOICE
     if status == Event.Status.CONFIRMED:

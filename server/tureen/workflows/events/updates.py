@@ -14,7 +14,7 @@ from tureen.core.local_time import convert_to_local, convert_to_utc, get_local_t
 from tureen.events.models import Event, EventActivity
 from tureen.events.status import lock_event, record_activity, require_open_event
 from tureen.kitchen.planning import sync_prep_tasks
-from tureen.staffing.services import move_event_shifts
+from tureen.staffing.services import move_event_shifts, notify_venue_change
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches
 from tureen.workflows.events.rules import require_billable_totals, require_open_or_completed_event
 
@@ -42,6 +42,8 @@ def update_event(*, user: User, event_id: UUID, changes: Mapping[str, Any]) -> E
     if service_offset:
         sync_prep_tasks(event=event)
         move_event_shifts(event=event, offset=service_offset)
+    elif "venue" in new_values:
+        notify_venue_change(event=event)
     return event
 
 
@@ -61,9 +63,9 @@ def validate_new_values(event: Event, new_values: Mapping[str, Any]) -> None:
         require_open_event(event)
     if "headcount" in new_values:
         require_open_or_completed_event(event)
-        if new_values["headcount"] < event.package.min_guests:
+        if new_values["headcount"] < event.min_guests:
             message = _("The minimum number of guests for this package is %(limit)d.")
-            raise ValidationError({"headcount": message % {"limit": event.package.min_guests}})
+            raise ValidationError({"headcount": message % {"limit": event.min_guests}})
 
 
 def save_new_values(event: Event, new_values: Mapping[str, Any], *, user: User) -> None:

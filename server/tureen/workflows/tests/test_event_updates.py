@@ -143,3 +143,15 @@ def test_concurrent_headcount_changes_are_logged_in_sequence(concurrent_db):
     )
     first, second = event.activities.order_by("created_at")
     assert (first.old_value, second.old_value) == ("50", first.new_value)
+
+
+def test_raising_the_package_minimum_does_not_bind_an_existing_event(event, patch_event):
+    event.package.min_guests = 100
+    event.package.save()
+    assert patch_event(headcount=45).status_code == 200
+
+
+def test_new_venue_notifies_the_rostered_crew(event, crew, patch_event):
+    ShiftFactory(event=event, user=crew)
+    patch_event(venue="The Boathouse")
+    assert crew.notifications.get().kind == "shift_changed"

@@ -1,9 +1,12 @@
 from dataclasses import replace
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
+from django.utils import timezone
 
 from tureen.billing.selectors import BillingSummary, DepositStatus
+from tureen.events.tests.factories import EventFactory
 from tureen.workflows.events.next_step import select_next_step
 
 UNBILLED = BillingSummary(
@@ -44,3 +47,10 @@ def test_step_follows_status_and_billing(status, billing_changes, expected_step)
 
 def test_sent_contract_awaits_a_signature():
     assert select_next_step(status="quoted", billing=UNBILLED, is_contract_sent=True) == "await_signature"
+
+
+@pytest.mark.parametrize(("days_until_service", "expected_step"), [(13, "send_invoice"), (200, None)])
+def test_invoice_is_suggested_only_within_the_payment_term(business, owner_api, days_until_service, expected_step):
+    service_at = timezone.now() + timedelta(days=days_until_service)
+    event = EventFactory(business=business, status="confirmed", service_at=service_at)
+    assert owner_api.get(f"/api/v1/events/{event.id}").json()["nextStep"] == expected_step
