@@ -2,14 +2,19 @@
 
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from datetime import timedelta
 from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
+from django.db.models import Exists, OuterRef, QuerySet
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
+from tureen.accounts.models import User
 from tureen.accounts.selectors import list_management_users
 from tureen.core.formats import format_date_time, format_list, format_number
+from tureen.core.local_time import get_day_start, get_local_today
 from tureen.events.models import Event
 from tureen.guests.alerts import (
     DietaryAlert,
@@ -27,6 +32,7 @@ from tureen.notifications.services import notify_users
 from tureen.staffing.selectors import list_event_crew
 
 MAX_ALERTS_PER_EMAIL = 20
+URGENT_PERIOD = timedelta(hours=48)
 
 
 class MatchKey(NamedTuple):
@@ -75,13 +81,34 @@ def notify_alert_changes(event: Event, previous_alerts: list[DietaryAlert], curr
     previous_keys = {key for alert in previous_alerts for key in list_match_keys(alert)}
     new_alerts = [alert for alert in current_alerts if not previous_keys.issuperset(list_match_keys(alert))]
     if new_alerts:
-        notify_users(
-            business=event.business,
-            users={*list_management_users(business=event.business), *list_event_crew(event)},
-            kind=Notification.Kind.ALLERGY_ALERT,
-            target_id=event.id,
-            build_content=partial(build_alert_email, event, new_alerts),
-        )
+        notify_event_staff(event, new_alerts)
+
+
+def notify_event_staff(event: Event, alerts: list[DietaryAlert]) -> None:
+    """Notify every user. Until the service is near, email only those who have had no alert for `event` today."""
+    is_urgent = event.service_at - timezone.now() <= URGENT_PERIOD
+    users = {*list_management_users(business=event.business), *list_event_crew(event)}
+    alerted_users = set() if is_urgent else users.intersection(list_users_alerted_today(event))
+    notify = partial(
+        notify_users,
+        business=event.business,
+        kind=Notification.Kind.ALLERGY_ALERT,
+        target_id=event.id,
+        build_content=partial(build_alert_email, event, alerts, is_urgent=is_urgent),
+    )
+    notify(users=users - alerted_users)
+    notify(users=alerted_users, should_email=False)
+
+
+def list_users_alerted_today(event: Event) -> QuerySet[User]:
+    time_zone = event.business.time_zone
+    alerts = Notification.objects.filter(
+        user=OuterRef("id"),
+        kind=Notification.Kind.ALLERGY_ALERT,
+        target_id=event.id,
+        created_at__gte=get_day_start(get_local_today(time_zone), time_zone),
+    )
+    return User.objects.filter(Exists(alerts), business=event.business)
 
 
 def list_match_keys(alert: DietaryAlert) -> Iterator[MatchKey]:
@@ -108,12 +135,15 @@ def describe_alert(alert: DietaryAlert) -> str:
     }
 
 
-def build_alert_email(event: Event, alerts: list[DietaryAlert]) -> EmailContent:
+def build_alert_email(event: Event, alerts: list[DietaryAlert], *, is_urgent: bool) -> EmailContent:
     heading = _("Allergy alert: %(event)s") % {"event": event.title}
+    paragraphs = [describe_alert(alert) for alert in alerts[:MAX_ALERTS_PER_EMAIL]]
+    if not is_urgent:
+        paragraphs.append(_("Any more alerts for this event today will appear only in the app."))
     return EmailContent(
         subject=heading,
         heading=heading,
-        paragraphs=[describe_alert(alert) for alert in alerts[:MAX_ALERTS_PER_EMAIL]],
+        paragraphs=paragraphs,
         details=[
             (_("Date"), format_date_time(event.service_at, event.business)),
             (_("New alerts"), format_number(len(alerts), event.business)),

@@ -23,6 +23,7 @@ NOTES_BY_ALLERGENS = {
         "koemelkallergie",
         "Soy intolerante a la lactosa",
         "bez nabiału",
+        "dziecko ma skazę białkową",
         "не переношу лактозу",
         "حساسية من الألبان",
         "乳製品は食べられません",

@@ -1,10 +1,14 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from tureen.accounts.models import Role
 from tureen.accounts.tests.factories import UserFactory
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
 from tureen.guests.tests.factories import GuestFactory, add_dish
+from tureen.mail.models import OutgoingEmail
 from tureen.notifications.models import Notification
 from tureen.staffing.tests.factories import ShiftFactory
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches
@@ -68,3 +72,18 @@ def test_import_notifies_once(event):
     guests = [{"name": name, "dietary": "peanuts"} for name in ("Ann", "Ben")]
     import_guests(business=event.business, event_id=event.id, guests=guests)
     assert Notification.objects.count() == 1
+
+
+@pytest.mark.parametrize(("days_until_service", "expected_email_count"), [(10, 1), (1, 3)])
+def test_alerts_are_emailed_once_a_day_until_the_event_is_near(event, days_until_service, expected_email_count):
+    Event.objects.update(service_at=timezone.now() + timedelta(days=days_until_service))
+    for name in ("Ann", "Ben", "Cy"):
+        create_guest(business=event.business, event_id=event.id, name=name, dietary="peanuts")
+    assert (OutgoingEmail.objects.count(), Notification.objects.count()) == (expected_email_count, 3)
+
+
+def test_first_alert_of_the_next_day_is_emailed(event):
+    create_guest(business=event.business, event_id=event.id, name="Ann", dietary="peanuts")
+    Notification.objects.update(created_at=timezone.now() - timedelta(days=1))
+    create_guest(business=event.business, event_id=event.id, name="Ben", dietary="peanuts")
+    assert OutgoingEmail.objects.count() == 2
