@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
-from tureen.accounts.models import BusinessOwnedModel
+from tureen.accounts.models import BusinessOwnedModel, User
 from tureen.events.models import Event
 from tureen.library.models import Recipe, Station
 
@@ -41,3 +41,16 @@ class RunSheetItem(BusinessOwnedModel):
     @property
     def start_at(self) -> datetime:
         return self.event.service_at.astimezone(UTC) + timedelta(minutes=self.offset_min)
+
+
+class SentCalendarEntry(BusinessOwnedModel):
+    """An upcoming entry that `user` was emailed, so that a later calendar file can cancel it."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    uid = models.UUIDField()
+    summary = models.TextField()
+    start_at = models.DateTimeField()
+    duration = models.DurationField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "uid"], name="calendar_entry_unique_per_user")]

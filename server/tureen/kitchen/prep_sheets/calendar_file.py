@@ -21,12 +21,16 @@ SERVICE_DURATION = timedelta(hours=2)
 
 class CalendarEntry(NamedTuple):
     uid: UUID
-    event: Event
+    status: str
     summary: str
     description_lines: list[str]
     start_at: datetime
     duration: timedelta
     location: str = ""
+
+
+def get_entry_status(event: Event) -> str:
+    return "TENTATIVE" if is_unconfirmed(event) else "CONFIRMED"
 
 
 def build_task_entry(planned: PlannedTask, business: Business) -> CalendarEntry:
@@ -43,7 +47,7 @@ def build_task_entry(planned: PlannedTask, business: Business) -> CalendarEntry:
         description_lines.append(_("Allergens not verified"))
     summary = f"{dish.recipe.name} · {portions} · {task.get_station_display()}"
     duration = timedelta(minutes=max(task.duration_min, 1))  # RFC 5545 requires the end to follow the start.
-    return CalendarEntry(task.id, task.event, summary, description_lines, task.start_at, duration)
+    return CalendarEntry(task.id, get_entry_status(task.event), summary, description_lines, task.start_at, duration)
 
 
 def build_service_entry(event: Event, business: Business) -> CalendarEntry:
@@ -52,18 +56,27 @@ def build_service_entry(event: Event, business: Business) -> CalendarEntry:
     }
     summary = f"{event.title} · {guests}"
     return CalendarEntry(
-        event.id, event, summary, [event.dietary_notes], event.service_at, SERVICE_DURATION, event.venue
+        event.id,
+        get_entry_status(event),
+        summary,
+        [event.dietary_notes],
+        event.service_at,
+        SERVICE_DURATION,
+        event.venue,
     )
 
 
-def render_calendar_file(sheet: PrepSheet, *, sequence: int) -> bytes:
-    """Return one entry per task and per service. `sequence` must be higher than that of every earlier file."""
-    import icalendar
-
-    entries = [
+def build_calendar_entries(sheet: PrepSheet) -> list[CalendarEntry]:
+    return [
         *(build_task_entry(recipe.planned, sheet.business) for recipe in sheet.recipes),
         *(build_service_entry(briefing.event, sheet.business) for briefing in sheet.briefings),
     ]
+
+
+def render_calendar_file(entries: list[CalendarEntry], *, sequence: int) -> bytes:
+    """`sequence` must be higher than that of every earlier file."""
+    import icalendar
+
     calendar = icalendar.Calendar({"VERSION": "2.0", "PRODID": "-//Tureen//Prep plan//EN", "METHOD": "PUBLISH"})
     for entry in entries:
         component = icalendar.Event()
@@ -76,6 +89,6 @@ def render_calendar_file(sheet: PrepSheet, *, sequence: int) -> bytes:
         component.add("summary", entry.summary)
         component.add("description", "\n".join(entry.description_lines))
         component.add("location", entry.location)
-        component.add("status", "TENTATIVE" if is_unconfirmed(entry.event) else "CONFIRMED")
+        component.add("status", entry.status)
         calendar.add_component(component)
     return bytes(calendar.to_ical())

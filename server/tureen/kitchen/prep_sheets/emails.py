@@ -13,8 +13,9 @@ from tureen.accounts.models import Business, User
 from tureen.accounts.sequences import allocate_number
 from tureen.core.formats import format_date_time, format_weekday_date
 from tureen.core.local_time import get_local_today
-from tureen.kitchen.prep_sheets.calendar_file import render_calendar_file
+from tureen.kitchen.prep_sheets.calendar_file import build_calendar_entries, render_calendar_file
 from tureen.kitchen.prep_sheets.content import PrepSheet, build_prep_sheet, render_prep_sheet
+from tureen.kitchen.prep_sheets.sent_entries import list_cancelled_entries, record_sent_entries
 from tureen.mail.content import EmailAttachment, EmailContent
 from tureen.mail.models import OutgoingEmail
 from tureen.mail.services import enqueue_email
@@ -35,9 +36,13 @@ def email_prep_sheet(*, business: Business, users: Iterable[User]) -> None:
         with translation.override(user.locale):
             if user.locale not in pdfs_by_language:
                 pdfs_by_language[user.locale] = render_prep_sheet(sheet)
+            entries = build_calendar_entries(sheet)
+            record_sent_entries(user=user, entries=entries)
+            entries += list_cancelled_entries(user=user, current_entries=entries)
+            calendar_file = render_calendar_file(entries, sequence=sequence)
             attachments = [
                 store_attachment(PDF_FILE_NAME, "application/pdf", pdfs_by_language[user.locale]),
-                store_attachment(CALENDAR_FILE_NAME, "text/calendar", render_calendar_file(sheet, sequence=sequence)),
+                store_attachment(CALENDAR_FILE_NAME, "text/calendar", calendar_file),
             ]
             content = build_email(sheet, attachments)
             enqueue_email(recipients=[user.email], content=content, sender=business.email_sender)

@@ -89,3 +89,19 @@ def test_recipient_must_belong_to_the_business(other_business, owner_api):
 
 def test_recipients_past_the_limit_are_refused(business, owner_api):
     assert "20" in email_users(owner_api, UserFactory.create_batch(21, business=business)).json()["message"]
+
+
+def test_second_calendar_cancels_the_entries_of_a_cancelled_event(event, owner_api, crew):
+    task = create_prep_task(event)
+    email_users(owner_api, [crew])
+    owner_api.post(f"/api/v1/events/{event.id}/cancel", {"reason": "Storm"})
+    email_users(owner_api, [crew])
+    assert [read_calendar_entry(row)["status"] for row in (task, event)] == ["CANCELLED", "CANCELLED"]
+
+
+def test_cancelled_entry_goes_only_to_users_who_received_it(event, owner_api, crew, manager):
+    create_prep_task(event)
+    email_users(owner_api, [crew])
+    event.prep_tasks.all().delete()
+    email_users(owner_api, [manager])
+    assert "VEVENT" not in mail.outbox[-1].attachments[1].content
