@@ -1,0 +1,1 @@
+export { InvoiceSyncCard } from './components/InvoiceSyncCard';
