@@ -32,18 +32,23 @@ def parse_ingredient_line(text: str, language: str) -> DraftLine:
 
 def extract_name(line: str, amount: Amount | None, language: str) -> str:
     """Return the words before `amount` or else after it, without remarks."""
-    before, after = (line[: amount.start], line[amount.end :].lstrip()) if amount else ("", line)
-    connector = get_words_pattern("connectors", language)
-    if amount and follows_connector(amount, line, language):
-        before = ""
-    if amount and (leading_connector := re.match(rf"x |{connector}", fold_text(after))):
-        after = after[leading_connector.end() :]
-    return remove_remarks(before) or remove_remarks(after)
+    if amount is None:
+        return remove_remarks(line, language)
+    before = "" if follows_connector(amount, line, language) else remove_remarks(line[: amount.start], language)
+    after = remove_remarks(line[amount.end :], language)
+    qualifier, connector = (get_words_pattern(group, language) for group in ("qualifiers", "connectors"))
+    return before or remove_match(after, rf"^(?:x )?(?:{qualifier}\.? )?(?:{connector} ?)?")
 
 
-def remove_remarks(text: str) -> str:
+def remove_match(text: str, folded_pattern: str) -> str:
+    match = re.search(folded_pattern, fold_text(text))
+    return text[: match.start()] + text[match.end() :] if match else text
+
+
+def remove_remarks(text: str, language: str) -> str:
     while "(" in text:
         text = re.sub(r"\([^()]*(?:\)|$)", " ", text)
+    text = remove_match(text, get_words_pattern("remarks", language))
     return collapse_whitespace(re.split(r", |; | - ", text.strip(NAME_PUNCTUATION))[0]).strip(NAME_PUNCTUATION)
 
 

@@ -17,7 +17,7 @@ from tureen.imports.parsing.vocabulary import get_words_pattern
 MIN_PROSE_LENGTH = 34
 FULL_LINE_SHARE = 0.8
 # Distances are multiples of the median height of a word.
-MAX_LINE_PITCH = 2.6
+MAX_LINE_PITCH = 3
 MIN_INDENT = 0.6
 
 Column = list[Segment]

@@ -18,6 +18,8 @@ def prepare_page(photo: Image.Image) -> Image.Image:
 
 
 def convert_to_greyscale(photo: Image.Image) -> Image.Image:
+    if not photo.has_transparency_data:
+        return photo.convert("L")
     page = Image.new("L", photo.size, WHITE)
     luminance, alpha = photo.convert("LA").split()
     page.paste(luminance, mask=alpha)

@@ -13,9 +13,10 @@ LATIN_MODEL = "Latin"
 MODELS_BY_LANGUAGE = {"ar": "ara", "hi": "hin", "ja": "jpn", "ko": "kor", "ru": "rus", "zh-Hans": "chi_sim"}
 SINGLE_BLOCK_MODE = 6
 AUTOMATIC_LAYOUT_MODE = 1
-TIMEOUT_SECONDS = 12
+TIMEOUT_SECONDS = 25
 CONFIDENT_WORD_SCORE = 75
-CLEAN_CONFIDENT_SHARE = 0.95
+CLEAN_CONFIDENT_SHARE = 0.97
+MIN_KEPT_NUMBER_SHARE = 0.85
 
 
 class RecognitionTimeoutError(DomainError):
@@ -44,9 +45,12 @@ def recognize_rows(page: Image.Image, language: str) -> list[list[Word]]:
     rows = run_tesseract(page, models, SINGLE_BLOCK_MODE)
     if has_confident_share(rows, CLEAN_CONFIDENT_SHARE):
         return rows
-    layout_rows = run_tesseract(page, models, AUTOMATIC_LAYOUT_MODE)
+    try:
+        layout_rows = run_tesseract(page, models, AUTOMATIC_LAYOUT_MODE)
+    except RecognitionTimeoutError:
+        return rows
     # Layout detection can discard a narrow column of quantities as a picture.
-    if count_numbered_words(layout_rows) < count_numbered_words(rows):
+    if count_numbered_words(layout_rows) < MIN_KEPT_NUMBER_SHARE * count_numbered_words(rows):
         return rows
     return max(rows, layout_rows, key=count_confident_characters)
 

@@ -11,6 +11,7 @@ from tureen.imports.parsing.normalization import fold_text, is_wide_character, n
 from tureen.imports.parsing.numbers import GROUPED_NUMBER, get_number_pattern, parse_number
 from tureen.imports.parsing.vocabulary import LETTER, get_unit_pattern, get_words_pattern, load_vocabulary
 
+SPOONFUL_COUNTER = "杯"
 MIN_UNIT_WORD_LENGTH = 3
 MAX_CERTAIN_COUNT = 48
 
@@ -33,12 +34,13 @@ class Amount:
 def compile_amount_pattern(language: str) -> re.Pattern[str]:
     number, unit = get_number_pattern(language), get_unit_pattern(language)
     qualifiers = rf"(?:{get_words_pattern('qualifiers', language)}\.? ?){{0,3}}"
+    connector = rf"(?:{get_words_pattern('connectors', language)} ?)?"
     range_separator = rf" ?(?:[-~]|-? ?{get_words_pattern('range_words', language)}) ?"
     dimension = rf"(?: ?(?:x|-?by-?) ?{number}){{0,2}}[ -]?(?:[%°\"”]|{get_words_pattern('dimensions', language)})"
     return re.compile(
         rf"{get_words_pattern('non_amounts', language)}"
         rf"|{qualifiers}(?:(?P<number>{number})(?:{range_separator}(?P<maximum>{number}))?"
-        rf"(?:(?P<dimension>{dimension})|[ -]?{qualifiers}?(?!t-|c-)(?P<unit>{unit})\.?)?"
+        rf"(?:(?P<dimension>{dimension})|[ -]?{connector}{qualifiers}?(?!t-)(?P<unit>{unit})\.?)?"
         rf"|(?P<leading_unit>{unit})\.?)"
     )
 
@@ -86,7 +88,7 @@ def build_amount(line: str, match: re.Match[str], unit_match: re.Match[str] | No
     """`unit_match` is the last unit without a number before it. Japanese writes spoons and cups that way: 大さじ2."""
     start, end = match.span()
     term = line[slice(*match.span("unit"))] if match["unit"] else ""
-    if not term and unit_match and not line[unit_match.end() : start].strip():
+    if term in ("", SPOONFUL_COUNTER) and unit_match and not line[unit_match.end() : start].strip():
         leading_term = unit_match["leading_unit"]
         if is_wide_character(leading_term[0]) or resolve_unit(leading_term, language)[0] in ("g", "kg", "ml", "l"):
             term, start = leading_term, unit_match.start()

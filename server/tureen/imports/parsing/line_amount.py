@@ -62,7 +62,7 @@ def combine_amounts(first: Amount, second: Amount, line: str, language: str) -> 
     gap = fold_text(line[first.end : second.start]).strip()
     sum_pattern = rf"(?:\+|{get_words_pattern('sum_words', language)})"
     is_sum = re.fullmatch(sum_pattern, gap) is not None
-    if second.quantity < 1 and (is_sum or not gap) and not line[second.start].isdigit():
+    if second.quantity < 1 and (is_sum or not gap) and not re.search(r"\d", line[second.start : second.end]):
         if not first.has_unit_term:  # 1 e meia xícara
             return replace(second, quantity=first.quantity + second.quantity, start=first.start)
         if not second.has_unit_term:  # 1 taza y media

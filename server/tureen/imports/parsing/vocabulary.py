@@ -36,9 +36,9 @@ def read_terms(language: str) -> dict[str, Any]:
 
 def merge_groups(local: dict[str, list[str]], english: dict[str, list[str]]) -> dict[str, list[str]]:
     """Append the English terms, except those that `local` defines."""
-    local_terms = {term for terms in local.values() for term in terms}
+    local_terms = {fold_text(term) for terms in local.values() for term in terms}
     return {
-        group: local.get(group, []) + [term for term in english.get(group, []) if term not in local_terms]
+        group: local.get(group, []) + [term for term in english.get(group, []) if fold_text(term) not in local_terms]
         for group in english | local
     }
 

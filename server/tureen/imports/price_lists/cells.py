@@ -19,6 +19,7 @@ TRADE_UNITS = ("g", "kg", "dag", "hg", "jin", "ml", "cl", "dl", "l", "oz", "fl_o
 NUMERAL = r"(?:\d+(?:[ ']\d{3}(?!\d)|[.,]\d+)*|(?<![^\W\d])[.,]\d+)"
 PRICE = re.compile(rf"(?P<prefix>[^\d(-]{{0,5}}?)(?P<numeral>{NUMERAL})(?:[.,]-)?(?P<suffix>[^\d%-]{{0,15}})")
 SCALE_SUFFIX = re.compile(r" ?(?:¢|(?:p|c|ct|cents?|k|m)\b)", re.IGNORECASE)  # Pence, cents, thousands or millions.
+SCIENTIFIC_NUMBER = re.compile(r"^\d(?:[.,]\d+)?[eE][+-]?\d\d?$")
 PACK_FACTOR = re.compile(rf"[^\d-]*?({NUMERAL})\D*")
 MULTIPLICATION_SIGN = re.compile(r"\*|(?<![a-z])x(?![a-z])|(?<=[gl])x(?= ?\d)")
 MAX_NUMERAL_LENGTH = 24
@@ -55,6 +56,12 @@ def find_unit(text: str) -> Measure | None:
     return min(measures, key=lambda measure: measure == Measure(Decimal(1), "each"), default=None)
 
 
+def normalize_numerals(text: str) -> str:
+    return SCIENTIFIC_NUMBER.sub(
+        lambda number: f"{Decimal(number[0].replace(',', '.')):.8f}", normalize_characters(text)
+    )
+
+
 def infer_decimal_separator(numeral: str) -> str | None:
     """Return the decimal separator that `numeral` proves. "1,234" and "12" prove none."""
     separators: list[str] = re.findall("[.,]", numeral)
@@ -89,7 +96,7 @@ def parse_numeral(numeral: str, default_separator: str | None) -> Decimal:
 
 def parse_price(text: str, default_separator: str | None) -> tuple[Decimal, Measure | None]:
     """Return the amount, and the unit of a price such as "€2.40/kg"."""
-    price = PRICE.fullmatch(normalize_characters(text))
+    price = PRICE.fullmatch(normalize_numerals(text))
     if price is None or SCALE_SUFFIX.match(price["suffix"]):
         raise build_number_error(text)
     unit_text = re.search(r"(?:/|\bper ).*", price["suffix"], re.IGNORECASE)
@@ -98,7 +105,7 @@ def parse_price(text: str, default_separator: str | None) -> tuple[Decimal, Meas
 
 def parse_pack(cells: list[str], default_separator: str | None) -> Measure | None:
     """Multiply the numbers in `cells`, as in "6 x 400 g" or "6", "400", "g". Return None if they name no unit."""
-    factors = [factor for cell in cells for factor in MULTIPLICATION_SIGN.split(normalize_characters(cell).lower())]
+    factors = [factor for cell in cells for factor in MULTIPLICATION_SIGN.split(normalize_numerals(cell).lower())]
     unit = find_unit(" ".join(factors))
     if unit is None:
         return None

@@ -1,5 +1,6 @@
 """Converts a CSV or XLSX file to quotes, without looking at the price book."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from decimal import Decimal
@@ -156,4 +157,8 @@ class QuoteReader:
     def list_pack_cells(self, row: TableRow, price_column: str) -> list[str]:
         if price_column == "unit_cost":
             return [self.heading_units.get("unit_cost") or self.get_text(row, "unit")]
-        return [*(self.get_text(row, column) for column in PACK_COLUMNS), self.heading_units.get("pack_size", "")]
+        count, size, unit = (self.get_text(row, column) for column in PACK_COLUMNS)
+        # A unit beside a missing size must not turn the price of a sack into the price of one kilogram.
+        if "pack_size" in self.mapping and not re.search(r"\d", size or count + unit) and not find_unit(size):
+            raise build_pack_error(size or self.get_text(row, "name"))
+        return [count, size, unit, self.heading_units.get("pack_size", "")]

@@ -1,6 +1,9 @@
+import json
 from collections import Counter
+from collections.abc import Iterable
 
-from django.db import transaction
+from django.db import connection, transaction
+from django.utils import timezone
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
@@ -12,7 +15,11 @@ from tureen.imports.price_lists.selectors import plan_price_changes
 from tureen.imports.recipes.matching import suggest_allergens
 from tureen.library.models import Ingredient
 
-UPDATED_FIELDS = ["supplier", "unit_cost", "pack_size", "pack_price"]
+UPSERT_SQL = """
+    INSERT INTO library_ingredient SELECT * FROM json_populate_recordset(NULL::library_ingredient, %s)
+    ON CONFLICT (id) DO UPDATE SET (supplier, unit_cost, pack_size, pack_price) =
+        (EXCLUDED.supplier, EXCLUDED.unit_cost, EXCLUDED.pack_size, EXCLUDED.pack_price)
+"""
 
 
 class IncompleteMappingError(DomainError):
@@ -40,19 +47,15 @@ def apply_price_list(
         changes = plan_price_changes(ingredients, business=business, price_list=price_list, options=options)
         if not skips_rejected:
             require_no_rejection(changes)
-        Ingredient.objects.bulk_create(
-            (
-                Ingredient(
-                    business_id=business.id,
-                    allergens=[] if change.before else suggest_allergens(change.after.name),
-                    **change.after._asdict(),
-                )
-                for change in changes
-                if change.after and change.after != change.before
-            ),
-            update_conflicts=True,
-            unique_fields=["id"],
-            update_fields=UPDATED_FIELDS,
+        upsert_ingredients(
+            Ingredient(
+                business_id=business.id,
+                created_at=timezone.now(),
+                allergens=[] if change.before else suggest_allergens(change.after.name),
+                **change.after._asdict(),
+            )
+            for change in changes
+            if change.after and change.after != change.before
         )
     return Counter(change.status for change in changes)
 
@@ -63,3 +66,11 @@ def require_no_rejection(changes: list[PriceChange]) -> None:
             details = {"row_number": change.quote.row_number, "reason": change.error}
             message = _("Nothing was imported. Row %(row_number)d: %(reason)s") % details
             raise RejectedRowsError(f"row_number={change.quote.row_number} is rejected", user_message=message)
+
+
+def upsert_ingredients(ingredients: Iterable[Ingredient]) -> None:
+    """Send the rows as one JSON array, because `bulk_create` needs over 100 MB to build a statement of 20,000 rows."""
+    column_names = [field.attname for field in Ingredient._meta.concrete_fields]
+    rows = ({name: getattr(ingredient, name) for name in column_names} for ingredient in ingredients)
+    with connection.cursor() as cursor:
+        cursor.execute(UPSERT_SQL, [f"[{','.join(json.dumps(row, default=str) for row in rows)}]"])

@@ -20,7 +20,7 @@ def read_quotes(content, mapping=None, **options):
         'Valley Foods price list\n\nITEM,PACK_SIZE,PRICE (EUR)\n,,\nRice,2.5KG,"€1,234.50"\n\n',
         "Artikel\tBezeichnung\tInhalt\tEinheit\tPreis\n17\tRice\t2,500\tkg\t1 234,50 €",
         "Product,Pack,Size,Unit,Unit price,Case price\nRice,5,0.5,kg,246.90,1234.50",
-        "Name,Weight (kg),Cost\nRice,2.5,1234.5",
+        "Name,Weight (kg),Cost\nRice,2.5,1.2345E+03",
     ],
 )
 def test_layouts_give_the_same_quote(text):
@@ -72,6 +72,11 @@ def test_unreadable_cell_is_reported_with_its_row(pack, price, quoted_value):
 @pytest.mark.parametrize(("separator", "expected"), [(".", "1.234"), (",", "1234")])
 def test_separator_option_resolves_an_ambiguous_number(separator, expected):
     assert read_quotes("Item,Unit,Price\nRice,kg,1.234", decimal_separator=separator)[0].price == Decimal(expected)
+
+
+@pytest.mark.parametrize("size", ["", "n/a"])
+def test_missing_pack_size_is_not_one_unit(size):
+    assert "how much" in read_quotes(f"Item,Pack size,Unit,Price\nRice,{size},kg,40")[0].error
 
 
 def test_other_rows_resolve_an_ambiguous_number():
