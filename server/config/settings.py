@@ -62,6 +62,7 @@ MIDDLEWARE = [
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "tureen.core.structured_logs.RequestLogMiddleware",
     "csp.middleware.CSPMiddleware",
+    "tureen.core.middleware.Utf8RequestMiddleware",
     "tureen.core.middleware.LanguageMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -75,6 +76,8 @@ APPEND_SLASH = False
 DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024  # Excludes uploaded files.
 
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 300, "CONN_HEALTH_CHECKS": True}}
+# PostgreSQL's default costs assume a spinning disk, and make it scan every business's rows instead of using an index.
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("options", "-c random_page_cost=1.1 -c jit=off")
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
@@ -123,7 +126,9 @@ STORAGES: dict[str, dict[str, Any]] = {
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 
-vars().update(env.email("EMAIL_URL", backend="tureen.mail.smtp.EmailBackend"))
+vars().update(env.email("EMAIL_URL"))
+if env.url("EMAIL_URL").scheme.startswith("smtp"):
+    EMAIL_BACKEND = "tureen.mail.smtp.EmailBackend"
 DEFAULT_FROM_EMAIL: str = env.str("EMAIL_FROM")
 EMAIL_TIMEOUT = env.int("EMAIL_TIMEOUT", default=30)
 
@@ -170,7 +175,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["tureen.core.api.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "tureen.core.api.pagination.CursorPagination",
     "DEFAULT_FILTER_BACKENDS": [
-        "django_filters.rest_framework.DjangoFilterBackend",
+        "tureen.core.api.filters.FilterBackend",
         "tureen.core.api.filters.SearchFilter",
     ],
     "DEFAULT_SCHEMA_CLASS": "tureen.core.api.schema.AutoSchema",

@@ -27,5 +27,6 @@ urlpatterns = [
     *(path("", include(f"tureen.{app}.page_urls")) for app in PAGE_APPS),
 ]
 
+handler400 = "tureen.core.error_pages.render_bad_request"
 handler404 = "tureen.core.error_pages.render_not_found"
 handler500 = "tureen.core.error_pages.render_server_error"

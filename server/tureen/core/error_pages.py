@@ -1,16 +1,25 @@
 """Error responses outside DRF views: JSON under /api/, a page elsewhere."""
 
+from django.core.exceptions import RequestDataTooBig
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import render
 from django.utils.translation import gettext as _
 
+from tureen.core.errors import BODY_TOO_LARGE_MESSAGE
 
-def render_error(request: HttpRequest, *, status: int, code: str, title: str, message: str) -> HttpResponse:
+
+def render_error(request: HttpRequest, *, status: int, code: str, title: str, message: str = "") -> HttpResponse:
     if request.path.startswith("/api/"):
         return JsonResponse({"code": code, "message": title, "fieldErrors": []}, status=status)
     return render(
         request, "web/message.html", {"icon": "circle-alert", "title": title, "message": message}, status=status
     )
+
+
+def render_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
+    if isinstance(exception, RequestDataTooBig):
+        return render_error(request, status=413, code="body_too_large", title=str(BODY_TOO_LARGE_MESSAGE))
+    return render_error(request, status=400, code="bad_request", title=_("Something went wrong"))
 
 
 def render_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:

@@ -1,6 +1,8 @@
 from django.utils.translation import gettext_lazy
 from django_stubs_ext import StrOrPromise
 
+BODY_TOO_LARGE_MESSAGE = gettext_lazy("This is too much to send at once. The limit is 1 MB.")
+
 
 class DomainError(Exception):
     """A violated business rule. The exception message is for developers; `user_message` is what the user sees."""

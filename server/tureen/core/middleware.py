@@ -1,9 +1,21 @@
+import codecs
+
 from django.conf import settings
+from django.core.exceptions import BadRequest
 from django.http import HttpRequest, HttpResponseBase
 from django.middleware.locale import LocaleMiddleware
 from django.utils import translation
+from django.utils.deprecation import MiddlewareMixin
 
 from tureen.core.languages import LANGUAGE_NAMES
+
+
+class Utf8RequestMiddleware(MiddlewareMixin):
+    """Refuses a request in another charset. Django accepts any Python codec, and some decode to invalid text."""
+
+    def process_request(self, request: HttpRequest) -> None:
+        if request.encoding and codecs.lookup(request.encoding).name != "utf-8":
+            raise BadRequest(f"charset={request.encoding}, expected utf-8")
 
 
 class LanguageMiddleware(LocaleMiddleware):

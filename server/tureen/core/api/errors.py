@@ -10,7 +10,7 @@ from djangorestframework_camel_case.util import camelize
 from rest_framework import exceptions, serializers, status
 from rest_framework.response import Response
 
-from tureen.core.errors import DomainError
+from tureen.core.errors import BODY_TOO_LARGE_MESSAGE, DomainError
 
 
 class FieldErrorSerializer(serializers.Serializer[Any]):
@@ -50,6 +50,10 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
             field_errors = list(flatten_field_errors(camelize(serializers.as_serializer_error(error))))
             message = field_errors[0]["message"]
             return build_error_response(status.HTTP_422_UNPROCESSABLE_ENTITY, "invalid_input", message, field_errors)
+        case django_exceptions.RequestDataTooBig():
+            return build_error_response(
+                status.HTTP_413_REQUEST_ENTITY_TOO_LARGE, "body_too_large", BODY_TOO_LARGE_MESSAGE
+            )
         case Http404() | django_exceptions.ObjectDoesNotExist():
             return build_error_response(status.HTTP_404_NOT_FOUND, "not_found", _("We couldn’t find that"))
         case exceptions.PermissionDenied():

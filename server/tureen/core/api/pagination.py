@@ -2,6 +2,7 @@ from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
 from rest_framework import pagination
+from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
 
 
@@ -14,6 +15,13 @@ class CursorPagination(pagination.CursorPagination):
 
     def get_ordering(self, request: Any, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.get_ordering())
+
+    def decode_cursor(self, request: Any) -> pagination.Cursor | None:
+        cursor = super().decode_cursor(request)
+        # The API issues only forward cursors, and PostgreSQL text cannot contain NUL.
+        if cursor and (cursor.reverse or "\0" in str(cursor.position)):
+            raise NotFound(self.invalid_cursor_message)
+        return cursor
 
     def get_paginated_response(self, data: Any) -> Response:
         next_link = self.get_next_link()

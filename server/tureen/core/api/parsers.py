@@ -11,14 +11,7 @@ from rest_framework.parsers import JSONParser
 
 from tureen.core.errors import DomainError
 
-MAX_JSON_BYTES = 1024 * 1024
 MAX_JSON_DEPTH = 32
-
-
-class BodyTooLargeError(DomainError):
-    code = "body_too_large"
-    status_code = 413
-    user_message = gettext_lazy("This is too much to send at once. The limit is 1 MB.")
 
 
 class BodyTooDeepError(DomainError):
@@ -35,16 +28,14 @@ def exceeds_depth(value: object, max_depth: int) -> bool:
 
 
 class LimitedJSONParser(JSONParser):
-    """Parses a camelCase body of at most MAX_JSON_BYTES and MAX_JSON_DEPTH into snake_case data."""
+    """Parses a camelCase body of at most MAX_JSON_DEPTH levels into snake_case data."""
 
     def parse(
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> Any:
-        body = stream.read(MAX_JSON_BYTES + 1)
-        if len(body) > MAX_JSON_BYTES:
-            raise BodyTooLargeError(f"JSON body exceeds MAX_JSON_BYTES={MAX_JSON_BYTES}")
         try:
-            data = json.loads(body)
+            data = json.load(stream)
+            json.dumps(data, ensure_ascii=False).encode()  # Fails for an escaped lone surrogate.
         except RecursionError as error:
             raise BodyTooDeepError("JSON body exceeds the interpreter's recursion limit") from error
         except ValueError as error:

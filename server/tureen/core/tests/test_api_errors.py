@@ -7,8 +7,9 @@ def post_body(api, body):
     return api.post("/api/v1/auth/login", data=body, content_type="application/json")
 
 
-def test_body_over_one_megabyte_is_refused(anonymous_api):
-    response = post_body(anonymous_api, '{"email": "' + "a" * 1024 * 1024 + '"}')
+@pytest.mark.parametrize("megabytes", [1, 3])
+def test_body_over_one_megabyte_is_refused(anonymous_api, megabytes):
+    response = post_body(anonymous_api, '{"email": "' + "a" * megabytes * 1024 * 1024 + '"}')
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
 
 
@@ -34,3 +35,12 @@ def test_nested_error_has_a_path_with_the_list_index():
 
 def test_unknown_api_path_returns_the_error_body(anonymous_api):
     assert anonymous_api.get("/api/v1/unknown").json()["code"] == "not_found"
+
+
+def test_form_over_one_megabyte_names_the_limit(client, db):
+    response = client.post("/password-reset", {"email": "a" * 1024 * 1024})
+    assert (response.status_code, "The limit is 1 MB." in response.text) == (413, True)
+
+
+def test_too_many_query_parameters_return_the_error_body(anonymous_api):
+    assert anonymous_api.get("/api/v1/events?" + "a=1&" * 1001).json()["code"] == "bad_request"
