@@ -1,5 +1,7 @@
 """Checks that every change to an event's bill shares."""
 
+from decimal import Decimal
+
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
@@ -33,9 +35,13 @@ def require_billable_totals(event: Event) -> None:
     for rate_total in totals.by_rate:
         if rate_total.net < 0:
             raise DiscountTooLargeError(f"tax_rate={rate_total.tax_rate} has net={rate_total.net}, expected >= 0")
-    if totals.gross > MAX_AMOUNT:
+    require_total_within_limit(event, totals.gross)
+
+
+def require_total_within_limit(event: Event, total: Decimal) -> None:
+    if total > MAX_AMOUNT:
         limit = format_money(MAX_AMOUNT, event.business)
         raise EventTotalTooLargeError(
-            f"gross={totals.gross} exceeds {MAX_AMOUNT}",
+            f"{total=} exceeds {MAX_AMOUNT=}",
             user_message=_("An event’s total can’t be more than %(limit)s.") % {"limit": limit},
         )
