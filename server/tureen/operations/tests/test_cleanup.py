@@ -5,6 +5,10 @@ from django.utils import timezone
 
 from tureen.accounts.models import AccountLink, DeviceSession, LoginChallenge
 from tureen.core.models import IdempotencyRecord, RateLimitCounter
+from tureen.documents.tests.factories import DocumentFactory
+from tureen.inventory.tests.factories import create_purchase_order
+from tureen.library.tests.factories import IngredientFactory
+from tureen.mail.models import OutgoingEmail
 from tureen.operations.cleanup import delete_expired_rows
 
 EXPIRING_MODELS = [AccountLink, LoginChallenge, DeviceSession, IdempotencyRecord, RateLimitCounter]
@@ -28,3 +32,16 @@ def test_expired_rows_are_deleted(time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=91))
     delete_expired_rows()
     assert [model.objects.count() for model in EXPIRING_MODELS] == [0, 0, 0, 0, 0]
+
+
+def test_old_email_is_kept_only_for_a_document_or_purchase_order(business):
+    finished_at = timezone.now() - timedelta(days=31)
+    emails = [
+        OutgoingEmail.objects.create(recipients=[], remaining_attempts=0, finished_at=finished_at) for _ in range(3)
+    ]
+    DocumentFactory(business=business, email=emails[0])
+    order = create_purchase_order(IngredientFactory(business=business), 1)
+    order.email = emails[1]
+    order.save()
+    delete_expired_rows()
+    assert set(OutgoingEmail.objects.all()) == set(emails[:2])
