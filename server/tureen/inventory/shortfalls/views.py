@@ -23,7 +23,7 @@ EVENT_IDS_PARAMETER = OpenApiParameter("eventIds", UUID, many=True, style="form"
 
 
 class ShortfallViewSet(BusinessViewSet[Location]):
-    queryset = Location.objects.select_related("business")
+    queryset = Location.objects.all()
     allowed_roles = MANAGEMENT_ROLES
 
     @extend_schema(parameters=[EVENT_IDS_PARAMETER], responses=ShortfallReportSerializer)

@@ -1,8 +1,12 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
+from babel.numbers import get_currency_precision
+from django.db.models import Count, F, Q, Sum
+from django.db.models.functions import Round
+
 from tureen.accounts.models import Location
-from tureen.core.money import ZERO, round_money
+from tureen.core.money import ZERO
 
 
 @dataclass(frozen=True)
@@ -14,6 +18,10 @@ class StockSummary:
 
 def get_stock_summary(location: Location, currency: str) -> StockSummary:
     """Value the items in stock at the current unit costs."""
-    rows = location.stock_items.filter(qty__gt=0).values_list("qty", "ingredient__unit_cost")
-    values = [round_money(qty * unit_cost, currency) for qty, unit_cost in rows if unit_cost is not None]
-    return StockSummary(value=sum(values, ZERO), item_count=len(rows), unpriced_count=len(rows) - len(values))
+    item_value = Round(F("qty") * F("ingredient__unit_cost"), precision=get_currency_precision(currency))
+    totals = location.stock_items.filter(qty__gt=0).aggregate(
+        value=Sum(item_value, default=ZERO),
+        item_count=Count("id"),
+        unpriced_count=Count("id", filter=Q(ingredient__unit_cost=None)),
+    )
+    return StockSummary(**totals)

@@ -29,10 +29,10 @@ class StockSummarySerializer(serializers.Serializer[Any]):
 
 
 class StockMovementSerializer(BusinessModelSerializer[StockMovement]):
-    user_name = serializers.CharField(source="user.name")
-    event_title = serializers.CharField(source="event.title", allow_null=True)
-    order_number = serializers.CharField(source="order.number", allow_null=True)
-    other_location_name = serializers.CharField(source="other_location.name", allow_null=True)
+    user_name = serializers.CharField()
+    event_title = serializers.CharField(allow_null=True)
+    order_number = serializers.CharField(allow_null=True)
+    other_location_name = serializers.CharField(allow_null=True)
 
     class Meta:
         model = StockMovement

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins
@@ -34,6 +34,10 @@ class StockItemViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, Busines
     search_fields = ["ingredient__name", "ingredient__supplier"]
     filterset_class = StockItemFilterSet
 
+    def get_queryset(self) -> QuerySet[StockItem]:
+        # The redundant filter lets PostgreSQL order by the ingredients' (business, name) index.
+        return super().get_queryset().filter(ingredient__business=self.business)
+
     @extend_schema(request=StockCountSerializer, responses=StockItemSerializer)
     @action(detail=False, methods=["post"], url_path="count")
     def record_stock_count(self, request: Request) -> Response:
@@ -58,7 +62,12 @@ class StockMovementFilterSet(filters.FilterSet):  # type: ignore[misc]
 
 
 class StockMovementViewSet(mixins.ListModelMixin, BusinessViewSet[StockMovement]):
-    queryset = StockMovement.objects.select_related("user", "event", "order", "other_location")
+    queryset = StockMovement.objects.annotate(
+        user_name=F("user__name"),
+        event_title=F("event__title"),
+        order_number=F("order__number"),
+        other_location_name=F("other_location__name"),
+    )
     serializer_class = StockMovementSerializer
     allowed_roles = MANAGEMENT_ROLES
     filterset_class = StockMovementFilterSet
