@@ -6,6 +6,7 @@ const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** `path` is relative to the API's base, such as `/documents/1/pdf`. */
 export type Download = { path: string; fileName: string; params?: Record<string, string> };
+type FileContent = { mimeType: string; base64: string };
 
 function readAsBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -16,18 +17,22 @@ function readAsBase64(blob: Blob): Promise<string> {
   });
 }
 
+/** The type comes from the header, because a response's blob has none on Android. */
+async function readFile(response: Response): Promise<FileContent> {
+  const contentType = response.headers.get('Content-Type') ?? 'application/octet-stream';
+  return { mimeType: contentType.replace(/;.*/, ''), base64: await readAsBase64(await response.blob()) };
+}
+
 export const { useShareDownloadMutation } = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     shareDownload: build.mutation<null, Download>({
       async queryFn({ path, fileName, params }, { extra }, _options, baseQuery) {
-        const responseHandler = (response: Response) => (response.ok ? response.blob() : response.json());
+        const responseHandler = (response: Response) => (response.ok ? readFile(response) : response.json());
         const { data, error } = await baseQuery({ url: path, params, responseHandler, timeout: DOWNLOAD_TIMEOUT_MS });
         if (error) {
           return { error };
         }
-        const blob = data as Blob;
-        const file = { fileName, mimeType: blob.type.replace(/;.*/, ''), base64: await readAsBase64(blob) };
-        await (extra as ThunkDependencies).deviceServices.shareFile(file);
+        await (extra as ThunkDependencies).deviceServices.shareFile({ fileName, ...(data as FileContent) });
         return { data: null };
       },
     }),

@@ -22,6 +22,8 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 type DateFormatOptions = { localeTag: string; timeZone: string; uses24HourClock: boolean | null; t: TFunction };
 
+/** It has no region, so it never equals the phone's locale, to which iOS applies the user's format settings. */
+const PARSING_LOCALE = 'en';
 const MINUTE_MS = 60_000;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -44,14 +46,15 @@ export function createDateFormats({ localeTag, timeZone, uses24HourClock, t }: D
     if (!isInstant(value)) {
       return value;
     }
-    const formatter = getFormatter('en-US', { year: 'numeric', month: '2-digit', day: '2-digit', timeZone });
+    const formatter = getFormatter(PARSING_LOCALE, { year: 'numeric', month: '2-digit', day: '2-digit', timeZone });
     const [month, day, year] = formatter.format(new Date(value)).split('/');
     return `${year}-${month}-${day}`;
   }
 
   function toLocalTime(value: string): string {
-    const formatter = getFormatter('en-GB', { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone });
-    return isInstant(value) ? formatter.format(new Date(value)) : value.slice(0, 5);
+    const formatter = getFormatter(PARSING_LOCALE, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone });
+    // Hermes on Android requests hours 1 to 24 for `h23`.
+    return isInstant(value) ? formatter.format(new Date(value)).replace(/^24/, '00') : value.slice(0, 5);
   }
 
   function getToday(): string {

@@ -29,6 +29,9 @@ export function useServerSync(): void {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
         dispatch(syncWithServer());
+      } else if (appState === 'background') {
+        // Timers stop in the background, so a throttled cache write would not run.
+        dispatch((_dispatch, _getState, { flushStorage }) => flushStorage());
       }
     });
     return () => subscription.remove();

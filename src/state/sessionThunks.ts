@@ -6,8 +6,11 @@ import { clearUserData, setAccount, setTokens } from './sessionSlice';
 import type { AppThunk } from './store';
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { deviceServices }) => {
+  return async (dispatch, getState, { deviceServices }) => {
     await dispatch(applyLanguageDirection());
+    if (!getState().session.account) {
+      return; // The iOS keychain may still hold the tokens of a deleted installation.
+    }
     // A keychain entry that cannot be decrypted, as after a restore to another phone, requires a new sign-in.
     dispatch(setTokens(await deviceServices.tokenStorage.load().catch(() => null)));
   };
@@ -17,7 +20,7 @@ export function startSession({ account, ...tokens }: SignInResult): AppThunk {
   return async (dispatch, getState, { deviceServices }) => {
     await deviceServices.tokenStorage.save(tokens);
     if (getState().session.account?.id !== account.id) {
-      dispatch(clearUserData());
+      await dispatch(removeUserData());
     }
     dispatch(api.util.resetApiState());
     dispatch(setAccount(account));
@@ -30,8 +33,14 @@ export function endSession(): AppThunk {
   return async (dispatch, _getState, { deviceServices }) => {
     await dispatch(api.endpoints.signOut.initiate());
     await deviceServices.tokenStorage.clear();
-    await deviceServices.notifications.replaceScheduled([]);
+    await dispatch(removeUserData());
+  };
+}
+
+function removeUserData(): AppThunk {
+  return async (dispatch, _getState, { deviceServices, flushStorage }) => {
     dispatch(clearUserData());
+    await Promise.all([flushStorage(), deviceServices.notifications.replaceScheduled([])]);
   };
 }
 

@@ -29,7 +29,7 @@ export type ThunkDependencies = StoreOptions & {
 
 /** Raise it, and add a `migrate` function, when the shape of a persisted slice changes. */
 const STORAGE_VERSION = 1;
-const CACHE_WRITE_INTERVAL_MS = 100;
+const CACHE_WRITE_INTERVAL_MS = 1000;
 
 function createRootReducer(storage: DeviceServices['storage']) {
   function persistSlice<State>(

@@ -10,6 +10,8 @@ import { BookerTabs, CrewTabs, ManagementTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with signing and with the pipeline's swipes.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const NAVIGATOR_NAMES = { owner: 'management', manager: 'management', crew: 'crew', booker: 'booker' } as const;
 const TABS: Record<NavigatorName, ComponentType> = { management: ManagementTabs, crew: CrewTabs, booker: BookerTabs };
 
@@ -19,7 +21,7 @@ export function RoleNavigator() {
   const screens = featureScreens.flatMap((feature) => Object.entries(feature[navigatorName] ?? {}));
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TABS[navigatorName]} />
         {screens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />

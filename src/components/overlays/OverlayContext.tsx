@@ -1,5 +1,7 @@
 import { createContext, type Dispatch, type ReactNode, type SetStateAction, use, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+import { runAfterDismissal } from './dismissal';
 
 export type Toast = { message: string; isError: boolean };
 export type ConfirmOptions = {
@@ -40,10 +42,13 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
         AccessibilityInfo.announceForAccessibility(message);
       },
       hideToast: () => setToast(null),
-      confirm: (options) =>
-        new Promise<boolean>((resolve) => setConfirmation({ ...options, resolve })).finally(() =>
-          setConfirmation(null),
-        ),
+      async confirm(options) {
+        Keyboard.dismiss();
+        const isConfirmed = await new Promise<boolean>((resolve) => setConfirmation({ ...options, resolve }));
+        setConfirmation(null);
+        await new Promise<void>(runAfterDismissal);
+        return isConfirmed;
+      },
       setSheetIds,
     }),
     [],

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use, useEffect, useId, useRef, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useId, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,9 +12,11 @@ import { IconButton } from '../controls/IconButton';
 import { ErrorScroller } from '../form/ErrorScroller';
 import { Column, Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { Modal } from './Modal';
+import { runAfterDismissal } from './dismissal';
+import { ChildModalContext, Modal } from './Modal';
 import { OverlayStateContext, useOverlays } from './OverlayContext';
 import { OverlayHost } from './OverlayHost';
+import { SheetScrollView } from './SheetScrollView';
 
 export type SheetProps = {
   title: string;
@@ -34,25 +36,41 @@ const SheetDepthContext = createContext(0);
 
 /** A bottom sheet, open while it is mounted. To open a sheet over another, render it among that one's children. */
 export function Sheet(props: SheetProps) {
+  const [childModalCount, reportChildModal] = useReducer((count: number, change: number) => count + change, 0);
   // A modal covers every screen, so the sheet is withdrawn while another screen is on top of its own.
-  return useIsFocused() && <SheetModal {...props} />;
+  // Its child modals go first, because iOS cannot dismiss a modal that is presenting another.
+  return (useIsFocused() || childModalCount > 0) && <SheetModal {...props} reportChildModal={reportChildModal} />;
 }
 
-function SheetModal({ title, message, onClose, shouldClose, isDismissed, footer, hasList, children }: SheetProps) {
+function SheetModal({
+  title,
+  message,
+  onClose,
+  shouldClose,
+  isDismissed,
+  footer,
+  hasList,
+  children,
+  reportChildModal,
+}: SheetProps & { reportChildModal: (countChange: number) => void }) {
   const { t } = useTranslation();
   const { color } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetId = useId();
   const scrollRef = useRef<ScrollView>(null);
   const depth = use(SheetDepthContext);
+  const { sheetIds } = use(OverlayStateContext);
   const { setSheetIds } = useOverlays();
   const [isClosing, setIsClosing] = useState(false);
   // iOS cannot present two sibling modals, so a second sheet at the same depth waits for the first to unmount.
-  const canPresent = use(OverlayStateContext).sheetIds[depth] === sheetId;
+  const canPresent = sheetIds[depth] === sheetId;
 
   useEffect(() => {
+    Keyboard.dismiss();
     setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+    // Only one occurrence is removed, because Fast Refresh reruns this effect before the delayed removal.
+    return () =>
+      runAfterDismissal(() => setSheetIds((ids) => ids.filter((_id, index) => index !== ids.lastIndexOf(sheetId))));
   }, [setSheetIds, sheetId]);
 
   async function closeSheet(): Promise<void> {
@@ -72,44 +90,42 @@ function SheetModal({ title, message, onClose, shouldClose, isDismissed, footer,
       onHidden={onClose}
     >
       <SheetDepthContext value={depth + 1}>
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-          <View
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={closeSheet}
-            style={[styles.sheet, hasList && styles.fill, surface]}
-          >
-            <View style={[styles.handle, { backgroundColor: color.border }]} />
-            <Row style={styles.gutters}>
-              <Text variant="heading2" role="heading" fill>
-                {title}
-              </Text>
-              <IconButton icon={X} variant="neutral" label={t('common.close')} onPress={() => void closeSheet()} />
-            </Row>
-            {hasList ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <ScrollView
-                ref={scrollRef}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.gutters, styles.content]}
-              >
-                {Boolean(message) && (
-                  <Text variant="bodyLarge" color="textSecondary">
-                    {message}
-                  </Text>
-                )}
-                <ErrorScroller scrollRef={scrollRef}>{children}</ErrorScroller>
-              </ScrollView>
-            )}
-            {Boolean(footer) && (
-              <Column gap="sm" style={[styles.gutters, styles.footer]}>
-                {footer}
-              </Column>
-            )}
-          </View>
-        </KeyboardAvoidingView>
-        <OverlayHost sheetId={sheetId} />
+        <ChildModalContext value={reportChildModal}>
+          <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+            <View
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={closeSheet}
+              style={[styles.sheet, hasList && styles.fill, surface]}
+            >
+              <View style={[styles.handle, { backgroundColor: color.border }]} />
+              <Row style={styles.gutters}>
+                <Text variant="heading2" role="heading" fill>
+                  {title}
+                </Text>
+                <IconButton icon={X} variant="neutral" label={t('common.close')} onPress={() => void closeSheet()} />
+              </Row>
+              {hasList ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <SheetScrollView scrollRef={scrollRef} isTopmost={sheetIds[sheetIds.length - 1] === sheetId}>
+                  {Boolean(message) && (
+                    <Text variant="bodyLarge" color="textSecondary">
+                      {message}
+                    </Text>
+                  )}
+                  <ErrorScroller scrollRef={scrollRef}>{children}</ErrorScroller>
+                </SheetScrollView>
+              )}
+              {Boolean(footer) && (
+                <Column gap="sm" style={[styles.gutters, styles.footer]}>
+                  {footer}
+                </Column>
+              )}
+            </View>
+          </KeyboardAvoidingView>
+          <OverlayHost sheetId={sheetId} />
+        </ChildModalContext>
       </SheetDepthContext>
     </Modal>
   );
@@ -121,6 +137,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   handle: { alignSelf: 'center', width: 48, height: 5, marginVertical: spacing.md, borderRadius: radius.pill },
   gutters: { paddingHorizontal: spacing.screenGutter },
-  content: { gap: spacing.md, paddingVertical: spacing.sm },
   footer: { paddingTop: spacing.md },
 });

@@ -15,7 +15,7 @@ export function RemoteImage({ url, ...props }: Omit<ImageProps, 'source'> & { ur
     [apiUrl, apiPath, accessToken],
   );
   if (!apiPath) {
-    return <Image transition={150} {...props} source={{ uri: url }} />;
+    return <Image recyclingKey={url} transition={150} {...props} source={{ uri: url }} />;
   }
-  return <Image cachePolicy="memory" {...props} source={apiSource} />;
+  return <Image recyclingKey={url} cachePolicy="memory" {...props} source={apiSource} />;
 }

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServices';
 import { SYSTEM_FONT_LANGUAGES, useLocale } from '@/i18n';
@@ -13,6 +13,9 @@ export type TextProps = NativeTextProps & {
   /** Takes the remaining width of a `Row`. */
   fill?: boolean;
 };
+
+/** By default iOS aligns text by the phone's language, not the app's. It mirrors `left` in a right-to-left layout. */
+const START_ALIGNMENT = Platform.OS === 'ios' ? 'left' : undefined;
 
 export function useTextStyle(variant: TextVariant): TextStyle {
   const { language } = useLocale();
@@ -38,7 +41,7 @@ export function Text({
       {...props}
       style={[
         useTextStyle(variant),
-        { color: useColor(color), flexShrink: 1 },
+        { color: useColor(color), flexShrink: 1, textAlign: START_ALIGNMENT },
         isCentered && { textAlign: 'center' },
         isNumeric && { fontVariant: ['tabular-nums'] },
         fill && { flex: 1 },

@@ -1,8 +1,8 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
-  type Event,
-  EventType,
   type Notification,
   type NotificationSettings,
   TriggerType,
@@ -10,32 +10,16 @@ import notifee, {
 
 import type {
   LocalNotification,
-  NotificationData,
   NotificationPermission,
   NotificationService,
+  ScheduledNotification,
 } from '../DeviceServices';
+import { subscribeToPress } from './notificationPresses';
 
 // Android allows 50 trigger notifications and iOS 64.
 const MAX_SCHEDULED_COUNT = 50;
 
-let pressListener: ((data: NotificationData) => void) | null = null;
-let unhandledPress: NotificationData | null = null;
-
-async function handleEvent({ type, detail }: Event): Promise<void> {
-  if (type !== EventType.PRESS) {
-    return;
-  }
-  const data = detail.notification?.data as NotificationData;
-  if (pressListener) {
-    pressListener(data);
-  } else {
-    unhandledPress = data;
-  }
-}
-
-// A press that launches the app arrives before any component has mounted.
-notifee.onBackgroundEvent(handleEvent);
-notifee.onForegroundEvent(handleEvent);
+let previousScheduling = Promise.resolve();
 
 function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
@@ -45,39 +29,55 @@ function toPermission({ authorizationStatus }: NotificationSettings): Notificati
 }
 
 async function buildNotification(notification: LocalNotification): Promise<Notification> {
-  const channelId = await notifee.createChannel({ id: 'default', name: 'Tureen', importance: AndroidImportance.HIGH });
-  return { ...notification, android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } } };
+  const channelId = await notifee.createChannel({
+    id: 'default',
+    name: 'Tureen',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  return {
+    ...notification,
+    android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    ios: { sound: 'default' },
+  };
+}
+
+/** An idle Android phone defers notifee's default trigger, and notifee drops an exact alarm that is not permitted. */
+async function getAlarmType(): Promise<AlarmType> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
+
+async function replaceTriggers(scheduledNotifications: ScheduledNotification[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  const alarmManager = { type: await getAlarmType() };
+  const upcoming = scheduledNotifications
+    .filter(({ timestamp }) => timestamp > Date.now())
+    .sort((first, second) => first.timestamp - second.timestamp);
+  for (const { timestamp, ...notification } of upcoming.slice(0, MAX_SCHEDULED_COUNT)) {
+    await notifee.createTriggerNotification(await buildNotification(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      alarmManager,
+    });
+  }
 }
 
 export const notifications: NotificationService = {
   getPermission: async () => toPermission(await notifee.getNotificationSettings()),
   requestPermission: async () => toPermission(await notifee.requestPermission()),
+  subscribeToPress,
 
   async display(notification) {
     await notifee.displayNotification(await buildNotification(notification));
   },
 
-  async replaceScheduled(scheduledNotifications) {
-    await notifee.cancelTriggerNotifications();
-    const upcoming = scheduledNotifications
-      .filter(({ timestamp }) => timestamp > Date.now())
-      .sort((first, second) => first.timestamp - second.timestamp);
-    for (const { timestamp, ...notification } of upcoming.slice(0, MAX_SCHEDULED_COUNT)) {
-      await notifee.createTriggerNotification(await buildNotification(notification), {
-        type: TriggerType.TIMESTAMP,
-        timestamp,
-      });
-    }
-  },
-
-  subscribeToPress(listener) {
-    pressListener = listener;
-    if (unhandledPress) {
-      listener(unhandledPress);
-      unhandledPress = null;
-    }
-    return () => {
-      pressListener = null;
-    };
+  replaceScheduled(scheduledNotifications) {
+    // Calls are sequential, so that an earlier one cannot add a trigger after a later one has cancelled them.
+    const startScheduling = () => replaceTriggers(scheduledNotifications);
+    previousScheduling = previousScheduling.then(startScheduling, startScheduling);
+    return previousScheduling;
   },
 };

@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { QueryState } from '@/api';
 import { getVisibleData, Header, QueryPlaceholder, Screen, ScrollBody } from '@/components';
+import { selectIsOffline } from '@/offline/connectionSlice';
+import { useAppSelector } from '@/state/hooks';
 
 type EditorLoaderProps<Item> = {
   title: string;
@@ -9,11 +11,12 @@ type EditorLoaderProps<Item> = {
   children: (item: Item) => ReactNode;
 };
 
-/** A form reads its values once, so this waits for a fresh response and uses the cached one only after a failure. */
+/** A form reads its values once, so this waits for a fresh response and uses the cached one only when none can arrive. */
 export function EditorLoader<Item>({ title, query, children }: EditorLoaderProps<Item>) {
   const [openedAt] = useState(Date.now);
+  const [wasOpenedOffline] = useState(useAppSelector(selectIsOffline));
   const item = getVisibleData(query);
-  const hasSettled = Boolean(query.error) || (query.fulfilledTimeStamp ?? 0) >= openedAt;
+  const hasSettled = wasOpenedOffline || Boolean(query.error) || (query.fulfilledTimeStamp ?? 0) >= openedAt;
   if (item && hasSettled) {
     return children(item);
   }

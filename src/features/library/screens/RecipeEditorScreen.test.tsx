@@ -34,8 +34,9 @@ async function saveRecipe(fakeApi) {
 
 it('shows the server’s figures for the typed yield', async () => {
   const fakeApi = await renderEditor();
-  await userEvent.paste(screen.getByLabelText('Yield'), '4');
+  await waitFor(() => expect(fakeApi.getCalls('POST /recipes/cost-preview')).toHaveLength(1));
   fakeApi.state.recipeCostPreview = buildRecipe({ costPerPortion: '0.25' });
+  await userEvent.paste(screen.getByLabelText('Yield'), '4');
   await screen.findByText('€0.25');
   expect(fakeApi.getCalls('POST /recipes/cost-preview').at(-1).body.yieldPortions).toBe(4);
 });
@@ -56,7 +57,9 @@ it('keeps the other quantities when a line is removed', async () => {
   const fakeApi = await renderEditor(buildRecipe({ lines }));
   await pressButton('Flour');
   await pressButton('Remove');
-  await waitFor(() => expect(screen.queryByLabelText('Quantity of Flour', { includeHiddenElements: true })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Quantity of Flour', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
   expect((await saveRecipe(fakeApi)).lines).toEqual([{ ingredientId: lines[1].ingredient.id, qty: '3', unit: 'kg' }]);
 });
 
