@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '@/api';
-import { Button, OptionRow, QueryList, Row, Sheet } from '@/components';
+import { Button, OptionRow, QueryList, Row, Sheet, Text } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 type EventSelectionSheetProps = {
@@ -31,7 +31,6 @@ export function EventSelectionSheet({ locationId, initialIds, onChange, onClose 
   return (
     <Sheet
       title={t('inventory.shortfalls.chooseEvents')}
-      message={t('inventory.shortfalls.selectionHelp')}
       onClose={onClose}
       hasList
       footer={
@@ -53,6 +52,7 @@ export function EventSelectionSheet({ locationId, initialIds, onChange, onClose 
       <QueryList
         query={usePagedQuery('listOpenEvents', { locationId })}
         variant="rows"
+        header={<Text color="textSecondary">{t('inventory.shortfalls.selectionHelp')}</Text>}
         emptyState={{ icon: CalendarDays, title: t('inventory.shortfalls.noEvents') }}
         renderItem={(event) => (
           <OptionRow

@@ -56,7 +56,7 @@ function ReceiptForm({ order }: { order: PurchaseOrder }) {
   return (
     <Screen
       header={
-        <Header title={t('inventory.order.receive')} subtitle={joinDetails(order.number, order.supplier)} isPlain />
+        <Header title={t('inventory.order.receive')} subtitle={joinDetails(order.supplier, order.number)} isPlain />
       }
       footer={
         <StickyBar>
