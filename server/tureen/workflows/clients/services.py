@@ -7,6 +7,7 @@ from tureen.accounts.models import Business
 from tureen.core.errors import DomainError
 from tureen.crm.models import MAX_NOTES_LENGTH, Client
 from tureen.crm.signals import clients_merging
+from tureen.events.models import Event
 
 DETAIL_FIELDS = ["contact_name", "email", "phone", "billing_name", "tax_reg_no"]
 ADDRESS_FIELDS = ["address_line1", "address_line2", "city", "region", "postal_code", "country"]
@@ -36,7 +37,8 @@ def merge_clients(*, business: Business, client_id: UUID, duplicate_id: UUID) ->
     """Give `client_id` the events, bookers and notes of `duplicate_id`, and the details it lacks. Delete the latter."""
     if client_id == duplicate_id:
         raise InvalidMergeError(f"client_id={client_id} equals duplicate_id")
-    # Locking in ID order prevents a deadlock between two opposite merges.
+    # Events are locked first, as in an invoice's change of its client. ID order serializes two opposite merges.
+    list(Event.objects.filter(business=business, client_id=duplicate_id).select_for_update(no_key=True).order_by("id"))
     clients = {row_id: lock_client(business=business, client_id=row_id) for row_id in sorted([client_id, duplicate_id])}
     client, duplicate = clients[client_id], clients[duplicate_id]
     copy_missing_details(source=duplicate, target=client)

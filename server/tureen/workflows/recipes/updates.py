@@ -27,11 +27,15 @@ def lock_serving_events(recipes: QuerySet[Recipe] | list[Recipe]) -> list[Event]
     return list(events.select_related("business").select_for_update(of=["self"], no_key=True).order_by("id"))
 
 
+def lock_affected_events(ingredient: Ingredient, changes: dict[str, Any]) -> list[Event]:
+    """Lock the open events that serve `ingredient`, if `changes` adds an allergen to it."""
+    added_allergens = set(changes.get("allergens", [])).difference(ingredient.allergens)
+    return lock_serving_events(Recipe.objects.filter(lines__ingredient=ingredient)) if added_allergens else []
+
+
 @transaction.atomic(savepoint=False)
 def update_ingredient(*, ingredient: Ingredient, changes: dict[str, Any]) -> None:
-    added_allergens = set(changes.get("allergens", [])).difference(ingredient.allergens)
-    events = lock_serving_events(Recipe.objects.filter(lines__ingredient=ingredient)) if added_allergens else []
-    with notify_new_allergy_matches(*events):
+    with notify_new_allergy_matches(*lock_affected_events(ingredient, changes)):
         assign_fields(ingredient, changes)
         convert_inventory_unit(ingredient=ingredient)
         ingredient.save()
