@@ -50,8 +50,9 @@ class PriceListReview:
 def plan_price_changes(
     ingredients: QuerySet[Ingredient], *, business: Business, price_list: PriceList, options: PriceListOptions
 ) -> list[PriceChange]:
-    rows = ingredients.filter(business=business).order_by("is_archived", "id").values_list(*IngredientPrice._fields)
-    prices = [IngredientPrice(*row) for row in rows]
+    # Rows are locked in ID order to avoid deadlocks, so archived ingredients are moved last only afterwards.
+    rows = ingredients.filter(business=business).order_by("id").values_list("is_archived", *IngredientPrice._fields)
+    prices = [IngredientPrice(*row[1:]) for row in sorted(rows, key=lambda row: bool(row[0]))]
     return plan_changes(price_list.quotes, prices, currency=business.currency, adds_new=options.adds_new)
 
 

@@ -1,4 +1,3 @@
-import json
 from collections import Counter
 from collections.abc import Iterable
 
@@ -16,7 +15,7 @@ from tureen.imports.recipes.matching import suggest_allergens
 from tureen.library.models import Ingredient
 
 UPSERT_SQL = """
-    INSERT INTO library_ingredient SELECT * FROM json_populate_recordset(NULL::library_ingredient, %s)
+    INSERT INTO library_ingredient SELECT * FROM imported_ingredient
     ON CONFLICT (id) DO UPDATE SET (supplier, unit_cost, pack_size, pack_price) =
         (EXCLUDED.supplier, EXCLUDED.unit_cost, EXCLUDED.pack_size, EXCLUDED.pack_price)
 """
@@ -69,8 +68,12 @@ def require_no_rejection(changes: list[PriceChange]) -> None:
 
 
 def upsert_ingredients(ingredients: Iterable[Ingredient]) -> None:
-    """Send the rows as one JSON array, because `bulk_create` needs over 100 MB to build a statement of 20,000 rows."""
+    """Stream the rows through a temporary table, because `bulk_create` needs over 100 MB for 20,000 of them."""
     column_names = [field.attname for field in Ingredient._meta.concrete_fields]
-    rows = ({name: getattr(ingredient, name) for name in column_names} for ingredient in ingredients)
     with connection.cursor() as cursor:
-        cursor.execute(UPSERT_SQL, [f"[{','.join(json.dumps(row, default=str) for row in rows)}]"])
+        cursor.execute("CREATE TEMPORARY TABLE imported_ingredient (LIKE library_ingredient)")
+        with cursor.copy(f"COPY imported_ingredient ({', '.join(column_names)}) FROM STDIN") as copy:
+            for ingredient in ingredients:
+                copy.write_row([getattr(ingredient, name) for name in column_names])
+        cursor.execute(UPSERT_SQL)
+        cursor.execute("DROP TABLE imported_ingredient")
