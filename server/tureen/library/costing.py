@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple, Protocol
 
 from tureen.core.money import ZERO
-from tureen.library.allergens import normalize_allergens
+from tureen.library.allergens import combine_declarations
 from tureen.library.units import MeasuredIngredient, convert_quantity
 
 
@@ -28,13 +28,9 @@ class CostLine(NamedTuple):
 @dataclass(frozen=True)
 class RecipeCosting:
     known_cost_per_portion: Decimal  # Unrounded, from the lines that can be costed.
-    incomplete_line_count: int
+    is_cost_complete: bool
     allergens: list[str]
     allergens_verified: bool
-
-    @property
-    def is_cost_complete(self) -> bool:
-        return self.incomplete_line_count == 0
 
     @property
     def cost_per_portion(self) -> Decimal | None:
@@ -51,12 +47,15 @@ def calculate_line_cost(line: CostLine) -> Decimal | None:
 
 
 def calculate_recipe_costing(lines: Iterable[CostLine], yield_portions: int) -> RecipeCosting:
+    """Without `lines`, the cost is incomplete and the allergens are not verified."""
     lines = list(lines)
     line_costs = [cost for line in lines if (cost := calculate_line_cost(line)) is not None]
+    declaration = combine_declarations(
+        [(line.ingredient.allergens, line.ingredient.allergens_verified) for line in lines]
+    )
     return RecipeCosting(
         known_cost_per_portion=sum(line_costs, ZERO) / yield_portions,
-        incomplete_line_count=len(lines) - len(line_costs),
-        allergens=normalize_allergens(code for line in lines for code in line.ingredient.allergens),
-        # Nobody has confirmed the allergens of a recipe without ingredients.
-        allergens_verified=bool(lines) and all(line.ingredient.allergens_verified for line in lines),
+        is_cost_complete=bool(lines) and len(line_costs) == len(lines),
+        allergens=declaration.allergens,
+        allergens_verified=declaration.allergens_verified,
     )

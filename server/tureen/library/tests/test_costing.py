@@ -54,3 +54,7 @@ def test_course_cost_runs_from_the_cheapest_choices_to_the_dearest(selection_cou
 
 def test_empty_meal_choice_course_costs_nothing():
     assert calculate_course_range(Course(is_meal_choice=True), []) == (0, 0)
+
+
+def test_recipe_without_lines_has_no_cost():
+    assert calculate_recipe_costing([], yield_portions=10).cost_per_portion is None

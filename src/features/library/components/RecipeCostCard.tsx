@@ -13,7 +13,7 @@ export function RecipeCostCard({ cost, error }: { cost?: RecipeCost; error: unkn
   const { formatMoney } = useLocale();
   const lines = cost?.lines ?? [];
   const foodCost = lines.length > 0 ? cost?.foodCost : null;
-  const isIncomplete = cost?.isCostComplete === false;
+  const isIncomplete = lines.length > 0 && cost?.isCostComplete === false;
   const hint = isIncomplete
     ? t('library.leftOutOfTotals', { count: lines.filter((line) => line.incompleteReason).length })
     : lines.length > 0 && !foodCost && t('library.sellPriceHint');
