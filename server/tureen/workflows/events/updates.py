@@ -1,7 +1,7 @@
 """Changes to an event's own fields, and their effect on prep, shifts and allergy alerts."""
 
 from collections.abc import Mapping
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -20,6 +20,7 @@ from tureen.workflows.events.rules import require_billable_totals, require_open_
 
 OPEN_EVENT_FIELDS = {"service_at", "venue", "price_per_head", "dietary_notes", "location"}
 BILLED_FIELDS = {"headcount", "price_per_head"}
+MAX_DELAY_OF_PREPARED_FOOD = timedelta(hours=48)
 
 
 @transaction.atomic
@@ -39,6 +40,8 @@ def update_event(*, user: User, event_id: UUID, changes: Mapping[str, Any]) -> E
         save_new_values(event, new_values, user=user)
     if BILLED_FIELDS & new_values.keys():
         require_billable_totals(event)
+    if service_offset > MAX_DELAY_OF_PREPARED_FOOD:
+        event.prep_tasks.update(done=False, done_at=None, done_portions=None)
     if service_offset:
         sync_prep_tasks(event=event)
         move_event_shifts(event=event, offset=service_offset)

@@ -8,6 +8,8 @@ from tureen.accounts.tests.factories import LocationFactory, UserFactory
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, EventDishFactory, EventFactory
 from tureen.kitchen.planning import sync_prep_tasks
+from tureen.kitchen.prep.services import set_task_done
+from tureen.kitchen.tests.factories import create_prep_task
 from tureen.profit.tests.factories import create_costed_recipe
 from tureen.staffing.tests.factories import ShiftFactory
 from tureen.workflows.events.updates import update_event
@@ -155,3 +157,10 @@ def test_new_venue_notifies_the_rostered_crew(event, crew, patch_event):
     ShiftFactory(event=event, user=crew)
     patch_event(venue="The Boathouse")
     assert crew.notifications.get().kind == "shift_changed"
+
+
+@pytest.mark.parametrize(("service_date", "is_done"), [("2037-01-15", True), ("2037-03-14", False)])
+def test_long_postponement_clears_prep_ticks(event, patch_event, service_date, is_done):
+    set_task_done(business=event.business, task_id=create_prep_task(event).id, done=True)
+    patch_event(serviceDate=service_date)
+    assert event.prep_tasks.get().done is is_done
