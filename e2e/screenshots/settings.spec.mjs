@@ -35,3 +35,4 @@ captureScreen('settings/crew-profile', {
     await app.navigate('Tabs', { screen: 'Profile' });
   },
 });
+captureScreen('settings/tax-proposal', { open: (app) => app.navigate('TaxSettings', { shouldPropose: true }) });
