@@ -1,6 +1,6 @@
 """The base view and serializer of the API. They confine each request to the caller's business and role."""
 
-from collections.abc import Mapping, Set
+from collections.abc import Iterable, Mapping, Set
 from functools import partial
 from typing import Any, ClassVar, TypeVar, cast
 
@@ -11,7 +11,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
-from tureen.accounts.models import Business, Role, User
+from tureen.accounts.models import Business, BusinessOwnedModel, Role, User
 from tureen.core import models as core_models
 from tureen.core.api.fields import MoneyField, QuantityField
 from tureen.core.api.idempotency import IDEMPOTENCY_HEADER, execute_once
@@ -57,6 +57,17 @@ class BusinessViewSet(GenericViewSet[ModelT]):
         if getattr(self, "swagger_fake_view", False):  # Schema generation has no user.
             return super().get_queryset().none()
         return super().get_queryset().filter(business=self.business)
+
+    def get_object(self) -> ModelT:
+        row = super().get_object()
+        self.attach_business([row])
+        return row
+
+    def attach_business(self, rows: Iterable[models.Model | None]) -> None:
+        """Give `rows` of the caller's business its loaded instance, so that reading `business` needs no query."""
+        for row in rows:
+            if isinstance(row, BusinessOwnedModel):
+                row.business = self.business
 
     def get_ordering(self) -> tuple[str, ...]:
         return self.ordering

@@ -5,13 +5,14 @@ from collections.abc import Iterable
 from functools import cache
 from typing import cast
 
+from babel import Locale
 from babel.core import get_global
 from babel.dates import get_timezone_location
 from babel.numbers import get_currency_name, get_territory_currencies
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
 
-from tureen.core.formats import get_country_name, get_locale
+from tureen.core.formats import get_locale
 
 Choices = list[tuple[str, str]]
 
@@ -59,22 +60,36 @@ def sort_by_label(choices: Iterable[tuple[str, str]]) -> Choices:
     return sorted(choices, key=lambda choice: unicodedata.normalize("NFD", choice[1]).casefold())
 
 
-def list_country_choices() -> Choices:
-    return sort_by_label((country, get_country_name(country)) for country in load_time_zones_by_country())
+@cache
+def build_country_choices(locale: Locale) -> Choices:
+    return sort_by_label((code, locale.territories.get(code, code)) for code in load_time_zones_by_country())
 
 
-def list_currency_choices() -> Choices:
-    locale = get_locale()
+@cache
+def build_currency_choices(locale: Locale) -> Choices:
     return sort_by_label((code, f"{get_currency_name(code, locale=locale)} ({code})") for code in load_currencies())
 
 
-def list_time_zone_choices(countries: Iterable[str]) -> Choices:
-    locale = get_locale()
+@cache
+def build_time_zone_choices(locale: Locale) -> Choices:
     return sort_by_label(
-        (zone, f"{get_timezone_location(zone, locale, return_city=True)} ({get_country_name(country)})")
-        for country in countries
+        (zone, f"{get_timezone_location(zone, locale, return_city=True)} ({country_name})")
+        for country, country_name in build_country_choices(locale)
         for zone in load_time_zones_by_country()[country]
     )
+
+
+def list_country_choices() -> Choices:
+    return build_country_choices(get_locale())
+
+
+def list_currency_choices() -> Choices:
+    return build_currency_choices(get_locale())
+
+
+def list_time_zone_choices(countries: Iterable[str]) -> Choices:
+    zones = {zone for country in countries for zone in load_time_zones_by_country()[country]}
+    return [(zone, label) for zone, label in build_time_zone_choices(get_locale()) if zone in zones]
 
 
 def validate_country(country: str) -> None:

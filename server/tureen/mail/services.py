@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import asdict
+from typing import Any
 
 from django.db import transaction
 from django.template.loader import render_to_string
@@ -55,5 +56,6 @@ def enqueue_email_copies(
     emails = OutgoingEmail.objects.bulk_create(
         OutgoingEmail(recipients=list(recipients), **fields) for recipients in recipient_lists
     )
-    send_email.configure(priority=priority).batch_defer(*({"email_id": str(email.id)} for email in emails))
+    job_arguments: list[dict[str, Any]] = [{"email_id": str(email.id)} for email in emails]
+    send_email.configure(priority=priority).batch_defer(*job_arguments)
     return emails

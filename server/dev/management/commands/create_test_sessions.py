@@ -6,13 +6,13 @@ from typing import Any
 
 from django.core.management import BaseCommand
 from django.utils import timezone
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from rest_framework_simplejwt.tokens import AccessToken
 
 from dev.demo.business import DEMO_ORDER_SLUG
 from tureen.accounts.models import Business, DeviceSession, Location, Role, User
 from tureen.accounts.sign_in.serializers import SignInResultSerializer
 from tureen.accounts.sign_in.services import issue_tokens
+from tureen.core.api.renderers import CamelCaseJSONRenderer
 
 USER_NAMES = {Role.OWNER: "Robin Hale", Role.MANAGER: "Ines Duarte", Role.CREW: "Kit Moran", Role.BOOKER: "Jo Tierney"}
 
