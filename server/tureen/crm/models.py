@@ -45,4 +45,6 @@ class Lead(BusinessOwnedModel):
     updated_at = models.DateTimeField(auto_now=True)
 
     class Meta:
-        indexes = [models.Index(fields=["business", "stage", "-updated_at"])]
+        indexes = [
+            models.Index(fields=["business", "stage", "-updated_at"], include=["value"], name="lead_stage_index")
+        ]

@@ -48,7 +48,10 @@ class Ingredient(BusinessOwnedModel):
     is_archived = models.BooleanField(default=False)
 
     class Meta:
-        indexes = [models.Index(fields=["business", "name"])]
+        indexes = [
+            models.Index(fields=["business", "name"]),
+            models.Index(fields=["business", "is_archived", "supplier"]),
+        ]
 
 
 class Recipe(BusinessOwnedModel):

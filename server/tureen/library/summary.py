@@ -17,7 +17,7 @@ class LibrarySummary:
 
 def get_library_summary(business: Business) -> LibrarySummary:
     is_active = Q(business=business, is_archived=False)
-    counts_by_supplier = dict(Ingredient.objects.filter(is_active).values_list("supplier").annotate(count=Count("id")))
+    counts_by_supplier = dict(Ingredient.objects.filter(is_active).values_list("supplier").annotate(count=Count("*")))
     return LibrarySummary(
         ingredient_count=sum(counts_by_supplier.values()),
         recipe_count=Recipe.objects.filter(is_active).count(),

@@ -11,7 +11,7 @@ from tureen.profit.expressions import build_package_net
 
 
 def get_request_overview(*, business: Business) -> dict[str, Any]:
-    counts = {f"{status}_count": Count("id", filter=Q(status=status)) for status in QuoteRequest.Status}
+    counts = {f"{status}_count": Count("status", filter=Q(status=status)) for status in QuoteRequest.Status}
     pending_value = Sum(
         build_package_net(business.currency), filter=Q(status=QuoteRequest.Status.PENDING), default=ZERO
     )

@@ -16,5 +16,5 @@ class Shift(BusinessOwnedModel):
     hourly_rate = MoneyField(validators=NON_NEGATIVE)
 
     class Meta:
-        indexes = [models.Index(fields=["business", "start"])]
+        indexes = [models.Index(fields=["business", "start", "end"])]
         constraints = [models.CheckConstraint(condition=Q(end__gt=F("start")), name="shift_ends_after_start")]
