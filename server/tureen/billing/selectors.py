@@ -82,14 +82,14 @@ def get_credited_net_by_event(events: Iterable[Event]) -> defaultdict[UUID, Deci
         credited_invoice__is_fully_credited=False,
     )
     credited_net_by_event: defaultdict[UUID, Decimal] = defaultdict(Decimal)
-    credited_invoice_ids = set()
-    for credit_note in credit_notes.only("event_id", "credited_invoice_id", "totals_data"):
+    for credit_note in credit_notes.only("event_id", "totals_data"):
         credited_net_by_event[credit_note.event_id] += credit_note.totals.net
-        credited_invoice_ids.add(credit_note.credited_invoice_id)
-    if not credited_invoice_ids:
+    if not credited_net_by_event:
         return credited_net_by_event
-    credited_invoices = Invoice.objects.filter(id__in=credited_invoice_ids).select_related("event__business")
-    for invoice in credited_invoices.prefetch_related("event__charges"):
+    credited_invoices = Invoice.objects.filter(
+        event_id__in=list(credited_net_by_event), kind=Invoice.Kind.FINAL, is_fully_credited=False
+    )
+    for invoice in credited_invoices.select_related("event__business").prefetch_related("event__charges"):
         price_reduction = max(invoice.net_before_deposits - calculate_event_totals(invoice.event).net, ZERO)
         credited_net_by_event[invoice.event_id] = max(credited_net_by_event[invoice.event_id] - price_reduction, ZERO)
     return credited_net_by_event

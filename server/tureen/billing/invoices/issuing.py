@@ -7,6 +7,7 @@ from tureen.billing.invoices.content import populate_draft
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.ledger_updates import update_ledger
 from tureen.billing.models import Invoice
+from tureen.billing.payments.services import withdraw_pending_payments
 from tureen.billing.selectors import can_invoice_deposit
 from tureen.billing.signals import invoice_issued
 from tureen.core.errors import DomainError
@@ -58,5 +59,7 @@ def issue_invoice(invoice: Invoice) -> None:
     if credited_invoice and invoice.totals.gross == ledger.get_uncredited_totals(credited_invoice).gross:
         credited_invoice.is_fully_credited = True
         credited_invoice.save(update_fields=["is_fully_credited"])
+    if invoice.kind == Invoice.Kind.FINAL and ledger.requested_amount < ledger.balance:
+        withdraw_pending_payments(event=invoice.event)  # The client's page would ask for less than the invoice.
     update_ledger(invoice.event)
     invoice_issued.send(sender=Invoice, invoice=invoice)

@@ -145,3 +145,9 @@ def test_report_counts_the_cancellation_charge_as_revenue(wedding, owner_api):
     create_issued_credit_note(wedding.invoices.get(), amount=Decimal(550))
     total = owner_api.get("/api/v1/reports/profit", {"startDate": "2027-01-01"}).json()["total"]
     assert (total["revenue"], total["eventCount"]) == ("1500.00", 1)
+
+
+def test_final_invoice_replaces_an_unpaid_deposit_request(event, client):
+    request_deposit(event)
+    invoice = create_issued_invoice(event)
+    assert client.get(f"/client/{event.client_token}").context["due_payment"].amount == invoice.amount_due

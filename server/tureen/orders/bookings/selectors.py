@@ -3,10 +3,10 @@
 from dataclasses import dataclass
 
 from tureen.accounts.models import User
+from tureen.billing.ledger import Ledger
 from tureen.core.links import build_public_url
 from tureen.core.tax import Totals
 from tureen.events.models import Event
-from tureen.events.pricing import calculate_event_totals
 from tureen.orders.models import QuoteRequest
 
 MAX_PAST_CLIENTS = 500
@@ -38,7 +38,11 @@ class Booking:
 
     @property
     def totals(self) -> Totals:
-        return calculate_event_totals(self.event) if self.event else self.quote_request.totals
+        """The current price, or the invoiced amount less its credit notes once the event is invoiced."""
+        if self.event is None:
+            return self.quote_request.totals
+        ledger = Ledger(self.event, invoices=list(self.event.invoices.all()), payments=[])
+        return ledger.owed_totals if ledger.closing_invoice else ledger.event_totals
 
     @property
     def dish_names(self) -> list[str]:

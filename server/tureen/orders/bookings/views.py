@@ -13,10 +13,16 @@ from tureen.orders.bookings import selectors
 from tureen.orders.bookings.serializers import BookingDetailSerializer, BookingSummarySerializer
 from tureen.orders.models import QuoteRequest
 
+SUMMARY_FIELDS = [
+    *("created_at", "number", "status", "decline_reason", "end_client", "date", "service_time", "headcount"),
+    *("price_per_head", "package__name", "event__title", "event__status", "event__service_at", "event__headcount"),
+    *("event__package_name", "event__price_per_head"),
+]
+
 
 class BookingViewSet(BusinessViewSet[QuoteRequest]):
-    queryset = QuoteRequest.objects.select_related("event").prefetch_related(
-        "business", "package", "event__business", "event__charges"
+    queryset = QuoteRequest.objects.select_related("event", "package").prefetch_related(
+        "event__charges", "event__invoices"
     )
     allowed_roles = frozenset({Role.BOOKER})
     search_fields = ["number", "end_client", "event__title", "venue"]
@@ -26,13 +32,16 @@ class BookingViewSet(BusinessViewSet[QuoteRequest]):
 
     @extend_schema(operation_id="listBookings", responses=BookingSummarySerializer(many=True))
     def list(self, request: Request) -> Response:
-        page = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        page = self.paginate_queryset(self.filter_queryset(self.get_queryset().only(*SUMMARY_FIELDS))) or []
+        self.attach_business([*page, *(quote_request.event for quote_request in page)])
         bookings = [selectors.Booking(quote_request) for quote_request in page]
         return self.get_paginated_response(self.build_response(BookingSummarySerializer, bookings, many=True).data)
 
     @extend_schema(operation_id="getBooking", responses=BookingDetailSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        return self.build_response(BookingDetailSerializer, selectors.Booking(self.get_object()))
+        quote_request = self.get_object()
+        self.attach_business([quote_request.event])
+        return self.build_response(BookingDetailSerializer, selectors.Booking(quote_request))
 
     @extend_schema(responses={200: {"type": "array", "items": {"type": "string"}}})
     @action(detail=False, url_path="client-names", pagination_class=None, filter_backends=[])

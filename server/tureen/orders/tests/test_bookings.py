@@ -5,8 +5,9 @@ import pytest
 from tests.support.clients import create_api_client
 from tureen.accounts.models import Role
 from tureen.accounts.tests.factories import UserFactory
+from tureen.billing.tests.factories import create_issued_invoice, update_row
 from tureen.events.models import Event
-from tureen.events.tests.factories import EventChargeFactory
+from tureen.events.tests.factories import EventChargeFactory, EventFactory
 from tureen.library.tests.factories import PackageFactory
 from tureen.orders.approval import approve_request
 from tureen.orders.tests.factories import QuoteRequestFactory
@@ -112,3 +113,11 @@ def test_other_booker_cannot_prefill_from_the_event_request_or_lead(other_booker
 def test_other_booker_cannot_link_the_event_or_lead(other_booker_api, booking, event, post_request):
     response = post_request(other_booker_api, sourceEventId=event.id, leadId=booking.lead_id)
     assert set(get_field_errors(response)) == {"sourceEventId", "leadId"}
+
+
+def test_invoiced_booking_keeps_its_total_after_a_tax_rate_change(business, booker, booker_api):
+    event = EventFactory(business=business, booker=booker)
+    QuoteRequestFactory(business=business, booker=booker, event=event, status="approved")
+    create_issued_invoice(event)
+    update_row(business, reduced_tax_rate=20)
+    assert booker_api.get("/api/v1/bookings").json()["results"][0]["totals"]["gross"] == "3161.00"
