@@ -18,7 +18,7 @@ from tureen.events.models import Event
 
 
 class EventBillingViewSet(BusinessViewSet[Event]):
-    queryset = Event.objects.select_related("business", "client")
+    queryset = Event.objects.select_related("client")
     allowed_roles = MANAGEMENT_ROLES
 
     @extend_schema(responses=serializers.EventBillingSerializer)

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from tureen.core.api.rows import RowSerializer
 from tureen.guests.alerts import DietaryAlert, Severity
 from tureen.library.allergens import ALLERGEN_CODES
 
@@ -8,7 +9,7 @@ class AllergenListField(serializers.ListField):
     child = serializers.ChoiceField(ALLERGEN_CODES)
 
 
-class DietaryAlertSerializer(serializers.Serializer[DietaryAlert]):
+class DietaryAlertSerializer(RowSerializer[DietaryAlert]):
     guest_id = serializers.UUIDField(allow_null=True, help_text="Null for the client’s note.")
     guest_name = serializers.CharField()
     note = serializers.CharField()

@@ -12,7 +12,7 @@ from tureen.guests.allergens import detect_allergens
 from tureen.guests.models import Guest
 from tureen.library.allergens import ALLERGEN_CODES
 from tureen.library.models import Recipe
-from tureen.library.selectors import get_recipe_costings
+from tureen.library.selectors import get_recipe_allergens
 
 
 class Severity(models.TextChoices):
@@ -49,6 +49,14 @@ class DietaryAlert(NamedTuple):
         return [dish.name for dish in self.dishes]
 
 
+class MenuMatch(NamedTuple):
+    """The fields of a DietaryAlert that depend only on the mentioned allergens and the menu."""
+
+    mentioned_allergens: list[str]
+    allergens: list[str]
+    dishes: list[DishAllergens]
+
+
 class GuestNote(NamedTuple):
     id: UUID
     name: str
@@ -58,42 +66,46 @@ class GuestNote(NamedTuple):
 
 def load_dish_allergens(recipes: Iterable[Recipe]) -> list[DishAllergens]:
     recipes = list(recipes)
-    costings = get_recipe_costings(recipes)
-    return [
-        DishAllergens(recipe.id, recipe.name, costings[recipe.id].allergens, costings[recipe.id].allergens_verified)
-        for recipe in recipes
-    ]
+    declarations = get_recipe_allergens(recipe.id for recipe in recipes)
+    return [DishAllergens(recipe.id, recipe.name, *declarations[recipe.id]) for recipe in recipes]
 
 
-def match_note(note: str, dishes: Sequence[DishAllergens], meal_recipe_id: UUID | None = None) -> DietaryAlert:
-    mentioned_codes = detect_allergens(note)
+def match_menu(mentioned_codes: frozenset[str], dishes: Sequence[DishAllergens]) -> MenuMatch:
     matched_dishes = [dish for dish in dishes if not mentioned_codes.isdisjoint(dish.allergens)]
     served_codes = {code for dish in matched_dishes for code in dish.allergens}
     mentioned_allergens = [code for code in ALLERGEN_CODES if code in mentioned_codes]
-    meal = next((dish for dish in dishes if dish.recipe_id == meal_recipe_id), None)
-    menu_severity = Severity.MENU if matched_dishes else Severity.REVIEW
-    return DietaryAlert(
-        note=note,
-        severity=Severity.OWN_MEAL if meal in matched_dishes else menu_severity,
-        mentioned_allergens=mentioned_allergens,
-        allergens=[code for code in mentioned_allergens if code in served_codes],
-        dishes=matched_dishes,
-        meal_name=meal.name if meal else "",
+    return MenuMatch(
+        mentioned_allergens, [code for code in mentioned_allergens if code in served_codes], matched_dishes
     )
 
 
+def build_alert(
+    note: str, match: MenuMatch, meal: DishAllergens | None, guest_id: UUID | None = None, guest_name: str = ""
+) -> DietaryAlert:
+    if meal and not set(match.allergens).isdisjoint(meal.allergens):
+        severity = Severity.OWN_MEAL
+    else:
+        severity = Severity.MENU if match.dishes else Severity.REVIEW
+    return DietaryAlert(note, severity, *match, guest_id, guest_name, meal_name=meal.name if meal else "")
+
+
+def match_note(note: str, dishes: Sequence[DishAllergens], meal_recipe_id: UUID | None = None) -> DietaryAlert:
+    meal = next((dish for dish in dishes if dish.recipe_id == meal_recipe_id), None)
+    return build_alert(note, match_menu(detect_allergens(note), dishes), meal)
+
+
 def match_event_notes(
-    client_note: str, guest_notes: Iterable[GuestNote], dishes: Sequence[DishAllergens]
+    client_note: str, guest_notes: Sequence[GuestNote], dishes: Sequence[DishAllergens]
 ) -> list[DietaryAlert]:
     """Return one alert per note, by severity, then the client's note, then guest name."""
+    # Thousands of notes mention only a few distinct sets of allergens.
+    matches = {codes: match_menu(codes, dishes) for codes in {detect_allergens(guest.dietary) for guest in guest_notes}}
+    dishes_by_recipe_id: dict[UUID | None, DishAllergens] = {dish.recipe_id: dish for dish in dishes}
     alerts = [match_note(client_note, dishes)] if client_note else []
-    # Thousands of notes have only a few distinct combinations of allergens and meal.
-    alerts_by_combination: dict[tuple[frozenset[str], UUID | None], DietaryAlert] = {}
-    for guest in guest_notes:
-        combination = (detect_allergens(guest.dietary), guest.meal_recipe_id)
-        if (alert := alerts_by_combination.get(combination)) is None:
-            alert = alerts_by_combination[combination] = match_note(guest.dietary, dishes, guest.meal_recipe_id)
-        alerts.append(alert._replace(note=guest.dietary, guest_id=guest.id, guest_name=guest.name))
+    alerts += [
+        build_alert(note, matches[detect_allergens(note)], dishes_by_recipe_id.get(meal_recipe_id), guest_id, name)
+        for guest_id, name, note, meal_recipe_id in guest_notes
+    ]
     return [alert for severity in Severity for alert in alerts if alert.severity is severity]
 
 
@@ -108,13 +120,15 @@ def load_guest_notes(events: Sequence[Event]) -> defaultdict[UUID, list[GuestNot
 
 def load_event_dishes(events: Sequence[Event]) -> defaultdict[UUID, list[DishAllergens]]:
     """Return the menu dishes and the recipes of extra charges by event ID, without the cost of counting portions."""
-    menu_dishes = EventDish.objects.filter(event__in=events).select_related("recipe")
-    charges = EventCharge.objects.filter(event__in=events, recipe__isnull=False).select_related("recipe")
-    rows: list[EventDish | EventCharge] = [*menu_dishes, *charges]
-    recipes = {(row.event_id, row.recipe.id): row.recipe for row in rows if row.recipe}
+    columns = ("event_id", "recipe_id", "recipe__name")
+    rows = [
+        *EventDish.objects.filter(event__in=events).values_list(*columns),
+        *EventCharge.objects.filter(event__in=events, recipe__isnull=False).values_list(*columns),
+    ]
+    declarations = get_recipe_allergens(recipe_id for _, recipe_id, _ in rows)
     dishes_by_event_id = defaultdict(list)
-    for (event_id, _), dish in zip(recipes, load_dish_allergens(recipes.values()), strict=True):
-        dishes_by_event_id[event_id].append(dish)
+    for event_id, recipe_id, name in dict.fromkeys(rows):
+        dishes_by_event_id[event_id].append(DishAllergens(recipe_id, name, *declarations[recipe_id]))
     return dishes_by_event_id
 
 

@@ -21,7 +21,7 @@ from tureen.media.uploads import UploadParser
 
 
 class EventGuestViewSet(BusinessViewSet[Event]):
-    queryset = Event.objects.select_related("business")
+    queryset = Event.objects.all()
     allowed_roles = MANAGEMENT_ROLES
 
     @extend_schema(responses=serializers.GuestSummarySerializer)

@@ -1,4 +1,5 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from typing import NamedTuple
 
 from django.db import models
 from django.utils.translation import gettext_lazy as _
@@ -28,12 +29,25 @@ ALLERGEN_CODES: list[str] = Allergen.values
 FDA_ALLERGEN_CODES = ALLERGEN_CODES[:9]
 
 
+class AllergenDeclaration(NamedTuple):
+    allergens: list[str]
+    allergens_verified: bool
+
+
 def normalize_allergens(codes: Iterable[str]) -> list[str]:
     """Return `codes` without duplicates, in display order, with gluten added when wheat is present."""
     code_set = set(codes)
     if "wheat" in code_set:
         code_set.add("gluten")
     return [code for code in ALLERGEN_CODES if code in code_set]
+
+
+def combine_declarations(ingredients: Sequence[tuple[list[str], bool]]) -> AllergenDeclaration:
+    """Combine the (allergens, allergens_verified) of a recipe's `ingredients`. A recipe without any is unverified."""
+    return AllergenDeclaration(
+        allergens=normalize_allergens(code for codes, _is_verified in ingredients for code in codes),
+        allergens_verified=bool(ingredients) and all(is_verified for _codes, is_verified in ingredients),
+    )
 
 
 def get_allergen_labels(codes: Iterable[str]) -> list[str]:

@@ -4,6 +4,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
+from tureen.library.allergens import AllergenDeclaration, combine_declarations
 from tureen.library.costing import CostLine, RecipeCosting, calculate_recipe_costing
 from tureen.library.models import Recipe, RecipeLine
 
@@ -17,6 +18,17 @@ class IngredientColumns(NamedTuple):
     grams_per_each: Decimal | None
     allergens: list[str]
     allergens_verified: bool
+
+
+def get_recipe_allergens(recipe_ids: Iterable[UUID]) -> dict[UUID, AllergenDeclaration]:
+    """Return the allergens by recipe ID. It reads far fewer rows and columns than `get_recipe_costings`."""
+    ingredients_by_recipe_id: dict[UUID, list[tuple[list[str], bool]]] = {recipe_id: [] for recipe_id in recipe_ids}
+    lines = RecipeLine.objects.filter(recipe_id__in=ingredients_by_recipe_id).order_by().distinct()
+    for recipe_id, codes, is_verified in lines.values_list(
+        "recipe_id", "ingredient__allergens", "ingredient__allergens_verified"
+    ):
+        ingredients_by_recipe_id[recipe_id].append((codes, is_verified))
+    return {recipe_id: combine_declarations(rows) for recipe_id, rows in ingredients_by_recipe_id.items()}
 
 
 def get_recipe_costings(recipes: Iterable[Recipe]) -> dict[UUID, RecipeCosting]:

@@ -7,6 +7,7 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from tureen.core.api.fields import QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.library.food_cost import FoodCost, FoodCostLevel
 from tureen.library.items import ItemT
 from tureen.library.summary import LibrarySummary
@@ -30,7 +31,7 @@ class ChildRowSerializer(serializers.Serializer[Any]):
         return attrs
 
 
-class DishFoodCostSerializer(serializers.Serializer[FoodCost]):
+class DishFoodCostSerializer(RowSerializer[FoodCost]):
     percent = QuantityField()
     level = serializers.ChoiceField(FoodCostLevel.choices)
 

@@ -1,15 +1,14 @@
 """Packages as a client sees them: price, courses, dishes and allergens, without any cost."""
 
 from collections import defaultdict
-from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
 from tureen.accounts.models import Business
 from tureen.core.formats import format_list
 from tureen.library.allergens import get_allergen_labels
-from tureen.library.models import Course, CourseDish, Package, Recipe
-from tureen.library.selectors import get_recipe_costings
+from tureen.library.models import Course, CourseDish, Package
+from tureen.library.selectors import get_recipe_allergens
 
 
 @dataclass(frozen=True)
@@ -54,18 +53,16 @@ def build_package_offer(package: Package) -> PackageOffer:
 
 
 def build_package_offers(packages: list[Package]) -> list[PackageOffer]:
-    course_dishes = (
-        CourseDish.objects.filter(course__package__in=packages)
-        .select_related("course", "recipe")
-        .order_by("course__position", "position")
-    )
-    dish_offers = build_dish_offers(course_dish.recipe for course_dish in course_dishes)
-    dishes_by_course: defaultdict[Course, list[DishOffer]] = defaultdict(list)
-    for course_dish in course_dishes:
-        dishes_by_course[course_dish.course].append(dish_offers[course_dish.recipe_id])
+    rows = CourseDish.objects.filter(course__package__in=packages).values_list("course_id", "recipe_id", "recipe__name")
+    dish_offers = build_dish_offers({recipe_id: name for _, recipe_id, name in rows})
+    dishes_by_course_id: defaultdict[UUID, list[DishOffer]] = defaultdict(list)
+    for course_id, recipe_id, _ in rows:
+        dishes_by_course_id[course_id].append(dish_offers[recipe_id])
 
     offers = {package.id: PackageOffer(package, courses=[]) for package in packages}
-    for course, dishes in dishes_by_course.items():
+    for course in Course.objects.filter(package__in=packages):
+        if not (dishes := dishes_by_course_id[course.id]):
+            continue
         has_choice = course.selection_count is not None and course.selection_count < len(dishes)
         offers[course.package_id].courses.append(
             CourseOffer(course.name, course.is_meal_choice, course.selection_count if has_choice else None, dishes)
@@ -73,9 +70,8 @@ def build_package_offers(packages: list[Package]) -> list[PackageOffer]:
     return list(offers.values())
 
 
-def build_dish_offers(recipes: Iterable[Recipe]) -> dict[UUID, DishOffer]:
-    recipes_by_id = {recipe.id: recipe for recipe in recipes}
+def build_dish_offers(names_by_recipe_id: dict[UUID, str]) -> dict[UUID, DishOffer]:
     return {
-        recipe_id: DishOffer(recipe_id, recipes_by_id[recipe_id].name, costing.allergens, costing.allergens_verified)
-        for recipe_id, costing in get_recipe_costings(recipes_by_id.values()).items()
+        recipe_id: DishOffer(recipe_id, names_by_recipe_id[recipe_id], *declaration)
+        for recipe_id, declaration in get_recipe_allergens(names_by_recipe_id).items()
     }

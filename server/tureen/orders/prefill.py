@@ -120,7 +120,7 @@ def choose_offered_dishes(offer: PackageOffer, dishes: Sequence[MenuDish]) -> li
 
 def choose_bespoke_dishes(offer: PackageOffer, dishes: Sequence[MenuDish]) -> list[PrefilledCourse]:
     """Choose exactly `dishes`, adding any dish or course that `offer` lacks."""
-    dish_offers = build_dish_offers(dish.recipe for dish in dishes)
+    dish_offers = build_dish_offers({dish.recipe_id: dish.recipe.name for dish in dishes})
     courses = copy_courses(offer)
     for dish in dishes:
         course = find_course(courses, dish)

@@ -50,6 +50,8 @@ class RequestReview:
 
 def review_requests(business: Business, quote_requests: Sequence[QuoteRequest]) -> dict[UUID, RequestReview]:
     """Return the reviews by request ID, in a number of queries that does not depend on `quote_requests`."""
+    if not quote_requests:
+        return {}
     dishes_by_request_id = load_dishes(quote_requests)
     histories = get_cost_histories(business=business, package_ids={row.package_id for row in quote_requests})
     events_by_date = load_events_by_date(business, {row.date for row in quote_requests})

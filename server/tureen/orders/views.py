@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import F
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -36,7 +37,7 @@ REQUEST_AUTHOR_ROLES = MANAGEMENT_ROLES | {Role.BOOKER}
 
 
 class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
-    queryset = QuoteRequest.objects.select_related("package", "booker").prefetch_related("business")
+    queryset = QuoteRequest.objects.select_related("booker").annotate(package_name=F("package__name"))
     allowed_roles = MANAGEMENT_ROLES
     allowed_roles_by_action = {"create": REQUEST_AUTHOR_ROLES}
     filterset_fields = ["status"]
@@ -45,6 +46,7 @@ class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
     @extend_schema(responses=QuoteRequestSummarySerializer(many=True))
     def list(self, request: Request) -> Response:
         page = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        self.attach_business(page)
         pending_requests = [row for row in page if row.status == QuoteRequest.Status.PENDING]
         context = {**self.get_serializer_context(), "reviews": review_requests(self.business, pending_requests)}
         return self.get_paginated_response(QuoteRequestSummarySerializer(page, many=True, context=context).data)

@@ -31,9 +31,12 @@ class CostHistory:
 
 def get_cost_histories(*, business: Business, package_ids: Collection[UUID]) -> dict[UUID, CostHistory]:
     """Return the history by package ID. A package has none until a completed event records labour or supplies."""
-    events = Event.objects.filter(business=business, package__in=package_ids, status=Event.Status.COMPLETED)
-    shifts = Shift.objects.filter(event__in=events).values_list("event__package_id")
-    supply_costs = SupplyCost.objects.filter(event__in=events).values_list("event__package_id")
+    conditions = {"business": business, "package__in": package_ids, "status": Event.Status.COMPLETED}
+    events = Event.objects.filter(**conditions)
+    # A join filters and groups in one pass over the events; `event__in` would read them twice.
+    join_conditions = {f"event__{name}": value for name, value in conditions.items()}
+    shifts = Shift.objects.filter(business=business, **join_conditions).values_list("event__package_id")
+    supply_costs = SupplyCost.objects.filter(business=business, **join_conditions).values_list("event__package_id")
     labour_totals = dict(shifts.annotate(total=Sum(build_shift_cost(business.currency))))
     supplies_totals = dict(supply_costs.annotate(total=Sum("amount")))
     return {

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from tureen.core.api.fields import DATE_VALIDATORS, MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.events.models import Event
 from tureen.events.serializers import SupplyCostSerializer
 
@@ -19,7 +20,7 @@ class ProfitFiguresSerializer(serializers.Serializer[Any]):
     supplies_percent = QuantityField(allow_null=True)
 
 
-class DishCostSerializer(serializers.Serializer[Any]):
+class DishCostSerializer(RowSerializer[Any]):
     recipe_id = serializers.UUIDField()
     name = serializers.CharField()
     portions = serializers.IntegerField()

@@ -14,14 +14,13 @@ from tureen.profit.serializers import EventProfitSerializer, ProfitReportQuerySe
 
 
 class EventProfitViewSet(BusinessViewSet[Event]):
-    queryset = Event.objects.all()
+    queryset = Event.objects.prefetch_related("charges")
     allowed_roles = MANAGEMENT_ROLES
 
     @extend_schema(responses=EventProfitSerializer)
     @action(detail=True, url_path="profit")
     def get_event_profit(self, request: Request, pk: UUID) -> Response:
         event = self.get_object()
-        event.business = self.business
         return self.build_response(EventProfitSerializer, selectors.get_event_profit(event, get_served_dishes(event)))
 
 

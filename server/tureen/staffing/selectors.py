@@ -12,6 +12,10 @@ from tureen.staffing.labour import calculate_shift_cost, count_minutes
 from tureen.staffing.models import Shift
 
 ROSTER_ORDERING = ("start", "user__name", "duty", "id")
+LISTED_SHIFT_FIELDS = (
+    *("duty", "start", "end", "hourly_rate", "user__name"),
+    *("event__title", "event__status", "event__service_at", "event__venue"),
+)
 
 
 @dataclass(frozen=True)
@@ -48,7 +52,8 @@ def get_week_roster(*, business: Business, start_date: date) -> Roster:
         start__gte=get_day_start(start_date, business.time_zone),
         start__lt=get_day_start(start_date + timedelta(weeks=1), business.time_zone),
     )
-    return Roster(list(shifts.select_related("event", "user").order_by(*ROSTER_ORDERING)), business.currency)
+    shifts = shifts.select_related("event", "user").only(*LISTED_SHIFT_FIELDS)
+    return Roster(list(shifts.order_by(*ROSTER_ORDERING)), business.currency)
 
 
 def list_event_crew(event: Event) -> QuerySet[User]:

@@ -10,6 +10,7 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessRelatedField
 from tureen.accounts.models import STAFF_ROLES, User
 from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.core.money import ZERO
 from tureen.events.models import Event
 from tureen.staffing.labour import count_minutes
@@ -20,7 +21,7 @@ MAX_SHIFTS_PER_REQUEST = 50
 TIME_ERRORS: dict[str, StrOrPromise] = {"invalid": gettext_lazy("Choose a time.")}
 
 
-class EventReferenceSerializer(serializers.Serializer[Event]):
+class EventReferenceSerializer(RowSerializer[Event]):
     """The event of a shift or a prep task."""
 
     id = serializers.UUIDField()
@@ -40,7 +41,7 @@ class ShiftCostField(MoneyField):
         return get_shift_cost(instance, self.context["business"].currency)
 
 
-class ShiftSerializer(serializers.Serializer[Shift]):
+class ShiftSerializer(RowSerializer[Shift]):
     id = serializers.UUIDField()
     event = EventReferenceSerializer()
     user_id = serializers.UUIDField(allow_null=True)

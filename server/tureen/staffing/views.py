@@ -35,6 +35,7 @@ class ShiftViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, BusinessView
             queryset = queryset.filter(user=self.user)
         if self.action == "list":
             time_zone = self.business.time_zone
+            queryset = queryset.only(*selectors.LISTED_SHIFT_FIELDS)
             queryset = queryset.filter(end__gt=get_day_start(get_local_today(time_zone), time_zone))
         return super().filter_queryset(queryset)
 

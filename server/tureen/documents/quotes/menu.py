@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 
 from tureen.events.models import Event
 from tureen.library.allergens import get_allergen_labels
-from tureen.library.selectors import get_recipe_costings
+from tureen.library.selectors import get_recipe_allergens
 
 
 @dataclass(frozen=True)
@@ -27,12 +27,10 @@ def list_quoted_courses(event: Event) -> list[QuotedCourse]:
     entries += [
         (charge.label, False, charge.recipe) for charge in event.charges.select_related("recipe") if charge.recipe
     ]
-    costings = get_recipe_costings(recipe for _, _, recipe in entries)
+    declarations = get_recipe_allergens(recipe.id for _, _, recipe in entries)
     courses: dict[tuple[str, bool], QuotedCourse] = {}
     for course_name, is_meal_choice, recipe in entries:
-        costing = costings[recipe.id]
+        allergens, is_verified = declarations[recipe.id]
         course = courses.setdefault((course_name, is_meal_choice), QuotedCourse(course_name, is_meal_choice))
-        course.dishes.append(
-            QuotedDish(recipe.name, get_allergen_labels(costing.allergens), costing.allergens_verified)
-        )
+        course.dishes.append(QuotedDish(recipe.name, get_allergen_labels(allergens), is_verified))
     return list(courses.values())

@@ -7,6 +7,7 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.accounts.models import Location
 from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.core.money import ZERO
 from tureen.documents.delivery import describe_delivery_error
 from tureen.documents.models import DeliveryState
@@ -17,7 +18,7 @@ from tureen.inventory.serializers import IngredientQuantitySerializer, StockIngr
 from tureen.library.ingredients.pricing import MAX_UNIT_COST
 
 
-class PurchaseOrderLineSerializer(BusinessModelSerializer[PurchaseOrderLine]):
+class PurchaseOrderLineSerializer(RowSerializer[PurchaseOrderLine], BusinessModelSerializer[PurchaseOrderLine]):
     ingredient = StockIngredientSerializer()
     amount = MoneyField(allow_null=True)
 

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer
 from tureen.core.api.fields import QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.events.models import Event
 from tureen.library.units import Unit
 
@@ -32,12 +33,12 @@ class OpenEventSerializer(BusinessModelSerializer[Event]):
         fields = ["id", "title", "status", "service_at", "headcount"]
 
 
-class EventDemandSerializer(serializers.Serializer[Any]):
+class EventDemandSerializer(RowSerializer[Any]):
     event_id = serializers.UUIDField()
     qty = QuantityField()
 
 
-class ShortfallSerializer(serializers.Serializer[Any]):
+class ShortfallSerializer(RowSerializer[Any]):
     id = serializers.UUIDField(source="demand.ingredient.id", help_text="The ingredient's ID.")
     name = serializers.CharField(source="demand.ingredient.name")
     supplier = serializers.CharField(source="demand.ingredient.supplier")

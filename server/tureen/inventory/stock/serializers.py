@@ -6,12 +6,13 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.accounts.models import Location
 from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.inventory.models import MAX_NOTE_LENGTH, StockItem, StockMovement
 from tureen.inventory.quantities import MAX_QUANTITY, IngredientQuantity
 from tureen.inventory.serializers import IngredientQuantitySerializer, StockIngredientSerializer
 
 
-class StockItemSerializer(BusinessModelSerializer[StockItem]):
+class StockItemSerializer(RowSerializer[StockItem], BusinessModelSerializer[StockItem]):
     location_id = serializers.UUIDField()
     location_name = serializers.CharField(source="location.name")
     ingredient = StockIngredientSerializer()

@@ -7,9 +7,15 @@ from django.db.models import prefetch_related_objects
 
 from tureen.accounts.models import User
 from tureen.events.models import Event
-from tureen.guests.alerts import DietaryAlert, get_dietary_alerts_by_event
+from tureen.guests.alerts import DietaryAlert
 from tureen.kitchen.models import PrepTask, RunSheetItem
-from tureen.kitchen.prep.selectors import KitchenDish, build_plan_filter, get_kitchen_dishes_by_event, get_plan_period
+from tureen.kitchen.prep.selectors import (
+    KitchenDish,
+    build_plan_filter,
+    get_kitchen_dishes_by_event,
+    get_plan_period,
+    match_menu_notes,
+)
 from tureen.library.allergens import ALLERGEN_CODES
 
 MAX_LISTED_ALERTS = 30
@@ -46,7 +52,8 @@ def build_briefing(event: Event) -> EventBriefing:
 
 def build_briefings(events: Sequence[Event]) -> list[EventBriefing]:
     prefetch_related_objects(events, "run_sheet_items")
-    dishes, alerts = get_kitchen_dishes_by_event(events), get_dietary_alerts_by_event(events)
+    dishes = get_kitchen_dishes_by_event(events)
+    alerts = match_menu_notes({event: dishes[event.id] for event in events})
     return [
         EventBriefing(event, dishes[event.id], alerts[event.id], list(event.run_sheet_items.all())) for event in events
     ]

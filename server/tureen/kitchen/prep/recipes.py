@@ -4,19 +4,21 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from tureen.guests.alerts import DietaryAlert, get_dietary_alerts_by_event
+from tureen.guests.alerts import DietaryAlert
 from tureen.kitchen.prep.scaling import scale_quantity
-from tureen.kitchen.prep.selectors import KitchenDish, PlannedTask
-from tureen.library.models import Ingredient, RecipeLine
+from tureen.kitchen.prep.selectors import KitchenDish, PlannedTask, match_menu_notes
+from tureen.library.models import RecipeLine
 
 MAX_ALERTS_PER_RECIPE = 20
 
 
-@dataclass(frozen=True)
-class ScaledLine:
-    ingredient: Ingredient
+class KitchenLine(NamedTuple):
+    name: str
+    allergens: list[str]
+    allergens_verified: bool
     qty: Decimal
     unit: str
 
@@ -24,27 +26,36 @@ class ScaledLine:
 @dataclass(frozen=True)
 class ScaledRecipe:
     planned: PlannedTask
-    lines: list[ScaledLine]
+    lines: list[KitchenLine]
     alerts: list[DietaryAlert]
     match_count: int
     note_count: int
 
 
 def build_scaled_recipes(planned_tasks: Sequence[PlannedTask]) -> list[ScaledRecipe]:
-    lines_by_recipe_id: defaultdict[UUID, list[RecipeLine]] = defaultdict(list)
+    lines_by_recipe_id: defaultdict[UUID, list[KitchenLine]] = defaultdict(list)
     recipe_ids = {planned.task.recipe_id for planned in planned_tasks}
-    for line in RecipeLine.objects.filter(recipe_id__in=recipe_ids).select_related("ingredient"):
-        lines_by_recipe_id[line.recipe_id].append(line)
-    alerts_by_event_id = get_dietary_alerts_by_event(list({planned.task.event for planned in planned_tasks}))
+    columns = (
+        "recipe_id",
+        "ingredient__name",
+        "ingredient__allergens",
+        "ingredient__allergens_verified",
+        "qty",
+        "unit",
+    )
+    for recipe_id, *values in RecipeLine.objects.filter(recipe_id__in=recipe_ids).values_list(*columns):
+        lines_by_recipe_id[recipe_id].append(KitchenLine(*values))
+    alerts_by_event_id = match_menu_notes({planned.task.event: planned.menu for planned in planned_tasks})
     return [
         scale_recipe(planned, lines_by_recipe_id[planned.task.recipe_id], alerts_by_event_id[planned.task.event_id])
         for planned in planned_tasks
     ]
 
 
-def scale_recipe(planned: PlannedTask, lines: list[RecipeLine], event_alerts: list[DietaryAlert]) -> ScaledRecipe:
+def scale_recipe(planned: PlannedTask, lines: list[KitchenLine], event_alerts: list[DietaryAlert]) -> ScaledRecipe:
     dish = planned.dish
-    matches = [alert for alert in event_alerts if any(code in dish.allergens for code in alert.allergens)]
+    dish_codes = set(dish.allergens)
+    matches = [alert for alert in event_alerts if not dish_codes.isdisjoint(alert.allergens)]
     return ScaledRecipe(
         planned=planned,
         lines=[scale_line(line, dish) for line in lines],
@@ -54,10 +65,10 @@ def scale_recipe(planned: PlannedTask, lines: list[RecipeLine], event_alerts: li
     )
 
 
-def scale_line(line: RecipeLine, dish: KitchenDish) -> ScaledLine:
+def scale_line(line: KitchenLine, dish: KitchenDish) -> KitchenLine:
     portions, yield_portions = dish.portions.projected, dish.recipe.yield_portions
     qty, unit = scale_quantity(line.qty, line.unit, portions=portions, yield_portions=yield_portions)
-    return ScaledLine(line.ingredient, qty, unit)
+    return line._replace(qty=qty, unit=unit)
 
 
 def restrict_alert(alert: DietaryAlert, dish: KitchenDish) -> DietaryAlert:

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from tureen.core.api.fields import QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.guests.alert_serializers import AllergenListField, DietaryAlertSerializer
 from tureen.library.models import Station
 from tureen.library.units import Unit
@@ -12,7 +13,7 @@ MAX_DURATION_MIN = 24 * 60
 MAX_PORTIONS = 10**9
 
 
-class KitchenDishSerializer(serializers.Serializer[Any]):
+class KitchenDishSerializer(RowSerializer[Any]):
     recipe_id = serializers.UUIDField(source="recipe.id")
     name = serializers.CharField(source="recipe.name")
     course_name = serializers.CharField()
@@ -24,7 +25,7 @@ class KitchenDishSerializer(serializers.Serializer[Any]):
     allergens_verified = serializers.BooleanField()
 
 
-class PrepTaskSerializer(serializers.Serializer[Any]):
+class PrepTaskSerializer(RowSerializer[Any]):
     id = serializers.UUIDField(source="task.id")
     event = EventReferenceSerializer(source="task.event")
     dish = KitchenDishSerializer()
@@ -49,15 +50,15 @@ class PrepTaskDurationSerializer(serializers.Serializer[Any]):
     duration_min = serializers.IntegerField(min_value=0, max_value=MAX_DURATION_MIN)
 
 
-class ScaledLineSerializer(serializers.Serializer[Any]):
-    name = serializers.CharField(source="ingredient.name")
-    allergens = AllergenListField(source="ingredient.allergens")
-    allergens_verified = serializers.BooleanField(source="ingredient.allergens_verified")
+class ScaledLineSerializer(RowSerializer[Any]):
+    name = serializers.CharField()
+    allergens = AllergenListField()
+    allergens_verified = serializers.BooleanField()
     qty = QuantityField()
     unit = serializers.ChoiceField(Unit.choices)
 
 
-class ScaledRecipeSerializer(serializers.Serializer[Any]):
+class ScaledRecipeSerializer(RowSerializer[Any]):
     task_id = serializers.UUIDField(source="planned.task.id")
     event = EventReferenceSerializer(source="planned.task.event")
     dish = KitchenDishSerializer(source="planned.dish")

@@ -5,12 +5,13 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer
+from tureen.core.api.rows import RowSerializer
 from tureen.library.allergens import ALLERGEN_CODES
 from tureen.library.ingredients.pricing import MAX_UNIT_COST, calculate_unit_cost
 from tureen.library.models import Ingredient
 
 
-class IngredientSerializer(BusinessModelSerializer[Ingredient]):
+class IngredientSerializer(RowSerializer[Ingredient], BusinessModelSerializer[Ingredient]):
     class Meta:
         model = Ingredient
         fields = [

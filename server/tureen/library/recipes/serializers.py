@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.core.money import ZERO
 from tureen.library.allergens import Allergen
 from tureen.library.ingredients.serializers import IngredientSerializer
@@ -75,7 +76,7 @@ class RecipeInputSerializer(RecipeCostInputSerializer):
         ]
 
 
-class CostedLineSerializer(serializers.Serializer[IngredientLine]):
+class CostedLineSerializer(RowSerializer[IngredientLine]):
     ingredient = IngredientSerializer()
     qty = QuantityField()
     unit = serializers.ChoiceField(Unit.choices)
@@ -83,7 +84,7 @@ class CostedLineSerializer(serializers.Serializer[IngredientLine]):
     incomplete_reason = serializers.ChoiceField(IncompleteReason.choices, allow_null=True)
 
 
-class RecipeFiguresSerializer(serializers.Serializer[CostedRecipe]):
+class RecipeFiguresSerializer(RowSerializer[CostedRecipe]):
     cost_per_portion = MoneyField(source="costing.known_cost_per_portion", help_text="Of the lines that have a cost.")
     is_cost_complete = serializers.BooleanField(source="costing.is_cost_complete")
     food_cost = DishFoodCostSerializer(allow_null=True)

@@ -3,6 +3,7 @@
 from rest_framework import serializers
 
 from tureen.core.api.fields import MoneyField
+from tureen.core.api.rows import RowSerializer
 from tureen.events.models import Event
 from tureen.orders.bookings.selectors import Booking
 from tureen.orders.models import QuoteRequest
@@ -15,7 +16,7 @@ class BookedEventSerializer(serializers.ModelSerializer[Event]):
         fields = ["id", "status"]
 
 
-class BookingSummarySerializer(serializers.Serializer[Booking]):
+class BookingSummarySerializer(RowSerializer[Booking]):
     id = serializers.UUIDField(source="quote_request.id")
     number = serializers.CharField(source="quote_request.number")
     request_status = serializers.ChoiceField(QuoteRequest.Status.choices, source="quote_request.status")

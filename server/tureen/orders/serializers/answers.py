@@ -9,6 +9,7 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.accounts.models import MANAGEMENT_ROLES
 from tureen.core.api.fields import MoneyField
+from tureen.core.api.rows import RowSerializer
 from tureen.core.tax import Totals
 from tureen.crm.models import Lead
 from tureen.events.models import Event
@@ -109,7 +110,7 @@ class PriceQuerySerializer(BusinessModelSerializer[QuoteRequest]):
         fields = ["price_per_head", "headcount"]
 
 
-class PriceTotalsSerializer(serializers.Serializer[Totals]):
+class PriceTotalsSerializer(RowSerializer[Totals]):
     net = MoneyField()
     tax = MoneyField()
     gross = MoneyField()

@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer
 from tureen.core.api.fields import MoneyField
+from tureen.core.api.rows import RowSerializer
 from tureen.core.languages import LANGUAGE_CHOICES
 from tureen.crm.models import Lead
 from tureen.library.allergens import ALLERGEN_CODES
@@ -16,14 +17,14 @@ from tureen.orders.models import QuoteRequest
 from tureen.orders.serializers.answers import ManagementRelatedField, SourceEventField
 
 
-class DishOfferSerializer(serializers.Serializer[Any]):
+class DishOfferSerializer(RowSerializer[Any]):
     id = serializers.UUIDField()
     name = serializers.CharField()
     allergens = serializers.ListField(child=serializers.ChoiceField(ALLERGEN_CODES))
     allergens_verified = serializers.BooleanField()
 
 
-class CourseOfferSerializer(serializers.Serializer[Any]):
+class CourseOfferSerializer(RowSerializer[Any]):
     name = serializers.CharField()
     is_meal_choice = serializers.BooleanField()
     selection_count = serializers.IntegerField(allow_null=True, help_text="Null when every dish is served.")

@@ -8,6 +8,7 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessModelSerializer
 from tureen.accounts.models import User
 from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.crm.models import Client
 from tureen.library.allergens import ALLERGEN_CODES
 from tureen.orders.models import QuoteRequest
@@ -26,7 +27,7 @@ class SuggestedClientSerializer(serializers.ModelSerializer[Client]):
         fields = ["id", "name", "email"]
 
 
-class SameDayEventSerializer(serializers.Serializer[Any]):
+class SameDayEventSerializer(RowSerializer[Any]):
     id = serializers.UUIDField()
     title = serializers.CharField()
 
@@ -59,8 +60,8 @@ class RequestReviewSerializer(RequestReviewSummarySerializer):
     draft_profit = ProfitAndLossSerializer()
 
 
-class QuoteRequestSummarySerializer(BusinessModelSerializer[QuoteRequest]):
-    package_name = serializers.CharField(source="package.name")
+class QuoteRequestSummarySerializer(RowSerializer[QuoteRequest], BusinessModelSerializer[QuoteRequest]):
+    package_name = serializers.CharField()
     service_at = serializers.DateTimeField()
     revenue = MoneyField(source="totals.net")
     booker = RequestBookerSerializer(allow_null=True)

@@ -5,12 +5,13 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.accounts.models import Location
 from tureen.core.api.fields import DATE_VALIDATORS, MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.events.models import Event
 from tureen.workflows.events.menu_serializers import ServedDishSerializer
 from tureen.workflows.events.next_step import NextStep
 
 
-class EventOutlineSerializer(serializers.Serializer[Any]):
+class EventOutlineSerializer(RowSerializer[Any]):
     id = serializers.UUIDField()
     title = serializers.CharField()
     status = serializers.ChoiceField(Event.Status.choices)

@@ -39,14 +39,11 @@ class EventViewSet(BusinessViewSet[Event]):
 
     def get_queryset(self) -> QuerySet[Event]:
         events = super().get_queryset()
+        if self.action == "list":
+            return events.only("title", "status", "service_at", "headcount", "venue", "package_name", "price_per_head")
         if self.action == "retrieve":
             return events.select_related("client", "location").prefetch_related("charges")
         return events.prefetch_related("charges__recipe") if self.action == "get_event_pricing" else events
-
-    def get_object(self) -> Event:
-        event = super().get_object()
-        event.business = self.business
-        return event
 
     def get_ordering(self) -> tuple[str, ...]:
         is_newest_first = self.validate_query(EventOrderingSerializer)["is_newest_first"]

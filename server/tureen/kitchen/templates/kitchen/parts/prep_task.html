@@ -14,7 +14,7 @@
     <span class="badge">{% blocktranslate with portions=recipe.planned.missing_portions|number:business %}{{ portions }} more needed{% endblocktranslate %}</span>
     {% elif task.done %}<span class="badge done">{% translate "Done" context "prep task" %}</span>{% endif %}
     <div class="small">{{ task.event.title|isolate }}</div>
-    <div class="muted small">{% for line in recipe.lines %}<span class="ingredient">{{ line.ingredient.name|isolate }} <strong>{{ line.qty|number:business|isolate }} {{ line.unit|unit_label }}</strong></span>{% if not forloop.last %} · {% endif %}{% endfor %}</div>
+    <div class="muted small">{% for line in recipe.lines %}<span class="ingredient">{{ line.name|isolate }} <strong>{{ line.qty|number:business|isolate }} {{ line.unit|unit_label }}</strong></span>{% if not forloop.last %} · {% endif %}{% endfor %}</div>
   </td>
   <td class="small">{% include "kitchen/parts/dish_allergens.html" %}</td>
   <td class="end">{% include "kitchen/parts/dish_portions.html" %}</td>
