@@ -35,7 +35,7 @@ class SmtpHandler(StreamRequestHandler):
                 self.handle_commands()
 
     def handle_commands(self) -> None:
-        recipients = []
+        recipients: list[str] = []
         for line in self.rfile:
             command = line[:4].upper()
             address = line.decode().partition("<")[2].partition(">")[0]

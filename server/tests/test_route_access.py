@@ -11,9 +11,10 @@ from tests.support.routes import PUBLIC
 from tureen.accounts.models import Role
 from tureen.accounts.tests.factories import UserFactory
 
+SCHEMA = SchemaGenerator().get_schema(public=True)
 OPERATIONS = {
     operation["operationId"]: (method, path)
-    for path, operations in SchemaGenerator().get_schema(public=True)["paths"].items()
+    for path, operations in SCHEMA["paths"].items()
     for method, operation in operations.items()
 }
 ROUTES = {
