@@ -7,6 +7,7 @@ import { type FieldError, isApiError } from '@/api';
 import { useDescribeError } from '../hooks/useDescribeError';
 import { useOverlays } from '../overlays/OverlayContext';
 import { DateField } from './DateField';
+import { hasSameJson } from './formChanges';
 import { fieldContext, formContext } from './formContext';
 import { DecimalField, IntegerField, MoneyField } from './NumberFields';
 import { waitForUploads } from './pendingUploads';
@@ -46,8 +47,8 @@ function setFieldErrors(form: AnyFormApi, fieldErrors: FieldError[]): FieldError
 type ApiFormOptions<Values> = {
   /** Read once. Name the values after the request body, so that the server's errors find their fields. */
   defaultValues: Values;
-  /** Call the mutation with `.unwrap()`. */
-  onSubmit: (values: Values) => unknown;
+  /** Call the mutation with `.unwrap()`. `savedValues` are `defaultValues`, or those of the last successful call. */
+  onSubmit: (values: Values, savedValues: Values) => unknown;
 };
 
 /** A form whose rules are the server's. A rejected submission keeps the input and shows each error at its field. */
@@ -61,7 +62,7 @@ export function useApiForm<Values>({ defaultValues, onSubmit }: ApiFormOptions<V
     defaultValues: savedValues,
     async onSubmit({ value, formApi }) {
       try {
-        await onSubmit(value);
+        await onSubmit(value, savedValues);
         setSavedValues(value);
       } catch (error) {
         const fieldErrors = isApiError(error) ? error.fieldErrors : [];
@@ -81,7 +82,7 @@ export function useApiForm<Values>({ defaultValues, onSubmit }: ApiFormOptions<V
   }
 
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  const isChanged = useStore(form.store, (state) => JSON.stringify(state.values) !== JSON.stringify(savedValues));
+  const isChanged = useStore(form.store, (state) => !hasSameJson(state.values, savedValues));
   return { form, submit, isSubmitting, hasUnsavedChanges: isChanged && !isSubmitting };
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Client, type ClientRequest, useCreateClientMutation, useUpdateClientMutation } from '@/api';
-import { FormSheet, SectionHeader, useApiForm, useOverlays } from '@/components';
+import { FormSheet, pickChanges, SectionHeader, useApiForm, useOverlays } from '@/components';
 import { AddressFields } from '@/features/settings';
 import { LANGUAGE_OPTIONS, useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
@@ -20,9 +20,11 @@ export function ClientFormSheet({ client, onClose }: { client?: Client; onClose:
   const [updateClient] = useUpdateClientMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm<Required<ClientRequest>>({
     defaultValues: client ?? { ...BLANK_DETAILS, ...BLANK_ADDRESS, country, language },
-    async onSubmit(body) {
+    async onSubmit(values, savedValues) {
       await (
-        client ? updateClient({ id: client.id, patchedClientRequest: body }) : createClient({ clientRequest: body })
+        client
+          ? updateClient({ id: client.id, patchedClientRequest: pickChanges(values, savedValues) })
+          : createClient({ clientRequest: values })
       ).unwrap();
       showToast(t('common.saved'));
       onClose();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Lead, type LeadRequest, useCreateLeadMutation, useUpdateLeadMutation } from '@/api';
-import { FormSheet, useApiForm, useOverlays } from '@/components';
+import { FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 
 import { STAGES } from '../boardGeometry';
 import { ContactFields } from './ContactFields';
@@ -23,9 +23,13 @@ export function LeadFormSheet({ lead, onClose }: { lead?: Lead; onClose: () => v
   const [updateLead] = useUpdateLeadMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm<Required<LeadRequest>>({
     defaultValues: lead ?? NEW_LEAD,
-    async onSubmit(values) {
+    async onSubmit(values, savedValues) {
       const body = { ...values, value: values.value || '0' };
-      await (lead ? updateLead({ id: lead.id, patchedLeadRequest: body }) : createLead({ leadRequest: body })).unwrap();
+      await (
+        lead
+          ? updateLead({ id: lead.id, patchedLeadRequest: pickChanges(body, savedValues) })
+          : createLead({ leadRequest: body })
+      ).unwrap();
       showToast(t('common.saved'));
       onClose();
     },

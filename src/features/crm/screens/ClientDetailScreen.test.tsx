@@ -40,3 +40,12 @@ it('does not offer to delete a client with events', async () => {
   await screen.findByText('Edit client');
   expect(screen.queryByText('Delete')).toBeNull();
 });
+
+it('sends only the changed fields', async () => {
+  const { fakeApi } = await renderClient();
+  await userEvent.press(await screen.findByRole('button', { name: /Billing details/ }));
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Kestrel Bikes');
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Saved');
+  expect(fakeApi.getCalls('PATCH /clients/:id')[0].body).toEqual({ name: 'Kestrel Bikes' });
+});

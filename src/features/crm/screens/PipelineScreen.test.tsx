@@ -42,3 +42,13 @@ it('opens a client from the list', async () => {
   await userEvent.press(await screen.findByText('Kestrel Cycles'));
   expect(onNavigate).toHaveBeenCalledWith('ClientDetail', { clientId: 'client' });
 });
+
+it('sends only the changed fields of a lead', async () => {
+  const { fakeApi } = await renderPipeline();
+  await userEvent.press(await findLeadCard());
+  await userEvent.press(await screen.findByText('Edit lead'));
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Club gala');
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Saved');
+  expect(fakeApi.getCalls('PATCH /leads/:id')[0].body).toEqual({ name: 'Club gala' });
+});

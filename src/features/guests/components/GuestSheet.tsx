@@ -14,18 +14,12 @@ import {
   useReplaceGuestLinkMutation,
   useUpdateGuestMutation,
 } from '@/api';
-import { Button, Column, FormSheet, useApiForm, useOverlays } from '@/components';
+import { Button, Column, FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 
 import { useLinkActions } from '../hooks/useLinkActions';
 import { GuestFields, type GuestValues, pickGuestValues } from './GuestFields';
 
 const NEW_GUEST: GuestValues = { name: '', email: '', rsvp: 'invited', mealRecipeId: null, dietary: '' };
-
-/** Only changed fields are sent, so that an answer which the guest gave while the sheet was open survives. */
-function pickChanges(previousValues: GuestValues, values: GuestValues): Partial<GuestValues> {
-  const changes = Object.entries(values).filter(([name, value]) => value !== previousValues[name as keyof GuestValues]);
-  return Object.fromEntries(changes);
-}
 
 type GuestSheetProps = { eventId: string; summary: GuestSummary; guest?: Guest; onClose: () => void };
 
@@ -36,10 +30,10 @@ export function GuestSheet({ eventId, summary, guest, onClose }: GuestSheetProps
   const [updateGuest] = useUpdateGuestMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm({
     defaultValues: pickGuestValues(guest ?? NEW_GUEST),
-    async onSubmit(values) {
+    async onSubmit(values, savedValues) {
       await (
         guest
-          ? updateGuest({ id: guest.id, patchedGuestDetailsRequest: pickChanges(guest, values) })
+          ? updateGuest({ id: guest.id, patchedGuestDetailsRequest: pickChanges(values, savedValues) })
           : createGuest({ newGuestRequest: { eventId, ...values } })
       ).unwrap();
       showToast(t('common.saved'));

@@ -1,12 +1,10 @@
 import { useDebounce } from 'use-debounce';
 
-const PREVIEW_DELAY_MS = 300;
+import { hasSameJson } from '@/components';
 
-function hasSameContent(left: unknown, right: unknown): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
+const PREVIEW_DELAY_MS = 300;
 
 /** Returns `body` once its content has stopped changing. */
 export function useDebouncedRequest<Body>(body: Body): Body {
-  return useDebounce(body, PREVIEW_DELAY_MS, { equalityFn: hasSameContent })[0];
+  return useDebounce(body, PREVIEW_DELAY_MS, { equalityFn: hasSameJson })[0];
 }

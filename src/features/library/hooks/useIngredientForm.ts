@@ -1,5 +1,11 @@
 import { type Ingredient, useCreateIngredientMutation, useUpdateIngredientMutation } from '@/api';
-import { type ApiForm, useApiForm } from '@/components';
+import { type ApiForm, pickChanges, useApiForm } from '@/components';
+
+/** A price is per `unit`, and a verification applies to the allergens that the user saw. */
+const FIELD_GROUPS = [
+  ['unit', 'unitCost', 'packSize', 'packPrice'],
+  ['allergens', 'allergensVerified'],
+] as const;
 
 function buildValues(ingredient: Partial<Ingredient>) {
   return {
@@ -38,10 +44,11 @@ export function useIngredientForm(ingredient: Partial<Ingredient>, onSaved: (ing
   const [updateIngredient] = useUpdateIngredientMutation();
   return useApiForm({
     defaultValues: buildValues(ingredient),
-    async onSubmit(values) {
+    async onSubmit(values, savedValues) {
       const body = buildRequest(values);
+      const changes = pickChanges(body, buildRequest(savedValues), FIELD_GROUPS);
       const request = ingredient.id
-        ? updateIngredient({ id: ingredient.id, patchedIngredientRequest: body })
+        ? updateIngredient({ id: ingredient.id, patchedIngredientRequest: changes })
         : createIngredient({ ingredientRequest: body });
       onSaved(await request.unwrap());
     },

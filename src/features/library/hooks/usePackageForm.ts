@@ -8,7 +8,7 @@ import {
   usePreviewPackageCostQuery,
   useUpdatePackageMutation,
 } from '@/api';
-import { type ApiForm, useApiForm, useFormValue } from '@/components';
+import { type ApiForm, pickChanges, useApiForm, useFormValue } from '@/components';
 
 import { useDebouncedRequest } from './useDebouncedRequest';
 
@@ -30,28 +30,42 @@ function buildValues(menuPackage: Partial<Package>, firstCourseName: string) {
   };
 }
 
-export type PackageForm = ApiForm<ReturnType<typeof buildValues>>;
+type PackageValues = ReturnType<typeof buildValues>;
+export type PackageForm = ApiForm<PackageValues>;
 
 function buildCourseRequest({ selectionCount, isMealChoice, dishes }: CourseValues) {
   return { selectionCount, isMealChoice, recipeIds: dishes.map((dish) => dish.id) };
 }
 
-/** Submitting updates `menuPackage`, or creates it if it has no `id`. */
-export function usePackageForm(menuPackage: Partial<Package>, onSaved: () => void) {
+function buildRequest({ photo, courses, pricePerHead, ...values }: PackageValues) {
+  return {
+    ...values,
+    pricePerHead: pricePerHead || '0',
+    photoId: photo?.id ?? null,
+    courses: courses.map((course) => ({ name: course.name, ...buildCourseRequest(course) })),
+  };
+}
+
+export type PackageFormOptions = { menuPackage?: Package; shouldPublish?: boolean };
+
+/** Submitting updates `menuPackage`, or creates a package without it. */
+export function usePackageForm({ menuPackage, shouldPublish }: PackageFormOptions, onSaved: () => void) {
   const { t } = useTranslation();
   const [createPackage] = useCreatePackageMutation();
   const [updatePackage] = useUpdatePackageMutation();
   return useApiForm({
-    defaultValues: buildValues(menuPackage, t('library.courseNames.main')),
-    async onSubmit({ photo, courses, pricePerHead, ...values }) {
-      const body = {
-        ...values,
-        pricePerHead: pricePerHead || '0',
-        photoId: photo?.id ?? null,
-        courses: courses.map((course) => ({ name: course.name, ...buildCourseRequest(course) })),
-      };
-      const request = menuPackage.id
-        ? updatePackage({ id: menuPackage.id, patchedPackageInputRequest: body })
+    defaultValues: buildValues(
+      { ...menuPackage, published: shouldPublish || menuPackage?.published },
+      t('library.courseNames.main'),
+    ),
+    async onSubmit(values, savedValues) {
+      const body = buildRequest(values);
+      const changes = pickChanges(body, buildRequest(savedValues));
+      if (shouldPublish) {
+        changes.published = body.published; // The switch did not start from the stored value.
+      }
+      const request = menuPackage
+        ? updatePackage({ id: menuPackage.id, patchedPackageInputRequest: changes })
         : createPackage({ packageInputRequest: body });
       await request.unwrap();
       onSaved();

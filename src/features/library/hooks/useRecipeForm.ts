@@ -6,7 +6,7 @@ import {
   usePreviewRecipeCostQuery,
   useUpdateRecipeMutation,
 } from '@/api';
-import { type ApiForm, useApiForm, useFormValue } from '@/components';
+import { type ApiForm, pickChanges, useApiForm, useFormValue } from '@/components';
 
 import { useDebouncedRequest } from './useDebouncedRequest';
 
@@ -28,10 +28,15 @@ function buildValues(recipe: Partial<Recipe>) {
   };
 }
 
-export type RecipeForm = ApiForm<ReturnType<typeof buildValues>>;
+type RecipeValues = ReturnType<typeof buildValues>;
+export type RecipeForm = ApiForm<RecipeValues>;
 
 function buildLineRequest({ ingredient, qty, unit }: LineValues) {
   return { ingredientId: ingredient.id, qty, unit };
+}
+
+function buildRequest({ photo, lines, sellPrice, ...values }: RecipeValues) {
+  return { ...values, sellPrice: sellPrice || '0', photoId: photo?.id ?? null, lines: lines.map(buildLineRequest) };
 }
 
 /** Submitting updates `recipe`, or creates it if it has no `id`. */
@@ -40,15 +45,10 @@ export function useRecipeForm(recipe: Partial<Recipe>, onSaved: () => void) {
   const [updateRecipe] = useUpdateRecipeMutation();
   return useApiForm({
     defaultValues: buildValues(recipe),
-    async onSubmit({ photo, lines, sellPrice, ...values }) {
-      const body = {
-        ...values,
-        sellPrice: sellPrice || '0',
-        photoId: photo?.id ?? null,
-        lines: lines.map(buildLineRequest),
-      };
+    async onSubmit(values, savedValues) {
+      const body = buildRequest(values);
       const request = recipe.id
-        ? updateRecipe({ id: recipe.id, patchedRecipeInputRequest: body })
+        ? updateRecipe({ id: recipe.id, patchedRecipeInputRequest: pickChanges(body, buildRequest(savedValues)) })
         : createRecipe({ recipeInputRequest: body });
       await request.unwrap();
       onSaved();

@@ -60,3 +60,19 @@ it('shows why an ingredient in use cannot be deleted', async () => {
   await pressButton('Delete');
   expect(await screen.findByText('Archive it instead.')).toBeOnTheScreen();
 });
+
+it('keeps the allergens that another user saved while the form was open', async () => {
+  const { ingredient } = await renderEditor();
+  ingredient.allergens = ['peanut'];
+  await userEvent.paste(screen.getByLabelText('Name'), 'Rye flour');
+  await saveIngredient();
+  expect(ingredient).toMatchObject({ name: 'Rye flour', allergens: ['peanut'] });
+});
+
+it('sends a changed price with its unit and pack', async () => {
+  const { fakeApi } = await renderEditor();
+  await userEvent.paste(screen.getByLabelText('Price'), '3');
+  await saveIngredient();
+  const expectedBody = { unit: 'kg', unitCost: '3', packSize: null, packPrice: null };
+  expect(fakeApi.getCalls('PATCH /ingredients/:id')[0].body).toEqual(expectedBody);
+});

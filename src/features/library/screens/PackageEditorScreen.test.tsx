@@ -64,3 +64,15 @@ it('shows why the package cannot be published', async () => {
   await pressButton('Save');
   expect(await screen.findByText('Add a dish before publishing.')).toBeOnTheScreen();
 });
+
+it('sends only the changed fields', async () => {
+  const fakeApi = await renderEditor();
+  await userEvent.paste(screen.getByLabelText('Price per head'), '61');
+  expect(await savePackage(fakeApi)).toEqual({ pricePerHead: '61' });
+});
+
+it('publishes an unedited draft that was opened with shouldPublish', async () => {
+  const fakeApi = createFakeApi({ packages: [buildPackage({ id: 'draft', published: false })] });
+  await renderScreen(PackageEditorScreen, { params: { packageId: 'draft', shouldPublish: true }, fakeApi });
+  expect(await savePackage(fakeApi)).toEqual({ published: true });
+});

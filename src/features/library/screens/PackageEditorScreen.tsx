@@ -17,7 +17,7 @@ import { ItemMenu } from '../components/ItemMenu';
 import { PackageCostFooter } from '../components/PackageCostFooter';
 import { PackageFields } from '../components/PackageFields';
 import { useCloseEditor } from '../hooks/useCloseEditor';
-import { usePackageCostPreview, usePackageForm } from '../hooks/usePackageForm';
+import { type PackageFormOptions, usePackageCostPreview, usePackageForm } from '../hooks/usePackageForm';
 
 export function PackageEditorScreen({ route }: ScreenProps<'PackageEditor'>) {
   const { t } = useTranslation();
@@ -33,12 +33,11 @@ export function PackageEditorScreen({ route }: ScreenProps<'PackageEditor'>) {
   );
 }
 
-function PackageEditor({ menuPackage, shouldPublish }: { menuPackage?: Package; shouldPublish?: boolean }) {
+function PackageEditor({ menuPackage, shouldPublish }: PackageFormOptions) {
   const { t } = useTranslation();
   const closeEditor = useCloseEditor();
-  const { form, submit, hasUnsavedChanges } = usePackageForm(
-    { ...menuPackage, published: shouldPublish ?? menuPackage?.published },
-    () => closeEditor(t('common.saved')),
+  const { form, submit, hasUnsavedChanges } = usePackageForm({ menuPackage, shouldPublish }, () =>
+    closeEditor(t('common.saved')),
   );
   const hasDishes = useFormValue(form, (values) => values.courses.some((course) => course.dishes.length > 0));
   const preview = usePackageCostPreview(form);

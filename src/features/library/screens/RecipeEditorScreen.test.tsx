@@ -86,3 +86,9 @@ it('prefills the source link of a new recipe', async () => {
   await renderScreen(RecipeEditorScreen, { params: { sourceUrl: 'https://recipes.example/tart' } });
   expect(await screen.findByLabelText('Source link')).toHaveDisplayValue('https://recipes.example/tart');
 });
+
+it('sends only the changed fields', async () => {
+  const fakeApi = await renderEditor();
+  await userEvent.paste(screen.getByLabelText('Yield'), '4');
+  expect(await saveRecipe(fakeApi)).toEqual({ yieldPortions: 4 });
+});

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm, useOverlays } from '@/components';
+import { pickChanges, useApiForm, useOverlays } from '@/components';
 
 type SettingsFormOptions<Values> = {
   defaultValues: Values;
@@ -12,13 +11,10 @@ type SettingsFormOptions<Values> = {
 export function useSettingsForm<Values extends object>({ defaultValues, saveChanges }: SettingsFormOptions<Values>) {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
-  const [savedValues, setSavedValues] = useState(defaultValues);
   return useApiForm({
     defaultValues,
-    async onSubmit(values) {
-      const changes = Object.entries(values).filter(([name, value]) => value !== savedValues[name as keyof Values]);
-      await saveChanges(Object.fromEntries(changes) as Partial<Values>);
-      setSavedValues(values);
+    async onSubmit(values, savedValues) {
+      await saveChanges(pickChanges(values, savedValues));
       showToast(t('common.saved'));
     },
   });

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { type TeamMember, useInviteTeamMemberMutation, useUpdateTeamMemberMutation } from '@/api';
-import { FormSheet, Row, useApiForm, useFormValue, useOverlays } from '@/components';
+import { FormSheet, pickChanges, Row, useApiForm, useFormValue, useOverlays } from '@/components';
 import { LANGUAGE_OPTIONS, useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
 import { ROLES_BY_GROUP, type TeamGroup } from '../groups';
 
 type TeamMemberSheetProps = { group: TeamGroup; member?: TeamMember; onClose: () => void };
+
+function buildRequest<Values extends { hourlyRate: string }>({ hourlyRate, ...values }: Values) {
+  return { ...values, hourlyRate: hourlyRate || null };
+}
 
 /** Edits `member`, or without one invites a person to `group`. */
 export function TeamMemberSheet({ group, member, onClose }: TeamMemberSheetProps) {
@@ -28,12 +32,13 @@ export function TeamMemberSheet({ group, member, onClose }: TeamMemberSheetProps
       email: '',
       locale: language,
     },
-    async onSubmit({ email, locale, ...values }) {
-      const details = { ...values, hourlyRate: values.hourlyRate || null };
+    async onSubmit(values, savedValues) {
+      const body = buildRequest(values);
       if (member) {
-        await updateMember({ id: member.id, patchedTeamMemberRequest: details }).unwrap();
+        const patchedTeamMemberRequest = pickChanges(body, buildRequest(savedValues));
+        await updateMember({ id: member.id, patchedTeamMemberRequest }).unwrap();
       } else {
-        await inviteMember({ invitationRequest: { ...details, email, locale } }).unwrap();
+        await inviteMember({ invitationRequest: body }).unwrap();
       }
       showToast(t(member ? 'common.saved' : 'team.invitationSent'));
       onClose();

@@ -69,3 +69,12 @@ it('shows the refusal to deactivate the last owner', async () => {
   await confirmDeactivation();
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
+
+it('sends only the changed fields of a member', async () => {
+  const fakeApi = await openMemberActions({ hourlyRate: null });
+  await pressButton('Edit');
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Kit Byrne');
+  await pressButton('Save');
+  await screen.findByText('Saved');
+  expect(fakeApi.getCalls('PATCH /team-members/:id')[0].body).toEqual({ name: 'Kit Byrne' });
+});
