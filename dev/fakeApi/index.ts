@@ -3,8 +3,8 @@ import { API_PATH } from '@/api/baseQuery';
 import { FakeApiError, type FakeRequest } from './routing';
 import { createInitialState, type FakeState, routes } from './state';
 
-/** `timeout` fails before the handler runs, and `lostResponse` after it. */
-export type Failure = 'slow' | 'timeout' | 'lostResponse' | 401 | 403 | 422 | 500 | FakeApiError;
+/** `timeout` fails before the handler runs, and `lostResponse` after it. `noResponse` never settles. */
+export type Failure = 'slow' | 'timeout' | 'lostResponse' | 'noResponse' | 401 | 403 | 422 | 500 | FakeApiError;
 type RecordedCall = Omit<FakeRequest, 'state'> & { route: string; idempotencyKey: string | null };
 
 const SLOW_RESPONSE_MS = 500;
@@ -69,6 +69,9 @@ export function createFakeApi(overrides: Partial<FakeState> = {}) {
     const failure = state.isReachable ? failuresByRoute.get(call.route)?.shift() : 'timeout';
     if (failure === 'timeout') {
       throw new TypeError(`${call.route} timed out`);
+    }
+    if (failure === 'noResponse') {
+      return new Promise(() => {});
     }
     calls.push(call);
     if (failure === 'slow') {

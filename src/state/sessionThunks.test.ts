@@ -1,7 +1,7 @@
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { createTestStore } from '@dev/testing/createTestStore';
 
-import { changeLanguage, startSession } from './sessionThunks';
+import { changeLanguage, endSession, SIGN_OUT_TIMEOUT_MS, startSession } from './sessionThunks';
 
 it('restarts right-to-left when the language changes to Arabic', async () => {
   const { store, deviceServices } = await createTestStore();
@@ -33,4 +33,23 @@ it('cancels the reminders of the previous user when another signs in', async () 
   deviceServices.notifications.replaceScheduled.mockClear();
   await store.dispatch(startSession({ ...fakeApi.state.tokens, account: { ...fakeApi.state.account, id: 'other' } }));
   expect(deviceServices.notifications.replaceScheduled).toHaveBeenCalledWith([]);
+});
+
+describe('endSession', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('revokes the session on the server', async () => {
+    const { store, fakeApi } = await createTestStore();
+    await store.dispatch(endSession());
+    expect(fakeApi.getCalls('POST /auth/logout')).toHaveLength(1);
+  });
+
+  it('clears the tokens after SIGN_OUT_TIMEOUT_MS without a response', async () => {
+    const { store, fakeApi, deviceServices } = await createTestStore();
+    fakeApi.failNextCall('POST /auth/logout', 'noResponse');
+    jest.useFakeTimers();
+    store.dispatch(endSession());
+    await jest.advanceTimersByTimeAsync(SIGN_OUT_TIMEOUT_MS);
+    expect(await deviceServices.tokenStorage.load()).toBeNull();
+  });
 });

@@ -5,6 +5,8 @@ import { setLanguage } from './preferencesSlice';
 import { clearUserData, setAccount, setTokens } from './sessionSlice';
 import type { AppThunk } from './store';
 
+export const SIGN_OUT_TIMEOUT_MS = 3000;
+
 export function restoreSession(): AppThunk {
   return async (dispatch, getState, { deviceServices }) => {
     await dispatch(applyLanguageDirection());
@@ -31,7 +33,10 @@ export function startSession({ account, ...tokens }: SignInResult): AppThunk {
 /** Signs out on this device even when the server cannot be reached. */
 export function endSession(): AppThunk {
   return async (dispatch, _getState, { deviceServices }) => {
-    await dispatch(api.endpoints.signOut.initiate());
+    const request = dispatch(api.endpoints.signOut.initiate());
+    const timer = setTimeout(() => request.abort(), SIGN_OUT_TIMEOUT_MS);
+    await request;
+    clearTimeout(timer);
     await deviceServices.tokenStorage.clear();
     await dispatch(removeUserData());
   };
