@@ -1,5 +1,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
+from typing import Any
 
 from django.utils.translation import gettext as _
 from segno.helpers import make_epc_qr
@@ -42,7 +44,7 @@ class BankTransfer:
         if self.seller.currency != "EUR" or not self.has_iban:
             return ""
         try:
-            qr_code = make_epc_qr(
+            return render_epc_qr_code(
                 name=self.account_name[:MAX_EPC_NAME_LENGTH],
                 iban=iban.compact(self.seller.bank_account_number),
                 amount=self.amount,
@@ -51,7 +53,11 @@ class BankTransfer:
             )
         except ValueError:  # The amount or the encoded text exceeds the format's limits.
             return ""
-        return qr_code.png_data_uri(scale=8, border=2, dark="#0D1E19")
+
+
+@lru_cache(maxsize=64)  # Sending an invoice renders its HTML several times.
+def render_epc_qr_code(**fields: Any) -> str:
+    return make_epc_qr(**fields).png_data_uri(scale=8, border=2, dark="#0D1E19")
 
 
 def get_bank_transfer(seller: Seller, *, amount: Decimal, reference: str) -> BankTransfer | None:

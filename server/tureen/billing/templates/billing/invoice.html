@@ -4,9 +4,10 @@
 <style>
   /* PDF/A forbids image interpolation. */
   img { image-rendering: crisp-edges; }
-  /* Both rules spare WeasyPrint from measuring each character to find a column's minimum width. */
+  /* These three rules spare WeasyPrint from measuring each character to find a column's minimum width. */
   .parties, .panel table { table-layout: fixed; }
   .nowrap, .dates td, .letterhead .end { overflow-wrap: normal; }
+  td.description, .letterhead .sender { max-width: 220pt; overflow-wrap: break-word; }
   {% if rules.required_language %}.letterhead h1 { font-size: 14pt; }{% endif %}
   .party { padding-inline-end: 12pt; }
   .party-name { font-size: 10.5pt; font-weight: 700; }

@@ -14,7 +14,7 @@
       <td class="logo-cell">
         {% if logo_uri %}<img class="logo" src="{{ logo_uri }}" alt="">{% else %}<div class="monogram">{{ business.name|initials }}</div>{% endif %}
       </td>
-      <td>
+      <td class="sender">
         <div class="business-name">{{ business.name|isolate }}</div>
         <div class="muted">{{ business.contact_email|isolate }}</div>
       </td>
