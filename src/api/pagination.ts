@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { ApiError } from './errors';
 import { addTagTypes, generatedApi } from './generated';
+import type { QueryState } from './queryState';
 
 type Page<Row> = { nextCursor: string | null; results: Row[] };
 type Endpoints = typeof generatedApi.endpoints;
@@ -11,15 +12,6 @@ type PagedEndpointName = {
 }[keyof Endpoints];
 type RowOf<Name extends PagedEndpointName> = ResultOf<Name> extends Page<infer Row> ? Row : never;
 type FiltersOf<Name extends PagedEndpointName> = Omit<Endpoints[Name]['Types']['QueryArg'], 'cursor'>;
-
-/** What `QueryView` and `QueryList` read from a query hook. */
-export type QueryState<Data> = {
-  currentData?: Data;
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-  fetchNextPage?: () => unknown;
-};
 
 /** The generator writes no infinite queries, so this one pages through any generated list endpoint. */
 const paginationApi = generatedApi.injectEndpoints({

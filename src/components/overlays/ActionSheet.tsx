@@ -14,7 +14,7 @@ export type SheetAction = {
   isDestructive?: boolean;
   onPress: () => unknown;
 };
-type ActionSheetProps = { title: string; actions: (SheetAction | false)[]; onClose: () => void };
+export type ActionSheetProps = { title: string; actions: (SheetAction | false)[]; onClose: () => void };
 
 /** Runs the chosen action after the sheet has closed, because iOS cannot present a picker during a dismissal. */
 export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {

@@ -1,6 +1,5 @@
 export { Amount } from './components/Amount';
 export { EditorLayout } from './components/EditorLayout';
-export { EditorLoader } from './components/EditorLoader';
 export { IngredientPickerSheet } from './components/IngredientPickerSheet';
 export { PackageTile } from './components/PackageTile';
 export { QuantityInput } from './components/QuantityInput';

@@ -3,7 +3,6 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -11,19 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type AccountingConnection, useDisconnectAccountingMutation } from '@/api';
-import {
-  ActionSheet,
-  Badge,
-  Button,
-  Card,
-  Column,
-  IconButton,
-  IconTile,
-  Notice,
-  Row,
-  Text,
-  useOverlays,
-} from '@/components';
+import { Badge, Button, Card, Column, IconTile, MenuButton, Notice, Row, Text, useOverlays } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -36,12 +23,11 @@ export function ConnectionCard({ connection, onReconnect }: ConnectionCardProps)
   const { formatDate, formatTime } = useLocale();
   const { confirm } = useOverlays();
   const navigation = useAppNavigation();
-  const [openSheet, setOpenSheet] = useState<'actions' | 'organisations' | null>(null);
+  const [isChoosingOrganisation, setIsChoosingOrganisation] = useState(false);
   const [disconnectAccounting] = useDisconnectAccountingMutation();
   const { status, providerName, organisationName, organisationOptions, startDate, nextAttemptAt } = connection;
   const openMapping = () => navigation.navigate('AccountingMapping');
-  const openOrganisations = () => setOpenSheet('organisations');
-  const closeSheet = () => setOpenSheet(null);
+  const openOrganisations = () => setIsChoosingOrganisation(true);
   const actionByStatus = {
     needs_organisation: openOrganisations,
     needs_mapping: openMapping,
@@ -64,11 +50,23 @@ export function ConnectionCard({ connection, onReconnect }: ConnectionCardProps)
           <Text variant="heading3">{providerName}</Text>
           {organisationName !== null && <Text color="textSecondary">{organisationName}</Text>}
         </Column>
-        <IconButton
-          icon={Ellipsis}
+        <MenuButton
           variant="neutral"
-          label={t('common.moreActions')}
-          onPress={() => setOpenSheet('actions')}
+          title={providerName}
+          actions={[
+            organisationName !== null && {
+              label: t('accounting.mapping.title'),
+              icon: SlidersHorizontal,
+              onPress: openMapping,
+            },
+            organisationOptions.length > 1 && {
+              label: t('accounting.actions.needs_organisation'),
+              icon: Building2,
+              onPress: openOrganisations,
+            },
+            { label: t('accounting.actions.needs_reconnect'), icon: RefreshCw, onPress: onReconnect },
+            { label: t('accounting.disconnect'), icon: Unplug, isDestructive: true, onPress: confirmDisconnect },
+          ]}
         />
       </Row>
       {status === 'active' ? (
@@ -94,27 +92,9 @@ export function ConnectionCard({ connection, onReconnect }: ConnectionCardProps)
           message={t('accounting.paused', { provider: providerName, time: formatTime(nextAttemptAt) })}
         />
       )}
-      {openSheet === 'actions' && (
-        <ActionSheet
-          title={providerName}
-          actions={[
-            organisationName !== null && {
-              label: t('accounting.mapping.title'),
-              icon: SlidersHorizontal,
-              onPress: openMapping,
-            },
-            organisationOptions.length > 1 && {
-              label: t('accounting.actions.needs_organisation'),
-              icon: Building2,
-              onPress: openOrganisations,
-            },
-            { label: t('accounting.actions.needs_reconnect'), icon: RefreshCw, onPress: onReconnect },
-            { label: t('accounting.disconnect'), icon: Unplug, isDestructive: true, onPress: confirmDisconnect },
-          ]}
-          onClose={closeSheet}
-        />
+      {isChoosingOrganisation && (
+        <OrganisationSheet connection={connection} onClose={() => setIsChoosingOrganisation(false)} />
       )}
-      {openSheet === 'organisations' && <OrganisationSheet connection={connection} onClose={closeSheet} />}
     </Card>
   );
 }

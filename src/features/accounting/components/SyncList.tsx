@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   type AccountingSync,
   type AccountingSyncCounts,
+  extendRefetch,
   usePagedQuery,
   useRetryFailedAccountingSyncsMutation,
 } from '@/api';
@@ -46,7 +47,7 @@ export function SyncList({ counts, header, onRefresh }: SyncListProps) {
 
   return (
     <QueryList
-      query={{ ...query, refetch: () => Promise.all([refetch(), onRefresh()]) }}
+      query={extendRefetch(query, onRefresh)}
       variant="rows"
       header={
         <>

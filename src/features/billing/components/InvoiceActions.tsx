@@ -13,7 +13,7 @@ import {
   useSendInvoiceReminderMutation,
 } from '@/api';
 import { useShareDownloadMutation } from '@/api/downloads';
-import { IconTile, ListCard, ListRow, type SheetAction, useAsyncAction, useOverlays } from '@/components';
+import { ActionRow, ListCard, useOverlays } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -21,7 +21,7 @@ import { CreditNoteSheet } from './CreditNoteSheet';
 
 export function InvoiceActions({ invoice, corrections, document }: InvoiceDetail & { document: DocumentDetail }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useLocale();
+  const { formatDate, formatList, formatMoney } = useLocale();
   const { confirm, showToast } = useOverlays();
   const navigation = useAppNavigation();
   const [sendReminder] = useSendInvoiceReminderMutation();
@@ -32,7 +32,7 @@ export function InvoiceActions({ invoice, corrections, document }: InvoiceDetail
   const isDraft = invoice.status === 'draft';
 
   async function confirmReminder(): Promise<void> {
-    const email = document.recipients.map((recipient) => recipient.email).join(t('common.listSeparator'));
+    const email = formatList(document.recipients.map((recipient) => recipient.email));
     const message = t('billing.requestMessage', { email, amount: formatMoney(invoice.amountDue) });
     if (await confirm({ title: t('billing.reminder.title'), message, confirmLabel: t('common.send') })) {
       await sendReminder({ id }).unwrap();
@@ -83,19 +83,5 @@ export function InvoiceActions({ invoice, corrections, document }: InvoiceDetail
         <CreditNoteSheet invoice={invoice} corrections={corrections} onClose={() => setIsCrediting(false)} />
       )}
     </>
-  );
-}
-
-function ActionRow({ label, description, icon, isDestructive, onPress }: SheetAction) {
-  const [runAction] = useAsyncAction(onPress);
-  const tone = isDestructive ? 'danger' : undefined;
-  return (
-    <ListRow
-      title={label}
-      titleColor={tone}
-      subtitle={description}
-      leading={<IconTile icon={icon} tone={tone} />}
-      onPress={runAction}
-    />
   );
 }

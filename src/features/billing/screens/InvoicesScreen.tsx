@@ -3,7 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ListInvoicesApiArg, type Receivables, useGetReceivablesQuery, usePagedQuery } from '@/api';
+import { extendRefetch, type ListInvoicesApiArg, type Receivables, useGetReceivablesQuery, usePagedQuery } from '@/api';
 import {
   Button,
   Card,
@@ -60,7 +60,7 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
       }
     >
       <QueryList
-        query={{ ...invoicesQuery, refetch: () => Promise.all([invoicesQuery.refetch(), refetchReceivables()]) }}
+        query={extendRefetch(invoicesQuery, refetchReceivables)}
         search={search}
         variant="rows"
         header={

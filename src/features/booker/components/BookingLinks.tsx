@@ -4,15 +4,8 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api';
-import { IconTile, ListCard, ListRow, type LucideIcon, useAsyncAction } from '@/components';
+import { ActionRow, ListCard } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
-
-type LinkRowProps = { title: string; subtitle: string; icon: LucideIcon; onPress: () => Promise<void> };
-
-function LinkRow({ icon, onPress, ...rowProps }: LinkRowProps) {
-  const [runAction] = useAsyncAction(onPress);
-  return <ListRow {...rowProps} leading={<IconTile icon={icon} />} onPress={runAction} />;
-}
 
 export function BookingLinks({ booking: { clientPageUrl, rsvpUrl } }: { booking: BookingDetail }) {
   const { t } = useTranslation();
@@ -23,25 +16,25 @@ export function BookingLinks({ booking: { clientPageUrl, rsvpUrl } }: { booking:
   return (
     <ListCard>
       {clientPageUrl && (
-        <LinkRow
-          title={t('booker.signAndPay')}
-          subtitle={t('booker.signAndPayHint')}
+        <ActionRow
+          label={t('booker.signAndPay')}
+          description={t('booker.signAndPayHint')}
           icon={Signature}
           onPress={() => openUrl(clientPageUrl)}
         />
       )}
       {clientPageUrl && (
-        <LinkRow
-          title={t('booker.shareClientPage')}
-          subtitle={t('booker.shareClientPageHint')}
+        <ActionRow
+          label={t('booker.shareClientPage')}
+          description={t('booker.shareClientPageHint')}
           icon={Share}
           onPress={() => shareText(clientPageUrl)}
         />
       )}
       {rsvpUrl && (
-        <LinkRow
-          title={t('booker.collectRsvps')}
-          subtitle={t('booker.collectRsvpsHint')}
+        <ActionRow
+          label={t('booker.collectRsvps')}
+          description={t('booker.collectRsvpsHint')}
           icon={Users}
           onPress={() => shareText(rsvpUrl)}
         />

@@ -2,23 +2,23 @@ import Building from 'lucide-react-native/icons/building';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ClientSummary, usePagedQuery } from '@/api';
+import { type ClientSummary, excludeRows, usePagedQuery } from '@/api';
 import { Avatar, type ButtonProps, ListRow, QueryList, Text } from '@/components';
 
 type ClientListProps = {
   search?: string;
-  excludedId?: string;
+  excludedIds?: string[];
   header?: ReactNode;
   emptyAction?: ButtonProps;
   onSelect: (client: ClientSummary) => void;
 };
 
-export function ClientList({ search, excludedId, header, emptyAction, onSelect }: ClientListProps) {
+export function ClientList({ search, excludedIds, header, emptyAction, onSelect }: ClientListProps) {
   const { t } = useTranslation();
   const query = usePagedQuery('listClients', { search });
   return (
     <QueryList
-      query={{ ...query, currentData: query.currentData?.filter(({ id }) => id !== excludedId) }}
+      query={excludeRows(query, excludedIds)}
       variant="rows"
       search={search}
       header={header}

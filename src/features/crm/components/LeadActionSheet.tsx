@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { type Lead, useDeleteLeadMutation } from '@/api';
-import { ActionSheet, useOverlays } from '@/components';
+import { ActionSheet, useDestructiveConfirmations, useOverlays } from '@/components';
 import { buildEmailUrl, buildPhoneUrl } from '@/device/contactUrls';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { isolateLeftToRight } from '@/i18n';
@@ -19,18 +19,13 @@ export function LeadActionSheet({ lead, onEdit, onChooseStage, onClose }: LeadAc
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openUrl } = useDeviceServices();
-  const { confirm, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const { confirmDeletion } = useDestructiveConfirmations();
   const [deleteLead] = useDeleteLeadMutation();
   const { requestId } = lead;
 
-  async function confirmDeletion(): Promise<void> {
-    if (
-      await confirm({
-        title: t('crm.deleteTitle', { name: lead.name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
+  async function removeLead(): Promise<void> {
+    if (await confirmDeletion(t('crm.deleteTitle', { name: lead.name }))) {
       await deleteLead({ id: lead.id }).unwrap();
       showToast(t('crm.deleted'));
     }
@@ -60,7 +55,7 @@ export function LeadActionSheet({ lead, onEdit, onChooseStage, onClose }: LeadAc
           onPress: () => openUrl(buildPhoneUrl(lead.phone)),
         },
         lead.email !== '' && { label: lead.email, icon: Mail, onPress: () => openUrl(buildEmailUrl(lead.email)) },
-        { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+        { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: removeLead },
       ]}
     />
   );

@@ -32,7 +32,7 @@ export function MergeClientSheet({ client, onClose }: { client: Client; onClose:
     <Sheet title={t('crm.mergeDuplicate')} onClose={onClose} hasList>
       <ClientList
         search={search}
-        excludedId={client.id}
+        excludedIds={[client.id]}
         header={<SearchInput label={t('common.search')} {...searchInputProps} />}
         onSelect={confirmMerge}
       />

@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteClientMutation, useGetClientQuery, usePagedQuery } from '@/api';
 import {
-  ActionSheet,
   Header,
-  IconButton,
+  MenuButton,
   QueryBoundary,
   QueryList,
   Screen,
   SectionHeader,
+  useDestructiveConfirmations,
   useOverlays,
 } from '@/components';
 import { EventRow } from '@/features/events';
@@ -28,22 +27,17 @@ import { MergeClientSheet } from '../components/MergeClientSheet';
 export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
   const { clientId } = route.params;
   const { t } = useTranslation();
-  const { confirm, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const { confirmDeletion } = useDestructiveConfirmations();
   const clientQuery = useGetClientQuery({ id: clientId });
   const eventsQuery = usePagedQuery('listEvents', { clientId, isNewestFirst: true });
   const [deleteClient] = useDeleteClientMutation();
-  const [sheet, setSheet] = useState<'actions' | 'form' | 'merge' | null>(null);
+  const [sheet, setSheet] = useState<'form' | 'merge' | null>(null);
   const closeSheet = () => setSheet(null);
   const client = clientQuery.currentData;
 
-  async function confirmDeletion(): Promise<void> {
-    if (
-      await confirm({
-        title: t('crm.deleteTitle', { name: client?.name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
+  async function removeClient(): Promise<void> {
+    if (await confirmDeletion(t('crm.deleteTitle', { name: client?.name }))) {
       await deleteClient({ id: clientId }).unwrap();
       showToast(t('crm.deleted'));
       navigation.goBack();
@@ -61,18 +55,27 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
     navigation.navigate('RequestEditor', { initialAnswers });
   }
 
-  const moreButton = client && (
-    <IconButton
-      icon={Ellipsis}
+  const menuButton = client && (
+    <MenuButton
       variant="headerSubtle"
-      label={t('common.moreActions')}
-      onPress={() => setSheet('actions')}
+      title={client.name}
+      actions={[
+        { label: t('tabs.NewRequest'), icon: Plus, onPress: openNewRequest },
+        { label: t('crm.editClient'), icon: Pencil, onPress: () => setSheet('form') },
+        { label: t('crm.mergeDuplicate'), icon: Merge, onPress: () => setSheet('merge') },
+        !eventsQuery.currentData?.length && {
+          label: t('common.delete'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: removeClient,
+        },
+      ]}
     />
   );
   return (
     <Screen
       header={
-        <Header title={client?.name ?? t('common.endClient')} subtitle={client?.contactName} actions={moreButton} />
+        <Header title={client?.name ?? t('common.endClient')} subtitle={client?.contactName} actions={menuButton} />
       }
     >
       <QueryBoundary query={clientQuery}>
@@ -95,23 +98,6 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
           />
         )}
       </QueryBoundary>
-      {client && sheet === 'actions' && (
-        <ActionSheet
-          title={client.name}
-          onClose={closeSheet}
-          actions={[
-            { label: t('tabs.NewRequest'), icon: Plus, onPress: openNewRequest },
-            { label: t('crm.editClient'), icon: Pencil, onPress: () => setSheet('form') },
-            { label: t('crm.mergeDuplicate'), icon: Merge, onPress: () => setSheet('merge') },
-            !eventsQuery.currentData?.length && {
-              label: t('common.delete'),
-              icon: Trash,
-              isDestructive: true,
-              onPress: confirmDeletion,
-            },
-          ]}
-        />
-      )}
       {client && sheet === 'form' && <ClientFormSheet client={client} onClose={closeSheet} />}
       {client && sheet === 'merge' && <MergeClientSheet client={client} onClose={closeSheet} />}
     </Screen>

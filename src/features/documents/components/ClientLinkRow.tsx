@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetClientLinkQuery, useReplaceClientLinkMutation } from '@/api';
-import { ActionSheet, IconTile, ListRow, useOverlays } from '@/components';
+import { ActionSheet, IconTile, ListRow, useCopyLink, useOverlays } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
 
 export function ClientLinkRow({ eventId }: { eventId: string }) {
@@ -38,12 +38,8 @@ function ClientLinkSheet({ eventId, url, onClose }: { eventId: string; url: stri
   const { t } = useTranslation();
   const { confirm, showToast } = useOverlays();
   const deviceServices = useDeviceServices();
+  const copyLink = useCopyLink();
   const [replaceClientLink] = useReplaceClientLinkMutation();
-
-  async function copyLink(): Promise<void> {
-    await deviceServices.copyText(url);
-    showToast(t('common.linkCopied'));
-  }
 
   async function replaceLink(): Promise<void> {
     const isConfirmed = await confirm({
@@ -64,7 +60,7 @@ function ClientLinkSheet({ eventId, url, onClose }: { eventId: string; url: stri
       onClose={onClose}
       actions={[
         { label: t('common.share'), icon: Share2, onPress: () => deviceServices.shareText(url) },
-        { label: t('common.copy'), icon: Copy, onPress: copyLink },
+        { label: t('common.copy'), icon: Copy, onPress: () => copyLink(url) },
         { label: t('documents.link.replace'), icon: Link2Off, isDestructive: true, onPress: replaceLink },
       ]}
     />

@@ -1,12 +1,10 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DocumentDetail, useDeleteDocumentMutation } from '@/api';
-import { ActionSheet, IconButton, type SheetAction, useOverlays } from '@/components';
+import { MenuButton, type SheetAction, useOverlays } from '@/components';
 import { useAppNavigation } from '@/navigation';
 
 import { useReviseDocument } from '../hooks/useReviseDocument';
@@ -15,7 +13,6 @@ export function DocumentMenu({ document }: { document: DocumentDetail }) {
   const { t } = useTranslation();
   const { confirm } = useOverlays();
   const navigation = useAppNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const [deleteDocument] = useDeleteDocumentMutation();
   const reviseDocument = useReviseDocument(document.id);
 
@@ -47,12 +44,5 @@ export function DocumentMenu({ document }: { document: DocumentDetail }) {
   if (!actions.some(Boolean)) {
     return null;
   }
-  return (
-    <>
-      <IconButton icon={Ellipsis} label={t('common.moreActions')} variant="surface" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ActionSheet title={t(`documents.kinds.${document.kind}`)} actions={actions} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
+  return <MenuButton variant="surface" title={t(`documents.kinds.${document.kind}`)} actions={actions} />;
 }

@@ -1,14 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
-import { ActionSheet, IconButton } from '@/components';
+import { MenuButton } from '@/components';
 import { useAppNavigation } from '@/navigation';
 
 import { isOpenStatus } from '../eventStatus';
@@ -20,7 +19,7 @@ export function EventActionsButton({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { confirmEvent, completeEvent } = useStatusActions(event);
-  const [openSheet, setOpenSheet] = useState<'actions' | 'rename' | 'cancel' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'rename' | 'cancel' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isOpen = isOpenStatus(event.status);
   const isConfirmed = event.status === 'confirmed';
@@ -42,13 +41,7 @@ export function EventActionsButton({ event }: { event: EventDetail }) {
   ];
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        variant="headerSubtle"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('actions')}
-      />
-      {openSheet === 'actions' && <ActionSheet title={event.title} actions={actions} onClose={closeSheet} />}
+      <MenuButton variant="headerSubtle" title={event.title} actions={actions} />
       {openSheet === 'rename' && <EventEditSheet event={event} section="title" onClose={closeSheet} />}
       {openSheet === 'cancel' && <CancelEventSheet eventId={event.id} onClose={closeSheet} />}
     </>

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 
-import { useGetEventQuery, usePagedQuery } from '@/api';
+import { extendRefetch, useGetEventQuery, usePagedQuery } from '@/api';
 import { Button, ListCard, Notice, QueryView, RefreshErrorNotice, SectionHeader } from '@/components';
 
 import { ActivityRow } from './ActivityRow';
@@ -15,7 +15,7 @@ export function OverviewTab({ eventId }: { eventId: string }) {
   const activitiesQuery = usePagedQuery('listEventActivities', { eventId });
   const { currentData: activities = [], fetchNextPage } = activitiesQuery;
   return (
-    <QueryView query={{ ...eventQuery, refetch: () => Promise.all([eventQuery.refetch(), activitiesQuery.refetch()]) }}>
+    <QueryView query={extendRefetch(eventQuery, activitiesQuery.refetch)}>
       {(event) => (
         <>
           {event.status === 'cancelled' ? (

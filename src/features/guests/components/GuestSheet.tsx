@@ -14,9 +14,18 @@ import {
   useReplaceGuestLinkMutation,
   useUpdateGuestMutation,
 } from '@/api';
-import { Button, Column, FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
+import {
+  Button,
+  Column,
+  FormSheet,
+  pickChanges,
+  useApiForm,
+  useCopyLink,
+  useDestructiveConfirmations,
+  useOverlays,
+} from '@/components';
 
-import { useLinkActions } from '../hooks/useLinkActions';
+import { useReplaceLink } from '../hooks/useReplaceLink';
 import { GuestFields, type GuestValues, pickGuestValues } from './GuestFields';
 
 const NEW_GUEST: GuestValues = { name: '', email: '', rsvp: 'invited', mealRecipeId: null, dietary: '' };
@@ -61,7 +70,8 @@ export function GuestSheet({ eventId, summary, guest, onClose }: GuestSheetProps
 function InvitationButtons({ guest, isDisabled }: { guest: Guest; isDisabled: boolean }) {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
-  const { copyLink, replaceLink } = useLinkActions();
+  const copyLink = useCopyLink();
+  const replaceLink = useReplaceLink();
   const link = useGetGuestLinkQuery({ id: guest.id }).currentData;
   const [inviteGuest] = useInviteGuestMutation();
   const [replaceGuestLink] = useReplaceGuestLinkMutation();
@@ -92,17 +102,12 @@ function InvitationButtons({ guest, isDisabled }: { guest: Guest; isDisabled: bo
 
 function RemoveGuestButton({ guest, onRemoved }: { guest: Guest; onRemoved: () => void }) {
   const { t } = useTranslation();
-  const { confirm, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const { confirmRemoval } = useDestructiveConfirmations();
   const [deleteGuest] = useDeleteGuestMutation();
 
   async function removeGuest(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('common.removeNamed', { name: guest.name }),
-      message: t('guests.form.removeMessage'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmRemoval(t('common.removeNamed', { name: guest.name }), t('guests.form.removeMessage'))) {
       await deleteGuest({ id: guest.id }).unwrap();
       showToast(t('guests.form.removed'));
       onRemoved();

@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Guest, type GuestSummary, useGetGuestSummaryQuery, usePagedQuery } from '@/api';
+import { extendRefetch, type Guest, type GuestSummary, useGetGuestSummaryQuery, usePagedQuery } from '@/api';
 import {
   Button,
   ChipRow,
@@ -72,7 +72,7 @@ function GuestList({ eventId, summary, refetchSummary }: GuestListProps) {
     <>
       <QueryList
         variant="rows"
-        query={{ ...guestsQuery, refetch: () => Promise.all([refetchSummary(), guestsQuery.refetch()]) }}
+        query={extendRefetch(guestsQuery, refetchSummary)}
         search={hasGuests ? search : undefined}
         header={
           hasGuests && (

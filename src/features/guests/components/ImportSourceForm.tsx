@@ -3,8 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 
 import { type GuestListReview, type GuestTextRequest, useParseGuestFileMutation } from '@/api';
-import { type ApiForm, Button, Card, Column, IconTile, Row, ScrollBody, Text, useOverlays } from '@/components';
-import { useDeviceServices } from '@/device/DeviceServices';
+import { type ApiForm, Button, Card, Column, IconTile, Row, ScrollBody, Text, usePickSpreadsheet } from '@/components';
 
 type ImportSourceFormProps = {
   eventId: string;
@@ -14,16 +13,13 @@ type ImportSourceFormProps = {
 
 export function ImportSourceForm({ eventId, form, onFileParsed }: ImportSourceFormProps) {
   const { t } = useTranslation();
-  const { showToast } = useOverlays();
-  const deviceServices = useDeviceServices();
+  const pickSpreadsheet = usePickSpreadsheet();
   const [parseGuestFile] = useParseGuestFileMutation();
 
   async function chooseFile(): Promise<void> {
-    const result = await deviceServices.pickSpreadsheet();
-    if (result.status === 'picked') {
-      onFileParsed(await parseGuestFile({ id: eventId, guestFileRequest: { file: result.file } }).unwrap());
-    } else if (result.status !== 'cancelled') {
-      showToast(t('errors.unexpected'), { isError: true });
+    const file = await pickSpreadsheet();
+    if (file) {
+      onFileParsed(await parseGuestFile({ id: eventId, guestFileRequest: { file } }).unwrap());
     }
   }
 

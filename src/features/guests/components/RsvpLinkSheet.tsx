@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { type RsvpLink, useGetRsvpLinkQuery, useReplaceRsvpLinkMutation } from '@/api';
-import { Button, Column, QueryPlaceholder, Row, Sheet, Text } from '@/components';
+import { Button, Column, QueryPlaceholder, Row, Sheet, Text, useCopyLink } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { radius } from '@/theme';
 
-import { useLinkActions } from '../hooks/useLinkActions';
+import { useReplaceLink } from '../hooks/useReplaceLink';
 
 export function RsvpLinkSheet({ eventId, onClose }: { eventId: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -29,7 +29,8 @@ export function RsvpLinkSheet({ eventId, onClose }: { eventId: string; onClose: 
 function LinkDetails({ eventId, link }: { eventId: string; link: RsvpLink }) {
   const { t } = useTranslation();
   const deviceServices = useDeviceServices();
-  const { copyLink, replaceLink } = useLinkActions();
+  const copyLink = useCopyLink();
+  const replaceLink = useReplaceLink();
   const [replaceRsvpLink] = useReplaceRsvpLinkMutation();
   const qrCodeFile = { fileName: 'rsvp.png', mimeType: 'image/png', base64: link.qrCode.replace(/^[^,]*,/, '') };
   return (

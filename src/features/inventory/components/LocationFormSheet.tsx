@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Location, useCreateLocationMutation, useDeleteLocationMutation, useUpdateLocationMutation } from '@/api';
-import { Button, FormSheet, useApiForm, useOverlays } from '@/components';
+import { Button, FormSheet, useApiForm, useDestructiveConfirmations, useOverlays } from '@/components';
 
 /** Edits `location`, or creates one without it. */
 export function LocationFormSheet({ location, onClose }: { location?: Location; onClose: () => void }) {
   const { t } = useTranslation();
-  const { confirm, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const { confirmDeletion } = useDestructiveConfirmations();
   const [createLocation] = useCreateLocationMutation();
   const [updateLocation] = useUpdateLocationMutation();
   const [deleteLocation] = useDeleteLocationMutation();
@@ -22,14 +23,8 @@ export function LocationFormSheet({ location, onClose }: { location?: Location; 
     },
   });
 
-  async function confirmDeletion({ id, name }: Location): Promise<void> {
-    if (
-      await confirm({
-        title: t('inventory.deleteTitle', { name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
+  async function removeLocation({ id, name }: Location): Promise<void> {
+    if (await confirmDeletion(t('inventory.deleteTitle', { name }))) {
       await deleteLocation({ id }).unwrap();
       onClose();
     }
@@ -43,7 +38,7 @@ export function LocationFormSheet({ location, onClose }: { location?: Location; 
       onClose={onClose}
       footer={
         location?.isDefault === false && (
-          <Button label={t('common.delete')} variant="danger" onPress={() => confirmDeletion(location)} />
+          <Button label={t('common.delete')} variant="danger" onPress={() => removeLocation(location)} />
         )
       }
     >

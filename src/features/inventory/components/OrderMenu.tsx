@@ -1,26 +1,22 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type PurchaseOrder, useDeletePurchaseOrderMutation } from '@/api';
 import { useShareDownloadMutation } from '@/api/downloads';
-import { ActionSheet, IconButton, useOverlays } from '@/components';
+import { MenuButton, useDestructiveConfirmations } from '@/components';
 import { useAppNavigation } from '@/navigation';
 
 export function OrderMenu({ order: { id, number, status } }: { order: PurchaseOrder }) {
   const { t } = useTranslation();
-  const { confirm } = useOverlays();
+  const { confirmDeletion } = useDestructiveConfirmations();
   const navigation = useAppNavigation();
   const [shareDownload] = useShareDownloadMutation();
   const [deleteOrder] = useDeletePurchaseOrderMutation();
-  const [isOpen, setIsOpen] = useState(false);
 
-  async function confirmDeletion(): Promise<void> {
-    const title = t('inventory.deleteTitle', { name: number });
-    if (await confirm({ title, confirmLabel: t('common.delete'), isDestructive: true })) {
+  async function removeOrder(): Promise<void> {
+    if (await confirmDeletion(t('inventory.deleteTitle', { name: number }))) {
       await deleteOrder({ id }).unwrap();
       navigation.goBack();
     }
@@ -37,17 +33,7 @@ export function OrderMenu({ order: { id, number, status } }: { order: PurchaseOr
       icon: PackageCheck,
       onPress: () => navigation.navigate('ReceiveOrder', { orderId: id }),
     },
-    status === 'draft' && { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+    status === 'draft' && { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: removeOrder },
   ];
-  return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.moreActions')}
-        variant="headerSubtle"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ActionSheet title={number} actions={actions} onClose={() => setIsOpen(false)} />}
-    </>
-  );
+  return <MenuButton variant="headerSubtle" title={number} actions={actions} />;
 }

@@ -2,7 +2,14 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Ingredient, type StockItem, type StockSummary, useGetStockSummaryQuery, usePagedQuery } from '@/api';
+import {
+  extendRefetch,
+  type Ingredient,
+  type StockItem,
+  type StockSummary,
+  useGetStockSummaryQuery,
+  usePagedQuery,
+} from '@/api';
 import {
   Button,
   Card,
@@ -81,7 +88,7 @@ export function StockTab({ locationId }: { locationId: string }) {
   return (
     <>
       <QueryList
-        query={{ ...itemsQuery, refetch: () => Promise.all([itemsQuery.refetch(), refetchSummary()]) }}
+        query={extendRefetch(itemsQuery, refetchSummary)}
         search={search}
         variant="rows"
         header={

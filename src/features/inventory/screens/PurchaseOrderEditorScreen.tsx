@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type PurchaseOrderChangesRequest, useGetPurchaseOrderQuery, useUpdatePurchaseOrderMutation } from '@/api';
-import { EditorLoader } from '@/features/library';
+import { EditorLoader } from '@/components';
 import type { ScreenProps } from '@/navigation';
 
 import { OrderEditor } from '../components/OrderEditor';

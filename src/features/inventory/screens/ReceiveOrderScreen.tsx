@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type PurchaseOrder, useGetPurchaseOrderQuery, useReceivePurchaseOrderMutation } from '@/api';
 import {
   Button,
+  EditorLoader,
   Header,
   Screen,
   ScrollBody,
@@ -13,7 +14,6 @@ import {
   useDiscardGuard,
   useOverlays,
 } from '@/components';
-import { EditorLoader } from '@/features/library';
 import { joinDetails, useLocale } from '@/i18n';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
@@ -22,7 +22,7 @@ import { buildLineRequest, buildOrderValues, hasNewPrice, type LineValues } from
 
 function ReceiptForm({ order }: { order: PurchaseOrder }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useLocale();
+  const { formatList, formatQuantity } = useLocale();
   const { confirm, showToast } = useOverlays();
   const navigation = useAppNavigation();
   const [receiveOrder] = useReceivePurchaseOrderMutation();
@@ -36,7 +36,7 @@ function ReceiptForm({ order }: { order: PurchaseOrder }) {
     }
     return confirm({
       title: t('inventory.order.updatePricesTitle'),
-      message: t('inventory.order.updatePricesMessage', { names: names.join(t('common.listSeparator')) }),
+      message: t('inventory.order.updatePricesMessage', { names: formatList(names) }),
       confirmLabel: t('inventory.order.updatePrices'),
       cancelLabel: t('inventory.order.keepPrices'),
     });

@@ -2,7 +2,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type StockItem, useGetStockItemQuery, useListLocationsQuery, usePagedQuery } from '@/api';
+import { extendRefetch, type StockItem, useGetStockItemQuery, useListLocationsQuery, usePagedQuery } from '@/api';
 import {
   Button,
   Card,
@@ -64,7 +64,7 @@ export function StockItemScreen({ route }: ScreenProps<'StockItem'>) {
         {(item) => (
           <>
             <QueryList
-              query={{ ...movementsQuery, refetch: () => Promise.all([movementsQuery.refetch(), itemQuery.refetch()]) }}
+              query={extendRefetch(movementsQuery, itemQuery.refetch)}
               variant="rows"
               header={
                 <>

@@ -8,7 +8,7 @@ import {
   useDeleteRunSheetItemMutation,
   useUpdateRunSheetItemMutation,
 } from '@/api';
-import { Button, FormSheet, useApiForm, useFormValue, useOverlays } from '@/components';
+import { Button, FormSheet, useApiForm, useDestructiveConfirmations, useFormValue, useOverlays } from '@/components';
 import { addMinutes } from '@/features/staffing';
 import { useLocale } from '@/i18n';
 
@@ -19,7 +19,8 @@ type RunSheetItemSheetProps = { event: EventReference; item?: RunSheetItem; onCl
 export function RunSheetItemSheet({ event, item, onClose }: RunSheetItemSheetProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useLocale();
-  const { confirm, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const { confirmRemoval } = useDestructiveConfirmations();
   const [createItem] = useCreateRunSheetItemMutation();
   const [updateItem] = useUpdateRunSheetItemMutation();
   const [deleteItem] = useDeleteRunSheetItemMutation();
@@ -42,8 +43,7 @@ export function RunSheetItemSheet({ event, item, onClose }: RunSheetItemSheetPro
   ];
 
   async function removeItem({ id, title }: RunSheetItem): Promise<void> {
-    const confirmLabel = t('common.remove');
-    if (await confirm({ title: t('kitchen.removeStepTitle'), message: title, confirmLabel, isDestructive: true })) {
+    if (await confirmRemoval(t('kitchen.removeStepTitle'), title)) {
       await deleteItem({ id }).unwrap();
       showToast(t('kitchen.stepRemoved'));
       onClose();

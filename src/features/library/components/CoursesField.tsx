@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeSummary } from '@/api';
-import { Button, FieldErrorText, useField, useOverlays } from '@/components';
+import { Button, FieldErrorText, useDestructiveConfirmations, useField } from '@/components';
 
 import { type CourseValues, EMPTY_COURSE } from '../hooks/usePackageForm';
 import { moveItem, removeItem } from '../lists';
@@ -13,7 +13,7 @@ import { CourseSheet } from './CourseSheet';
 /** `previewDishes` are newer than the form's copies when a recipe was edited while the package was open. */
 export function CoursesField({ previewDishes }: { previewDishes: RecipeSummary[] }) {
   const { t } = useTranslation();
-  const { confirm } = useOverlays();
+  const { confirmRemoval } = useDestructiveConfirmations();
   const { value: courses, setValue: setCourses } = useField<CourseValues[]>();
   const [isAdding, setIsAdding] = useState(false);
   const packageDishes = courses
@@ -28,8 +28,7 @@ export function CoursesField({ previewDishes }: { previewDishes: RecipeSummary[]
   }
 
   async function removeCourse(index: number, { name, dishes }: CourseValues): Promise<void> {
-    const title = t('library.removeCourseTitle', { name });
-    if (dishes.length === 0 || (await confirm({ title, confirmLabel: t('common.remove'), isDestructive: true }))) {
+    if (dishes.length === 0 || (await confirmRemoval(t('library.removeCourseTitle', { name })))) {
       setCourses(removeItem(courses, index));
     }
   }

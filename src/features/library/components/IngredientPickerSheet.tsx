@@ -3,17 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Ingredient, usePagedQuery } from '@/api';
+import { excludeRows, type Ingredient, usePagedQuery } from '@/api';
 import { Button, QueryList, SearchInput, useSearch } from '@/components';
 
 import { IngredientRow } from './IngredientRow';
 import { NewIngredientSheet } from './NewIngredientSheet';
 import { type PickerProps, PickerSheet } from './PickerSheet';
 
-export function IngredientPickerSheet({
-  excludedIds = [],
-  ...pickerProps
-}: PickerProps<Ingredient> & { title?: string }) {
+export function IngredientPickerSheet({ excludedIds, ...pickerProps }: PickerProps<Ingredient> & { title?: string }) {
   const { t } = useTranslation();
   const { search, searchInputProps } = useSearch();
   const query = usePagedQuery('listIngredients', { search });
@@ -23,7 +20,7 @@ export function IngredientPickerSheet({
       {(selectIngredient) => (
         <>
           <QueryList
-            query={{ ...query, currentData: query.currentData?.filter(({ id }) => !excludedIds.includes(id)) }}
+            query={excludeRows(query, excludedIds)}
             search={search}
             variant="rows"
             header={

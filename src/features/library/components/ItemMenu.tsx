@@ -1,12 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, useOverlays } from '@/components';
+import { MenuButton, useDestructiveConfirmations, useOverlays } from '@/components';
 
 import { useCloseEditor } from '../hooks/useCloseEditor';
 
@@ -20,9 +18,9 @@ type ItemMenuProps = {
 /** Duplicates, archives, restores or deletes a stored ingredient, recipe or package. */
 export function ItemMenu({ item, onDuplicate, onSetArchived, onDelete }: ItemMenuProps) {
   const { t } = useTranslation();
-  const { confirm, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const { confirmDeletion } = useDestructiveConfirmations();
   const closeEditor = useCloseEditor();
-  const [isOpen, setIsOpen] = useState(false);
 
   async function duplicateItem(): Promise<void> {
     await onDuplicate();
@@ -35,45 +33,33 @@ export function ItemMenu({ item, onDuplicate, onSetArchived, onDelete }: ItemMen
   }
 
   async function deleteItem(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('library.deleteTitle', { name: item.name }),
-      message: t('library.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDeletion(t('library.deleteTitle', { name: item.name }), t('library.deleteMessage'))) {
       await onDelete();
       closeEditor(t('library.deleted'));
     }
   }
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ActionSheet
-          title={item.name}
-          onClose={() => setIsOpen(false)}
-          actions={[
-            { label: t('library.duplicate'), icon: Copy, onPress: duplicateItem },
-            item.isArchived
-              ? { label: t('library.restore'), icon: ArchiveRestore, onPress: toggleArchived }
-              : {
-                  label: t('library.archive'),
-                  description: t('library.archiveHelp'),
-                  icon: Archive,
-                  onPress: toggleArchived,
-                },
-            {
-              label: t('common.delete'),
-              description: t('library.deleteHelp'),
-              icon: Trash,
-              isDestructive: true,
-              onPress: deleteItem,
+    <MenuButton
+      title={item.name}
+      actions={[
+        { label: t('library.duplicate'), icon: Copy, onPress: duplicateItem },
+        item.isArchived
+          ? { label: t('library.restore'), icon: ArchiveRestore, onPress: toggleArchived }
+          : {
+              label: t('library.archive'),
+              description: t('library.archiveHelp'),
+              icon: Archive,
+              onPress: toggleArchived,
             },
-          ]}
-        />
-      )}
-    </>
+        {
+          label: t('common.delete'),
+          description: t('library.deleteHelp'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: deleteItem,
+        },
+      ]}
+    />
   );
 }

@@ -1,14 +1,14 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { useTranslation } from 'react-i18next';
 
-import { type RecipeSummary, usePagedQuery } from '@/api';
+import { excludeRows, type RecipeSummary, usePagedQuery } from '@/api';
 import { QueryList, SearchInput, useSearch } from '@/components';
 import { useAppNavigation } from '@/navigation';
 
 import { type PickerProps, PickerSheet } from './PickerSheet';
 import { RecipeRow } from './RecipeRow';
 
-export function RecipePickerSheet({ excludedIds = [], ...pickerProps }: PickerProps<RecipeSummary>) {
+export function RecipePickerSheet({ excludedIds, ...pickerProps }: PickerProps<RecipeSummary>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { search, searchInputProps } = useSearch();
@@ -23,7 +23,7 @@ export function RecipePickerSheet({ excludedIds = [], ...pickerProps }: PickerPr
     <PickerSheet title={t('library.addDish')} {...pickerProps}>
       {(selectRecipe) => (
         <QueryList
-          query={{ ...query, currentData: query.currentData?.filter(({ id }) => !excludedIds.includes(id)) }}
+          query={excludeRows(query, excludedIds)}
           search={search}
           variant="rows"
           header={<SearchInput label={t('library.searchRecipes')} {...searchInputProps} />}

@@ -8,10 +8,10 @@ import {
   useGetIngredientQuery,
   useUpdateIngredientMutation,
 } from '@/api';
+import { EditorLoader } from '@/components';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { EditorLayout } from '../components/EditorLayout';
-import { EditorLoader } from '../components/EditorLoader';
 import { IngredientFields } from '../components/IngredientFields';
 import { ItemMenu } from '../components/ItemMenu';
 import { useCloseEditor } from '../hooks/useCloseEditor';

@@ -8,11 +8,10 @@ import {
   useGetPackageQuery,
   useUpdatePackageMutation,
 } from '@/api';
-import { useFormValue } from '@/components';
+import { EditorLoader, useFormValue } from '@/components';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { EditorLayout } from '../components/EditorLayout';
-import { EditorLoader } from '../components/EditorLoader';
 import { ItemMenu } from '../components/ItemMenu';
 import { PackageCostFooter } from '../components/PackageCostFooter';
 import { PackageFields } from '../components/PackageFields';

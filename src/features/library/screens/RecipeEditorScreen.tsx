@@ -9,11 +9,10 @@ import {
   useGetRecipeQuery,
   useUpdateRecipeMutation,
 } from '@/api';
-import { Button } from '@/components';
+import { Button, EditorLoader } from '@/components';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { EditorLayout } from '../components/EditorLayout';
-import { EditorLoader } from '../components/EditorLoader';
 import { ItemMenu } from '../components/ItemMenu';
 import { RecipeFields } from '../components/RecipeFields';
 import { useCloseEditor } from '../hooks/useCloseEditor';

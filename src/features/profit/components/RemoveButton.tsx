@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, useOverlays } from '@/components';
+import { Button, useDestructiveConfirmations, useOverlays } from '@/components';
 
 /** Asks before it removes one of an event's dishes, charges or supply costs. */
 export function RemoveButton({ name, onRemove }: { name: string; onRemove: () => Promise<void> }) {
   const { t } = useTranslation();
-  const { confirm, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const { confirmRemoval } = useDestructiveConfirmations();
 
-  async function confirmRemoval(): Promise<void> {
-    const title = t('profit.confirmRemoval', { name });
-    if (await confirm({ title, confirmLabel: t('common.remove'), isDestructive: true })) {
+  async function removeItem(): Promise<void> {
+    if (await confirmRemoval(t('profit.confirmRemoval', { name }))) {
       await onRemove();
       showToast(t('profit.removed'));
     }
   }
 
-  return <Button variant="danger" label={t('common.remove')} onPress={confirmRemoval} />;
+  return <Button variant="danger" label={t('common.remove')} onPress={removeItem} />;
 }

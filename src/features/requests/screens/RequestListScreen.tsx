@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type QuoteRequestSummary, useGetRequestOverviewQuery, usePagedQuery } from '@/api';
+import { extendRefetch, type QuoteRequestSummary, useGetRequestOverviewQuery, usePagedQuery } from '@/api';
 import { ChipRow, Header, IconButton, QueryList, Screen, SearchInput, useSearch } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
@@ -74,7 +74,7 @@ export function RequestListScreen() {
         <FirstRequestGuide onRefresh={overviewQuery.refetch} />
       ) : (
         <QueryList
-          query={{ ...requestsQuery, refetch: () => Promise.all([requestsQuery.refetch(), overviewQuery.refetch()]) }}
+          query={extendRefetch(requestsQuery, overviewQuery.refetch)}
           search={search}
           header={!search && <ChipRow options={statusOptions} value={status} onChange={setStatus} />}
           emptyState={{ icon: Inbox, title: t(`requests.empty.${status}`), message: t('requests.empty.message') }}

@@ -1,9 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
 import type { QueryState } from '@/api';
-import { getVisibleData, Header, QueryPlaceholder, Screen, ScrollBody } from '@/components';
 import { selectIsOffline } from '@/offline/connectionSlice';
 import { useAppSelector } from '@/state/hooks';
+
+import { Header } from '../layout/Header';
+import { Screen } from '../layout/Screen';
+import { ScrollBody } from '../layout/ScrollBody';
+import { getVisibleData, QueryPlaceholder } from './QueryView';
 
 type EditorLoaderProps<Item> = {
   title: string;
