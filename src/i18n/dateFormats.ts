@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { countDaysBetween } from './calendarDates';
+import { MINUTE_MS } from './instants';
 
 const DATE_STYLES = {
   /** Thu 14 Jan */
@@ -24,7 +25,7 @@ type DateFormatOptions = { localeTag: string; timeZone: string; uses24HourClock:
 
 /** It has no region, so it never equals the phone's locale, to which iOS applies the user's format settings. */
 const PARSING_LOCALE = 'en';
-const MINUTE_MS = 60_000;
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** Constructing a formatter costs far more than using one, so each is built once. */

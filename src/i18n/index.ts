@@ -1,4 +1,5 @@
 export * from './calendarDates';
+export * from './instants';
 export * from './languages';
 export * from './LocaleProvider';
 export * from './text';

@@ -3,4 +3,3 @@ export { UnconfirmedBadge } from './components/UnconfirmedBadge';
 export { useActiveStaff } from './hooks/useActiveStaff';
 export { useFormatShiftTimes } from './hooks/useFormatShiftTimes';
 export { useOwnShifts } from './hooks/useOwnShifts';
-export { addMinutes } from './instants';

@@ -2,11 +2,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Invoice, useUpdateInvoiceBuyerMutation } from '@/api';
-import { FormSheet, IconTile, ListCard, ListRow, useApiForm } from '@/components';
-import { AddressFields } from '@/features/settings';
+import { type Invoice } from '@/api';
+import { IconTile, ListCard, ListRow } from '@/components';
 import { joinDetails } from '@/i18n';
-import { useAccount } from '@/state/hooks';
+
+import { BuyerSheet } from './BuyerSheet';
 
 export function BuyerCard({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
@@ -32,36 +32,5 @@ export function BuyerCard({ invoice }: { invoice: Invoice }) {
       </ListCard>
       {isEditing && <BuyerSheet invoice={invoice} onClose={() => setIsEditing(false)} />}
     </>
-  );
-}
-
-function BuyerSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
-  const { t } = useTranslation();
-  const { registrationLabel } = useAccount().business;
-  const [updateBuyer] = useUpdateInvoiceBuyerMutation();
-  const { form, submit, hasUnsavedChanges } = useApiForm({
-    defaultValues: { ...invoice.buyer, shouldUpdateClient: false },
-    async onSubmit(invoiceBuyerUpdateRequest) {
-      await updateBuyer({ id: invoice.id, invoiceBuyerUpdateRequest }).unwrap();
-      onClose();
-    },
-  });
-  return (
-    <FormSheet title={t('billing.buyer.title')} submit={submit} hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
-      <form.AppField name="name">{(field) => <field.TextField label={t('common.name')} />}</form.AppField>
-      <form.AppField name="contactName">
-        {(field) => <field.TextField label={t('billing.buyer.contactName')} />}
-      </form.AppField>
-      <AddressFields form={form} />
-      <form.AppField name="taxRegNo">
-        {(field) => <field.TextField label={registrationLabel} autoCapitalize="characters" autoCorrect={false} />}
-      </form.AppField>
-      <form.AppField name="reference">
-        {(field) => <field.TextField label={t('billing.reference')} help={t('billing.buyer.referenceHelp')} />}
-      </form.AppField>
-      <form.AppField name="shouldUpdateClient">
-        {(field) => <field.SwitchField label={t('billing.buyer.updateClient')} />}
-      </form.AppField>
-    </FormSheet>
   );
 }

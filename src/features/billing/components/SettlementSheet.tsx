@@ -1,30 +1,15 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
-import { type EventBilling, hasErrorCode, usePreviewSettlementQuery, useSettleCancellationMutation } from '@/api';
-import {
-  Card,
-  FormSheet,
-  Notice,
-  Skeleton,
-  SummaryRow,
-  Text,
-  useApiForm,
-  useDescribeError,
-  useFormValue,
-  useOverlays,
-} from '@/components';
-import { useLocale } from '@/i18n';
+import { type EventBilling, hasErrorCode, useSettleCancellationMutation } from '@/api';
+import { FormSheet, useApiForm, useFormValue, useOverlays } from '@/components';
 import { useAccount } from '@/state/hooks';
 
+import { SettlementPreview } from './SettlementPreview';
 import { TaxNumberSheet } from './TaxNumberSheet';
-import { TaxRows } from './TaxRows';
 
 const PREVIEW_DELAY_MS = 250;
-const PREVIEW_SKELETON_HEIGHT = 106;
 
 type SettlementSheetProps = { eventId: string; billing: EventBilling; onClose: () => void };
 
@@ -68,46 +53,5 @@ export function SettlementSheet({ eventId, billing, onClose }: SettlementSheetPr
       </form.AppField>
       {isTaxNumberMissing && <TaxNumberSheet onClose={() => setIsTaxNumberMissing(false)} />}
     </FormSheet>
-  );
-}
-
-function SettlementPreview({ eventId, keptAmount }: { eventId: string; keptAmount: string }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useLocale();
-  const describeError = useDescribeError();
-  const { data: settlement, error } = usePreviewSettlementQuery({
-    id: eventId,
-    settlementTermsRequest: { keptAmount },
-  });
-  if (error) {
-    return <Notice tone="warning" icon={CircleAlert} message={describeError(error)} />;
-  }
-  if (!settlement) {
-    return <Skeleton height={PREVIEW_SKELETON_HEIGHT} />;
-  }
-  const { creditedInvoices, keptTotals, amountDue, refundAmount, manualRefundAmount } = settlement;
-  return (
-    <>
-      <Card tone="neutral" gap="xs">
-        <TaxRows totals={keptTotals} />
-        {Number(amountDue) > 0 ? (
-          <SummaryRow label={t('billing.stillToCollect')} value={formatMoney(amountDue)} isTotal />
-        ) : (
-          <SummaryRow label={t('billing.toRefund')} value={formatMoney(refundAmount)} isTotal />
-        )}
-        {creditedInvoices.map(({ id, number }) => (
-          <Text key={id} variant="bodySmall" color="textSecondary">
-            {t('billing.settlement.credits', { invoiceNumber: number })}
-          </Text>
-        ))}
-      </Card>
-      {Number(manualRefundAmount) > 0 && (
-        <Notice
-          tone="info"
-          icon={Landmark}
-          message={t('billing.settlement.manualRefund', { amount: formatMoney(manualRefundAmount) })}
-        />
-      )}
-    </>
   );
 }

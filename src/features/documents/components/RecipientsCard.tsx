@@ -4,7 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Recipient } from '@/api';
-import { Avatar, FormSheet, IconButton, IconTile, ListCard, ListRow, useApiForm } from '@/components';
+import { Avatar, IconButton, IconTile, ListCard, ListRow } from '@/components';
+
+import { RecipientSheet } from './RecipientSheet';
 
 type RecipientsCardProps = { recipients: Recipient[]; onChange: (recipients: Recipient[]) => void };
 
@@ -47,26 +49,5 @@ export function RecipientsCard({ recipients, onChange }: RecipientsCardProps) {
       </ListCard>
       {isAdding && <RecipientSheet onAdd={addRecipient} onClose={() => setIsAdding(false)} />}
     </>
-  );
-}
-
-function RecipientSheet({ onAdd, onClose }: { onAdd: (email: string) => void; onClose: () => void }) {
-  const { t } = useTranslation();
-  const { form, submit, hasUnsavedChanges } = useApiForm({
-    defaultValues: { email: '' },
-    onSubmit: ({ email }) => onAdd(email.trim().toLowerCase()),
-  });
-  return (
-    <FormSheet
-      title={t('documents.addRecipient')}
-      submitLabel={t('common.add')}
-      submit={submit}
-      hasUnsavedChanges={hasUnsavedChanges}
-      onClose={onClose}
-    >
-      <form.AppField name="email">
-        {(field) => <field.TextField label={t('common.email')} inputMode="email" autoFocus onSubmitEditing={submit} />}
-      </form.AppField>
-    </FormSheet>
   );
 }

@@ -6,7 +6,8 @@ import type { EventDetail } from '@/api';
 import { Badge, Button, ListCard, ListRow, Row, SectionHeader, StationTile, Text } from '@/components';
 
 import { isOpenStatus } from '../eventStatus';
-import { DishSheet, listCourseNames, listMenuDishes, type MenuDish } from './DishSheet';
+import { listCourseNames, listMenuDishes, type MenuDish } from '../menuDishes';
+import { DishSheet } from './DishSheet';
 
 function DishRow({ dish, onPress }: { dish: MenuDish; onPress?: () => void }) {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   type EventDetail,
-  type ServedDish,
   useCreateEventDishMutation,
   useDeleteEventDishMutation,
   useUpdateEventDishMutation,
@@ -10,20 +9,10 @@ import {
 import { Chip, FormSheet, Row, useApiForm, useOverlays } from '@/components';
 import { RemoveButton } from '@/features/profit';
 
+import { listCourseNames, listMenuDishes, type MenuDish } from '../menuDishes';
 import { RecipeField } from './RecipeField';
 
-/** A dish of the menu itself, as opposed to the recipe of an extra charge. */
-export type MenuDish = ServedDish & { dishId: string };
-
 type DishSheetProps = { event: EventDetail; dish?: MenuDish; onClose: () => void };
-
-export function listMenuDishes(event: EventDetail): MenuDish[] {
-  return event.dishes.filter((dish): dish is MenuDish => dish.dishId !== null);
-}
-
-export function listCourseNames(dishes: MenuDish[]): string[] {
-  return [...new Set(dishes.map(({ courseName }) => courseName))];
-}
 
 export function DishSheet({ event, dish, onClose }: DishSheetProps) {
   const { t } = useTranslation();

@@ -1,6 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Mail from 'lucide-react-native/icons/mail';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +6,6 @@ import {
   type GuestSummary,
   useCreateGuestMutation,
   useDeleteGuestMutation,
-  useGetGuestLinkQuery,
-  useInviteGuestMutation,
-  useReplaceGuestLinkMutation,
   useUpdateGuestMutation,
 } from '@/api';
 import {
@@ -20,13 +14,12 @@ import {
   FormSheet,
   pickChanges,
   useApiForm,
-  useCopyLink,
   useDestructiveConfirmations,
   useOverlays,
 } from '@/components';
 
-import { useReplaceLink } from '../hooks/useReplaceLink';
 import { GuestFields, type GuestValues, pickGuestValues } from './GuestFields';
+import { InvitationButtons } from './InvitationButtons';
 
 const NEW_GUEST: GuestValues = { name: '', email: '', rsvp: 'invited', mealRecipeId: null, dietary: '' };
 
@@ -64,39 +57,6 @@ export function GuestSheet({ eventId, summary, guest, onClose }: GuestSheetProps
         </Column>
       )}
     </FormSheet>
-  );
-}
-
-function InvitationButtons({ guest, isDisabled }: { guest: Guest; isDisabled: boolean }) {
-  const { t } = useTranslation();
-  const { showToast } = useOverlays();
-  const copyLink = useCopyLink();
-  const replaceLink = useReplaceLink();
-  const link = useGetGuestLinkQuery({ id: guest.id }).currentData;
-  const [inviteGuest] = useInviteGuestMutation();
-  const [replaceGuestLink] = useReplaceGuestLinkMutation();
-  const buttonProps = { variant: 'outline', isSmall: true, isDisabled } as const;
-
-  async function sendInvitation(): Promise<void> {
-    const { guestCount } = await inviteGuest({ id: guest.id }).unwrap();
-    showToast(t('guests.emails.sending', { count: guestCount }));
-  }
-
-  return (
-    <>
-      {guest.email !== '' && (
-        <Button {...buttonProps} icon={Mail} label={t('guests.form.invite')} onPress={sendInvitation} />
-      )}
-      {link && (
-        <Button {...buttonProps} icon={Copy} label={t('guests.link.copyPersonal')} onPress={() => copyLink(link.url)} />
-      )}
-      <Button
-        {...buttonProps}
-        icon={RefreshCw}
-        label={t('guests.link.replace')}
-        onPress={() => replaceLink(() => replaceGuestLink({ id: guest.id }).unwrap())}
-      />
-    </>
   );
 }
 

@@ -4,14 +4,14 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type PlateCount, useGetGuestSummaryQuery } from '@/api';
-import { Button, Column, FormSheet, Notice, QueryList, useApiForm } from '@/components';
+import { useGetGuestSummaryQuery } from '@/api';
+import { Column, Notice, QueryList } from '@/components';
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
 import type { GuestImport, ReviewRow } from '../hooks/useGuestImport';
-import { GuestFields, pickGuestValues } from './GuestFields';
 import { GuestRow } from './GuestRow';
+import { ReviewRowSheet } from './ReviewRowSheet';
 
 export function ImportReviewList({ eventId, guestImport }: { eventId: string; guestImport: GuestImport }) {
   const { t } = useTranslation();
@@ -55,36 +55,5 @@ function RowMessages({ row }: { row: ReviewRow }) {
       ))}
       {row.guestId && <Notice tone="info" icon={Users} message={t('guests.import.existing')} />}
     </Column>
-  );
-}
-
-type ReviewRowSheetProps = { row: ReviewRow; meals: PlateCount[]; guestImport: GuestImport; onClose: () => void };
-
-function ReviewRowSheet({ row, meals, guestImport, onClose }: ReviewRowSheetProps) {
-  const { t } = useTranslation();
-  const { form, submit, hasUnsavedChanges } = useApiForm({
-    defaultValues: pickGuestValues(row),
-    onSubmit(values) {
-      guestImport.updateRow(row, values);
-      onClose();
-    },
-  });
-
-  function removeRow(): void {
-    guestImport.removeRow(row);
-    onClose();
-  }
-
-  return (
-    <FormSheet
-      title={row.name || t('common.edit')}
-      submitLabel={t('common.done')}
-      submit={submit}
-      hasUnsavedChanges={hasUnsavedChanges}
-      onClose={onClose}
-      footer={<Button variant="plain" label={t('guests.import.leaveOut')} onPress={removeRow} />}
-    >
-      <GuestFields form={form} meals={meals} />
-    </FormSheet>
   );
 }

@@ -9,8 +9,7 @@ import {
   useUpdateRunSheetItemMutation,
 } from '@/api';
 import { Button, FormSheet, useApiForm, useDestructiveConfirmations, useFormValue, useOverlays } from '@/components';
-import { addMinutes } from '@/features/staffing';
-import { useLocale } from '@/i18n';
+import { addMinutes, useLocale } from '@/i18n';
 
 const DEFAULT_OFFSET_MIN = -30;
 

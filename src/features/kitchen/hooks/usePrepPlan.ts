@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { type PrepTask, useListPrepTasksQuery } from '@/api';
-import { addMinutes } from '@/features/staffing';
-import { useLocale } from '@/i18n';
+import { addMinutes, useLocale } from '@/i18n';
 
 import { useNow } from './useNow';
 

@@ -8,9 +8,7 @@ import {
   useUpdateShiftMutation,
 } from '@/api';
 import { useApiForm, useDescribeError, useOverlays } from '@/components';
-import { type Locale, useLocale } from '@/i18n';
-
-import { addMinutes } from '../instants';
+import { addMinutes, type Locale, useLocale } from '@/i18n';
 
 const DEFAULT_MINUTES_AROUND_SERVICE = 180;
 
