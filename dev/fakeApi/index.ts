@@ -4,7 +4,7 @@ import { FakeApiError, type FakeRequest } from './routing';
 import { createInitialState, type FakeState, routes } from './state';
 
 /** `timeout` fails before the handler runs, and `lostResponse` after it. `noResponse` never settles. */
-export type Failure = 'slow' | 'timeout' | 'lostResponse' | 'noResponse' | 401 | 403 | 422 | 500 | FakeApiError;
+type Failure = 'slow' | 'timeout' | 'lostResponse' | 'noResponse' | 401 | 403 | 422 | 500 | FakeApiError;
 type RecordedCall = Omit<FakeRequest, 'state'> & { route: string; idempotencyKey: string | null };
 
 const SLOW_RESPONSE_MS = 500;
@@ -103,5 +103,4 @@ function buildErrorResponse(error: unknown): Response {
   return buildResponse(error.status, { code: error.code, message: error.message, fieldErrors: error.fieldErrors });
 }
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
 export { FakeApiError };

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { serverUrl } from './environment.mjs';
 import { findLink, waitForEmail } from './inbox.mjs';
 
-export const NEW_PASSWORD = 'copper ladle sunrise';
+const NEW_PASSWORD = 'copper ladle sunrise';
 
 export function createEmailAddress() {
   return `ada-${randomUUID().slice(0, 8)}@fennel.example`;

@@ -35,7 +35,6 @@ export * from './form/formContext';
 export * from './form/FormSheet';
 export * from './form/useApiForm';
 export * from './form/useDiscardGuard';
-export * from './form/useMediaUpload';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useAsyncAction';
 export * from './hooks/useCopyLink';

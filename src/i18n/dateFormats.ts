@@ -20,7 +20,7 @@ const DATE_STYLES = {
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 type DateFormatOptions = { localeTag: string; timeZone: string; uses24HourClock: boolean | null; t: TFunction };
 
 /** It has no region, so it never equals the phone's locale, to which iOS applies the user's format settings. */

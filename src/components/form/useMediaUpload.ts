@@ -5,7 +5,7 @@ import type { PickedFile } from '@/device/DeviceServices';
 
 const RETRY_DELAYS_MS = [500, 1000, 2000];
 
-export type Upload = { file: PickedFile; error?: unknown };
+type Upload = { file: PickedFile; error?: unknown };
 
 /** Uploads with three retries. After the last failure `upload` keeps the file and the error, for a manual retry. */
 export function useMediaUpload(purpose: MediaUploadRequest['purpose'], onUploaded: (mediaFile: MediaFile) => void) {

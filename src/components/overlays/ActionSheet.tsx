@@ -18,13 +18,13 @@ export type ActionSheetProps = { title: string; actions: (SheetAction | false)[]
 
 /** Runs the chosen action after the sheet has closed, because iOS cannot present a picker during a dismissal. */
 export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
-  const [chosenAction, setChosenAction] = useState<SheetAction | null>(null);
+  const [selectedAction, setSelectedAction] = useState<SheetAction | null>(null);
   const [finishAction] = useAsyncAction(() => {
     onClose();
-    return chosenAction?.onPress();
+    return selectedAction?.onPress();
   });
   return (
-    <Sheet title={title} isDismissed={chosenAction !== null} onClose={finishAction}>
+    <Sheet title={title} isDismissed={selectedAction !== null} onClose={finishAction}>
       <Column gap="none">
         {actions
           .filter((action) => action !== false)
@@ -36,7 +36,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
               subtitle={action.description}
               leading={<IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : 'success'} />}
               hasChevron={false}
-              onPress={() => setChosenAction(action)}
+              onPress={() => setSelectedAction(action)}
             />
           ))}
       </Column>

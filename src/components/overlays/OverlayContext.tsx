@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { runAfterDismissal } from './dismissal';
 
 export type Toast = { message: string; isError: boolean };
-export type ConfirmOptions = {
+type ConfirmOptions = {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -1,7 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a button role and a small scale-down while pressed. */
 export function Touchable({ style, role = 'button', ...props }: TouchableProps) {

@@ -7,7 +7,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { DocumentSummary } from '@/api';
 import type { LucideIcon } from '@/components';
 
-export type DocumentKind = DocumentSummary['kind'];
+type DocumentKind = DocumentSummary['kind'];
 export type VersionedKind = Exclude<DocumentKind, 'invoice'>;
 
 /** The kinds that need an open event, and whose sends are queued. */

@@ -2,7 +2,7 @@ import type { Account, Notification } from '@/api';
 import { navigationRef } from '@/navigation';
 
 /** Reminders are scheduled on the device and have no Notification row. */
-export type NotificationTarget = { kind: Notification['kind'] | 'shift_reminder' | 'prep_reminder'; targetId: string };
+type NotificationTarget = { kind: Notification['kind'] | 'shift_reminder' | 'prep_reminder'; targetId: string };
 /** The `data` of a local notification. */
 export type PressData = NotificationTarget & { userId: string; notificationId?: string };
 

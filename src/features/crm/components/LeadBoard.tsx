@@ -28,7 +28,7 @@ type LeadBoardProps = {
 /** The columns are translated, not scrolled, so that one offset serves swipes, drags and both directions. */
 export function LeadBoard({ totals, search, movingLeads, onMoveLead, onOpenLead }: LeadBoardProps) {
   const window = useWindowDimensions();
-  const sign = useDeviceServices().direction === 'rtl' ? -1 : 1;
+  const directionSign = useDeviceServices().direction === 'rtl' ? -1 : 1;
   const [boardWidth, setBoardWidth] = useState(window.width);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const geometry = getBoardGeometry(boardWidth, window.fontScale);
@@ -47,21 +47,21 @@ export function LeadBoard({ totals, search, movingLeads, onMoveLead, onOpenLead 
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
     .runOnJS(true)
-    .onUpdate(({ translationX }) => scrollOffset.set(firstIndex * columnStride - sign * translationX))
+    .onUpdate(({ translationX }) => scrollOffset.set(firstIndex * columnStride - directionSign * translationX))
     .onEnd(({ translationX, velocityX }) => {
       const index = clampFirstIndex(
-        Math.round(firstIndex - (sign * (translationX + velocityX * FLING_SECONDS)) / columnStride),
+        Math.round(firstIndex - (directionSign * (translationX + velocityX * FLING_SECONDS)) / columnStride),
       );
       scrollOffset.set(withTiming(index * columnStride));
       setRequestedIndex(index);
     });
 
-  const columnsStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -sign * scrollOffset.get() }] }));
-  const liftedCardStyle = useAnimatedStyle(() => ({
+  const columnsStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -directionSign * scrollOffset.get() }] }));
+  const dragPreviewStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: sign * (pointer.get().position - columnWidth / 2) },
+      { translateX: directionSign * (pointer.get().position - columnWidth / 2) },
       { translateY: pointer.get().y - spacing.xxxl },
-      { rotate: `${-4 * sign}deg` },
+      { rotate: `${-4 * directionSign}deg` },
     ],
   }));
 
@@ -94,8 +94,8 @@ export function LeadBoard({ totals, search, movingLeads, onMoveLead, onOpenLead 
               ))}
             </Animated.View>
             {draggedLead && (
-              <Animated.View aria-hidden style={[styles.liftedCard, { width: columnWidth }, liftedCardStyle]}>
-                <LeadCard lead={draggedLead} isLifted />
+              <Animated.View aria-hidden style={[styles.dragPreview, { width: columnWidth }, dragPreviewStyle]}>
+                <LeadCard lead={draggedLead} isDragPreview />
               </Animated.View>
             )}
           </View>
@@ -108,5 +108,5 @@ export function LeadBoard({ totals, search, movingLeads, onMoveLead, onOpenLead 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   columns: { flex: 1, flexDirection: 'row', gap: COLUMN_GAP, marginHorizontal: spacing.screenGutter },
-  liftedCard: { position: 'absolute', top: 0, pointerEvents: 'none' },
+  dragPreview: { position: 'absolute', top: 0, pointerEvents: 'none' },
 });

@@ -13,12 +13,12 @@ import type { DragHandlers } from '../hooks/useLeadDrag';
 
 const LONG_PRESS_MS = 300;
 
-export function LeadCard({ lead, isLifted }: { lead: Lead; isLifted?: boolean }) {
+export function LeadCard({ lead, isDragPreview }: { lead: Lead; isDragPreview?: boolean }) {
   const { color, shadow } = useTheme();
   const { formatWholeMoney } = useLocale();
-  const liftedStyle = { borderWidth: borderWidth.focus, borderColor: color.borderFocus, boxShadow: shadow.drag };
+  const dragPreviewStyle = { borderWidth: borderWidth.focus, borderColor: color.borderFocus, boxShadow: shadow.drag };
   return (
-    <Card gap="xs" style={[styles.card, isLifted && liftedStyle]}>
+    <Card gap="xs" style={[styles.card, isDragPreview && dragPreviewStyle]}>
       <Text variant="bodyStrong">{lead.name}</Text>
       {lead.contactName !== '' && (
         <Text variant="bodySmall" color="textSecondary">
@@ -60,7 +60,7 @@ export function DraggableLeadCard({
   }));
   return (
     <GestureDetector gesture={dragGesture} touchAction="pan-y">
-      <View collapsable={false} style={[styles.slot, isDragged && styles.draggedSlot]}>
+      <View collapsable={false} style={[styles.container, isDragged && styles.dragSource]}>
         <Touchable
           onPress={() => actions.onOpen(lead)}
           accessibilityActions={moveActions}
@@ -75,6 +75,6 @@ export function DraggableLeadCard({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, borderRadius: radius.control },
-  slot: { paddingBottom: spacing.sm },
-  draggedSlot: { opacity: 0.25 },
+  container: { paddingBottom: spacing.sm },
+  dragSource: { opacity: 0.25 },
 });

@@ -17,8 +17,8 @@ type LeadSectionProps = { summaryQuery: QueryState<PipelineSummary>; search?: st
 export function LeadSection({ summaryQuery, search, onAdd }: LeadSectionProps) {
   const { t } = useTranslation();
   const { movingLeads, moveLead } = useMoveLead();
-  const [sheet, setSheet] = useState<{ name: 'actions' | 'form' | 'stage'; lead: Lead } | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [openSheet, setOpenSheet] = useState<{ name: 'actions' | 'form' | 'stage'; lead: Lead } | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const stageOptions = STAGES.map((stage) => ({
     value: stage,
     label: t(`status.lead.${stage}`),
@@ -34,7 +34,7 @@ export function LeadSection({ summaryQuery, search, onAdd }: LeadSectionProps) {
               search={search}
               movingLeads={movingLeads}
               onMoveLead={moveLead}
-              onOpenLead={(lead) => setSheet({ name: 'actions', lead })}
+              onOpenLead={(lead) => setOpenSheet({ name: 'actions', lead })}
             />
           ) : (
             <ScrollBody>
@@ -48,21 +48,21 @@ export function LeadSection({ summaryQuery, search, onAdd }: LeadSectionProps) {
           )
         }
       </QueryBoundary>
-      {sheet?.name === 'actions' && (
+      {openSheet?.name === 'actions' && (
         <LeadActionSheet
-          lead={sheet.lead}
-          onEdit={() => setSheet({ ...sheet, name: 'form' })}
-          onChooseStage={() => setSheet({ ...sheet, name: 'stage' })}
+          lead={openSheet.lead}
+          onEdit={() => setOpenSheet({ ...openSheet, name: 'form' })}
+          onChooseStage={() => setOpenSheet({ ...openSheet, name: 'stage' })}
           onClose={closeSheet}
         />
       )}
-      {sheet?.name === 'form' && <LeadFormSheet lead={sheet.lead} onClose={closeSheet} />}
-      {sheet?.name === 'stage' && (
+      {openSheet?.name === 'form' && <LeadFormSheet lead={openSheet.lead} onClose={closeSheet} />}
+      {openSheet?.name === 'stage' && (
         <SelectSheet
           title={t('crm.chooseStage')}
           options={stageOptions}
-          value={sheet.lead.stage}
-          onChange={(stage) => moveLead(sheet.lead, stage)}
+          value={openSheet.lead.stage}
+          onChange={(stage) => moveLead(openSheet.lead, stage)}
           onClose={closeSheet}
         />
       )}

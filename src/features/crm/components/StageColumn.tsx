@@ -35,7 +35,7 @@ export function StageColumn({
   const query = usePagedQuery('listLeads', { stage: total.stage, search });
   const { icon, tone } = statusAppearances[`lead.${total.stage}`];
   const stageName = t(`status.lead.${total.stage}`);
-  const restingLeads = query.currentData?.filter((lead) => !movingLeads.some(({ id }) => id === lead.id)) ?? [];
+  const unmovedLeads = query.currentData?.filter((lead) => !movingLeads.some(({ id }) => id === lead.id)) ?? [];
   const surface = isDropTarget
     ? { backgroundColor: color.primarySubtle, borderColor: color.borderFocus }
     : { backgroundColor: color.surfaceSunken, borderColor: color.surfaceSunken };
@@ -77,7 +77,7 @@ export function StageColumn({
         </Row>
       )}
       <FlashList
-        data={[...movingLeads.filter((lead) => lead.stage === total.stage), ...restingLeads]}
+        data={[...movingLeads.filter((lead) => lead.stage === total.stage), ...unmovedLeads]}
         keyExtractor={(lead) => lead.id}
         renderItem={({ item }) => (
           <DraggableLeadCard lead={item} isDragged={item.id === draggedLead?.id} actions={actions} />

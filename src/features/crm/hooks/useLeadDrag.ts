@@ -9,7 +9,7 @@ import { type BoardGeometry, type Stage, STAGES } from '../boardGeometry';
 
 const EDGE_SCROLL_INTERVAL_MS = 650;
 
-export type WindowPoint = { absoluteX: number; absoluteY: number };
+type WindowPoint = { absoluteX: number; absoluteY: number };
 export type DragHandlers = {
   onDragMove: (lead: Lead, point: WindowPoint) => void;
   onDragEnd: (isDropped: boolean) => void;

@@ -32,8 +32,8 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
   const clientQuery = useGetClientQuery({ id: clientId });
   const eventsQuery = usePagedQuery('listEvents', { clientId, isNewestFirst: true });
   const [deleteClient] = useDeleteClientMutation();
-  const [sheet, setSheet] = useState<'form' | 'merge' | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [openSheet, setOpenSheet] = useState<'form' | 'merge' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const client = clientQuery.currentData;
 
   async function removeClient(): Promise<void> {
@@ -61,8 +61,8 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
       title={client.name}
       actions={[
         { label: t('tabs.NewRequest'), icon: Plus, onPress: openNewRequest },
-        { label: t('crm.editClient'), icon: Pencil, onPress: () => setSheet('form') },
-        { label: t('crm.mergeDuplicate'), icon: Merge, onPress: () => setSheet('merge') },
+        { label: t('crm.editClient'), icon: Pencil, onPress: () => setOpenSheet('form') },
+        { label: t('crm.mergeDuplicate'), icon: Merge, onPress: () => setOpenSheet('merge') },
         !eventsQuery.currentData?.length && {
           label: t('common.delete'),
           icon: Trash,
@@ -85,7 +85,7 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
             variant="rows"
             header={
               <>
-                <ClientDetails client={loadedClient} onEdit={() => setSheet('form')} />
+                <ClientDetails client={loadedClient} onEdit={() => setOpenSheet('form')} />
                 <SectionHeader title={t('crm.history')} />
               </>
             }
@@ -98,8 +98,8 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
           />
         )}
       </QueryBoundary>
-      {client && sheet === 'form' && <ClientFormSheet client={client} onClose={closeSheet} />}
-      {client && sheet === 'merge' && <MergeClientSheet client={client} onClose={closeSheet} />}
+      {client && openSheet === 'form' && <ClientFormSheet client={client} onClose={closeSheet} />}
+      {client && openSheet === 'merge' && <MergeClientSheet client={client} onClose={closeSheet} />}
     </Screen>
   );
 }

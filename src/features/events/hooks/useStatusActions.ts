@@ -13,8 +13,8 @@ export function useStatusActions({ id, serviceAt, incompleteDishNames }: EventDe
   const [sendCompletion] = useCompleteEventMutation();
 
   async function confirmEvent(): Promise<void> {
-    const question = { title: t('events.confirm.title'), message: t('events.confirm.message') };
-    if (await confirm({ ...question, confirmLabel: t('events.confirm.submit') })) {
+    const confirmation = { title: t('events.confirm.title'), message: t('events.confirm.message') };
+    if (await confirm({ ...confirmation, confirmLabel: t('events.confirm.submit') })) {
       await sendConfirmation({ id }).unwrap();
       showToast(t('events.activity.status.confirmed'));
     }
@@ -26,8 +26,8 @@ export function useStatusActions({ id, serviceAt, incompleteDishNames }: EventDe
       t('events.complete.message'),
       incompleteDishNames.length > 0 && t('profit.incomplete', { dishes: formatList(incompleteDishNames) }),
     ];
-    const question = { title: t('events.complete.title'), message: paragraphs.filter(Boolean).join('\n\n') };
-    if (await confirm({ ...question, confirmLabel: t('events.steps.complete.action') })) {
+    const confirmation = { title: t('events.complete.title'), message: paragraphs.filter(Boolean).join('\n\n') };
+    if (await confirm({ ...confirmation, confirmLabel: t('events.steps.complete.action') })) {
       await sendCompletion({ id }).unwrap();
       showToast(t('events.activity.status.completed'));
     }

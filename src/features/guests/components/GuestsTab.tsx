@@ -56,7 +56,7 @@ function GuestList({ eventId, summary, refetchSummary }: GuestListProps) {
   if (summary.isRsvpOpen) {
     otherActions.push({ icon: QrCode, label: t('guests.link.title'), onPress: () => setOpenSheet({ name: 'link' }) });
   }
-  const firstActions = {
+  const emptyStateActions = {
     message: t('guests.emptyMessage'),
     action: addAction,
     children: (
@@ -87,7 +87,7 @@ function GuestList({ eventId, summary, refetchSummary }: GuestListProps) {
         emptyState={{
           icon: Users,
           title: t(hasGuests ? 'common.noMatches' : 'guests.emptyTitle'),
-          ...(!hasGuests && summary.isEditable && firstActions),
+          ...(!hasGuests && summary.isEditable && emptyStateActions),
         }}
         renderItem={(guest) => (
           <GuestRow

@@ -17,8 +17,8 @@ export function PriceChangeList({
   onRefresh,
 }: PriceChangeListProps) {
   const { t } = useTranslation();
-  const [chosenStatus, setChosenStatus] = useState<(typeof STATUSES)[number]>();
-  const status = chosenStatus ?? STATUSES.find((candidate) => counts[candidate] > 0) ?? 'changed';
+  const [selectedStatus, setSelectedStatus] = useState<(typeof STATUSES)[number]>();
+  const status = selectedStatus ?? STATUSES.find((candidate) => counts[candidate] > 0) ?? 'changed';
   const listedRows = rows.map((row, index) => ({ ...row, id: String(index) })).filter((row) => row.status === status);
   const unlistedCount = counts[status] - listedRows.length;
   return (
@@ -32,7 +32,7 @@ export function PriceChangeList({
           <ChipRow
             options={STATUSES.map((value) => ({ value, label: t(`imports.statuses.${value}`), count: counts[value] }))}
             value={status}
-            onChange={setChosenStatus}
+            onChange={setSelectedStatus}
           />
         </>
       }

@@ -43,13 +43,13 @@ export function RecipeReviewStep({ draft, photoUri }: { draft: RecipeDraft; phot
 
   async function saveRecipe(): Promise<void> {
     const needsConfirmation = uncheckedCount > 0 && lines.every(isLineComplete);
-    const question = {
+    const confirmation = {
       title: uncheckedLabel,
       message: t('imports.uncheckedMessage'),
       confirmLabel: t('imports.saveAnyway'),
       cancelLabel: t('discard.cancel'),
     };
-    if (!needsConfirmation || (await confirm(question))) {
+    if (!needsConfirmation || (await confirm(confirmation))) {
       await submit();
     }
   }

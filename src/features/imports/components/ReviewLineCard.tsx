@@ -8,14 +8,14 @@ import { QuantityInput } from '@/features/library';
 import { isolateText } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { getOpenReason, isLineComplete, type ReviewForm, type ReviewLine } from '../hooks/useReviewForm';
+import { getUnresolvedReason, isLineComplete, type ReviewForm, type ReviewLine } from '../hooks/useReviewForm';
 import { LineIngredient } from './LineIngredient';
 
 export function ReviewLineCard({ form, line, index }: { form: ReviewForm; line: ReviewLine; index: number }) {
   const { t } = useTranslation();
   const { match, originalText, suggestedAllergens } = line;
   const name = match?.name ?? (line.name || originalText);
-  const reason = getOpenReason(line);
+  const reason = getUnresolvedReason(line);
 
   function updateLine(changes: Partial<ReviewLine>): void {
     form.setFieldValue('lines', (lines) =>

@@ -18,7 +18,7 @@ const { useUploadRecipePhotoMutation } = api.injectEndpoints({
   }),
 });
 
-export type PhotoUpload = { file: PickedFile; sentRatio: number; error?: unknown };
+type PhotoUpload = { file: PickedFile; sentRatio: number; error?: unknown };
 
 /** A failed `upload` stays in place, so that it can be retried without taking the photo again. */
 export function usePhotoImport(onDraft: (draft: RecipeDraft, photoUri: string) => void) {

@@ -24,13 +24,13 @@ export function isLineComplete({ qty, unit }: ReviewLine): boolean {
 }
 
 /** A missing quantity or unit is resolved by entering it. The other reasons stay until the line is confirmed. */
-export function getOpenReason(line: ReviewLine): ReviewLine['reviewReason'] {
+export function getUnresolvedReason(line: ReviewLine): ReviewLine['reviewReason'] {
   const wasIncomplete = line.reviewReason === 'no_quantity' || line.reviewReason === 'unknown_unit';
   return wasIncomplete && isLineComplete(line) ? null : line.reviewReason;
 }
 
 export function needsCheck(line: ReviewLine): boolean {
-  return getOpenReason(line) !== null || line.match?.isExact === false;
+  return getUnresolvedReason(line) !== null || line.match?.isExact === false;
 }
 
 function buildLineRequest({ match, name, qty, unit }: ReviewLine): ReviewedLineRequest {

@@ -18,11 +18,11 @@ export function EmailCrewSheet({ onClose }: { onClose: () => void }) {
   const { sharePrepSheet } = useSharePdf();
   const [emailPrepSheet] = useEmailPrepSheetMutation();
   const query = useActiveStaff();
-  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const crewIds = (query.currentData ?? [])
     .filter(({ role, status }) => role === 'crew' && status === 'active')
     .map(({ id }) => id);
-  const userIds = chosenIds ?? (crewIds.length <= MAX_RECIPIENTS ? crewIds : []);
+  const userIds = selectedIds ?? (crewIds.length <= MAX_RECIPIENTS ? crewIds : []);
 
   async function sendEmails(): Promise<void> {
     await emailPrepSheet({ prepSheetEmailRequest: { userIds } }).unwrap();
@@ -32,7 +32,7 @@ export function EmailCrewSheet({ onClose }: { onClose: () => void }) {
 
   function renderMember({ id, name, email }: TeamMember) {
     const isChecked = userIds.includes(id);
-    const toggleMember = () => setChosenIds(isChecked ? userIds.filter((userId) => userId !== id) : [...userIds, id]);
+    const toggleMember = () => setSelectedIds(isChecked ? userIds.filter((userId) => userId !== id) : [...userIds, id]);
     return (
       <Touchable role="checkbox" aria-label={name} aria-checked={isChecked} onPress={toggleMember}>
         <ListRow

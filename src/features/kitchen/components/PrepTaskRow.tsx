@@ -71,7 +71,7 @@ export const PrepTaskRow = memo(function PrepTaskRow({ task, date, groupedBy, is
             <Text
               variant="title"
               color={isFinished ? 'textTertiary' : undefined}
-              style={[styles.title, isFinished && styles.struck]}
+              style={[styles.title, isFinished && styles.strikethrough]}
             >
               {task.dish.name}
             </Text>
@@ -101,7 +101,7 @@ export const PrepTaskRow = memo(function PrepTaskRow({ task, date, groupedBy, is
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   title: { marginEnd: spacing.xxs },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
   stationIcon: { paddingTop: spacing.xxs },
   timing: { maxWidth: '35%' },
 });

@@ -17,13 +17,13 @@ type StepProps = {
   onPress?: () => void;
 };
 
-function Rail({ isService, isFirst, isLast }: Pick<StepProps, 'isService' | 'isFirst' | 'isLast'>) {
+function StepMarker({ isService, isFirst, isLast }: Pick<StepProps, 'isService' | 'isFirst' | 'isLast'>) {
   const { color } = useTheme();
   const marker = isService
     ? [styles.serviceMarker, { backgroundColor: color.primary, borderColor: color.primarySubtle }]
     : { borderColor: color.borderControl };
   return (
-    <View aria-hidden style={styles.rail}>
+    <View aria-hidden style={styles.markerColumn}>
       <View style={[styles.line, !isFirst && { backgroundColor: color.border }]} />
       <View style={[styles.marker, marker]} />
       <View style={[styles.line, !isLast && { backgroundColor: color.border }]} />
@@ -31,7 +31,7 @@ function Rail({ isService, isFirst, isLast }: Pick<StepProps, 'isService' | 'isF
   );
 }
 
-function Step({ title, startAt, serviceAt, onPress, ...railProps }: StepProps) {
+function Step({ title, startAt, serviceAt, onPress, ...markerProps }: StepProps) {
   const { formatDate, formatTime, toLocalDate } = useLocale();
   const row = (
     <Row gap="sm" style={styles.step}>
@@ -41,12 +41,12 @@ function Step({ title, startAt, serviceAt, onPress, ...railProps }: StepProps) {
             {formatDate(startAt, 'weekday')}
           </Text>
         )}
-        <Text variant={railProps.isService ? 'buttonSmall' : 'bodyStrong'} isNumeric>
+        <Text variant={markerProps.isService ? 'buttonSmall' : 'bodyStrong'} isNumeric>
           {formatTime(startAt)}
         </Text>
       </Column>
-      <Rail {...railProps} />
-      <Text variant={railProps.isService ? 'buttonSmall' : 'body'} fill style={styles.title}>
+      <StepMarker {...markerProps} />
+      <Text variant={markerProps.isService ? 'buttonSmall' : 'body'} fill style={styles.title}>
         {title}
       </Text>
       {onPress && <Icon icon={Pencil} size="inline" />}
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   step: { minHeight: size.touchTargetMin },
   time: { minWidth: '19%' },
   title: { paddingVertical: spacing.xs },
-  rail: { alignSelf: 'stretch', alignItems: 'center', width: spacing.xl },
+  markerColumn: { alignSelf: 'stretch', alignItems: 'center', width: spacing.xl },
   line: { flex: 1, width: borderWidth.focus },
   marker: { width: spacing.md, height: spacing.md, borderRadius: radius.pill, borderWidth: borderWidth.focus },
   serviceMarker: { width: spacing.xl, height: spacing.xl, borderWidth: spacing.xs },

@@ -20,12 +20,12 @@ export function useOfflinePrefetch(): void {
   const today = useLocale().toLocalDate(now);
   const intervalIndex = Math.floor(Date.parse(now) / REFRESH_INTERVAL_MS);
   const version = tasks && [intervalIndex, ...tasks.map((task) => [task.id, task.startAt, task.dish.portions])].join();
-  const storedVersion = useRef('');
+  const storedVersionRef = useRef('');
 
   useEffect(() => {
-    if (version && version !== storedVersion.current && !isOffline) {
+    if (version && version !== storedVersionRef.current && !isOffline) {
       dispatch(prefetchWeek(role, today)).then((isStored) => {
-        storedVersion.current = isStored ? version : '';
+        storedVersionRef.current = isStored ? version : '';
       });
     }
   }, [dispatch, isOffline, role, today, version]);

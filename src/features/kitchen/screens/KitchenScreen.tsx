@@ -54,8 +54,8 @@ export function KitchenScreen() {
   const { role } = useAccount();
   const { formatDate, formatRelativeDay } = useLocale();
   const { query, today, getDayPlan, isPastDue } = usePrepPlan();
-  const [chosenDate, setChosenDate] = useState(today);
-  const date = chosenDate < today ? today : chosenDate;
+  const [selectedDate, setSelectedDate] = useState(today);
+  const date = selectedDate < today ? today : selectedDate;
   const { tasks, dueTasks } = getDayPlan(date);
   const isLoaded = query.currentData !== undefined;
   const days = Array.from({ length: PLAN_DAY_COUNT }, (_, index) => {
@@ -86,7 +86,7 @@ export function KitchenScreen() {
     const nextDay = days.find((day) => day.date > date && day.dueCount > 0);
     if (nextDay) {
       const label = t('kitchen.goToDay', { date: formatDate(nextDay.date) });
-      return { label, variant: 'secondary', onPress: () => setChosenDate(nextDay.date) };
+      return { label, variant: 'secondary', onPress: () => setSelectedDate(nextDay.date) };
     }
     const openRequests = () => navigation.navigate('Tabs', { screen: 'Requests' });
     return role === 'crew' ? undefined : { label: t('kitchen.reviewRequests'), onPress: openRequests };
@@ -100,7 +100,7 @@ export function KitchenScreen() {
           dueTasks={dueTasks}
           hasPlan={Boolean(query.currentData?.length)}
         >
-          <DayStrip days={days} selectedDate={date} onSelect={setChosenDate} />
+          <DayStrip days={days} selectedDate={date} onSelect={setSelectedDate} />
         </KitchenHeader>
       }
     >

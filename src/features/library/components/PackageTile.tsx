@@ -29,7 +29,7 @@ const STRIPE_OFFSETS = [5, 25, 45, 65, 85];
 
 type PackageTileProps = { icon?: PackageIcon; photo?: { url: string } | null; size?: number };
 
-/** A package's photo, or its icon on a plate on a gingham cloth. */
+/** A package's photo, or its icon on a plate on a gingham tile. */
 export function PackageTile({ icon = 'utensils', photo, size = 68 }: PackageTileProps) {
   const theme = useTheme();
   const frame = { width: size, height: size, borderRadius: size / 4 };
@@ -39,7 +39,7 @@ export function PackageTile({ icon = 'utensils', photo, size = 68 }: PackageTile
   const { Glyph, station } = APPEARANCES[icon];
   const { text, background } = station ? theme.station[station] : theme.tone.success;
   return (
-    <View aria-hidden style={[frame, styles.cloth, { backgroundColor: background }]}>
+    <View aria-hidden style={[frame, styles.tile, { backgroundColor: background }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         {STRIPE_OFFSETS.map((offset) => (
           <G key={offset} fill={text} fillOpacity={0.09}>
@@ -59,6 +59,6 @@ export function PackageTile({ icon = 'utensils', photo, size = 68 }: PackageTile
 }
 
 const styles = StyleSheet.create({
-  cloth: { overflow: 'hidden' },
+  tile: { overflow: 'hidden' },
   glyph: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -19,11 +19,11 @@ function ResultCard({ eventProfit: { status, actual, projected, undecidedCount }
   const { t } = useTranslation();
   const { formatMoney } = useLocale();
   const { taxLabel } = useAccount().business;
-  const certainty = status === 'completed' ? 'final' : 'expected';
+  const resultKind = status === 'completed' ? 'final' : 'expected';
   return (
     <Card>
       <ProfitHeadline
-        label={t(`profit.result.${certainty}.${getResultPart(actual.profit)}`, { taxLabel })}
+        label={t(`profit.result.${resultKind}.${getResultPart(actual.profit)}`, { taxLabel })}
         amountText={formatMoney(actual.profit)}
         marginPercent={actual.marginPercent}
       />

@@ -21,12 +21,12 @@ function ReportSections({ report, isCompletedOnly }: { report: ProfitReport; isC
   const { formatDate, formatWholeMoney } = useLocale();
   const { taxLabel } = useAccount().business;
   const { total, months, packages } = report;
-  const certainty = isCompletedOnly ? 'final' : 'expected';
+  const resultKind = isCompletedOnly ? 'final' : 'expected';
   return (
     <>
       <Card>
         <ProfitHeadline
-          label={t(`profit.result.${certainty}.${getResultPart(total.profit)}`, { taxLabel })}
+          label={t(`profit.result.${resultKind}.${getResultPart(total.profit)}`, { taxLabel })}
           amountText={formatWholeMoney(total.profit)}
           marginPercent={total.marginPercent}
         />

@@ -34,8 +34,8 @@ export function PersonalSettings() {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const themeMode = useAppSelector((state) => state.preferences.themeMode);
-  const [activeSheet, setActiveSheet] = useState<'details' | 'language' | 'theme' | null>(null);
-  const closeSheet = () => setActiveSheet(null);
+  const [openSheet, setOpenSheet] = useState<'details' | 'language' | 'theme' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   return (
     <>
       <SectionHeader title={t('settings.yourAccount')} />
@@ -44,19 +44,19 @@ export function PersonalSettings() {
           title={t('settings.personalDetails')}
           subtitle={email}
           leading={<IconTile icon={User} />}
-          onPress={() => setActiveSheet('details')}
+          onPress={() => setOpenSheet('details')}
         />
         <ListRow
           title={t('language.title')}
           subtitle={LANGUAGE_NAMES[language]}
           leading={<IconTile icon={Globe} />}
-          onPress={() => setActiveSheet('language')}
+          onPress={() => setOpenSheet('language')}
         />
         <ListRow
           title={t('settings.appearance')}
           subtitle={t(`settings.themeModes.${themeMode}`)}
           leading={<IconTile icon={SunMoon} />}
-          onPress={() => setActiveSheet('theme')}
+          onPress={() => setOpenSheet('theme')}
         />
         <ListRow
           title={t('settings.devices.title')}
@@ -70,9 +70,9 @@ export function PersonalSettings() {
         />
       </ListCard>
       <SignOutButton />
-      {activeSheet === 'details' && <PersonalDetailsSheet onClose={closeSheet} />}
-      {activeSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
-      {activeSheet === 'theme' && (
+      {openSheet === 'details' && <PersonalDetailsSheet onClose={closeSheet} />}
+      {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
+      {openSheet === 'theme' && (
         <SelectSheet
           title={t('settings.appearance')}
           options={THEME_MODES.map(({ value, icon }) => ({ value, icon, label: t(`settings.themeModes.${value}`) }))}

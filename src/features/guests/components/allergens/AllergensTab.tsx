@@ -58,14 +58,14 @@ export function AllergensTab({ eventId }: { eventId: string }) {
             title: t('guests.notes.emptyTitle'),
             message: t('guests.notes.emptyMessage'),
           }}
-          renderItem={(group) => <NoteCard group={group} matrix={matrix} />}
+          renderItem={(group) => <NoteGroupCard group={group} matrix={matrix} />}
         />
       )}
     </QueryBoundary>
   );
 }
 
-function NoteCard({ group, matrix }: { group: NoteGroup; matrix: AllergenMatrix }) {
+function NoteGroupCard({ group, matrix }: { group: NoteGroup; matrix: AllergenMatrix }) {
   const { t } = useTranslation();
   const count = matrix.atRiskGuestCount;
   const matchesTitle = count > 0 ? t('guests.notes.atRisk', { count }) : t('guests.matrix.atRisk');
