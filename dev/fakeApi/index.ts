@@ -103,4 +103,4 @@ function buildErrorResponse(error: unknown): Response {
   return buildResponse(error.status, { code: error.code, message: error.message, fieldErrors: error.fieldErrors });
 }
 
-export { FakeApiError };
+export { buildFieldError, FakeApiError } from './routing';

@@ -25,6 +25,10 @@ export class FakeApiError extends Error {
   }
 }
 
+export function buildFieldError(field: string, message: string): FakeApiError {
+  return new FakeApiError(422, 'invalid_input', message, [{ field, message }]);
+}
+
 let lastId = 0;
 
 export function createId(): string {

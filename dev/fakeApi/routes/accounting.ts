@@ -8,7 +8,7 @@ import type {
   PaginatedAccountingSyncList,
 } from '@/api';
 
-import { buildPage, createId, FakeApiError, type FakeRequest, type FakeRoutes, findRow } from '../routing';
+import { buildFieldError, buildPage, createId, type FakeRequest, type FakeRoutes, findRow } from '../routing';
 
 export function buildAccountingConnection(overrides: Partial<AccountingConnection> = {}): AccountingConnection {
   return {
@@ -90,8 +90,7 @@ export const accountingRoutes: FakeRoutes = {
   }),
   'PUT /accounting/mapping': ({ state, body }: FakeRequest<AccountingMappingRequest>) => {
     if (!body.taxMappings[0]?.taxCodeId) {
-      const message = 'Choose one from the list.';
-      throw new FakeApiError(422, 'invalid_input', message, [{ field: 'taxMappings[0].taxCodeId', message }]);
+      throw buildFieldError('taxMappings[0].taxCodeId', 'Choose one from the list.');
     }
     state.accountingMapping = body;
   },

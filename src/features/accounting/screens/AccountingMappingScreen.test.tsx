@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -12,7 +13,7 @@ it('shows the error beside a rate that has no tax code', async () => {
 
 it('saves the chosen tax code', async () => {
   const { fakeApi } = await renderScreen(AccountingMappingScreen);
-  await userEvent.press(await screen.findByRole('button', { name: /VAT at 9%/ }));
+  await pressButton(/VAT at 9%/);
   await userEvent.press(await screen.findByText('Second reduced rate'));
   await userEvent.press(screen.getByLabelText('Save and sync'));
   await screen.findByText('Saved');

@@ -1,13 +1,13 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildEventBilling, buildPayment } from '@dev/fakeApi/routes/billing';
 import { buildBusiness } from '@dev/fakeApi/routes/settings';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PaymentsTab } from './PaymentsTab';
 
 const EventPayments = () => <PaymentsTab eventId="event-1" />;
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderTab(billingFields = {}) {
   const fakeApi = createFakeApi({ eventBilling: buildEventBilling(billingFields) });
@@ -40,8 +40,7 @@ it('records the requested amount by default', async () => {
 
 it('shows a refused amount at its field', async () => {
   const fakeApi = await renderTab({ nextAction: 'record_payment' });
-  const fieldErrors = [{ field: 'amount', message: 'Too much.' }];
-  fakeApi.failNextCall('POST /events/:id/payments', new FakeApiError(422, 'invalid_input', 'Too much.', fieldErrors));
+  fakeApi.failNextCall('POST /events/:id/payments', buildFieldError('amount', 'Too much.'));
   await pressButton('Record payment');
   await pressButton('Save');
   expect(await screen.findByText('Too much.')).toBeOnTheScreen();

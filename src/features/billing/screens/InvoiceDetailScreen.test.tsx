@@ -1,6 +1,7 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildInvoice } from '@dev/fakeApi/routes/billing';
 import { buildDocument, SENT_DOCUMENT_FIELDS } from '@dev/fakeApi/routes/documents';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -13,15 +14,17 @@ async function renderInvoice(invoiceFields = {}, documentFields = {}) {
   const invoice = buildInvoice(invoiceFields);
   const document = buildDocument({ id: invoice.documentId, kind: 'invoice', ...documentFields });
   const fakeApi = createFakeApi({ invoices: [invoice], documents: [document] });
-  return { ...(await renderScreen(InvoiceDetailScreen, { fakeApi, params: { invoiceId: invoice.id } })), fakeApi };
+  return renderScreen(InvoiceDetailScreen, { fakeApi, params: { invoiceId: invoice.id } });
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
-it('shows the reduced rate and the tax number', async () => {
+it('shows the reduced rate', async () => {
   await renderInvoice();
   expect(await screen.findByText('VAT 9% (reduced rate)')).toBeOnTheScreen();
-  expect(screen.getByText(/IE6388047V is on this document/)).toBeOnTheScreen();
+});
+
+it('shows the tax number', async () => {
+  await renderInvoice();
+  expect(await screen.findByText(/IE6388047V is on this document/)).toBeOnTheScreen();
 });
 
 it('sends the previewed version to the recipients', async () => {

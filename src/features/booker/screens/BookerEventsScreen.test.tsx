@@ -1,7 +1,8 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildBooking } from '@dev/fakeApi/routes/booker';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BookerEventsScreen } from './BookerEventsScreen';
 
@@ -21,6 +22,6 @@ it('labels a draft event as approved', async () => {
 
 it('books a past event again', async () => {
   const { onNavigate } = await renderEvents();
-  await userEvent.press(await screen.findByRole('button', { name: 'Book again' }));
+  await pressButton('Book again');
   expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'NewRequest', params: { eventId: 'event-1' } });
 });

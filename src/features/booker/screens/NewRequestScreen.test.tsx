@@ -1,5 +1,6 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildPackageOffer, buildPrefill } from '@dev/fakeApi/routes/requests';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -7,7 +8,7 @@ import { navigationRef } from '@/navigation';
 
 import { NewRequestScreen } from './NewRequestScreen';
 
-const sendRequest = async () => userEvent.press(await screen.findByRole('button', { name: 'Send request' }));
+const sendRequest = async () => pressButton('Send request');
 
 function renderBookAgain(state) {
   const fakeApi = createFakeApi(state);
@@ -23,9 +24,14 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('shows the server’s total and no price input', async () => {
+it('shows the server’s total', async () => {
   await renderBookAgain();
   expect(await screen.findByText('€5,057.60')).toBeOnTheScreen();
+});
+
+it('offers no price input', async () => {
+  await renderBookAgain();
+  await screen.findByLabelText('Guests');
   expect(screen.queryByLabelText('Price per head')).toBeNull();
 });
 
@@ -50,10 +56,9 @@ it('clears the form after sending', async () => {
 
 it('sends the new price after the server reports a price change', async () => {
   const { fakeApi } = await renderBookAgain();
-  const fieldErrors = [{ field: 'pricePerHead', message: 'The price has just changed.' }];
   await screen.findByText('Change package');
   fakeApi.state.packageOffers = [buildPackageOffer({ pricePerHead: '60.00' })];
-  fakeApi.failNextCall('POST /requests', new FakeApiError(422, 'invalid_input', 'Invalid', fieldErrors));
+  fakeApi.failNextCall('POST /requests', buildFieldError('pricePerHead', 'The price has just changed.'));
   await sendRequest();
   await screen.findByText('The price has just changed.');
   await sendRequest();
@@ -67,6 +72,6 @@ it.each([
   await renderScreen(NewRequestScreen, { role: 'booker' });
   await userEvent.paste(await screen.findByLabelText('Venue'), 'The Boathouse');
   await act(async () => navigationRef.setParams({ eventId: 'event-1' }));
-  await userEvent.press(await screen.findByRole('button', { name: answer }));
+  await pressButton(answer);
   await waitFor(() => expect(screen.getByLabelText('Venue')).toHaveDisplayValue(expectedVenue));
 });

@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildClient } from '@dev/fakeApi/routes/crm';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -17,17 +18,17 @@ it('shows the total revenue', async () => {
 
 it('merges a duplicate after a confirmation', async () => {
   const { fakeApi } = await renderClient();
-  await userEvent.press(await screen.findByRole('button', { name: 'More actions' }));
+  await pressButton('More actions');
   await userEvent.press(await screen.findByText('Merge a duplicate'));
   await userEvent.press(await screen.findByText('Kestrel Ltd'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Merge' }));
+  await pressButton('Merge');
   await screen.findByText('Clients merged');
   expect(fakeApi.state.clients.map(({ id }) => id)).toEqual(['client']);
 });
 
 it('starts a request with the client’s details', async () => {
   const { onNavigate } = await renderClient();
-  await userEvent.press(await screen.findByRole('button', { name: 'More actions' }));
+  await pressButton('More actions');
   await userEvent.press(await screen.findByText('New request'));
   const initialAnswers = expect.objectContaining({ endClient: buildClient().name, contactEmail: buildClient().email });
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('RequestEditor', { initialAnswers }));
@@ -36,16 +37,16 @@ it('starts a request with the client’s details', async () => {
 it('does not offer to delete a client with events', async () => {
   await renderClient();
   await screen.findByText('Halden Labs awards dinner');
-  await userEvent.press(screen.getByRole('button', { name: 'More actions' }));
+  await pressButton('More actions');
   await screen.findByText('Edit client');
   expect(screen.queryByText('Delete')).toBeNull();
 });
 
 it('sends only the changed fields', async () => {
   const { fakeApi } = await renderClient();
-  await userEvent.press(await screen.findByRole('button', { name: /Billing details/ }));
+  await pressButton(/Billing details/);
   await userEvent.paste(await screen.findByLabelText('Name'), 'Kestrel Bikes');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Saved');
   expect(fakeApi.getCalls('PATCH /clients/:id')[0].body).toEqual({ name: 'Kestrel Bikes' });
 });

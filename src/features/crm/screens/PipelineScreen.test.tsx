@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildClient, buildLead } from '@dev/fakeApi/routes/crm';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
@@ -30,9 +31,9 @@ it('returns a lead to its column when the move fails', async () => {
 
 it('adds a lead to the board', async () => {
   await renderPipeline();
-  await userEvent.press(screen.getByRole('button', { name: 'Add lead' }));
+  await pressButton('Add lead');
   await userEvent.paste(await screen.findByLabelText('Name'), 'Club gala');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(await findInColumn('New', 'Club gala')).toBeOnTheScreen();
 });
 
@@ -48,7 +49,7 @@ it('sends only the changed fields of a lead', async () => {
   await userEvent.press(await findLeadCard());
   await userEvent.press(await screen.findByText('Edit lead'));
   await userEvent.paste(await screen.findByLabelText('Name'), 'Club gala');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Saved');
   expect(fakeApi.getCalls('PATCH /leads/:id')[0].body).toEqual({ name: 'Club gala' });
 });

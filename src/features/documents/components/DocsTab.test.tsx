@@ -1,15 +1,14 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildDocument, SENT_DOCUMENT_FIELDS } from '@dev/fakeApi/routes/documents';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { DocsTab } from './DocsTab';
 
 function renderTab(documents = []) {
   return renderScreen(() => <DocsTab eventId="event-1" />, { fakeApi: createFakeApi({ documents }) });
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 it('creates the first draft of a kind and opens it', async () => {
   const { fakeApi, onNavigate } = await renderTab();

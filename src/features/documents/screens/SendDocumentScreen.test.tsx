@@ -1,5 +1,6 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildDocument, SENT_DOCUMENT_FIELDS } from '@dev/fakeApi/routes/documents';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
@@ -16,8 +17,6 @@ async function renderDocument(overrides = {}) {
   await screen.findByText('PDF preview · 2 pages');
   return { ...context, document };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 it('shows the tax line', async () => {
   await renderDocument();

@@ -1,5 +1,6 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildDocument } from '@dev/fakeApi/routes/documents';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -12,13 +13,13 @@ async function fillSignature() {
   const fakeApi = createFakeApi({ documents: [contract] });
   await renderScreen(SignContractScreen, { params: { documentId: contract.id }, fakeApi });
   await userEvent.paste(await screen.findByLabelText('Full name'), 'Ciara Vale');
-  await userEvent.press(screen.getByRole('button', { name: 'Draw a test signature' }));
+  await pressButton('Draw a test signature');
   return fakeApi;
 }
 
 it('submits the name, the drawing and the previewed version', async () => {
   const fakeApi = await fillSignature();
-  await userEvent.press(screen.getByRole('button', { name: 'Agree and sign' }));
+  await pressButton('Agree and sign');
   await screen.findByText('Previous screen');
   expect(fakeApi.getCalls(SIGN_ROUTE)[0].body).toEqual({
     signerName: 'Ciara Vale',
@@ -30,9 +31,9 @@ it('submits the name, the drawing and the previewed version', async () => {
 it('shows the server’s error at a cleared drawing', async () => {
   const fakeApi = await fillSignature();
   const message = 'Draw your signature in the box.';
-  fakeApi.failNextCall(SIGN_ROUTE, new FakeApiError(422, 'invalid_input', message, [{ field: 'drawing', message }]));
-  await userEvent.press(screen.getByRole('button', { name: 'Clear' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Agree and sign' }));
+  fakeApi.failNextCall(SIGN_ROUTE, buildFieldError('drawing', message));
+  await pressButton('Clear');
+  await pressButton('Agree and sign');
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(fakeApi.getCalls(SIGN_ROUTE)[0].body.drawing).toBe('');
 });

@@ -1,5 +1,6 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildEvent } from '@dev/fakeApi/routes/events';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -7,11 +8,7 @@ import { EventDetailScreen } from './EventDetailScreen';
 
 async function renderEvent({ tab, event, ...state } = {}) {
   const fakeApi = createFakeApi({ events: [buildEvent({ id: 'event-1', ...event })], ...state });
-  return { ...(await renderScreen(EventDetailScreen, { params: { eventId: 'event-1', tab }, fakeApi })), fakeApi };
-}
-
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  return renderScreen(EventDetailScreen, { params: { eventId: 'event-1', tab }, fakeApi });
 }
 
 async function saveSheet() {
@@ -30,11 +27,10 @@ describe('overview', () => {
 
   it('shows a refused value at its field', async () => {
     const { fakeApi } = await renderEvent();
-    const fieldError = { field: 'headcount', message: 'The minimum is 40.' };
-    fakeApi.failNextCall('PATCH /events/:id', new FakeApiError(422, 'invalid_input', '', [fieldError]));
+    fakeApi.failNextCall('PATCH /events/:id', buildFieldError('headcount', 'The minimum is 40.'));
     await pressButton(/^Guests/);
     await pressButton('Save');
-    expect(await screen.findByText(fieldError.message)).toBeOnTheScreen();
+    expect(await screen.findByText('The minimum is 40.')).toBeOnTheScreen();
   });
 
   it('names the deposit in the next step', async () => {

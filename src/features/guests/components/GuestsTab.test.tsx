@@ -1,5 +1,6 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildGuest, buildGuestSummary } from '@dev/fakeApi/routes/guests';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -11,10 +12,6 @@ async function renderTab(state = {}) {
   const fakeApi = createFakeApi({ guests: [buildGuest()], ...state });
   await renderScreen(Tab, { fakeApi });
   return fakeApi;
-}
-
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 it('shows the plate count of each meal', async () => {
@@ -44,8 +41,7 @@ it('adds a guest', async () => {
 
 it('shows a refused value at its field', async () => {
   const fakeApi = await renderTab();
-  const fieldErrors = [{ field: 'name', message: 'Enter a name.' }];
-  fakeApi.failNextCall('POST /guests', new FakeApiError(422, 'invalid_input', 'Enter a name.', fieldErrors));
+  fakeApi.failNextCall('POST /guests', buildFieldError('name', 'Enter a name.'));
   await pressButton('Add a guest');
   await pressButton('Save');
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();

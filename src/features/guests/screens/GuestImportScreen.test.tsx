@@ -1,15 +1,12 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildGuestDraft } from '@dev/fakeApi/routes/guests';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { GuestImportScreen } from './GuestImportScreen';
 
 const IMPORT_ROUTE = 'POST /events/:id/guest-import';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderReview(drafts) {
   const fakeApi = createFakeApi({ guestListReview: { drafts, ignoredHeadings: [] } });
@@ -38,8 +35,7 @@ it('blocks the import until an invalid row is left out', async () => {
 
 it('shows a refusal at its row', async () => {
   const fakeApi = await renderReview([buildGuestDraft(), buildGuestDraft({ rowNumber: 7 })]);
-  const fieldErrors = [{ field: 'guests[1].dietary', message: 'Too long.' }];
-  fakeApi.failNextCall(IMPORT_ROUTE, new FakeApiError(422, 'invalid_input', 'Too long.', fieldErrors));
+  fakeApi.failNextCall(IMPORT_ROUTE, buildFieldError('guests[1].dietary', 'Too long.'));
   await pressButton('Import 2 guests');
   expect(await screen.findByText('Row 7: Too long.')).toBeOnTheScreen();
 });

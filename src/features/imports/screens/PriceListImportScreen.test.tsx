@@ -1,15 +1,12 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildPriceListReview } from '@dev/fakeApi/routes/imports';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { PriceListImportScreen } from './PriceListImportScreen';
 
 const APPLY_ROUTE = 'POST /price-list/apply';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderReview(overrides) {
   const fakeApi = createFakeApi({ priceListReview: buildPriceListReview(overrides) });
@@ -19,12 +16,20 @@ async function renderReview(overrides) {
   return fakeApi;
 }
 
-it('shows the old and new price and the dishes over target before saving', async () => {
-  const dishesOverTarget = [{ id: 'recipe-1', name: 'Shortbread', previousPercent: '28', percent: '33.6' }];
-  const fakeApi = await renderReview({ dishesOverTarget });
+it('shows the old and new price', async () => {
+  await renderReview();
   expect(await screen.findByText('€9.60')).toBeOnTheScreen();
   expect(screen.getByText(/was .?€8.00/)).toBeOnTheScreen();
-  expect(screen.getByText('Shortbread')).toBeOnTheScreen();
+});
+
+it('lists the dishes that go over target', async () => {
+  const dishesOverTarget = [{ id: 'recipe-1', name: 'Shortbread', previousPercent: '28', percent: '33.6' }];
+  await renderReview({ dishesOverTarget });
+  expect(await screen.findByText('Shortbread')).toBeOnTheScreen();
+});
+
+it('saves nothing during the review', async () => {
+  const fakeApi = await renderReview();
   expect(fakeApi.getCalls(APPLY_ROUTE)).toEqual([]);
 });
 

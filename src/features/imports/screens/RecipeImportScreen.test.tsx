@@ -1,16 +1,13 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildRecipeDraft, buildRecipeDraftLine } from '@dev/fakeApi/routes/imports';
 import { buildIngredient } from '@dev/fakeApi/routes/library';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { RecipeImportScreen } from './RecipeImportScreen';
 
 const SAVE_ROUTE = 'POST /recipes/import';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitLink(fakeApi) {
   const context = await renderScreen(RecipeImportScreen, { fakeApi });
@@ -33,11 +30,20 @@ async function saveAndGetLines(fakeApi) {
   return fakeApi.getCalls(SAVE_ROUTE)[0].body.lines;
 }
 
-it('saves the recipe only after the review, then opens it', async () => {
-  const { fakeApi, onNavigate } = await renderReview();
+it('shows the original text of a line', async () => {
+  await renderReview();
   expect(screen.getByText(/2 cups buttermilk/)).toBeOnTheScreen();
+});
+
+it('saves the recipe only after the review', async () => {
+  const { fakeApi } = await renderReview();
   expect(fakeApi.state.recipes).toEqual([]);
   expect(await saveAndGetLines(fakeApi)).toEqual([{ ingredientId: null, name: 'Buttermilk', qty: '480', unit: 'ml' }]);
+});
+
+it('opens the saved recipe', async () => {
+  const { fakeApi, onNavigate } = await renderReview();
+  await saveAndGetLines(fakeApi);
   expect(onNavigate).toHaveBeenCalledWith('RecipeEditor', { recipeId: fakeApi.state.recipes[0].id });
 });
 
@@ -54,6 +60,10 @@ it('asks before saving a line that is still marked', async () => {
   await pressButton('Save');
   await pressButton('Keep editing');
   expect(fakeApi.getCalls(SAVE_ROUTE)).toEqual([]);
+});
+
+it('saves a confirmed line without asking', async () => {
+  const { fakeApi } = await renderReview({ reviewReason: 'range' });
   await pressButton('Looks right');
   expect(await saveAndGetLines(fakeApi)).toHaveLength(1);
 });
@@ -78,8 +88,7 @@ it('replaces a new ingredient with one from the price book', async () => {
 
 it('shows a refusal at its line', async () => {
   const { fakeApi } = await renderReview({ unit: null, reviewReason: 'unknown_unit' });
-  const fieldErrors = [{ field: 'lines[0].unit', message: 'Choose a unit.' }];
-  fakeApi.failNextCall(SAVE_ROUTE, new FakeApiError(422, 'invalid_input', 'Choose a unit.', fieldErrors));
+  fakeApi.failNextCall(SAVE_ROUTE, buildFieldError('lines[0].unit', 'Choose a unit.'));
   await pressButton('Save');
   await screen.findByText('Check the highlighted fields.');
   expect(screen.getByText('Choose a unit.')).toBeOnTheScreen();

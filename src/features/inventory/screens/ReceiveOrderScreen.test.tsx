@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildPurchaseOrder } from '@dev/fakeApi/routes/inventory';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -9,7 +10,7 @@ async function submitReceipt(label, value) {
   const fakeApi = createFakeApi({ purchaseOrders: [buildPurchaseOrder({ status: 'sent' })] });
   await renderScreen(ReceiveOrderScreen, { params: { orderId: 'order-1' }, fakeApi });
   await userEvent.paste((await screen.findAllByLabelText(label))[0], value);
-  await userEvent.press(screen.getByRole('button', { name: 'Add to stock' }));
+  await pressButton('Add to stock');
   return fakeApi;
 }
 
@@ -28,6 +29,6 @@ it.each([
   ['Keep old prices', false],
 ])('sends a changed price with the answer %s', async (answer, shouldUpdatePrices) => {
   const fakeApi = await submitReceipt('Price', '2.2');
-  await userEvent.press(await screen.findByRole('button', { name: answer }));
+  await pressButton(answer);
   expect(await waitForReceipt(fakeApi)).toMatchObject({ lines: [{ unitPrice: '2.2' }, {}], shouldUpdatePrices });
 });

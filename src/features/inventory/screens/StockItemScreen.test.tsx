@@ -1,4 +1,5 @@
-import { FakeApiError } from '@dev/fakeApi';
+import { buildFieldError } from '@dev/fakeApi';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -7,9 +8,9 @@ import { StockItemScreen } from './StockItemScreen';
 const params = { itemId: 'item-1' };
 
 async function submitQuantity(action, label, quantity) {
-  await userEvent.press(await screen.findByRole('button', { name: action }));
+  await pressButton(action);
   await userEvent.paste(await screen.findByLabelText(label), quantity);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 it('shows the counted quantity after saving', async () => {
@@ -20,8 +21,7 @@ it('shows the counted quantity after saving', async () => {
 
 it('keeps a rejected waste quantity with its error', async () => {
   const { fakeApi } = await renderScreen(StockItemScreen, { params });
-  const fieldErrors = [{ field: 'qty', message: 'More than is in stock.' }];
-  fakeApi.failNextCall('POST /stock-items/waste', new FakeApiError(422, 'invalid_input', '', fieldErrors));
+  fakeApi.failNextCall('POST /stock-items/waste', buildFieldError('qty', 'More than is in stock.'));
   await submitQuantity('Waste', 'Quantity wasted', '11');
   expect(await screen.findByText('More than is in stock.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Quantity wasted')).toHaveDisplayValue('11');

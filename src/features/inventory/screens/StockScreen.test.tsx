@@ -1,11 +1,10 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildShortfallReport } from '@dev/fakeApi/routes/inventory';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { StockScreen } from './StockScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 it('builds a draft and sends it to the remembered address', async () => {
   const { fakeApi, onNavigate } = await renderScreen(StockScreen);

@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildKitchenDish, buildPrepTask } from '@dev/fakeApi/routes/kitchen';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -25,7 +26,7 @@ it('does not describe an unverified dish as having no allergens', async () => {
 
 it('records all portions when the extra ones are marked as done', async () => {
   const { fakeApi } = await renderTask({ done: true, missingPortions: 12 });
-  await userEvent.press(await screen.findByRole('button', { name: 'Mark the extra portions as done' }));
+  await pressButton('Mark the extra portions as done');
   await waitFor(() => expect(fakeApi.getCalls('PUT /prep-tasks/:id')[0].body).toEqual({ done: true, portions: 30 }));
 });
 
@@ -33,6 +34,6 @@ it('saves a new duration', async () => {
   await renderTask();
   await userEvent.press(await screen.findByText('30 min'));
   await userEvent.paste(await screen.findByLabelText('Minutes'), '75');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(await screen.findByText('75 min')).toBeOnTheScreen();
 });

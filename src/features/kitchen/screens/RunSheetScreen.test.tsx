@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildRunSheetItem } from '@dev/fakeApi/routes/kitchen';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -10,15 +11,15 @@ function renderRunSheet(runSheetItems = []) {
 }
 
 async function submitNewStep() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Add step' }));
+  await pressButton('Add step');
   await userEvent.paste(await screen.findByLabelText('What happens'), 'Light the chafers');
   await userEvent.paste(screen.getByLabelText('Minutes'), '20');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 it('fills an empty run sheet with the starter steps', async () => {
   await renderRunSheet();
-  await userEvent.press(await screen.findByRole('button', { name: 'Start with the usual steps' }));
+  await pressButton('Start with the usual steps');
   expect(await screen.findByText('Load the van')).toBeOnTheScreen();
 });
 
@@ -33,7 +34,7 @@ it('moves a step to after the service', async () => {
   const { fakeApi } = await renderRunSheet([buildRunSheetItem({ offsetMin: -55 })]);
   await userEvent.press(await screen.findByText('Load the van'));
   await userEvent.press(await screen.findByRole('radio', { name: 'After service starts' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Saved');
   expect(fakeApi.state.runSheetItems[0].offsetMin).toBe(55);
 });

@@ -1,11 +1,10 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildIngredient } from '@dev/fakeApi/routes/library';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { IngredientEditorScreen } from './IngredientEditorScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderEditor(overrides = {}) {
   const ingredient = buildIngredient(overrides);

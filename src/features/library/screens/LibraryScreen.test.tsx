@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildIngredient, buildPackage, buildRecipe } from '@dev/fakeApi/routes/library';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -7,7 +8,6 @@ import { LibraryScreen } from './LibraryScreen';
 
 const renderSection = (section, state = {}) =>
   renderScreen(LibraryScreen, { params: { section }, fakeApi: createFakeApi(state) });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 it('counts published and draft packages in the header', async () => {
   await renderSection('packages', { packages: [buildPackage(), buildPackage({ published: false })] });

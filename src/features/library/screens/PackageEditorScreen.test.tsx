@@ -1,11 +1,11 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildPackage, buildRecipe } from '@dev/fakeApi/routes/library';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { PackageEditorScreen } from './PackageEditorScreen';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const [beef, hake, tart] = ['Beef', 'Hake', 'Tart'].map((name) => buildRecipe({ name }));
 
 async function renderEditor(courseOverrides = {}) {
@@ -59,8 +59,7 @@ it('moves the meal choice to the course that was marked last', async () => {
 
 it('shows why the package cannot be published', async () => {
   const fakeApi = await renderEditor({ dishes: [] });
-  const fieldErrors = [{ field: 'published', message: 'Add a dish before publishing.' }];
-  fakeApi.failNextCall('PATCH /packages/:id', new FakeApiError(422, 'invalid_input', '', fieldErrors));
+  fakeApi.failNextCall('PATCH /packages/:id', buildFieldError('published', 'Add a dish before publishing.'));
   await pressButton('Save');
   expect(await screen.findByText('Add a dish before publishing.')).toBeOnTheScreen();
 });

@@ -1,11 +1,10 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildIngredient, buildRecipe } from '@dev/fakeApi/routes/library';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { RecipeEditorScreen } from './RecipeEditorScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function buildLine(name, overrides = {}) {
   return {
@@ -47,7 +46,7 @@ it('fixes an unconvertible line by saving the ingredient’s density', async () 
   await pressButton('Fix Mustard');
   await userEvent.paste(await screen.findByLabelText('Weight of one ml'), '1.05');
   fakeApi.state.recipeCostPreview = buildRecipe();
-  await userEvent.press(screen.getAllByRole('button', { name: 'Save' }).at(-1));
+  await pressButton('Save');
   await screen.findByText('On target');
   expect(fakeApi.state.ingredients[0].gramsPerMl).toBe('1.05');
 });
@@ -69,14 +68,13 @@ it('adds an ingredient that is created from the picker', async () => {
   await userEvent.paste(await screen.findByLabelText('Search ingredients'), 'Treacle');
   await pressButton('New ingredient');
   await screen.findByLabelText('Supplier');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Save' }).at(-1));
+  await pressButton('Save');
   expect(await screen.findByLabelText('Quantity of Treacle')).toBeOnTheScreen();
 });
 
 it('shows a refused quantity at its line', async () => {
   const fakeApi = await renderEditor();
-  const fieldErrors = [{ field: 'lines[0].qty', message: 'Enter a number.' }];
-  fakeApi.failNextCall('PATCH /recipes/:id', new FakeApiError(422, 'invalid_input', '', fieldErrors));
+  fakeApi.failNextCall('PATCH /recipes/:id', buildFieldError('lines[0].qty', 'Enter a number.'));
   await pressButton('Save');
   await screen.findByText('Check the highlighted fields.');
   expect(screen.getByText('Enter a number.')).toBeOnTheScreen();

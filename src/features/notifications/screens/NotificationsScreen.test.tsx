@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildNotification } from '@dev/fakeApi/routes/notifications';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -31,6 +32,6 @@ it('marks an opened notification as read', async () => {
 it('marks all notifications as read', async () => {
   await renderNotifications();
   await screen.findAllByText('New');
-  await userEvent.press(await screen.findByRole('button', { name: 'Mark all read' }));
+  await pressButton('Mark all read');
   await waitFor(() => expect(screen.queryAllByText('New')).toHaveLength(0));
 });

@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildEventProfit, buildProfitAndLoss } from '@dev/fakeApi/routes/profit';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -37,17 +38,17 @@ it('names an incomplete dish', async () => {
 
 it('opens the recipe of a dish from the food cost', async () => {
   const { onNavigate } = await renderProfit();
-  await userEvent.press(await screen.findByRole('button', { name: /^Food/ }));
-  await userEvent.press(await screen.findByRole('button', { name: /^Short rib/ }));
+  await pressButton(/^Food/);
+  await pressButton(/^Short rib/);
   expect(onNavigate).toHaveBeenCalledWith('RecipeEditor', { recipeId: 'recipe-1' });
 });
 
 it('lists a supply cost after it is added', async () => {
   await renderProfit();
-  await userEvent.press(await screen.findByRole('button', { name: 'Add a supply cost' }));
+  await pressButton('Add a supply cost');
   await userEvent.paste(await screen.findByLabelText('Description'), 'Ice');
   await userEvent.paste(screen.getByLabelText('Amount'), '40');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(await screen.findByText('Linen, Ice')).toBeOnTheScreen();
 });
 

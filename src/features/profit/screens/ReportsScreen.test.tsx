@@ -1,4 +1,5 @@
 import { createFakeApi } from '@dev/fakeApi';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -12,7 +13,7 @@ it('shows the margin of each month and package', async () => {
 it('loads a calendar year', async () => {
   const year = String(new Date().getFullYear() - 1);
   await renderScreen(ReportsScreen);
-  await userEvent.press(screen.getByRole('button', { name: 'Last 12 months' }));
+  await pressButton('Last 12 months');
   await userEvent.press(await screen.findByRole('radio', { name: year }));
   expect(await screen.findByText(`January ${year}`)).toBeOnTheScreen();
 });

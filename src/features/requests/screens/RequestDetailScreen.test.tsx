@@ -1,6 +1,7 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildClient } from '@dev/fakeApi/routes/crm';
 import { buildQuoteRequest, buildRequestReview } from '@dev/fakeApi/routes/requests';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -8,7 +9,6 @@ import { RequestDetailScreen } from './RequestDetailScreen';
 
 const APPROVE_ROUTE = 'POST /requests/:id/approve';
 const suggestedClient = { id: 'client-1', name: 'Corrib Architects', contactName: '', email: '' };
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderDetail(overrides) {
   const clients = [buildClient({ id: 'client-2', name: 'Halden Labs' })];

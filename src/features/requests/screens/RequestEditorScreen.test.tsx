@@ -1,6 +1,7 @@
-import { createFakeApi, FakeApiError } from '@dev/fakeApi';
+import { buildFieldError, createFakeApi } from '@dev/fakeApi';
 import { buildRecipe } from '@dev/fakeApi/routes/library';
 import { buildPackageOffer, buildPrefill } from '@dev/fakeApi/routes/requests';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -9,7 +10,7 @@ import { RequestEditorScreen } from './RequestEditorScreen';
 const renderEditor = (params, state) => renderScreen(RequestEditorScreen, { params, fakeApi: createFakeApi(state) });
 
 async function saveRequest(fakeApi, route = 'PUT /requests/:id') {
-  await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Saved');
   return fakeApi.getCalls(route)[0].body;
 }
@@ -23,7 +24,7 @@ it('saves a bespoke price', async () => {
 it('adds a recipe from outside the package', async () => {
   const recipes = [buildRecipe({ id: 'oysters', name: 'Oysters' })];
   const { fakeApi } = await renderEditor({ requestId: 'request-1' }, { recipes });
-  await userEvent.press(await screen.findByRole('button', { name: 'Add a dish to Starter' }));
+  await pressButton('Add a dish to Starter');
   await userEvent.press(await screen.findByText('Oysters'));
   await screen.findByRole('checkbox', { name: /Oysters/ });
   expect((await saveRequest(fakeApi)).courses[0].recipeIds).toEqual(['salmon', 'oysters']);
@@ -50,9 +51,8 @@ it('links a new request to the lead that it started from', async () => {
 
 it('shows a course’s error and keeps the answers', async () => {
   const { fakeApi } = await renderEditor({ eventId: 'event-1' });
-  const fieldErrors = [{ field: 'courses[0]', message: 'Choose 1 dish.' }];
-  fakeApi.failNextCall('POST /requests', new FakeApiError(422, 'invalid_input', 'Invalid', fieldErrors));
-  await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
+  fakeApi.failNextCall('POST /requests', buildFieldError('courses[0]', 'Choose 1 dish.'));
+  await pressButton('Save');
   expect(await screen.findByText('Choose 1 dish.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Venue')).toHaveDisplayValue('The Print Loft');
 });

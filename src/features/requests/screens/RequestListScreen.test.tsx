@@ -1,5 +1,6 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildQuoteRequest, buildRequestReview } from '@dev/fakeApi/routes/requests';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -28,14 +29,14 @@ it('lists the requests of the selected status', async () => {
 
 it('searches the requests of every status', async () => {
   await renderList({ quoteRequests: [buildQuoteRequest(), declinedRequest] });
-  await userEvent.press(screen.getByRole('button', { name: 'Search' }));
+  await pressButton('Search');
   await userEvent.paste(screen.getByLabelText('Search requests'), 'skellig');
   expect(await screen.findByText('Skellig Marine')).toBeOnTheScreen();
 });
 
 it('offers the order page when a package is published and no request has arrived', async () => {
   const { onNavigate } = await renderList({ quoteRequests: [] });
-  await userEvent.press(await screen.findByRole('button', { name: 'Preview your order page' }));
+  await pressButton('Preview your order page');
   expect(onNavigate).toHaveBeenCalledWith('OrderPagePreview', undefined);
 });
 

@@ -1,9 +1,8 @@
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { BusinessProfileScreen } from './BusinessProfileScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function pickLogo(uploadFailures) {
   const { fakeApi } = await renderScreen(BusinessProfileScreen);

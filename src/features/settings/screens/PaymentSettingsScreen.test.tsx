@@ -1,4 +1,5 @@
-import { FakeApiError } from '@dev/fakeApi';
+import { buildFieldError } from '@dev/fakeApi';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -7,10 +8,10 @@ import { PaymentSettingsScreen } from './PaymentSettingsScreen';
 it('shows a refused IBAN at its field and keeps the input', async () => {
   const { fakeApi } = await renderScreen(PaymentSettingsScreen);
   const message = 'This IBAN isn’t valid.';
-  const refusal = new FakeApiError(422, 'invalid_input', message, [{ field: 'bankAccountNumber', message }]);
+  const refusal = buildFieldError('bankAccountNumber', message);
   fakeApi.failNextCall('PATCH /business/bank-details', refusal);
   await userEvent.paste(await screen.findByLabelText('IBAN or account number'), 'IE00');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('IE00')).toBeOnTheScreen();
 });
@@ -18,7 +19,7 @@ it('shows a refused IBAN at its field and keeps the input', async () => {
 it('lets a manager save the deposit without loading the bank details', async () => {
   const { fakeApi } = await renderScreen(PaymentSettingsScreen, { role: 'manager' });
   await userEvent.paste(await screen.findByLabelText('Deposit'), '25');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Previous screen');
   expect(fakeApi.state.business.depositPercent).toBe('25');
   expect(fakeApi.getCalls('GET /business/bank-details')).toEqual([]);

@@ -1,13 +1,12 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { createTestDevice } from '@dev/testing/createTestDevice';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { appendAction } from '@/offline/actionQueueSlice';
 
 import { SettingsScreen } from './SettingsScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 it.each([
   ['owner', 2],
@@ -47,13 +46,22 @@ it('signs out while the server is unreachable', async () => {
   await waitFor(async () => expect(await deviceServices.tokenStorage.load()).toBeNull());
 });
 
-it('asks before a sign-out discards queued actions', async () => {
+async function signOutWithQueuedAction() {
   const { store } = await renderScreen(SettingsScreen);
   const action = { targetId: 'task', url: '/prep-tasks/task', method: 'PUT', body: {}, idempotencyKey: 'key' };
   await act(async () => store.dispatch(appendAction({ ...action, isAccepted: false })));
   await pressButton('Sign out');
   await screen.findByText('1 change hasn’t synced yet and will be lost.');
+  return store;
+}
+
+it('asks before a sign-out discards queued actions', async () => {
+  const store = await signOutWithQueuedAction();
   expect(store.getState().session.tokens).not.toBeNull();
+});
+
+it('discards queued actions after the sign-out is confirmed', async () => {
+  const store = await signOutWithQueuedAction();
   await pressButton('Sign out anyway');
   await waitFor(() => expect(store.getState().actionQueue.actions).toEqual([]));
 });

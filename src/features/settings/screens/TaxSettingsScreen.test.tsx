@@ -1,7 +1,8 @@
 import { createFakeApi } from '@dev/fakeApi';
 import { buildBusiness } from '@dev/fakeApi/routes/settings';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TaxSettingsScreen } from './TaxSettingsScreen';
 
@@ -14,7 +15,7 @@ it.each([
   const fakeApi = createFakeApi({ business: buildBusiness({ currency: 'GBP', isCurrencyLocked }) });
   await renderScreen(TaxSettingsScreen, { fakeApi, params: { shouldPropose: true } });
   await screen.findByText(/usual settings for your new country/);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Previous screen');
   expect(fakeApi.getCalls('PATCH /business')[0].body).toEqual(expectedBody);
 });

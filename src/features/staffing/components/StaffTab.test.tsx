@@ -1,6 +1,7 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildShift } from '@dev/fakeApi/routes/staffing';
 import { buildTeamMember } from '@dev/fakeApi/routes/team';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -13,7 +14,7 @@ function renderStaffTab(shifts) {
 
 async function chooseKitForShift() {
   await userEvent.press(await screen.findByText('Unassigned'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Person' }));
+  await pressButton('Person');
   await userEvent.press(await screen.findByRole('radio', { name: /Kit Moran/ }));
 }
 
@@ -24,10 +25,10 @@ it('names the day on which an overnight shift ends', async () => {
 
 it('adds several unassigned shifts around the service time', async () => {
   const { fakeApi } = await renderStaffTab([]);
-  await userEvent.press(await screen.findByRole('button', { name: 'Add shift' }));
+  await pressButton('Add shift');
   await userEvent.paste(await screen.findByLabelText('Hourly rate'), '17');
   await userEvent.paste(screen.getByLabelText('People needed'), '3');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(await screen.findByText('3 to fill')).toBeOnTheScreen();
   expect(fakeApi.getCalls('POST /shifts')[0].body).toMatchObject({ startTime: '09:30', endTime: '15:30' });
 });
@@ -42,8 +43,8 @@ it('saves an overlapping shift after a confirmation', async () => {
   const { fakeApi } = await renderStaffTab([buildShift()]);
   fakeApi.failNextCall('PUT /shifts/:id', new FakeApiError(409, 'shift_overlap', 'Kit Moran is already working.'));
   await chooseKitForShift();
-  await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Assign anyway' }));
+  await pressButton('Save');
+  await pressButton('Assign anyway');
   await screen.findByText('Saved');
   expect(fakeApi.getCalls('PUT /shifts/:id').map(({ body }) => body.allowOverlap)).toEqual([false, true]);
 });
@@ -51,8 +52,8 @@ it('saves an overlapping shift after a confirmation', async () => {
 it('removes a shift after a confirmation', async () => {
   await renderStaffTab([buildShift()]);
   await userEvent.press(await screen.findByText('Unassigned'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+  await pressButton('Remove');
   await screen.findByText('Remove this shift?');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  await pressButton('Remove');
   expect(await screen.findByText('No shifts yet')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { setTestClock } from '@dev/testing/setTestClock';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { RosterScreen } from './RosterScreen';
 
@@ -8,6 +9,6 @@ setTestClock('2027-01-12T08:00:00Z');
 
 it('loads the following seven days on Next week', async () => {
   const { fakeApi } = await renderScreen(RosterScreen);
-  await userEvent.press(await screen.findByRole('button', { name: 'Next week' }));
+  await pressButton('Next week');
   await waitFor(() => expect(fakeApi.getCalls('GET /shifts/roster').at(-1).query.startDate).toBe('2027-01-19'));
 });

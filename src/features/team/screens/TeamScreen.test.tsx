@@ -1,11 +1,10 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildTeamMember } from '@dev/fakeApi/routes/team';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { TeamScreen } from './TeamScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openMemberActions(overrides) {
   const fakeApi = createFakeApi({ teamMembers: [buildTeamMember(overrides)] });
