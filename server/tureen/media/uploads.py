@@ -1,6 +1,7 @@
 """Size limits and decoding for uploaded files."""
 
 import io
+import threading
 from collections.abc import Mapping
 from typing import IO, Any
 
@@ -14,6 +15,9 @@ MAX_UPLOAD_BYTES = 15 * 1024 * 1024
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MAX_IMAGE_PIXELS = 50_000_000
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
+
+# The largest image needs several hundred megabytes to decode, so a process decodes one at a time.
+DECODE_LOCK = threading.Lock()
 
 
 class UploadTooLargeError(DomainError):
@@ -52,11 +56,12 @@ def decode_image(content: bytes, *, max_side: int) -> Image.Image:
 
     register_heif_opener()
     try:
-        image = Image.open(io.BytesIO(content), formats=IMAGE_FORMATS)
-        if image.width * image.height > MAX_IMAGE_PIXELS:
-            raise ImageTooLargeError(f"image size={image.size} exceeds MAX_IMAGE_PIXELS={MAX_IMAGE_PIXELS}")
-        image.thumbnail((max_side, max_side))
-        return ImageOps.exif_transpose(image)
+        with DECODE_LOCK:
+            image = Image.open(io.BytesIO(content), formats=IMAGE_FORMATS)
+            if image.width * image.height > MAX_IMAGE_PIXELS:
+                raise ImageTooLargeError(f"image size={image.size} exceeds MAX_IMAGE_PIXELS={MAX_IMAGE_PIXELS}")
+            image.thumbnail((max_side, max_side))
+            return ImageOps.exif_transpose(image)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(str(error)) from error
     except (OSError, ValueError, SyntaxError) as error:
