@@ -6,6 +6,8 @@ from dev.mock_accounting.transport import call_mock_view, route_in_process
 from tests.bad_input.sample_rows import SampleRows
 from tureen.imports.web import fetch
 
+RECIPE_HTML = "<h1>Soup</h1><h2>Ingredients</h2><ul><li>2 kg leeks</li><li>1 l stock</li></ul>"
+
 
 @pytest.fixture(autouse=True)
 def disable_network(db, monkeypatch):
@@ -14,7 +16,7 @@ def disable_network(db, monkeypatch):
     def fail_lookup(*args, **kwargs):
         raise socket.gaierror("name resolution is disabled in this test")
 
-    monkeypatch.setattr(fetch, "download_page", lambda url, deadline: "<h1>Soup</h1><ul><li>2 kg leeks</li></ul>")
+    monkeypatch.setattr(fetch, "download_page", lambda url, deadline: RECIPE_HTML)
     monkeypatch.setattr(socket, "getaddrinfo", fail_lookup)
     with route_in_process(call_mock_view):
         yield

@@ -23,7 +23,10 @@ VALID_VALUES_BY_FORMAT = {
     "uri": "https://recipes.example/soup",
 }
 VALID_VALUES_BY_NAME = {
+    "allowOverlap": True,
     "country": "IE",
+    "taxRate": "9",
+    "text": "Soup\n2 kg leeks\n1 l stock",
     "unit": "kg",
     "currency": "EUR",
     "timeZone": "Europe/Dublin",
@@ -92,8 +95,11 @@ def test_extreme_value_causes_no_server_error(owner_api, sample_rows, operation_
     method, path = OPERATIONS[operation_id]
     url = "/api/v1" + path.format(**sample_rows.prepare_operation(operation_id))
     owner_api.raise_request_exception = False
+    valid_value = build_valid_value(schema, sample_rows.ids_by_field_name)
+    if operation_id == "recordPayment":  # The only date that cannot be in the future.
+        valid_value["date"] = str(timezone.localdate())
     variants_by_error = {}
-    for variant in generate_variants(schema, build_valid_value(schema, sample_rows.ids_by_field_name)):
+    for variant in generate_variants(schema, valid_value):
         is_query = location == "query" and isinstance(variant, dict)
         query = urlencode(variant, doseq=True, errors="surrogatepass") if is_query else ""
         with discard_writes():
