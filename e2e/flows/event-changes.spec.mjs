@@ -10,10 +10,10 @@ async function saveSheet(app, valuesByLabel) {
   await expect(app.getByRole('button', 'Save')).toHaveCount(0);
 }
 
-async function chooseAction(app, name, question) {
+async function chooseAction(app, name, expectedTitle) {
   await app.press('More actions');
   await app.press(name);
-  await app.getByText(question).waitFor();
+  await app.getByText(expectedTitle).waitFor();
 }
 
 test.beforeEach(async ({ app, caterer }) => {

@@ -20,16 +20,16 @@ for (const { locale, secondColumnX, endEdgeX } of LAYOUTS) {
     const findDropZone = (app, stage) => app.getByText(app.t('crm.moveTo', { stage: app.t(`status.lead.${stage}`) }));
 
     test('a touch drag moves a lead to the next column', async ({ app, caterer: { owner } }) => {
-      const liftFinger = await dragByTouch(app.getByText('Club gala'), secondColumnX);
+      const endTouch = await dragByTouch(app.getByText('Club gala'), secondColumnX);
       await findDropZone(app, 'contacted').waitFor();
-      await liftFinger();
+      await endTouch();
       await expect.poll(() => getStage(owner)).toBe('contacted');
     });
 
     test('holding a lead at the edge scrolls to the last column', async ({ app, caterer: { owner } }) => {
-      const liftFinger = await dragByTouch(app.getByText('Club gala'), endEdgeX);
+      const endTouch = await dragByTouch(app.getByText('Club gala'), endEdgeX);
       await findDropZone(app, 'lost').waitFor();
-      await liftFinger();
+      await endTouch();
       await expect.poll(() => getStage(owner)).toBe('lost');
     });
   });

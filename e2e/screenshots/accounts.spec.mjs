@@ -8,8 +8,7 @@ import {
 import { serverUrl } from '../support/environment.mjs';
 import { waitForEmail } from '../support/inbox.mjs';
 import { saveScreenshot, test } from './capture.mjs';
-
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
+import { VIEWPORTS } from './steps.mjs';
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(device, () => {

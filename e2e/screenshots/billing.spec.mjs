@@ -1,20 +1,12 @@
 import { createEvent, getLocalDate } from '../support/bookings.mjs';
 import { getClientPageUrl } from '../support/documents.mjs';
 import { captureScreen, DETAIL_STATES, LIST_STATES, saveScreenshot, test } from './capture.mjs';
+import { findId, openEventTab, VIEWPORTS } from './steps.mjs';
 
-const findEvent = async (api, search) => (await api.get(`/events?search=${search}`)).results[0];
-
-const openTab =
-  (search, tab) =>
-  async (app, { api }) =>
-    app.navigate('EventDetail', { eventId: (await findEvent(api, search)).id, tab });
-
-const openInvoice =
-  (search) =>
-  async (app, { api }) => {
-    const { invoices } = await api.get(`/events/${(await findEvent(api, search)).id}/billing`);
-    await app.navigate('InvoiceDetail', { invoiceId: invoices[0].id });
-  };
+const openInvoice = (search) => async (app, session) => {
+  const { invoices } = await session.api.get(`/events/${await findId(session, 'events', search)}/billing`);
+  await app.navigate('InvoiceDetail', { invoiceId: invoices[0].id });
+};
 
 /** Opens a screen, then presses the button that contains each translated key. */
 const openAndPress =
@@ -28,20 +20,22 @@ const openAndPress =
 
 captureScreen('billing/invoices', { states: LIST_STATES, open: (app) => app.navigate('Invoices') });
 captureScreen('billing/tax-summary', { states: LIST_STATES, open: (app) => app.navigate('TaxSummary') });
-captureScreen('billing/docs', { open: openTab('Halden', 'docs') });
+captureScreen('billing/docs', { open: openEventTab('Halden', 'docs') });
 captureScreen('billing/draft-invoice', { states: DETAIL_STATES, open: openInvoice('Halden') });
 captureScreen('billing/overdue-invoice', { open: openInvoice('Northquay') });
 captureScreen('billing/credit-note', { open: openInvoice('Larkfield') });
 captureScreen('billing/buyer-sheet', { open: openAndPress(openInvoice('Halden'), 'billing.buyer.title') });
 captureScreen('billing/credit-sheet', { open: openAndPress(openInvoice('Northquay'), 'billing.credit.create') });
-captureScreen('billing/payments', { states: DETAIL_STATES, open: openTab('Halden', 'payments') });
-captureScreen('billing/payments-unsigned', { open: openTab('Pembrook', 'payments') });
-captureScreen('billing/payment-actions', { open: openAndPress(openTab('Marlowe', 'payments'), 'common.moreActions') });
+captureScreen('billing/payments', { states: DETAIL_STATES, open: openEventTab('Halden', 'payments') });
+captureScreen('billing/payments-unsigned', { open: openEventTab('Pembrook', 'payments') });
+captureScreen('billing/payment-actions', {
+  open: openAndPress(openEventTab('Marlowe', 'payments'), 'common.moreActions'),
+});
 captureScreen('billing/record-sheet', {
-  open: openAndPress(openTab('Marlowe', 'payments'), 'billing.actions.record_payment'),
+  open: openAndPress(openEventTab('Marlowe', 'payments'), 'billing.actions.record_payment'),
 });
 captureScreen('billing/refund-sheet', {
-  open: openAndPress(openTab('Halden', 'payments'), 'billing.methods.card', 'billing.refund.title'),
+  open: openAndPress(openEventTab('Halden', 'payments'), 'billing.methods.card', 'billing.refund.title'),
 });
 
 test('billing/tax-number-sheet', async ({ app, page, caterer: { owner } }) => {
@@ -58,7 +52,7 @@ test('billing/settlement-sheet', async ({ app, page, caterer: { owner } }) => {
   await owner.api.post(`/events/${id}/payments`, { amount: '948.30', method: 'transfer', date: getLocalDate(0) });
   await owner.api.post(`/events/${id}/cancel`, { reason: 'Venue closed' });
   await app.open(owner);
-  await openAndPress(openTab('Corrib', 'payments'), 'billing.actions.settle_cancellation')(app, owner);
+  await openAndPress(openEventTab('Corrib', 'payments'), 'billing.actions.settle_cancellation')(app, owner);
   await app.fill(app.t('billing.settlement.keptAmount', { taxLabel: 'VAT' }), '545');
   await app
     .getByText(/403|٤٠٣/)
@@ -69,9 +63,9 @@ test('billing/settlement-sheet', async ({ app, page, caterer: { owner } }) => {
 
 test('billing/client-page', async ({ page, demo: { owner } }) => {
   for (const [state, search] of Object.entries({ locked: 'Saltmarsh', paid: 'Halden', due: 'Marlowe' })) {
-    await page.goto(await getClientPageUrl(owner.api, (await findEvent(owner.api, search)).id));
+    await page.goto(await getClientPageUrl(owner.api, await findId(owner, 'events', search)));
     await saveScreenshot(page, `billing/client-page.${state}`, { fullPage: true });
   }
-  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.setViewportSize(VIEWPORTS.desktop);
   await saveScreenshot(page, 'billing/client-page-desktop.due', { fullPage: true });
 });

@@ -1,10 +1,10 @@
 import { captureScreen, DETAIL_STATES, LIST_STATES } from './capture.mjs';
+import { findId } from './steps.mjs';
 
 const role = 'booker';
 
 async function openBooking(app, session, search = 'Marlowe') {
-  const { results } = await session.api.get(`/bookings?search=${search}`);
-  await app.navigate('BookingDetail', { requestId: results[0].id });
+  await app.navigate('BookingDetail', { requestId: await findId(session, 'bookings', search) });
 }
 
 async function bookAgain(app, session) {

@@ -1,5 +1,6 @@
 import { dragByTouch } from '../support/touch.mjs';
 import { captureScreen, DETAIL_STATES, LIST_STATES } from './capture.mjs';
+import { findId } from './steps.mjs';
 
 function capturePipeline(name, interact, states) {
   captureScreen(`crm/${name}`, {
@@ -18,9 +19,8 @@ capturePipeline('lead-form', (app) => app.press(app.t('crm.addLead')));
 capturePipeline('clients', (app) => app.press(app.t('crm.sections.clients'), 'tab'), ['loaded', 'empty']);
 capturePipeline('bookers', (app) => app.press(app.t('crm.sections.bookers'), 'tab'));
 
-async function openClient(app, { api }) {
-  const { results } = await api.get('/clients?search=Halden');
-  await app.navigate('ClientDetail', { clientId: results[0].id });
+async function openClient(app, session) {
+  await app.navigate('ClientDetail', { clientId: await findId(session, 'clients', 'Halden') });
 }
 
 captureScreen('crm/client', { states: DETAIL_STATES, open: openClient });

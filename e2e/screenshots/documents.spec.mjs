@@ -1,21 +1,11 @@
 import { createEvent } from '../support/bookings.mjs';
 import { drawSignature, getClientPageUrl, sendDocument } from '../support/documents.mjs';
 import { captureScreen, DETAIL_STATES, saveScreenshot, test } from './capture.mjs';
-
-const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
-
-async function findEventId({ api }, search) {
-  return (await api.get(`/events?search=${search}`)).results[0].id;
-}
-
-function openDocsTab(search) {
-  return async (app, session) =>
-    app.navigate('EventDetail', { eventId: await findEventId(session, search), tab: 'docs' });
-}
+import { findId, openEventTab, VIEWPORTS } from './steps.mjs';
 
 function openDemoDocument(routeName, search, kind) {
   return async (app, session) => {
-    const documents = await session.api.get(`/events/${await findEventId(session, search)}/documents`);
+    const documents = await session.api.get(`/events/${await findId(session, 'events', search)}/documents`);
     await app.navigate(routeName, { documentId: documents.find((document) => document.kind === kind).id });
   };
 }
@@ -33,11 +23,11 @@ function captureSendState(name, search, fields) {
   });
 }
 
-captureScreen('documents/tab', { states: DETAIL_STATES, open: openDocsTab('Halden') });
+captureScreen('documents/tab', { states: DETAIL_STATES, open: openEventTab('Halden', 'docs') });
 
 captureScreen('documents/client-link', {
   async open(app, session) {
-    await openDocsTab('Halden')(app, session);
+    await openEventTab('Halden', 'docs')(app, session);
     await app.getByText(app.t('documents.link.title')).click();
   },
 });
@@ -84,7 +74,7 @@ test('documents/client-page', async ({ caterer, page }) => {
   async function saveState(state) {
     const phoneViewport = page.viewportSize();
     await saveScreenshot(page, `documents/client-page.${state}`, { fullPage: true });
-    await page.setViewportSize(DESKTOP_VIEWPORT);
+    await page.setViewportSize(VIEWPORTS.desktop);
     await saveScreenshot(page, `documents/client-page-desktop.${state}`, { fullPage: true });
     await page.setViewportSize(phoneViewport);
   }

@@ -1,4 +1,5 @@
 import { captureScreen, DETAIL_STATES, LIST_STATES } from './capture.mjs';
+import { openEventTab, scrollToTop } from './steps.mjs';
 
 const openList = (app) => app.navigate('Tabs', { screen: 'Events' });
 const pressRow = (app, text) =>
@@ -6,20 +7,6 @@ const pressRow = (app, text) =>
     .getByRole('button', new RegExp(`^${text}`))
     .last()
     .click();
-const scrollToText = (app, text) =>
-  app
-    .getByText(text)
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-
-/** Returns an `open` function for the tab of the demo event that matches `search`. `interact` runs afterwards. */
-function openEvent(search, tab, interact = async () => {}) {
-  return async (app, { api }) => {
-    const { results } = await api.get(`/events?search=${search}`);
-    await app.navigate('EventDetail', { eventId: results[0].id, tab });
-    await interact(app);
-  };
-}
 
 captureScreen('events/calendar', { states: LIST_STATES, open: openList });
 captureScreen('events/calendar-free-month', {
@@ -46,42 +33,42 @@ function openOnSmallPhone(open) {
 }
 
 captureScreen('events/calendar-small', { open: openOnSmallPhone(openList) });
-captureScreen('events/overview-small', { open: openOnSmallPhone(openEvent('Marlowe', 'overview')) });
-captureScreen('events/profit-small', { open: openOnSmallPhone(openEvent('Okafor', 'profit')) });
+captureScreen('events/overview-small', { open: openOnSmallPhone(openEventTab('Marlowe', 'overview')) });
+captureScreen('events/profit-small', { open: openOnSmallPhone(openEventTab('Okafor', 'profit')) });
 
-captureScreen('events/overview', { states: DETAIL_STATES, open: openEvent('Halden', 'overview') });
+captureScreen('events/overview', { states: DETAIL_STATES, open: openEventTab('Halden', 'overview') });
 captureScreen('events/overview-end', {
-  open: openEvent('Halden', 'overview', async (app) => {
+  open: openEventTab('Halden', 'overview', async (app) => {
     await app.getByText(app.t('events.activity.status.draft')).waitFor();
-    await scrollToText(app, app.t('events.edit.contact'));
+    await scrollToTop(app.getByText(app.t('events.edit.contact')));
   }),
 });
 captureScreen('events/service-time', {
-  open: openEvent('Halden', 'overview', (app) => pressRow(app, app.t('common.serviceTime'))),
+  open: openEventTab('Halden', 'overview', (app) => pressRow(app, app.t('common.serviceTime'))),
 });
 captureScreen('events/actions', {
-  open: openEvent('Pembrook', 'overview', (app) => app.press(app.t('common.moreActions'))),
+  open: openEventTab('Pembrook', 'overview', (app) => app.press(app.t('common.moreActions'))),
 });
 captureScreen('events/cancel', {
-  open: openEvent('Pembrook', 'overview', async (app) => {
+  open: openEventTab('Pembrook', 'overview', async (app) => {
     await app.press(app.t('common.moreActions'));
     await app.press(app.t('events.cancel.submit'));
     await app.getByRole('textbox').waitFor();
   }),
 });
 
-captureScreen('events/menu', { open: openEvent('Okafor', 'menu') });
+captureScreen('events/menu', { open: openEventTab('Okafor', 'menu') });
 captureScreen('events/menu-end', {
-  open: openEvent('Okafor', 'menu', (app) => scrollToText(app, app.t('events.charges.title'))),
+  open: openEventTab('Okafor', 'menu', (app) => scrollToTop(app.getByText(app.t('events.charges.title')))),
 });
 captureScreen('events/dish', {
-  open: openEvent('Okafor', 'menu', (app) => app.getByText(app.t('events.menu.mealChoice')).first().click()),
+  open: openEventTab('Okafor', 'menu', (app) => app.getByText(app.t('events.menu.mealChoice')).first().click()),
 });
-captureScreen('events/charge', { open: openEvent('Okafor', 'menu', (app) => pressRow(app, 'Prosecco')) });
+captureScreen('events/charge', { open: openEventTab('Okafor', 'menu', (app) => pressRow(app, 'Prosecco')) });
 
-captureScreen('events/profit', { states: DETAIL_STATES, open: openEvent('Halden', 'profit') });
-captureScreen('events/profit-projected', { open: openEvent('Okafor', 'profit') });
-captureScreen('events/profit-completed', { open: openEvent('Brightwell', 'profit') });
+captureScreen('events/profit', { states: DETAIL_STATES, open: openEventTab('Halden', 'profit') });
+captureScreen('events/profit-projected', { open: openEventTab('Okafor', 'profit') });
+captureScreen('events/profit-completed', { open: openEventTab('Brightwell', 'profit') });
 captureScreen('events/profit-loss', {
   async open(app, session) {
     // No demo event makes a loss, so the response is given a larger labour cost.
@@ -94,23 +81,23 @@ captureScreen('events/profit-loss', {
       Object.assign(json.actual, { labour, profit: String(-loss), marginPercent: '-20' });
       await route.fulfill({ response, json });
     });
-    await openEvent('Halden', 'profit')(app, session);
+    await openEventTab('Halden', 'profit')(app, session);
   },
 });
 captureScreen('events/food', {
-  open: openEvent('Halden', 'profit', (app) => pressRow(app, app.t('profit.parts.food'))),
+  open: openEventTab('Halden', 'profit', (app) => pressRow(app, app.t('profit.parts.food'))),
 });
 captureScreen('events/supplies', {
-  open: openEvent('Halden', 'profit', (app) => pressRow(app, app.t('profit.parts.supplies'))),
+  open: openEventTab('Halden', 'profit', (app) => pressRow(app, app.t('profit.parts.supplies'))),
 });
 captureScreen('events/supply-cost', {
-  open: openEvent('Halden', 'profit', (app) => app.press(app.t('profit.addSupplyCost'))),
+  open: openEventTab('Halden', 'profit', (app) => app.press(app.t('profit.addSupplyCost'))),
 });
 
 captureScreen('events/reports', { states: LIST_STATES, open: (app) => app.navigate('Reports') });
 captureScreen('events/reports-end', {
   async open(app) {
     await app.navigate('Reports');
-    await scrollToText(app, app.t('profit.reports.byMonth'));
+    await scrollToTop(app.getByText(app.t('profit.reports.byMonth')));
   },
 });

@@ -1,6 +1,7 @@
 import { createEvent } from '../support/bookings.mjs';
 import { createPackage, createRecipe } from '../support/library.mjs';
 import { captureScreen, DETAIL_STATES, saveScreenshot, test } from './capture.mjs';
+import { findId, openEventTab, scrollToTop, VIEWPORTS } from './steps.mjs';
 
 const PASTED_LIST = `Name,Email,Meal,Allergies,Table
 Rosa Delaney,rosa@guest.example,Hake,Walnuts,1
@@ -9,32 +10,17 @@ Peter Novak,peter@,Short rib,,1
 Nuala Byrne,,,Coeliac,2
 Yusuf Demir,yusuf@guest.example,,,3`;
 
-async function findEventId({ api }, search) {
-  return (await api.get(`/events?search=${search}`)).results[0].id;
-}
-
-function openTab(search, tab, continueSteps = async () => {}) {
-  return async (app, session) => {
-    await app.navigate('EventDetail', { eventId: await findEventId(session, search), tab });
-    await continueSteps(app);
-  };
-}
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
 async function openImport(app, session) {
-  await app.navigate('GuestImport', { eventId: await findEventId(session, 'wedding') });
+  await app.navigate('GuestImport', { eventId: await findId(session, 'events', 'wedding') });
 }
 
-captureScreen('guests/allergens', { states: DETAIL_STATES, open: openTab('Halden', 'allergens') });
+captureScreen('guests/allergens', { states: DETAIL_STATES, open: openEventTab('Halden', 'allergens') });
 captureScreen('guests/allergens-notes', {
-  open: openTab('wedding', 'allergens', (app) => scrollToTop(app.getByText(app.t('guests.notes.source')))),
+  open: openEventTab('wedding', 'allergens', (app) => scrollToTop(app.getByText(app.t('guests.notes.source')))),
 });
-captureScreen('guests/allergens-client-note', { open: openTab('Tolka', 'allergens') });
+captureScreen('guests/allergens-client-note', { open: openEventTab('Tolka', 'allergens') });
 captureScreen('guests/allergens-narrow', {
-  open: openTab('Halden', 'allergens', (app) => app.page.setViewportSize({ width: 320, height: 844 })),
+  open: openEventTab('Halden', 'allergens', (app) => app.page.setViewportSize({ width: 320, height: 844 })),
 });
 
 test('guests/allergens-unverified', async ({ app, page, caterer }) => {
@@ -47,11 +33,15 @@ test('guests/allergens-unverified', async ({ app, page, caterer }) => {
   await saveScreenshot(page, 'guests/allergens-unverified.empty');
 });
 
-captureScreen('guests/totals', { states: DETAIL_STATES, open: openTab('wedding', 'guests') });
-captureScreen('guests/no-guests', { open: openTab('Pembrook', 'guests') });
-captureScreen('guests/list', { open: openTab('wedding', 'guests', (app) => scrollToTop(app.getByRole('searchbox'))) });
-captureScreen('guests/edit', { open: openTab('wedding', 'guests', (app) => app.press(/Ada Byrne/)) });
-captureScreen('guests/link', { open: openTab('wedding', 'guests', (app) => app.press(app.t('guests.link.title'))) });
+captureScreen('guests/totals', { states: DETAIL_STATES, open: openEventTab('wedding', 'guests') });
+captureScreen('guests/no-guests', { open: openEventTab('Pembrook', 'guests') });
+captureScreen('guests/list', {
+  open: openEventTab('wedding', 'guests', (app) => scrollToTop(app.getByRole('searchbox'))),
+});
+captureScreen('guests/edit', { open: openEventTab('wedding', 'guests', (app) => app.press(/Ada Byrne/)) });
+captureScreen('guests/link', {
+  open: openEventTab('wedding', 'guests', (app) => app.press(app.t('guests.link.title'))),
+});
 captureScreen('guests/import', { open: openImport });
 captureScreen('guests/import-review', {
   async open(app, session) {
@@ -63,12 +53,12 @@ captureScreen('guests/import-review', {
 
 test('guests/rsvp pages', async ({ page, demo }) => {
   const { api } = demo.owner;
-  const eventId = await findEventId(demo.owner, 'wedding');
+  const eventId = await findId(demo.owner, 'events', 'wedding');
   const [guest] = (await api.get(`/guests?eventId=${eventId}&search=Katrin`)).results;
   await page.goto((await api.get(`/guests/${guest.id}/link`)).url);
   await saveScreenshot(page, 'guests/rsvp-answered.phone', { fullPage: true });
   await page.goto((await api.get(`/events/${eventId}/rsvp-link`)).url);
   await saveScreenshot(page, 'guests/rsvp.phone', { fullPage: true });
-  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.setViewportSize(VIEWPORTS.desktop);
   await saveScreenshot(page, 'guests/rsvp.desktop');
 });

@@ -1,4 +1,5 @@
 import { captureScreen, DETAIL_STATES, LIST_STATES } from './capture.mjs';
+import { findId, scrollToTop } from './steps.mjs';
 
 const openKitchen = (app) => app.navigate('Tabs', { screen: 'Kitchen' });
 
@@ -37,7 +38,7 @@ captureScreen('kitchen/task', { states: DETAIL_STATES, open: openTask });
 captureScreen('kitchen/task-method', {
   async open(app, session) {
     await openTask(app, session);
-    await app.getByRole('heading', app.t('kitchen.ingredients')).evaluate((heading) => heading.scrollIntoView());
+    await scrollToTop(app.getByRole('heading', app.t('kitchen.ingredients')));
   },
 });
 
@@ -58,16 +59,15 @@ captureScreen('kitchen/crew-event-menu', {
   role: 'crew',
   async open(app, session) {
     await openEventRoute('CrewEvent')(app, session);
-    await app.getByRole('heading', app.t('kitchen.menu')).evaluate((heading) => heading.scrollIntoView());
+    await scrollToTop(app.getByRole('heading', app.t('kitchen.menu')));
   },
 });
 
 captureScreen('kitchen/run-sheet', { open: openEventRoute('RunSheet') });
 
 captureScreen('kitchen/new-run-sheet', {
-  async open(app, { api }) {
-    const { results } = await api.get('/events?search=Pembrook');
-    await app.navigate('RunSheet', { eventId: results[0].id });
+  async open(app, session) {
+    await app.navigate('RunSheet', { eventId: await findId(session, 'events', 'Pembrook') });
   },
 });
 

@@ -1,9 +1,5 @@
 import { captureScreen, DETAIL_STATES, LIST_STATES } from './capture.mjs';
-
-async function findId(session, collection, search) {
-  const { results } = await session.api.get(`/${collection}?${new URLSearchParams({ search })}`);
-  return results[0].id;
-}
+import { findId, scrollToTop } from './steps.mjs';
 
 const openSection = (section) => (app) => app.navigate('Tabs', { screen: 'Library', params: { section } });
 const openRoute = (routeName) => (app) => app.navigate(routeName);
@@ -14,11 +10,7 @@ const openRecipe = async (app, session) =>
 const openPackage = (name) => async (app, session) =>
   app.navigate('PackageEditor', { packageId: await findId(session, 'packages', name) });
 const pressButton = (key, values) => (app) => app.press(app.t(key, values));
-const scrollToText = (key) => (app) =>
-  app
-    .getByText(app.t(key))
-    .last()
-    .evaluate((element) => element.scrollIntoView());
+const scrollToText = (key) => (app) => scrollToTop(app.getByText(app.t(key)));
 
 function captureSteps(name, steps, states) {
   captureScreen(`library/${name}`, {

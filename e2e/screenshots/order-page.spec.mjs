@@ -1,8 +1,7 @@
 import { getLocalDate } from '../support/bookings.mjs';
 import { publishOrderPage } from '../support/orderPage.mjs';
 import { saveScreenshot, test } from './capture.mjs';
-
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 900 } };
+import { VIEWPORTS } from './steps.mjs';
 
 // These steps run in every language, so they find the controls by name instead of by label.
 async function fillAnswers(page, answers) {

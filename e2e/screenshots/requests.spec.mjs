@@ -1,9 +1,9 @@
 import { createPackage } from '../support/library.mjs';
 import { captureScreen, DETAIL_STATES, LIST_STATES, saveScreenshot, test } from './capture.mjs';
+import { findId } from './steps.mjs';
 
 async function openRequest(app, session, search = 'Corrib') {
-  const { results } = await session.api.get(`/requests?search=${search}`);
-  await app.navigate('RequestDetail', { requestId: results[0].id });
+  await app.navigate('RequestDetail', { requestId: await findId(session, 'requests', search) });
 }
 
 function captureRequestAction(name, ...labelKeys) {

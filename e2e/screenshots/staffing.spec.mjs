@@ -1,4 +1,5 @@
 import { captureScreen, LIST_STATES } from './capture.mjs';
+import { openEventTab } from './steps.mjs';
 
 captureScreen('staffing/roster', { states: LIST_STATES, open: (app) => app.navigate('Roster') });
 
@@ -16,12 +17,7 @@ captureScreen('staffing/edit-shift', {
   },
 });
 
-captureScreen('staffing/staff-tab', {
-  async open(app, { api }) {
-    const { results } = await api.get('/events?search=Halden');
-    await app.navigate('EventDetail', { eventId: results[0].id, tab: 'staff' });
-  },
-});
+captureScreen('staffing/staff-tab', { open: openEventTab('Halden', 'staff') });
 
 captureScreen('staffing/crew-shifts', {
   role: 'crew',

@@ -1,9 +1,5 @@
 import { expect } from '@playwright/test';
 
-/** One black pixel. */
-const DRAWING =
-  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==';
-
 export async function openDocument(api, eventId, kind) {
   const { id } = await api.post(`/events/${eventId}/documents`, { kind });
   return api.get(`/documents/${id}`);
@@ -15,12 +11,6 @@ export async function sendDocument(api, eventId, kind) {
   await api.post(`/documents/${id}/send`, { recipients: recipients.map(({ email }) => email), contentVersion });
   await expect.poll(() => api.get(`/documents/${id}`)).toMatchObject({ status: 'sent' });
   return api.get(`/documents/${id}`);
-}
-
-/** Signs the event's contract in person. */
-export async function signContract(api, eventId) {
-  const { id, contentVersion } = await openDocument(api, eventId, 'contract');
-  return api.post(`/documents/${id}/sign`, { signerName: 'Ciara Vale', drawing: DRAWING, contentVersion });
 }
 
 export async function getClientPageUrl(api, eventId) {

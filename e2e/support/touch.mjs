@@ -1,7 +1,7 @@
 const LONG_PRESS_MS = 700;
 const MOVE_STEP_COUNT = 8;
 
-/** Holds a finger on `locator`, then slides it horizontally to `endX`. Resolves to a function that lifts the finger. */
+/** Long-presses `locator`, then drags horizontally to `endX`. Resolves to a function that ends the touch. */
 export async function dragByTouch(locator, endX) {
   const page = locator.page();
   const devTools = await page.context().newCDPSession(page);
