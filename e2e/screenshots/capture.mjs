@@ -1,11 +1,19 @@
 import { test as baseTest } from '../support/fixtures.mjs';
 import { createSessions } from '../support/sessions.mjs';
+import { emulateFontScale } from './fontScale.mjs';
 
 const API_PATTERN = '**/api/v1/**';
 const QUIET_PERIOD_MS = 400;
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 
 export const test = baseTest.extend({
+  fontScale: [1, { option: true }],
+  page: async ({ page, fontScale }, use) => {
+    if (fontScale !== 1) {
+      await emulateFontScale(page, fontScale);
+    }
+    await use(page);
+  },
   demo: [async ({}, use) => use(await createSessions({ isDemo: true })), { scope: 'worker' }],
   emptyCaterer: [async ({}, use) => use(await createSessions()), { scope: 'worker' }],
 });

@@ -5,6 +5,7 @@ import { useDeviceServices } from '@/device/DeviceServices';
 import { hasRightToLeftText } from '@/i18n';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
+import { useMaxFontScale } from '../primitives/fontScale';
 import { Icon, type LucideIcon } from '../primitives/Icon';
 import { Text, useTextStyle } from '../primitives/Text';
 
@@ -63,6 +64,7 @@ export function Input({
       )}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={useMaxFontScale('bodyLarge')}
         placeholderTextColor={color.textTertiary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...props}

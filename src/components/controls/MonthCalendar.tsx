@@ -8,6 +8,7 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { addDays, getMonthStart, joinDetails, useLocale } from '@/i18n';
 import { radius, size, spacing, useTheme } from '@/theme';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -62,10 +63,11 @@ export function MonthCalendar({ month, onChangeMonth, ...selection }: MonthCalen
   const { t } = useTranslation();
   const { firstWeekday, formatDate, language } = useLocale();
   const weekdays = Array.from({ length: 7 }, (_, index) => addDays(REFERENCE_SUNDAY, firstWeekday + index));
+  useAnnouncement(formatDate(month, 'monthYear'));
   return (
     <View>
       <Row gap="none">
-        <Text variant="heading3" role="heading" aria-live="polite" fill style={styles.title}>
+        <Text variant="heading3" role="heading" fill style={styles.title}>
           {formatDate(month, 'monthYear')}
         </Text>
         <IconButton

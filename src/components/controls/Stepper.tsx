@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { radius, useTheme } from '@/theme';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { IconButton } from './IconButton';
@@ -19,6 +20,7 @@ type StepperProps = {
 
 export function Stepper({ label, valueText, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
+  useAnnouncement(valueText);
   return (
     <Row
       gap="none"
@@ -32,7 +34,7 @@ export function Stepper({ label, valueText, value, min, max, onChange }: Stepper
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="bodyStrong" aria-live="polite" isCentered>
+      <Text variant="bodyStrong" isCentered>
         {valueText}
       </Text>
       <IconButton

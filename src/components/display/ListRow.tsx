@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { type ColorName, size, spacing } from '@/theme';
 
+import { useIsLargeText } from '../primitives/fontScale';
 import { Icon } from '../primitives/Icon';
-import { Column, Row } from '../primitives/Stack';
+import { Column, Row, SplitRow } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
@@ -35,30 +36,37 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !trailing,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const row = (
     <Row style={styles.row}>
       {leading}
-      <Column gap="xxs" fill>
-        {Boolean(overline) && (
-          <Text variant="caption" color="textSecondary">
-            {overline}
+      <SplitRow fill>
+        <Column gap="xxs" fill>
+          {Boolean(overline) && (
+            <Text variant="caption" color="textSecondary">
+              {overline}
+            </Text>
+          )}
+          <Text variant="title" color={titleColor}>
+            {title}
           </Text>
-        )}
-        <Text variant="title" color={titleColor}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="bodySmall" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-        {children}
-      </Column>
-      {Boolean(trailing) && (
-        <Column gap="xxs" align="flex-end" style={styles.trailing}>
-          {trailing}
+          {Boolean(subtitle) && (
+            <Text variant="bodySmall" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+          {children}
         </Column>
-      )}
+        {Boolean(trailing) && (
+          <Column
+            gap="xxs"
+            align={isLargeText ? 'flex-start' : 'flex-end'}
+            style={{ maxWidth: isLargeText ? '100%' : '55%' }}
+          >
+            {trailing}
+          </Column>
+        )}
+      </SplitRow>
       {hasChevron && <Icon icon={ChevronRight} size="inline" />}
     </Row>
   );
@@ -67,5 +75,4 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: size.input, paddingVertical: spacing.md },
-  trailing: { maxWidth: '50%' },
 });

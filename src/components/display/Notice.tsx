@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radius, spacing, type Tone, useTheme } from '@/theme';
 
 import { Icon, type LucideIcon } from '../primitives/Icon';
-import { Row } from '../primitives/Stack';
+import { Row, SplitRow } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 
 type NoticeProps = { message: string; tone: Tone; icon: LucideIcon; action?: ReactNode };
@@ -13,10 +13,12 @@ export function Notice({ message, tone, icon, action }: NoticeProps) {
   return (
     <Row gap="sm" style={[styles.notice, { backgroundColor: useTheme().tone[tone].background }]}>
       <Icon icon={icon} color={tone} size="inline" />
-      <Text variant="label" color={tone} fill style={styles.message}>
-        {message}
-      </Text>
-      {action}
+      <SplitRow gap="sm" fill style={{ rowGap: 0 }}>
+        <Text variant="label" color={tone} fill style={styles.message}>
+          {message}
+        </Text>
+        {action}
+      </SplitRow>
     </Row>
   );
 }

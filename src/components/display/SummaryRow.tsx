@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/theme';
 
-import { Row } from '../primitives/Stack';
+import { Row, SplitRow } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 
 type SummaryRowProps = { label: string; value: string; isTotal?: boolean; valueColor?: ColorName; leading?: ReactNode };
@@ -12,17 +12,20 @@ export function SummaryRow({ label, value, isTotal, valueColor, leading }: Summa
   return (
     <Row gap="sm" accessible>
       {leading}
-      <Text
-        variant={isTotal ? 'title' : 'body'}
-        color={isTotal ? 'textPrimary' : 'textSecondary'}
-        fill
-        style={{ minWidth: '30%' }}
-      >
-        {label}
-      </Text>
-      <Text variant={isTotal ? 'heading2' : 'bodyStrong'} color={valueColor} isNumeric>
-        {value}
-      </Text>
+      <SplitRow gap="sm" fill style={{ rowGap: 0 }}>
+        {' '}
+        <Text
+          variant={isTotal ? 'title' : 'body'}
+          color={isTotal ? 'textPrimary' : 'textSecondary'}
+          fill
+          style={{ minWidth: '30%' }}
+        >
+          {label}
+        </Text>
+        <Text variant={isTotal ? 'heading2' : 'bodyStrong'} color={valueColor} isNumeric>
+          {value}
+        </Text>
+      </SplitRow>
     </Row>
   );
 }

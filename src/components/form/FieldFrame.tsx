@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../primitives/fontScale';
 import { Text } from '../primitives/Text';
 import { ErrorMessage } from './ErrorScroller';
 
 export type FieldProps = {
   label: string;
   help?: string;
-  /** Shares the width of a `Row` with other fields. Give the row `align="flex-start"`. */
+  /** Shares the width of a `SplitRow` with other fields. Give the row `align="flex-start"`. */
   fill?: boolean;
 };
 
@@ -18,8 +19,9 @@ export function FieldFrame({
   fill,
   children,
 }: FieldProps & { error?: string; children: ReactNode }) {
+  const fillStyle = useIsLargeText() ? ({ width: '100%', flexShrink: 1 } as const) : { flex: 1 };
   return (
-    <View style={[{ gap: 6 }, fill && { flex: 1 }]}>
+    <View style={[{ gap: 6 }, fill && fillStyle]}>
       <Text variant="label" color="textSecondary" aria-hidden>
         {label}
       </Text>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/theme';
 
+import { BarFontScaleLimit } from '../primitives/fontScale';
 import { SyncBanner } from './SyncBanner';
 
 type ScreenProps = {
@@ -16,10 +17,12 @@ type ScreenProps = {
 export function Screen({ header, children, footer }: ScreenProps) {
   return (
     <View style={{ flex: 1, backgroundColor: useTheme().color.background }}>
-      {header}
-      <SyncBanner />
+      <BarFontScaleLimit>
+        {header}
+        <SyncBanner />
+      </BarFontScaleLimit>
       <View style={{ flex: 1 }}>{children}</View>
-      {footer}
+      <BarFontScaleLimit>{footer}</BarFontScaleLimit>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '@/theme';
 
+import { BarFontScaleLimit } from '../primitives/fontScale';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -29,17 +30,19 @@ export function StickyBar({ children, note }: { children: ReactNode; note?: stri
         borderColor: color.border,
       }}
     >
-      {Boolean(note) && (
-        <Row gap="sm" justify="center">
-          <Icon icon={ShieldCheck} color="textLink" size="inline" />
-          <Text variant="label" color="textSecondary">
-            {note}
-          </Text>
+      <BarFontScaleLimit>
+        {Boolean(note) && (
+          <Row gap="sm" justify="center">
+            <Icon icon={ShieldCheck} color="textLink" size="inline" />
+            <Text variant="label" color="textSecondary">
+              {note}
+            </Text>
+          </Row>
+        )}
+        <Row gap="sm" wrap>
+          {children}
         </Row>
-      )}
-      <Row gap="sm" wrap>
-        {children}
-      </Row>
+      </BarFontScaleLimit>
     </KeyboardStickyView>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -12,6 +13,7 @@ import { radius, spacing, useTheme } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
 import { Notice } from '../display/Notice';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -46,16 +48,13 @@ export function SyncBanner() {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   const refusalMessage = useAppSelector((state) => state.actionQueue.refusalMessages[0]);
-  if (refusalMessage !== undefined) {
+  const refusalNotice = refusalMessage !== undefined && t('offline.refused', { message: refusalMessage });
+  useAnnouncement(useIsFocused() && (refusalNotice || (isOffline && t('offline.title'))));
+  if (refusalNotice) {
     const dismissButton = <IconButton icon={X} label={t('common.close')} onPress={() => dispatch(dismissRefusal())} />;
     return (
       <View role="alert" style={styles.frame}>
-        <Notice
-          tone="danger"
-          icon={CircleAlert}
-          message={t('offline.refused', { message: refusalMessage })}
-          action={dismissButton}
-        />
+        <Notice tone="danger" icon={CircleAlert} message={refusalNotice} action={dismissButton} />
       </View>
     );
   }

@@ -10,6 +10,7 @@ import { radius, spacing, useTheme } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
 import { ErrorScroller } from '../form/ErrorScroller';
+import { BarFontScaleLimit } from '../primitives/fontScale';
 import { Column, Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { runAfterDismissal } from './dismissal';
@@ -100,9 +101,11 @@ function SheetModal({
             >
               <View style={[styles.handle, { backgroundColor: color.border }]} />
               <Row style={styles.gutters}>
-                <Text variant="heading2" role="heading" fill>
-                  {title}
-                </Text>
+                <BarFontScaleLimit>
+                  <Text variant="heading2" role="heading" fill>
+                    {title}
+                  </Text>
+                </BarFontScaleLimit>
                 <IconButton icon={X} variant="neutral" label={t('common.close')} onPress={() => void closeSheet()} />
               </Row>
               {hasList ? (
@@ -119,7 +122,7 @@ function SheetModal({
               )}
               {Boolean(footer) && (
                 <Column gap="sm" style={[styles.gutters, styles.footer]}>
-                  {footer}
+                  <BarFontScaleLimit>{footer}</BarFontScaleLimit>
                 </Column>
               )}
             </View>

@@ -1,6 +1,9 @@
+import { createContext, use } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
+
+import { useIsLargeText } from './fontScale';
 
 export type StackProps = ViewProps & {
   gap?: keyof typeof spacing;
@@ -9,15 +12,36 @@ export type StackProps = ViewProps & {
   fill?: boolean;
 };
 
-export function Column({ gap = 'md', align, justify, fill, style, ...props }: StackProps) {
+/** Whether the nearest stack is a `SplitRow` that wraps. */
+const IsReflowingContext = createContext(false);
+
+/** Returns the style of a `fill` child. In a wrapping `SplitRow` it starts from its content's width instead of zero. */
+export function useFillStyle(): Pick<ViewStyle, 'flex' | 'flexGrow' | 'flexShrink'> {
+  return use(IsReflowingContext) ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 };
+}
+
+export function Column({ gap = 'md', align, justify, fill, style, children, ...props }: StackProps) {
+  const fillStyle = useFillStyle();
   return (
     <View
       {...props}
-      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify }, fill && { flex: 1 }, style]}
-    />
+      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify }, fill && fillStyle, style]}
+    >
+      <IsReflowingContext value={false}>{children}</IsReflowingContext>
+    </View>
   );
 }
 
 export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
   return <Column {...props} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />;
+}
+
+/** A `Row` of texts or fields that, at large text sizes, move to the next line instead of squeezing each other. */
+export function SplitRow({ children, style, ...props }: StackProps) {
+  const isLargeText = useIsLargeText();
+  return (
+    <Row {...props} wrap={isLargeText} style={[{ rowGap: spacing.sm }, style]}>
+      <IsReflowingContext value={isLargeText}>{children}</IsReflowingContext>
+    </Row>
+  );
 }

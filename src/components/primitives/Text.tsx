@@ -4,6 +4,9 @@ import { useDeviceServices } from '@/device/DeviceServices';
 import { SYSTEM_FONT_LANGUAGES, useLocale } from '@/i18n';
 import { type ColorName, type TextVariant, typeScale, useColor } from '@/theme';
 
+import { useMaxFontScale } from './fontScale';
+import { useFillStyle } from './Stack';
+
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -36,15 +39,17 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const fillStyle = useFillStyle();
   return (
     <NativeText
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       {...props}
       style={[
         useTextStyle(variant),
         { color: useColor(color), flexShrink: 1, textAlign: START_ALIGNMENT },
         isCentered && { textAlign: 'center' },
         isNumeric && { fontVariant: ['tabular-nums'] },
-        fill && { flex: 1 },
+        fill && fillStyle,
         style,
       ]}
     />

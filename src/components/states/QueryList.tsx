@@ -8,6 +8,7 @@ import { hasErrorCode, type QueryState } from '@/api';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { Divider } from '../display/Card';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useContentPadding, useRefreshControl } from '../layout/ScrollBody';
 import { Column } from '../primitives/Stack';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -63,6 +64,7 @@ export function QueryList<Item extends { id: string }>({
   const items = getVisibleData(query);
   const hasErrorNotice = query.error && !hasErrorCode(query.error, 'unreachable');
   const noMatchesState = { icon: Search, title: t('common.noMatches'), message: t('common.noMatchesFor', { search }) };
+  useAnnouncement(search && items?.length === 0 && noMatchesState.title);
   return (
     <FlashList
       data={items}

@@ -17,10 +17,10 @@ import {
   ListRow,
   Notice,
   QueryPlaceholder,
-  Row,
   Screen,
   ScrollBody,
   SectionHeader,
+  SplitRow,
   StickyBar,
   SummaryRow,
   Text,
@@ -74,12 +74,12 @@ export function TaxSummaryScreen() {
     >
       <ScrollBody onRefresh={summaryQuery.refetch}>
         <ChipRow options={options} value={findTaxPeriodName(period, today)} onChange={selectPeriod} />
-        <Row align="flex-start">
+        <SplitRow align="flex-start">
           <form.AppField name="dateFrom">
             {(field) => <field.DateField label={t('billing.tax.from')} fill />}
           </form.AppField>
           <form.AppField name="dateTo">{(field) => <field.DateField label={t('billing.tax.to')} fill />}</form.AppField>
-        </Row>
+        </SplitRow>
         {summary ? <TaxFigures {...summary} /> : <QueryPlaceholder query={summaryQuery} />}
       </ScrollBody>
     </Screen>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DocumentDetail } from '@/api';
-import { Notice } from '@/components';
+import { Notice, useAnnouncement } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 import { useDescribeStatus } from '../hooks/useDescribeStatus';
@@ -15,6 +15,7 @@ export function DeliveryNotice({ document }: { document: DocumentDetail }) {
   const { formatDateTime } = useLocale();
   const describeStatus = useDescribeStatus();
   const status = useDisplayStatus(document);
+  useAnnouncement(status !== 'draft' && t(displayStatusAppearances[status].labelKey));
   if (status === 'draft') {
     return null;
   }
@@ -27,7 +28,7 @@ export function DeliveryNotice({ document }: { document: DocumentDetail }) {
   };
   const { labelKey, ...appearance } = displayStatusAppearances[status];
   return (
-    <View role="status" aria-live="polite">
+    <View role="status">
       <Notice {...appearance} message={joinDetails(t(labelKey), detailsByStatus[status] ?? describeStatus(document))} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { EventSummary } from '@/api';
-import { Column, DateTile, Row, StatusBadge, Text, Touchable } from '@/components';
+import { Column, DateTile, Row, SplitRow, StatusBadge, Text, Touchable } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { spacing } from '@/theme';
@@ -22,12 +22,12 @@ export function EventRow({ event }: { event: EventSummary }) {
       <Row style={styles.row}>
         <DateTile value={event.serviceAt} />
         <Column gap="xxs" fill>
-          <Row gap="sm" align="flex-start">
+          <SplitRow gap="sm" align="flex-start">
             <Text variant="title" numberOfLines={2} fill>
               {event.title}
             </Text>
             <Text variant="title">{formatWholeMoney(event.revenue)}</Text>
-          </Row>
+          </SplitRow>
           <Row gap="xs" wrap>
             <Column gap="xxs" style={styles.details}>
               <Text variant="bodySmall" color="textSecondary">

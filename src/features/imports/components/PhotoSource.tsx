@@ -6,7 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { RecipeDraft } from '@/api';
-import { Button, Card, EmptyState, Notice, ProgressBar, Row, Text, useDescribeError, usePickImage } from '@/components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  ProgressBar,
+  Row,
+  Text,
+  useAnnouncement,
+  useDescribeError,
+  usePickImage,
+} from '@/components';
 import type { ImageSource } from '@/device/DeviceServices';
 import { useLocale } from '@/i18n';
 import { useTheme } from '@/theme';
@@ -64,10 +75,11 @@ function UploadProgress({ sentRatio }: { sentRatio: number }) {
   const { primary } = useTheme().color;
   const isSent = sentRatio >= 1;
   const label = t(isSent ? 'imports.reading' : 'imports.uploading');
+  useAnnouncement(label);
   return (
     <>
       <Row>
-        <Text variant="heading3" aria-live="polite" fill>
+        <Text variant="heading3" fill>
           {label}
         </Text>
         {isSent ? (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Shortfall } from '@/api';
-import { Badge, Column, ProgressBar, Row, Text, Touchable } from '@/components';
+import { Badge, Column, ProgressBar, Row, SplitRow, Text, Touchable } from '@/components';
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -23,7 +23,7 @@ export function ShortfallRow({ shortfall, onPress }: { shortfall: Shortfall; onP
           icon={ArrowDown}
         />
       </Row>
-      <Row gap="sm">
+      <SplitRow gap="sm">
         <Column fill>
           <ProgressBar
             ratio={Number(stockQty) / Number(requiredQty)}
@@ -44,7 +44,7 @@ export function ShortfallRow({ shortfall, onPress }: { shortfall: Shortfall; onP
             </Text>
           )}
         </Column>
-      </Row>
+      </SplitRow>
     </Touchable>
   );
 }

@@ -17,6 +17,7 @@ import {
   Row,
   Sheet,
   Skeleton,
+  SplitRow,
   Text,
   Touchable,
   useOverlays,
@@ -58,7 +59,7 @@ export function OrderLinkCard({ hasPublishedPackage }: { hasPublishedPackage: bo
 
   return (
     <Card gap="xxs">
-      <Row align="flex-start">
+      <SplitRow align="flex-start">
         <Column gap="none" fill>
           <Text variant="heading3" role="heading">
             {t('library.orderLink')}
@@ -76,7 +77,7 @@ export function OrderLinkCard({ hasPublishedPackage }: { hasPublishedPackage: bo
           </Touchable>
         </Column>
         <Image source={{ uri: qrCode }} alt="" style={[styles.thumbnail, { borderColor: color.border }]} />
-      </Row>
+      </SplitRow>
       <Row gap="sm" wrap>
         <Button label={t('common.share')} icon={Share} isSmall fill onPress={() => deviceServices.shareText(url)} />
         <Button label={t('common.copy')} icon={Copy} variant="secondary" isSmall onPress={copyLink} />

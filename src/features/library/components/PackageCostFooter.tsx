@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DishFoodCost, PackageCost } from '@/api';
-import { Column, Icon, Row, StickyBar, Text } from '@/components';
-import { useLocale } from '@/i18n';
+import { Column, Icon, Row, StickyBar, Text, useAnnouncement } from '@/components';
+import { joinDetails, useLocale } from '@/i18n';
 
 import { foodCostAppearances } from '../foodCost';
 import { FoodCostBar } from './FoodCostBar';
@@ -15,9 +15,11 @@ export function PackageCostFooter({ cost, error }: { cost: PackageCost; error: u
   const min = formatMoney(cost.minCostPerHead);
   const max = formatMoney(cost.maxCostPerHead);
   const isComplete = incompleteDishNames.length === 0;
+  const costText = min === max ? max : t('library.costRange', { min, max });
+  useAnnouncement(joinDetails(t('library.costPerHead'), costText));
   return (
     <StickyBar>
-      <Column gap="xxs" fill accessible aria-live="polite">
+      <Column gap="xxs" fill accessible>
         <Row gap="xs" justify="space-between" wrap>
           <Text variant="caption" color="textSecondary">
             {t('library.costPerHead')}
@@ -26,7 +28,7 @@ export function PackageCostFooter({ cost, error }: { cost: PackageCost; error: u
         </Row>
         <Row gap="xs" justify="space-between" wrap>
           <Text variant="heading2" isNumeric>
-            {min === max ? max : t('library.costRange', { min, max })}
+            {costText}
           </Text>
           {foodCost && (
             <Row gap="xs" align="baseline">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PackageSummary } from '@/api';
-import { Badge, Column, Row, StatusBadge, Text, Touchable } from '@/components';
+import { Badge, Column, SplitRow, StatusBadge, Text, Touchable } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -13,7 +13,7 @@ export function PackageRow({ menuPackage, onPress }: { menuPackage: PackageSumma
   const { formatMoney } = useLocale();
   return (
     <Touchable onPress={onPress}>
-      <Row align="flex-start" style={{ paddingVertical: spacing.md }}>
+      <SplitRow align="flex-start" style={{ paddingVertical: spacing.md }}>
         <PackageTile icon={menuPackage.icon} photo={menuPackage.photo} />
         <Column gap="xxs" align="flex-start" fill>
           <Text variant="heading3">{menuPackage.name}</Text>
@@ -32,7 +32,7 @@ export function PackageRow({ menuPackage, onPress }: { menuPackage: PackageSumma
         <Column gap="xxs" align="flex-end" style={{ maxWidth: '35%' }}>
           <Amount amount={formatMoney(menuPackage.pricePerHead)} caption={t('library.perHead')} variant="heading3" />
         </Column>
-      </Row>
+      </SplitRow>
     </Touchable>
   );
 }

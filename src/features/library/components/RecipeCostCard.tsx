@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeCost } from '@/api';
-import { Badge, Card, Column, Row, StatusBadge, Text } from '@/components';
-import { useLocale } from '@/i18n';
+import { Badge, Card, Column, Row, StatusBadge, Text, useAnnouncement } from '@/components';
+import { joinDetails, useLocale } from '@/i18n';
 
 import { foodCostAppearances } from '../foodCost';
 import { FoodCostGauge } from './FoodCostGauge';
@@ -17,12 +17,14 @@ export function RecipeCostCard({ cost, error }: { cost?: RecipeCost; error: unkn
   const hint = isIncomplete
     ? t('library.leftOutOfTotals', { count: lines.filter((line) => line.incompleteReason).length })
     : lines.length > 0 && !foodCost && t('library.sellPriceHint');
+  const costLabel = t(isIncomplete ? 'library.costPerPortionSoFar' : 'library.costPerPortion');
+  useAnnouncement(cost && joinDetails(costLabel, formatMoney(cost.costPerPortion)));
   return (
     <Card gap="sm">
       <Row gap="sm" justify="space-between" wrap>
-        <Column gap="xs" align="flex-start" accessible aria-live="polite" style={{ flexShrink: 1 }}>
+        <Column gap="xs" align="flex-start" accessible style={{ flexShrink: 1 }}>
           <Text variant="label" color="textSecondary">
-            {t(isIncomplete ? 'library.costPerPortionSoFar' : 'library.costPerPortion')}
+            {costLabel}
           </Text>
           <Text variant="display" color={error ? 'textTertiary' : 'textPrimary'} isNumeric>
             {formatMoney(cost?.costPerPortion ?? 0)}

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import type { QuoteRequestSummary } from '@/api';
-import { Card, Column, DateTile, Notice, Row, StatusBadge, Text, useFormatAllergens } from '@/components';
+import { Card, Column, DateTile, Notice, Row, SplitRow, StatusBadge, Text, useFormatAllergens } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -24,13 +24,13 @@ export function RequestCard({ request }: { request: QuoteRequestSummary }) {
       <Row align="flex-start">
         <DateTile value={request.serviceAt} />
         <Column gap="xxs" fill>
-          <Row gap="sm" align="flex-start">
+          <SplitRow gap="sm" align="flex-start">
             <Text variant="title" fill>
               {request.endClient}
             </Text>
             <Text variant="heading3">{formatWholeMoney(request.revenue)}</Text>
-          </Row>
-          <Row gap="sm">
+          </SplitRow>
+          <SplitRow gap="sm">
             <Text variant="bodySmall" color="textSecondary" fill>
               {joinDetails(t('common.guestCount', { count: request.headcount }), request.packageName)}
             </Text>
@@ -40,15 +40,15 @@ export function RequestCard({ request }: { request: QuoteRequestSummary }) {
               </Text>
             )}
             {request.status !== 'pending' && <StatusBadge status={`request.${request.status}`} />}
-          </Row>
-          <Row gap="sm">
+          </SplitRow>
+          <SplitRow gap="sm">
             <Text variant="caption" color="textTertiary" fill>
               {joinDetails(formatTime(request.serviceAt), sourceLabel)}
             </Text>
             <Text variant="caption" color="textTertiary">
               {formatElapsed(request.createdAt)}
             </Text>
-          </Row>
+          </SplitRow>
         </Column>
       </Row>
       {allergens !== '' && (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
 import { usePreviewRequestTotalQuery } from '@/api';
-import { type ApiForm, Column, Text, useFormValue } from '@/components';
-import { useLocale } from '@/i18n';
+import { type ApiForm, Column, Text, useAnnouncement, useFormValue } from '@/components';
+import { joinDetails, useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
 import type { Answers } from './answers';
@@ -21,16 +21,18 @@ export function RunningTotal({ form }: { form: ApiForm<Answers> }) {
   const { data: totals, isError } = usePreviewRequestTotalQuery(
     canPreview ? { priceQueryRequest: { pricePerHead, headcount } } : skipToken,
   );
+  const caption = t('requests.form.totalWithTax', { tax: taxLabel });
+  useAnnouncement(totals && joinDetails(formatMoney(totals.gross), caption));
   if (!canPreview || isError || !totals) {
     return null;
   }
   return (
-    <Column gap="none" accessible aria-live="polite" style={{ flexGrow: 1 }}>
+    <Column gap="none" accessible style={{ flexGrow: 1 }}>
       <Text variant="heading3" isNumeric>
         {formatMoney(totals.gross)}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {t('requests.form.totalWithTax', { tax: taxLabel })}
+        {caption}
       </Text>
     </Column>
   );

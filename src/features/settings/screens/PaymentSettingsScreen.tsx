@@ -8,7 +8,7 @@ import {
   useUpdateBankDetailsMutation,
   useUpdateBusinessMutation,
 } from '@/api';
-import { Notice, QueryBoundary, Row, SectionHeader } from '@/components';
+import { Notice, QueryBoundary, SectionHeader, SplitRow } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
 
@@ -55,7 +55,7 @@ function PaymentForm({ business, bankDetails }: { business: Business; bankDetail
   });
   return (
     <EditorBody {...formState}>
-      <Row align="flex-start">
+      <SplitRow align="flex-start">
         <form.AppField name="depositPercent">
           {(field) => (
             <field.DecimalField
@@ -75,7 +75,7 @@ function PaymentForm({ business, bankDetails }: { business: Business; bankDetail
             />
           )}
         </form.AppField>
-      </Row>
+      </SplitRow>
       <SectionHeader title={t('settings.payments.methods')} />
       {bankDetails ? (
         <>

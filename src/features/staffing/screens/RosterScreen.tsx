@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetWeekRosterQuery } from '@/api';
-import { Button, Header, IconButton, Row, Screen, Text } from '@/components';
+import { Button, Header, IconButton, Row, Screen, Text, useAnnouncement } from '@/components';
 import { addDays, useLocale } from '@/i18n';
 
 import { RosterList } from '../components/RosterList';
@@ -22,6 +22,8 @@ export function RosterScreen() {
   const query = useGetWeekRosterQuery({ startDate });
   const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
   const addShift = () => setSheetTarget({});
+  const weekTitle = t('staffing.times', { start: formatDate(startDate), end: formatDate(endDate) });
+  useAnnouncement(weekTitle);
   return (
     <Screen
       header={
@@ -36,8 +38,8 @@ export function RosterScreen() {
               label={t('staffing.previousWeek')}
               onPress={() => setStartDate(addDays(startDate, -DAYS_PER_WEEK))}
             />
-            <Text variant="title" color="textOnHeader" aria-live="polite" isCentered fill>
-              {t('staffing.times', { start: formatDate(startDate), end: formatDate(endDate) })}
+            <Text variant="title" color="textOnHeader" isCentered fill>
+              {weekTitle}
             </Text>
             <IconButton
               icon={ChevronRight}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AllergenMatrix, MatrixColumn } from '@/api';
 import { useShareDownloadMutation } from '@/api/downloads';
-import { Card, Column, Divider, IconButton, Row, Text } from '@/components';
+import { Card, Column, Divider, IconButton, Row, SplitRow, Text } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { radius, spacing, useTheme } from '@/theme';
 
@@ -94,14 +94,14 @@ function OtherAllergens({ columns }: { columns: MatrixColumn[] }) {
           {t('guests.matrix.alsoContains')}
         </Text>
         {columns.map(({ allergen, dishNames, guestCount }) => (
-          <Row key={allergen} gap="none" align="flex-start" accessible>
+          <SplitRow key={allergen} gap="none" align="flex-start" accessible>
             <Text variant="badge" color={guestCount > 0 ? 'danger' : 'textSecondary'} style={styles.allergenName}>
               {t(`allergenNames.${allergen}`)}
             </Text>
             <Text variant="caption" color={guestCount > 0 ? 'danger' : 'textSecondary'} fill>
               {joinDetails(formatList(dishNames), guestCount > 0 && t('guests.notes.atRisk', { count: guestCount }))}
             </Text>
-          </Row>
+          </SplitRow>
         ))}
       </Column>
     </>
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   legend: { rowGap: spacing.xs, paddingVertical: spacing.sm },
   printButton: { marginEnd: -spacing.sm },
   otherAllergens: { paddingVertical: spacing.sm },
-  allergenName: { width: '32%' },
+  allergenName: { minWidth: '32%', paddingEnd: spacing.sm },
 });
