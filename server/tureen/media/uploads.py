@@ -1,8 +1,8 @@
 """Size limits and decoding for uploaded files."""
 
 import io
-import threading
 from collections.abc import Mapping
+from concurrent.futures import ThreadPoolExecutor
 from typing import IO, Any
 
 from django.utils.translation import gettext_lazy
@@ -17,7 +17,8 @@ MAX_IMAGE_PIXELS = 50_000_000
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 
 # The largest image needs several hundred megabytes to decode, so a process decodes one at a time.
-DECODE_LOCK = threading.Lock()
+# A lock is not enough, because malloc keeps freed memory for the thread that allocated it.
+DECODE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 
 class UploadTooLargeError(DomainError):
@@ -52,16 +53,19 @@ class UploadParser(MultiPartParser):
 
 def decode_image(content: bytes, *, max_side: int) -> Image.Image:
     """Return the image upright and scaled down to at most `max_side` pixels per side."""
+    return DECODE_EXECUTOR.submit(load_scaled_image, content, max_side).result()
+
+
+def load_scaled_image(content: bytes, max_side: int) -> Image.Image:
     from pillow_heif import register_heif_opener  # Loaded on first use to keep idle processes small.
 
     register_heif_opener()
     try:
-        with DECODE_LOCK:
-            image = Image.open(io.BytesIO(content), formats=IMAGE_FORMATS)
-            if image.width * image.height > MAX_IMAGE_PIXELS:
-                raise ImageTooLargeError(f"image size={image.size} exceeds MAX_IMAGE_PIXELS={MAX_IMAGE_PIXELS}")
-            image.thumbnail((max_side, max_side))
-            return ImageOps.exif_transpose(image)
+        image = Image.open(io.BytesIO(content), formats=IMAGE_FORMATS)
+        if image.width * image.height > MAX_IMAGE_PIXELS:
+            raise ImageTooLargeError(f"image size={image.size} exceeds MAX_IMAGE_PIXELS={MAX_IMAGE_PIXELS}")
+        image.thumbnail((max_side, max_side))
+        return ImageOps.exif_transpose(image)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(str(error)) from error
     except (OSError, ValueError, SyntaxError) as error:
