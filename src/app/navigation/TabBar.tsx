@@ -12,13 +12,12 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components';
+import { Icon, MAX_BAR_FONT_SCALE, Text, Touchable } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { radius, size, spacing, useTheme } from '@/theme';
 
 import type { TabParamList } from './routeTypes';
 
-const MAX_LABEL_FONT_SCALE = 1.3;
 const TAB_ICONS = {
   Requests: Inbox,
   Events: CalendarDays,
@@ -61,7 +60,7 @@ function TabButton({ name, badgeCount, isSelected, onPress }: TabButtonProps) {
         variant="tabLabel"
         color={contentColor}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         adjustsFontSizeToFit
       >
         {t(`tabs.${name}`)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { radius, size } from '@/theme';
 
+import { MAX_BAR_FONT_SCALE } from '../primitives/fontScale';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -14,6 +15,7 @@ export function SearchInput(props: SearchInputProps) {
   return (
     <Input
       {...props}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       role="searchbox"
       icon={Search}
       placeholder={props.label}

@@ -1,14 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ColorName, size, spacing } from '@/theme';
 
-import { useIsLargeText } from '../primitives/fontScale';
+import { IconButton } from '../controls/IconButton';
+import { Switch } from '../controls/Switch';
 import { Icon } from '../primitives/Icon';
 import { Column, Row, SplitRow } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { CheckMark } from './CheckMark';
+
+/** These do not grow with the text, so they stay at the end of the row at every text size. */
+const FIXED_SIZE_COMPONENTS = new Set<unknown>([CheckMark, Icon, IconButton, Switch]);
 
 type ListRowProps = {
   title: string;
@@ -36,7 +41,7 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !trailing,
 }: ListRowProps) {
-  const isLargeText = useIsLargeText();
+  const isTrailingFixed = isValidElement(trailing) && FIXED_SIZE_COMPONENTS.has(trailing.type);
   const row = (
     <Row style={styles.row}>
       {leading}
@@ -57,16 +62,13 @@ export function ListRow({
           )}
           {children}
         </Column>
-        {Boolean(trailing) && (
-          <Column
-            gap="xxs"
-            align={isLargeText ? 'flex-start' : 'flex-end'}
-            style={{ maxWidth: isLargeText ? '100%' : '55%' }}
-          >
+        {Boolean(trailing) && !isTrailingFixed && (
+          <Column gap="xxs" align="flex-end" style={styles.trailing}>
             {trailing}
           </Column>
         )}
       </SplitRow>
+      {isTrailingFixed && trailing}
       {hasChevron && <Icon icon={ChevronRight} size="inline" />}
     </Row>
   );
@@ -75,4 +77,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: size.input, paddingVertical: spacing.md },
+  trailing: { maxWidth: '55%' },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme';
 
+import { MaxFontScaleContext } from '../primitives/fontScale';
 import { runAfterDismissal } from './dismissal';
 
 /** Tells the enclosing sheet that a modal has opened (1) or closed (-1) over it. */
@@ -50,7 +51,8 @@ export function Modal({ position, isVisible, onDismiss, onHidden, children }: Mo
       statusBarTranslucent
       style={{ margin: 0, justifyContent: position === 'bottom' ? 'flex-end' : 'center' }}
     >
-      {children}
+      {/* A modal that is opened from a header or bar does not inherit its limit. */}
+      <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
     </NativeModal>
   );
 }

@@ -12,6 +12,9 @@ export type StackProps = ViewProps & {
   fill?: boolean;
 };
 
+/** The end column of a wrapping `SplitRow` can start a line, so it loses its end alignment and its width limits. */
+const REFLOWED_END_STYLE: ViewStyle = { alignItems: 'flex-start', width: 'auto', maxWidth: '100%' };
+
 /** Whether the nearest stack is a `SplitRow` that wraps. */
 const IsReflowingContext = createContext(false);
 
@@ -22,25 +25,33 @@ export function useFillStyle(): Pick<ViewStyle, 'flex' | 'flexGrow' | 'flexShrin
 
 export function Column({ gap = 'md', align, justify, fill, style, children, ...props }: StackProps) {
   const fillStyle = useFillStyle();
+  const isReflowedEnd = use(IsReflowingContext) && align === 'flex-end';
   return (
     <View
       {...props}
-      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify }, fill && fillStyle, style]}
+      style={[
+        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        fill && fillStyle,
+        style,
+        isReflowedEnd && REFLOWED_END_STYLE,
+      ]}
     >
       <IsReflowingContext value={false}>{children}</IsReflowingContext>
     </View>
   );
 }
 
-export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+type RowProps = StackProps & { wrap?: boolean };
+
+export function Row({ align = 'center', wrap, style, ...props }: RowProps) {
   return <Column {...props} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />;
 }
 
 /** A `Row` of texts or fields that, at large text sizes, move to the next line instead of squeezing each other. */
-export function SplitRow({ children, style, ...props }: StackProps) {
+export function SplitRow({ wrap, children, style, ...props }: RowProps) {
   const isLargeText = useIsLargeText();
   return (
-    <Row {...props} wrap={isLargeText} style={[{ rowGap: spacing.sm }, style]}>
+    <Row {...props} wrap={isLargeText || wrap} style={[{ rowGap: spacing.sm }, style]}>
       <IsReflowingContext value={isLargeText}>{children}</IsReflowingContext>
     </Row>
   );

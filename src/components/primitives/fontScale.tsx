@@ -5,13 +5,13 @@ import { type TextVariant, typeScale } from '@/theme';
 
 /** Headings grow less than body text, as they do in the text styles of both platforms. */
 const MAX_FONT_SIZE = 36;
-const MAX_BAR_FONT_SCALE = 1.3;
+export const MAX_BAR_FONT_SCALE = 1.3;
 /** The window width, divided by the font scale, below which two columns of text no longer fit. */
 const MIN_SIDE_BY_SIDE_WIDTH = 280;
 
-const MaxFontScaleContext = createContext(Infinity);
+export const MaxFontScaleContext = createContext(Infinity);
 
-/** Limits the text size in a header or bar that does not scroll, so that it leaves room for the content. */
+/** Limits the text size in a header, bar or drawing that has no room to grow. */
 export function BarFontScaleLimit({ children }: { children: ReactNode }) {
   return <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }

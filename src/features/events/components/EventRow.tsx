@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { EventSummary } from '@/api';
-import { Column, DateTile, Row, SplitRow, StatusBadge, Text, Touchable } from '@/components';
+import { Column, DateTile, Row, SplitRow, StatusBadge, Text, Touchable, useIsLargeText } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { spacing } from '@/theme';
@@ -11,6 +11,7 @@ export function EventRow({ event }: { event: EventSummary }) {
   const { t } = useTranslation();
   const { formatDate, formatTime, formatWholeMoney, getToday } = useLocale();
   const navigation = useAppNavigation();
+  const detailsBasis = useIsLargeText() ? '100%' : '45%';
   const year = formatDate(event.serviceAt, 'year');
   const details = joinDetails(
     year !== formatDate(getToday(), 'year') && year,
@@ -29,7 +30,7 @@ export function EventRow({ event }: { event: EventSummary }) {
             <Text variant="title">{formatWholeMoney(event.revenue)}</Text>
           </SplitRow>
           <Row gap="xs" wrap>
-            <Column gap="xxs" style={styles.details}>
+            <Column gap="xxs" style={[styles.details, { flexBasis: detailsBasis }]}>
               <Text variant="bodySmall" color="textSecondary">
                 {details}
               </Text>
@@ -47,5 +48,5 @@ export function EventRow({ event }: { event: EventSummary }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  details: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PrepTask } from '@/api';
-import { Badge, Column, Row, stationIcons, Text, Touchable, useFormatAllergens } from '@/components';
+import { Badge, Column, Row, SplitRow, stationIcons, Text, Touchable, useFormatAllergens } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { iconSize, spacing, useTheme } from '@/theme';
@@ -66,40 +66,42 @@ export const PrepTaskRow = memo(function PrepTaskRow({ task, date, groupedBy, is
     <Row gap="none" align="stretch">
       <TaskCheckbox label={task.dish.name} tick={tick} />
       <Touchable onPress={() => navigation.navigate('PrepTaskDetail', { taskId: task.id })} style={styles.content}>
-        <Column gap="xxs" fill>
-          <Row gap="xs" wrap>
-            <Text
-              variant="title"
-              color={isFinished ? 'textTertiary' : undefined}
-              style={[styles.title, isFinished && styles.strikethrough]}
-            >
-              {task.dish.name}
+        <SplitRow gap="sm">
+          <Column gap="xxs" fill>
+            <Row gap="xs" wrap>
+              <Text
+                variant="title"
+                color={isFinished ? 'textTertiary' : undefined}
+                style={[styles.title, isFinished && styles.strikethrough]}
+              >
+                {task.dish.name}
+              </Text>
+              {isNext && !isPastDue && <Badge tone="accent" label={t('kitchen.next')} />}
+              <TaskBadges task={task} tick={tick} isPastDue={isPastDue} />
+            </Row>
+            {groupedBy === 'station' ? <EventDetails task={task} date={date} /> : <StationDetails task={task} />}
+            {Boolean(mealChoices) && (
+              <Text variant="caption" color="textTertiary">
+                {mealChoices}
+              </Text>
+            )}
+          </Column>
+          <Column gap="xxs" align="flex-end" style={styles.timing}>
+            <Text variant="buttonSmall" isNumeric>
+              {formatTimeOnDay(task.startAt, date)}
             </Text>
-            {isNext && !isPastDue && <Badge tone="accent" label={t('kitchen.next')} />}
-            <TaskBadges task={task} tick={tick} isPastDue={isPastDue} />
-          </Row>
-          {groupedBy === 'station' ? <EventDetails task={task} date={date} /> : <StationDetails task={task} />}
-          {Boolean(mealChoices) && (
-            <Text variant="caption" color="textTertiary">
-              {mealChoices}
+            <Text variant="caption" color="textSecondary">
+              {isFinished && !tick.isPending ? t('kitchen.done') : t('common.minutes', { minutes: task.durationMin })}
             </Text>
-          )}
-        </Column>
-        <Column gap="xxs" align="flex-end" style={styles.timing}>
-          <Text variant="buttonSmall" isNumeric>
-            {formatTimeOnDay(task.startAt, date)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {isFinished && !tick.isPending ? t('kitchen.done') : t('common.minutes', { minutes: task.durationMin })}
-          </Text>
-        </Column>
+          </Column>
+        </SplitRow>
       </Touchable>
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  content: { flex: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   title: { marginEnd: spacing.xxs },
   strikethrough: { textDecorationLine: 'line-through' },
   stationIcon: { paddingTop: spacing.xxs },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { RecipeSummary } from '@/api';
-import { Column, IconButton, Row, StationTile, StatusBadge, Text, Touchable } from '@/components';
+import { Column, IconButton, Row, SplitRow, StationTile, StatusBadge, Text, Touchable } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { size, spacing } from '@/theme';
@@ -23,20 +23,22 @@ export function CourseDishRow({ dish, ...rowActions }: RowActions & { dish: Reci
     <Row gap="none" style={styles.row}>
       <Touchable onPress={() => setIsMenuOpen(true)} style={styles.dish}>
         <StationTile station={dish.station} size={36} />
-        <Column gap="none" align="flex-start" fill>
-          <Text variant="title">{dish.name}</Text>
-          {allergenText !== '' && (
-            <Text variant="caption" color="textSecondary">
-              {allergenText}
-            </Text>
-          )}
-          {!dish.isCostComplete && <StatusBadge status="flag.costIncomplete" />}
-        </Column>
-        {dish.isCostComplete && (
-          <Column gap="none" align="flex-end">
-            <Amount amount={formatMoney(dish.costPerPortion)} caption={t('library.perPortion')} variant="title" />
+        <SplitRow fill>
+          <Column gap="none" align="flex-start" fill>
+            <Text variant="title">{dish.name}</Text>
+            {allergenText !== '' && (
+              <Text variant="caption" color="textSecondary">
+                {allergenText}
+              </Text>
+            )}
+            {!dish.isCostComplete && <StatusBadge status="flag.costIncomplete" />}
           </Column>
-        )}
+          {dish.isCostComplete && (
+            <Column gap="none" align="flex-end">
+              <Amount amount={formatMoney(dish.costPerPortion)} caption={t('library.perPortion')} variant="title" />
+            </Column>
+          )}
+        </SplitRow>
       </Touchable>
       <IconButton icon={X} label={t('common.removeNamed', { name: dish.name })} onPress={rowActions.onRemove} />
       {isMenuOpen && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Ingredient } from '@/api';
-import { AllergenBadge, Badge, Column, ListRow, Row, StatusBadge } from '@/components';
+import { AllergenBadge, Badge, Column, ListRow, Row, SplitRow, StatusBadge } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { Amount } from './Amount';
@@ -18,7 +18,7 @@ export function IngredientRow({ ingredient, onPress }: { ingredient: Ingredient;
       subtitle={ingredient.supplier}
       onPress={onPress}
       trailing={
-        <Row justify="flex-end" wrap style={{ maxWidth: '100%' }}>
+        <SplitRow justify="flex-end" wrap style={{ maxWidth: '100%' }}>
           {!hasBadgeRow && allergenBadges}
           <Column gap="none" align="flex-end">
             {unitCost === null ? (
@@ -27,7 +27,7 @@ export function IngredientRow({ ingredient, onPress }: { ingredient: Ingredient;
               <Amount amount={formatUnitCost(unitCost)} caption={t(`units.per.${unit}`)} />
             )}
           </Column>
-        </Row>
+        </SplitRow>
       }
     >
       {hasBadgeRow && (

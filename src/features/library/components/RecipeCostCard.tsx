@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeCost } from '@/api';
-import { Badge, Card, Column, Row, StatusBadge, Text, useAnnouncement } from '@/components';
+import { Badge, BarFontScaleLimit, Card, Column, Row, StatusBadge, Text, useAnnouncement } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 import { foodCostAppearances } from '../foodCost';
@@ -34,7 +34,9 @@ export function RecipeCostCard({ cost, error }: { cost?: RecipeCost; error: unkn
             <Badge label={t(`library.foodCostLevels.${foodCost.level}`)} {...foodCostAppearances[foodCost.level]} />
           )}
         </Column>
-        <FoodCostGauge percent={foodCost?.percent} isLowerBound={isIncomplete} />
+        <BarFontScaleLimit>
+          <FoodCostGauge percent={foodCost?.percent} isLowerBound={isIncomplete} />
+        </BarFontScaleLimit>
       </Row>
       {hint !== false && (
         <Text variant="bodySmall" color="textSecondary">

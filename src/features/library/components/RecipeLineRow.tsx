@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CostedLine } from '@/api';
-import { Column, FieldErrorText, Icon, Row, Text, Touchable } from '@/components';
+import { Column, FieldErrorText, Icon, Row, Text, Touchable, useIsLargeText } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { radius, size, spacing, useTheme } from '@/theme';
@@ -32,11 +32,16 @@ export function RecipeLineRow({ line, costedLine, onChangeUnit, ...rowActions }:
   const [openSheet, setOpenSheet] = useState<'actions' | 'fix' | null>(null);
   const { id, name, unit, unitCost } = (costedLine ?? line).ingredient;
   const reason = costedLine?.incompleteReason;
+  const nameBasis = useIsLargeText() ? '100%' : '30%';
   const priceUnit = t(`units.name.${unit}`);
   return (
     <Column gap="xs" style={[styles.line, reason && [styles.incomplete, { backgroundColor: tone.warning.background }]]}>
       <Row gap="sm" justify="flex-end" wrap>
-        <Touchable aria-label={name} onPress={() => setOpenSheet('actions')} style={styles.name}>
+        <Touchable
+          aria-label={name}
+          onPress={() => setOpenSheet('actions')}
+          style={[styles.name, { flexBasis: nameBasis }]}
+        >
           <Text variant="title">{name}</Text>
           {reason && (
             <Row gap="xs">
@@ -98,6 +103,6 @@ export function RecipeLineRow({ line, costedLine, onChangeUnit, ...rowActions }:
 const styles = StyleSheet.create({
   line: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
   incomplete: { paddingVertical: spacing.sm, borderRadius: radius.control },
-  name: { flexGrow: 1, flexBasis: '30%', justifyContent: 'center', minHeight: size.touchTargetMin },
+  name: { flexGrow: 1, justifyContent: 'center', minHeight: size.touchTargetMin },
   cost: { minWidth: size.touchTargetMin + spacing.lg, minHeight: size.touchTargetMin },
 });

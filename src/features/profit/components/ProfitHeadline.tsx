@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row, Text } from '@/components';
+import { Column, SplitRow, Text } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { getResultColor } from '../chartLayout';
@@ -11,7 +11,7 @@ export function ProfitHeadline({ label, amountText, marginPercent }: ProfitHeadl
   const { t } = useTranslation();
   const { formatPercent } = useLocale();
   return (
-    <Row align="stretch" justify="space-between" wrap>
+    <SplitRow align="stretch" justify="space-between" wrap>
       <Column gap="xxs" accessible style={{ flexShrink: 1 }}>
         <Text variant="label" color="textSecondary">
           {label}
@@ -28,6 +28,6 @@ export function ProfitHeadline({ label, amountText, marginPercent }: ProfitHeadl
           </Text>
         </Column>
       )}
-    </Row>
+    </SplitRow>
   );
 }
