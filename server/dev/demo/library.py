@@ -4,7 +4,11 @@ from pathlib import Path
 from typing import Any
 
 from dev.demo.business import Demo
-from tureen.library.models import Course, CourseDish, Ingredient, Package, Recipe, RecipeLine
+from tureen.library.models import Course, Ingredient, Package, Recipe
+from tureen.library.packages.selectors import CourseRecipes
+from tureen.library.packages.services import save_package
+from tureen.library.recipes.selectors import IngredientLine
+from tureen.library.recipes.services import save_recipe
 
 LIBRARY_PATH = Path(__file__).with_name("library.toml")
 
@@ -28,26 +32,20 @@ def seed_library(demo: Demo) -> None:
         demo.packages[name] = create_package(demo, name=name, **attributes)
 
 
+def parse_line(demo: Demo, text: str) -> IngredientLine:
+    qty, unit, ingredient_name = text.split(" ", 2)
+    return IngredientLine(Decimal(qty), unit, demo.ingredients[ingredient_name])
+
+
 def create_recipe(demo: Demo, *, lines: list[str], **attributes: Any) -> Recipe:
-    recipe = Recipe.objects.create(business=demo.business, **{"yield_portions": 10, **attributes})
-    for position, line in enumerate(lines):
-        qty, unit, ingredient_name = line.split(" ", 2)
-        ingredient = demo.ingredients[ingredient_name]
-        RecipeLine.objects.create(
-            business=demo.business, recipe=recipe, ingredient=ingredient, qty=Decimal(qty), unit=unit, position=position
-        )
-    return recipe
+    recipe = Recipe(business=demo.business, yield_portions=10)
+    return save_recipe(recipe=recipe, lines=[parse_line(demo, text) for text in lines], **attributes)
+
+
+def build_course(demo: Demo, *, dishes: list[str], **attributes: Any) -> CourseRecipes:
+    return CourseRecipes(Course(**attributes), [demo.recipes[name] for name in dishes])
 
 
 def create_package(demo: Demo, *, courses: list[dict[str, Any]], **attributes: Any) -> Package:
-    package = Package.objects.create(business=demo.business, **attributes)
-    for course_position, course_attributes in enumerate(courses):
-        recipe_names = course_attributes.pop("dishes")
-        course = Course.objects.create(
-            business=demo.business, package=package, position=course_position, **course_attributes
-        )
-        CourseDish.objects.bulk_create(
-            CourseDish(business=demo.business, course=course, recipe=demo.recipes[name], position=position)
-            for position, name in enumerate(recipe_names)
-        )
-    return package
+    course_recipes = [build_course(demo, **course) for course in courses]
+    return save_package(package=Package(business=demo.business), courses=course_recipes, **attributes)

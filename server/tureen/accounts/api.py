@@ -15,6 +15,7 @@ from tureen.accounts.models import Business, BusinessOwnedModel, Role, User
 from tureen.core import models as core_models
 from tureen.core.api.fields import MoneyField, QuantityField
 from tureen.core.api.idempotency import IDEMPOTENCY_HEADER, execute_once
+from tureen.core.api.validation import get_validated_data
 
 ModelT = TypeVar("ModelT", bound=models.Model)
 
@@ -78,14 +79,14 @@ class BusinessViewSet(GenericViewSet[ModelT]):
         return {"business": self.business, "user": self.user}
 
     def validate_body(self, serializer_class: type[serializers.BaseSerializer[Any]], **kwargs: Any) -> Any:
-        serializer = serializer_class(data=self.request.data, context=self.get_serializer_context(), **kwargs)
-        serializer.is_valid(raise_exception=True)
-        return serializer.validated_data
+        return get_validated_data(
+            serializer_class(data=self.request.data, context=self.get_serializer_context(), **kwargs)
+        )
 
     def validate_query(self, serializer_class: type[serializers.BaseSerializer[Any]]) -> Any:
-        serializer = serializer_class(data=self.request.query_params, context=self.get_serializer_context())
-        serializer.is_valid(raise_exception=True)
-        return serializer.validated_data
+        return get_validated_data(
+            serializer_class(data=self.request.query_params, context=self.get_serializer_context())
+        )
 
     def build_response(
         self,

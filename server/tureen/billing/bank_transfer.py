@@ -8,6 +8,8 @@ from segno.helpers import make_epc_qr
 from stdnum import bic, iban
 
 from tureen.billing.snapshots import Seller
+from tureen.core.qr_codes import QR_CODE_COLOR
+from tureen.core.text import omit_empty_values
 
 MAX_EPC_NAME_LENGTH = 70
 
@@ -37,7 +39,7 @@ class BankTransfer:
         else:
             account_rows = [(_("Account number"), account_number), (_("Bank code"), bank_code)]
         rows = [(_("Account name"), self.account_name), *account_rows, (_("Reference"), self.reference)]
-        return [(label, value) for label, value in rows if value]
+        return omit_empty_values(rows)
 
     def render_qr_code(self) -> str:
         """Return the EPC QR code as a data URI, or an empty string if this is not a SEPA transfer."""
@@ -57,7 +59,7 @@ class BankTransfer:
 
 @lru_cache(maxsize=64)  # Sending an invoice renders its HTML several times.
 def render_epc_qr_code(**fields: Any) -> str:
-    return make_epc_qr(**fields).png_data_uri(scale=8, border=2, dark="#0D1E19")
+    return make_epc_qr(**fields).png_data_uri(scale=8, border=2, dark=QR_CODE_COLOR)
 
 
 def get_bank_transfer(seller: Seller, *, amount: Decimal, reference: str) -> BankTransfer | None:

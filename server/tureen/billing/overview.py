@@ -9,12 +9,12 @@ from django.db import models
 from tureen.billing.invoices.content import populate_draft
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.models import Invoice, Payment
-from tureen.billing.payments.emails import get_payer_email
 from tureen.billing.payments.requests import is_price_agreed
 from tureen.billing.selectors import BillingSummary, can_invoice_deposit, can_settle_cancellation, summarize_ledger
 from tureen.core.money import ZERO, calculate_percent
 from tureen.documents.models import Document
 from tureen.events.models import Event
+from tureen.events.selectors import get_contact_email
 
 
 class BillingAction(models.TextChoices):
@@ -63,7 +63,7 @@ def get_billing_overview(event: Event) -> BillingOverview:
         paid_percent=calculate_percent(summary.paid, summary.total),
         unpaid_deposit_amount=ledger.unpaid_deposit_amount,
         requested_amount=ledger.requested_amount,
-        payer_email=get_payer_email(event),
+        payer_email=get_contact_email(event),
         open_request=ledger.open_request,
         payments=ledger.received_payments,
         invoices=ledger.invoices[::-1],

@@ -8,10 +8,10 @@ from django.views.decorators.http import require_safe
 from tureen.client_portal.access import client_view
 from tureen.client_portal.forms import SignatureForm
 from tureen.client_portal.page import render_client_page
-from tureen.core.api.downloads import build_download_response
+from tureen.core.api.downloads import build_pdf_response
 from tureen.core.errors import DomainError
 from tureen.core.rate_limits import RateLimit, enforce_rate_limit, get_client_address
-from tureen.documents.content import PDF_CONTENT_TYPE, get_file_name, get_pdf
+from tureen.documents.content import get_file_name, get_pdf
 from tureen.documents.models import Document
 from tureen.documents.selectors import filter_client_documents
 from tureen.documents.sending import mark_viewed
@@ -36,9 +36,7 @@ def show_client_page(request: HttpRequest, event: Event) -> HttpResponse:
 def open_client_document(request: HttpRequest, event: Event, document_id: UUID) -> HttpResponse:
     document = get_client_document(event, document_id)
     mark_viewed(document)
-    return build_download_response(
-        get_pdf(document).content, file_name=get_file_name(document), content_type=PDF_CONTENT_TYPE, is_inline=True
-    )
+    return build_pdf_response(get_pdf(document).content, file_name=get_file_name(document), is_inline=True)
 
 
 @client_view

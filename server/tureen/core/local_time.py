@@ -39,3 +39,7 @@ def get_local_today(time_zone: str) -> date:
 def get_day_start(local_date: date, time_zone: str) -> datetime:
     """Return the UTC instant at which `local_date` begins in `time_zone`."""
     return combine_local_time(local_date, time.min, time_zone)
+
+
+def get_today_start(time_zone: str) -> datetime:
+    return get_day_start(get_local_today(time_zone), time_zone)

@@ -23,3 +23,7 @@ def collapse_whitespace(text: str) -> str:
 
 def get_initials(name: str) -> str:
     return "".join([word[0] for word in name.split() if word[0].isalnum()][:2]).upper()
+
+
+def omit_empty_values(rows: list[tuple[str, str]]) -> list[tuple[str, str]]:
+    return [(label, value) for label, value in rows if value]

@@ -3,21 +3,16 @@
 import copy
 import hashlib
 from dataclasses import dataclass
-from functools import partial
 
 from django.core.files.base import ContentFile
-from django.core.files.storage import default_storage
-from django.db import transaction
-from django.db.models.fields.files import FieldFile
 from django.utils.translation import gettext_lazy
 
 from tureen.accounts.business.services import lock_currency
 from tureen.core.errors import DomainError
+from tureen.core.files import delete_file_on_commit, read_stored_file
 from tureen.documents.models import Document, DraftPdf, Signature
 from tureen.documents.types import use_document_type
 from tureen.pdf.rendering import count_pages
-
-PDF_CONTENT_TYPE = "application/pdf"
 
 
 class StaleDocumentError(DomainError):
@@ -68,11 +63,6 @@ def get_file_name(document: Document) -> str:
         return document_type.get_file_name(document)
 
 
-def read_stored_file(stored_file: FieldFile) -> bytes:
-    with stored_file.open("rb"):
-        return bytes(stored_file.read())
-
-
 def get_stored_copy(document: Document) -> Document | Signature:
     """Return the row whose `pdf` readers get: the signed copy replaces the original."""
     return document.signature if document.is_signed else document
@@ -112,6 +102,6 @@ def freeze_document(document: Document) -> None:
 
 
 def unfreeze_document(document: Document) -> None:
-    transaction.on_commit(partial(default_storage.delete, str(document.pdf.name)))
+    delete_file_on_commit(str(document.pdf.name))
     document.pdf = ""
     document.save(update_fields=["pdf"])

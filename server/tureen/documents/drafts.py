@@ -9,7 +9,7 @@ from tureen.core.errors import DomainError
 from tureen.documents.models import DeliveryState, Document
 from tureen.documents.selectors import find_latest_version
 from tureen.events.models import Event
-from tureen.events.status import lock_event, require_open_event
+from tureen.events.status import lock_event, lock_parent_event, require_open_event
 
 
 class DocumentAlreadySentError(DomainError):
@@ -23,9 +23,9 @@ class SendInProgressError(DomainError):
 
 
 def lock_document(*, business: Business, document_id: UUID) -> Document:
-    """Return the document with its event locked. The event's lock serializes every write to its documents."""
-    event_id = Document.objects.values_list("event_id", flat=True).get(business=business, id=document_id)
-    document = lock_event(business=business, event_id=event_id).documents.select_related("email").get(id=document_id)
+    """Return the document with its event locked."""
+    event = lock_parent_event(Document, business=business, row_id=document_id)
+    document = event.documents.select_related("email").get(id=document_id)
     document.business = business
     return document
 

@@ -6,13 +6,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from tureen.accounts.models import User
-from tureen.documents.content import (
-    PDF_CONTENT_TYPE,
-    freeze_document,
-    get_file_name,
-    get_stored_copy,
-    require_content_version,
-)
+from tureen.core.files import PDF_CONTENT_TYPE
+from tureen.documents.content import freeze_document, get_file_name, get_stored_copy, require_content_version
 from tureen.documents.drafts import DocumentAlreadySentError, SendInProgressError, lock_document
 from tureen.documents.models import DeliveryState, Document
 from tureen.documents.types import use_document_type

@@ -15,6 +15,7 @@ from tureen.documents.quotes.pricing import get_quoted_totals
 from tureen.documents.selectors import is_latest_version, list_recipients
 from tureen.documents.signing.drawings import MAX_DRAWING_URI_LENGTH
 from tureen.events.models import Event
+from tureen.events.pricing import is_reduced_rate
 
 MAX_RECIPIENT_COUNT = 20
 MAX_EMAIL_LENGTH = 254
@@ -51,8 +52,7 @@ class QuotedTaxSerializer(serializers.Serializer[Any]):
     is_reduced = serializers.SerializerMethodField()
 
     def get_is_reduced(self, rate_total: RateTotal) -> bool:
-        business = self.context["business"]
-        return bool(business.has_reduced_rate and rate_total.tax_rate == business.reduced_tax_rate)
+        return is_reduced_rate(rate_total.tax_rate, self.context["business"])
 
 
 class QuotedTotalsSerializer(serializers.Serializer[Any]):

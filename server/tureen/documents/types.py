@@ -7,6 +7,7 @@ from contextlib import contextmanager
 from django.utils import translation
 
 from tureen.documents.models import Document
+from tureen.events.selectors import get_contact_email
 from tureen.mail.content import EmailContent
 from tureen.pdf.rendering import render_pdf
 
@@ -18,7 +19,7 @@ class DocumentType(ABC):
         return document.event.client.language
 
     def get_default_recipients(self, document: Document) -> list[str]:
-        email = document.event.contact_email or document.event.client.email
+        email = get_contact_email(document.event)
         return [email] if email else []
 
     def get_title(self, document: Document) -> str:

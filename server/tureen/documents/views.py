@@ -11,12 +11,12 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import ALL_ROLES, MANAGEMENT_ROLES, Role
-from tureen.core.api.downloads import build_download_response
+from tureen.core.api.downloads import PDF_RESPONSES, build_download_response, build_pdf_response
 from tureen.core.links import build_public_url
 from tureen.core.rate_limits import get_client_address
 from tureen.documents import drafts
 from tureen.documents.client_links import replace_client_link
-from tureen.documents.content import PDF_CONTENT_TYPE, get_file_name, get_pdf
+from tureen.documents.content import get_file_name, get_pdf
 from tureen.documents.models import Document
 from tureen.documents.selectors import filter_readable_documents
 from tureen.documents.sending import mark_viewed, send_document
@@ -87,13 +87,11 @@ class DocumentViewSet(mixins.RetrieveModelMixin, mixins.DestroyModelMixin, Busin
         image = render_page_image(pdf.content, index)
         return build_download_response(image, file_name=f"page-{index + 1}.png", content_type="image/png")
 
-    @extend_schema(responses={(200, PDF_CONTENT_TYPE): OpenApiTypes.BINARY})
+    @extend_schema(responses=PDF_RESPONSES)
     @action(detail=True, url_path="pdf")
     def download_document(self, request: Request, pk: UUID) -> HttpResponse:
         document = self.read_document()
-        return build_download_response(
-            get_pdf(document).content, file_name=get_file_name(document), content_type=PDF_CONTENT_TYPE
-        )
+        return build_pdf_response(get_pdf(document).content, file_name=get_file_name(document))
 
     @extend_schema(request=DocumentNoteSerializer)
     @action(detail=True, methods=["put"], url_path="note")

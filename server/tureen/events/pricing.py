@@ -47,3 +47,7 @@ def get_price_lines(event: Event) -> list[PriceLine]:
 
 def calculate_event_totals(event: Event) -> Totals:
     return calculate_totals(get_price_lines(event), event.business.currency)
+
+
+def is_reduced_rate(tax_rate: Decimal, business: Business) -> bool:
+    return business.has_reduced_rate and tax_rate == business.reduced_tax_rate

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from django.db.models import Model
 from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import Business, User
@@ -11,10 +12,11 @@ from tureen.events.models import Event, EventActivity
 
 Status = Event.Status
 
+UNCONFIRMED_STATUSES = (Status.DRAFT, Status.QUOTED, Status.CONTRACTED)
 SOURCE_STATUSES_BY_TARGET: dict[Event.Status, tuple[Event.Status, ...]] = {
     Status.QUOTED: (Status.DRAFT,),
     Status.CONTRACTED: (Status.DRAFT, Status.QUOTED),
-    Status.CONFIRMED: (Status.DRAFT, Status.QUOTED, Status.CONTRACTED),
+    Status.CONFIRMED: UNCONFIRMED_STATUSES,
     Status.COMPLETED: (Status.CONFIRMED,),
     Status.CANCELLED: Event.OPEN_STATUSES,
 }
@@ -37,6 +39,18 @@ def lock_event(*, business: Business, event_id: UUID) -> Event:
     event = Event.objects.select_for_update(no_key=True).get(business=business, id=event_id)
     event.business = business
     return event
+
+
+def lock_open_event(*, business: Business, event_id: UUID) -> Event:
+    event = lock_event(business=business, event_id=event_id)
+    require_open_event(event)
+    return event
+
+
+def lock_parent_event(model: type[Model], *, business: Business, row_id: UUID) -> Event:
+    """Lock the event of the `model` row `row_id`. The lock serializes writes to that row, so read it afterwards."""
+    event_id = model._default_manager.values_list("event_id", flat=True).get(business=business, id=row_id)
+    return lock_event(business=business, event_id=event_id)
 
 
 def require_open_event(event: Event) -> None:

@@ -1,6 +1,7 @@
 from django.utils.translation import gettext as _
 
 from tureen.core.formats import format_date_time
+from tureen.core.text import omit_empty_values
 from tureen.events.models import Event
 from tureen.guests.models import Guest
 from tureen.mail.content import EmailContent, EmailLink
@@ -8,7 +9,7 @@ from tureen.mail.content import EmailContent, EmailLink
 
 def list_event_details(event: Event) -> list[tuple[str, str]]:
     details = [(_("Date"), format_date_time(event.service_at, event.business)), (_("Venue"), event.venue)]
-    return [(label, value) for label, value in details if value]
+    return omit_empty_values(details)
 
 
 def build_invitation_email(event: Event, guest: Guest, *, is_reminder: bool) -> EmailContent:

@@ -1,4 +1,4 @@
-"""Invitations, reminders and the replacement of RSVP links."""
+"""Queues the invitations and reminders of an event's guests."""
 
 from uuid import UUID
 
@@ -9,7 +9,6 @@ from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import Business
 from tureen.core.errors import DomainError
-from tureen.core.models import generate_link_token
 from tureen.events.models import Event
 from tureen.events.status import lock_event
 from tureen.guests.models import Guest
@@ -51,13 +50,3 @@ def defer_guest_emails(event: Event, guests: QuerySet[Guest], *, is_reminder: bo
             event_id=str(event.id), guest_ids=[*guest_ids[start : start + GUESTS_PER_JOB]], is_reminder=is_reminder
         )
     return len(guest_ids)
-
-
-def replace_event_link(*, event: Event) -> None:
-    event.rsvp_token = generate_link_token()
-    event.save(update_fields=["rsvp_token"])
-
-
-def replace_guest_link(*, guest: Guest) -> None:
-    guest.revoke_invitation()
-    guest.save(update_fields=["token", "invited_at", "reminded_at"])

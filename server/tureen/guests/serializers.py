@@ -3,12 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer
-from tureen.core.links import build_public_url
 from tureen.core.qr_codes import render_qr_code
 from tureen.events.models import Event
 from tureen.guests.alert_serializers import AllergenListField, DietaryAlertSerializer
 from tureen.guests.alerts import DietaryAlert
 from tureen.guests.models import MAX_GUESTS_PER_EVENT, Guest
+from tureen.guests.rsvp_links import build_event_rsvp_url
 from tureen.library.allergens import ALLERGEN_CODES
 
 
@@ -109,7 +109,7 @@ class RsvpLinkSerializer(serializers.Serializer[Event]):
     qr_code = serializers.SerializerMethodField(help_text="A PNG data URI.")
 
     def get_url(self, event: Event) -> str:
-        return build_public_url("event_rsvp_page", event.rsvp_token)
+        return build_event_rsvp_url(event)
 
     def get_qr_code(self, event: Event) -> str:
         return render_qr_code(self.get_url(event))

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.http import HttpResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -9,13 +8,14 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
-from tureen.core.api.downloads import build_download_response
+from tureen.core.api.downloads import PDF_RESPONSES, build_pdf_response
 from tureen.events.models import Event
 from tureen.guests import serializers
 from tureen.guests.alerts import get_dietary_alerts
-from tureen.guests.invitations import replace_event_link, send_invitations
+from tureen.guests.invitations import send_invitations
 from tureen.guests.list_import.review import review_guest_file, review_guest_text
 from tureen.guests.matrix import get_allergen_matrix, render_matrix_pdf
+from tureen.guests.rsvp_links import replace_event_link
 from tureen.guests.selectors import get_guest_summary
 from tureen.media.uploads import UploadParser
 
@@ -81,11 +81,11 @@ class EventAllergenViewSet(BusinessViewSet[Event]):
     def get_allergen_matrix(self, request: Request, pk: UUID) -> Response:
         return self.build_response(serializers.AllergenMatrixSerializer, get_allergen_matrix(self.get_object()))
 
-    @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
+    @extend_schema(responses=PDF_RESPONSES)
     @action(detail=True, url_path="allergen-matrix/pdf")
     def download_allergen_matrix(self, request: Request, pk: UUID) -> HttpResponse:
         pdf = render_matrix_pdf(self.get_object())
-        return build_download_response(pdf, file_name="allergen-matrix.pdf", content_type="application/pdf")
+        return build_pdf_response(pdf, file_name="allergen-matrix.pdf")
 
     @extend_schema(parameters=[serializers.DietaryNoteQuerySerializer], responses=serializers.DietaryNotePageSerializer)
     @action(detail=True, url_path="dietary-notes")

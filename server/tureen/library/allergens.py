@@ -4,6 +4,8 @@ from typing import NamedTuple
 from django.db import models
 from django.utils.translation import gettext_lazy as _
 
+from tureen.core.formats import format_list
+
 
 class Allergen(models.TextChoices):
     """The nine major allergens of the US FDA, then the remainder of the EU and UK fourteen."""
@@ -52,3 +54,7 @@ def combine_declarations(ingredients: Sequence[tuple[list[str], bool]]) -> Aller
 
 def get_allergen_labels(codes: Iterable[str]) -> list[str]:
     return [str(Allergen(code).label) for code in codes]
+
+
+def format_allergens(codes: Iterable[str]) -> str:
+    return format_list(get_allergen_labels(codes))

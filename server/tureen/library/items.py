@@ -2,7 +2,7 @@
 
 import copy
 import uuid
-from typing import Any, TypeVar
+from typing import TypeVar
 
 from django.db.models import RestrictedError
 from django.utils.translation import gettext as _
@@ -19,11 +19,6 @@ ItemT = TypeVar("ItemT", bound=Ingredient | Recipe | Package)
 class ItemInUseError(DomainError):
     code = "in_use"
     user_message = gettext_lazy("This is in use, so it can’t be deleted. Archive it instead.")
-
-
-def assign_fields(item: Ingredient | Recipe | Package, fields: dict[str, Any]) -> None:
-    for name, value in fields.items():
-        setattr(item, name, value)
 
 
 def build_duplicate(item: ItemT) -> ItemT:

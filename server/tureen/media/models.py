@@ -1,6 +1,7 @@
 from django.db import models
 
 from tureen.accounts.models import BusinessOwnedModel
+from tureen.core.files import read_stored_file
 from tureen.core.links import build_public_url
 
 
@@ -24,5 +25,4 @@ class MediaFile(BusinessOwnedModel):
         return build_public_url("public_media" if self.purpose in self.PUBLIC_PURPOSES else "private_media", self.id)
 
     def read_content(self) -> bytes:
-        with self.file.open("rb") as stored_file:
-            return bytes(stored_file.read())
+        return read_stored_file(self.file)

@@ -1,10 +1,10 @@
-import base64
 import io
 
 from django.core.files.base import ContentFile
 from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business
+from tureen.core.files import PDF_CONTENT_TYPE, encode_data_uri
 from tureen.media.models import MediaFile
 from tureen.media.uploads import UnsupportedFileError, decode_image
 
@@ -17,7 +17,7 @@ def encode_upload(content: bytes, purpose: str) -> tuple[bytes, str]:
     if purpose == MediaFile.Purpose.ATTACHMENT:
         if not content.startswith(b"%PDF-"):
             raise UnsupportedFileError("content has no PDF header", user_message=_("This file isn’t a PDF."))
-        return content, "application/pdf"
+        return content, PDF_CONTENT_TYPE
     output = io.BytesIO()
     if purpose == MediaFile.Purpose.LOGO:
         decode_image(content, max_side=MAX_LOGO_SIDE).convert("RGBA").save(output, "PNG")
@@ -37,4 +37,4 @@ def build_data_uri(media_file: MediaFile | None) -> str:
     """Return `media_file` as a data URI for a PDF, or an empty string for None."""
     if media_file is None:
         return ""
-    return f"data:{media_file.content_type};base64,{base64.b64encode(media_file.read_content()).decode()}"
+    return encode_data_uri(media_file.read_content(), media_file.content_type)

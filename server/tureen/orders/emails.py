@@ -8,6 +8,7 @@ from django.utils.translation import ngettext
 
 from tureen.accounts.models import User
 from tureen.core.formats import format_date_time, format_list, format_money, format_number
+from tureen.core.text import omit_empty_values
 from tureen.mail.content import EmailContent
 from tureen.mail.services import enqueue_email
 from tureen.notifications.models import Notification
@@ -117,4 +118,4 @@ def build_details(quote_request: QuoteRequest) -> list[tuple[str, str]]:
         (_("Allergies and dietary needs"), quote_request.dietary),
         (total_label, format_money(quote_request.totals.gross, business)),
     ]
-    return [(label, value) for label, value in details if value]
+    return omit_empty_values(details)

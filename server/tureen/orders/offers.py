@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from tureen.accounts.models import Business
-from tureen.core.formats import format_list
-from tureen.library.allergens import get_allergen_labels
+from tureen.library.allergens import format_allergens
 from tureen.library.models import Course, CourseDish, Package
 from tureen.library.selectors import get_recipe_allergens
 
@@ -20,7 +19,7 @@ class DishOffer:
 
     @property
     def allergen_summary(self) -> str:
-        return format_list(get_allergen_labels(self.allergens))
+        return format_allergens(self.allergens)
 
 
 @dataclass(frozen=True)

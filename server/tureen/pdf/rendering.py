@@ -1,14 +1,17 @@
 """HTML to PDF, and PDF pages to images. The libraries load on first use, so processes without PDFs stay small."""
 
 import atexit
-import base64
+import gc
 import io
 import threading
+from collections.abc import Callable, Sequence
 from functools import cache
 from pathlib import Path
 from typing import Any
 
 import fontpkg_figtree
+
+from tureen.core.files import encode_data_uri
 
 STYLESHEET_PATH = Path(__file__).parent / "document.css"
 FONT_PATH = fontpkg_figtree.ROOT / "files" / "Figtree[wght].ttf"
@@ -25,7 +28,7 @@ def build_font_uri(weight: int) -> str:
 
     output = io.BytesIO()
     instantiateVariableFont(TTFont(FONT_PATH), {"wght": weight}, inplace=True, updateFontNames=True).save(output)
-    return f"data:font/ttf;base64,{base64.b64encode(output.getvalue()).decode()}"
+    return encode_data_uri(output.getvalue(), "font/ttf")
 
 
 @cache
@@ -55,6 +58,25 @@ def render_pdf(html: str, **options: Any) -> bytes:
         stylesheet, font_config = load_stylesheet()
         document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
         return bytes(document.write_pdf(stylesheets=[stylesheet], font_config=font_config, **options))
+
+
+def render_pdf_parts(parts: Sequence[Callable[[int], str]]) -> bytes:
+    """Render and join `parts`, each of which returns its HTML for the number of its first page.
+
+    WeasyPrint holds several megabytes per page until a document is written, so parts bound the memory of a long one.
+    """
+    import pypdfium2
+
+    pdf = render_pdf(parts[0](1))
+    for render_html in parts[1:]:
+        gc.collect()  # The previous part's boxes form reference cycles.
+        part = render_pdf(render_html(count_pages(pdf) + 1))
+        output = io.BytesIO()
+        with RENDER_LOCK, pypdfium2.PdfDocument(pdf) as document, pypdfium2.PdfDocument(part) as part_document:
+            document.import_pages(part_document)
+            document.save(output)
+        pdf = output.getvalue()
+    return pdf
 
 
 def count_pages(pdf: bytes) -> int:

@@ -65,13 +65,11 @@ def calculate_dish_cost(*, recipe: Recipe, portions: int, cost_per_portion: Deci
     return DishCost(recipe_id=recipe.id, name=recipe.name, portions=portions, cost=cost)
 
 
-def calculate_food_cost(dishes: Iterable[DishCost]) -> Decimal:
+def sum_dish_costs(dishes: Iterable[DishCost]) -> Decimal:
     return sum((dish.cost for dish in dishes if dish.cost is not None), ZERO)
 
 
 def calculate_profit(
     *, revenue: Decimal, dishes: Sequence[DishCost], labour: Decimal = ZERO, supplies: Decimal = ZERO
 ) -> ProfitAndLoss:
-    return ProfitAndLoss(
-        revenue=revenue, food=calculate_food_cost(dishes), labour=labour, supplies=supplies, dishes=dishes
-    )
+    return ProfitAndLoss(revenue=revenue, food=sum_dish_costs(dishes), labour=labour, supplies=supplies, dishes=dishes)

@@ -18,7 +18,7 @@ from tureen.core.local_time import convert_to_local, get_day_start
 from tureen.events.models import CompletedDish, Event, EventCharge, SupplyCost
 from tureen.guests.menus import get_served_dishes_by_event
 from tureen.library.models import Package
-from tureen.profit.calculation import ProfitFigures, calculate_food_cost
+from tureen.profit.calculation import ProfitFigures, sum_dish_costs
 from tureen.profit.expressions import build_charge_net, build_package_net, build_shift_cost
 from tureen.profit.selectors import get_current_menu_costs
 from tureen.staffing.models import Shift
@@ -76,7 +76,7 @@ def get_profit_report(*, business: Business, start_date: date, is_completed_only
     subtotals = [
         *sum_stored_amounts(business, events),
         *(
-            build_subtotal(business, event, "food", calculate_food_cost(menu_costs[event.id].projected))
+            build_subtotal(business, event, "food", sum_dish_costs(menu_costs[event.id].projected))
             for event in open_events
         ),
         *(

@@ -8,6 +8,7 @@ from django.utils.translation import gettext_lazy, pgettext
 
 from tureen.accounts.models import Business
 from tureen.core.formats import format_date_time, format_time
+from tureen.core.text import omit_empty_values
 from tureen.events.models import Event
 from tureen.mail.content import EmailContent
 from tureen.notifications.models import Notification
@@ -37,7 +38,7 @@ def build_shift_email(shift: Shift, kind: Notification.Kind) -> EmailContent:
         subject=f"{heading} · {event.title}",
         heading=heading,
         paragraphs=[f"{event.title} · {format_shift_period(shift, event.business)}"],
-        details=[(label, value) for label, value in details if value],
+        details=omit_empty_values(details),
     )
 
 

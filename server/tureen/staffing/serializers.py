@@ -1,15 +1,13 @@
-from datetime import date
 from decimal import Decimal
 from typing import Any
 
-from django.core.validators import MaxValueValidator, MinValueValidator
 from django.utils.translation import gettext_lazy
 from django_stubs_ext import StrOrPromise
 from rest_framework import serializers
 
 from tureen.accounts.api import BusinessRelatedField
 from tureen.accounts.models import STAFF_ROLES, User
-from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.fields import DATE_VALIDATORS, MoneyField, QuantityField
 from tureen.core.api.rows import RowSerializer
 from tureen.core.money import ZERO
 from tureen.events.models import Event
@@ -70,7 +68,7 @@ class EventRosterSerializer(RosterSerializer):
 class RosterQuerySerializer(serializers.Serializer[Any]):
     start_date = serializers.DateField(
         required=False,
-        validators=[MinValueValidator(date(2000, 1, 1)), MaxValueValidator(date(2999, 12, 31))],
+        validators=DATE_VALIDATORS,
         help_text="The first of seven days. Defaults to today.",
     )
 

@@ -15,7 +15,7 @@ from tureen.core.errors import DomainError
 from tureen.core.formats import get_local_date
 from tureen.core.local_time import convert_to_utc
 from tureen.events.models import Event
-from tureen.events.status import EventClosedError, lock_event
+from tureen.events.status import EventClosedError, lock_event, lock_parent_event
 from tureen.notifications.models import Notification
 from tureen.staffing.models import Shift
 from tureen.staffing.notices import format_shift_period, notify_assignee, notify_event_cancelled
@@ -115,9 +115,8 @@ def unassign_future_shifts(*, member: User, **kwargs: Any) -> None:
 
 
 def lock_shift(*, business: Business, shift_id: UUID) -> Shift:
-    """Lock the event of `shift_id`, which serializes every write to its shifts, and return the current row."""
-    event_id = Shift.objects.values_list("event_id", flat=True).get(business=business, id=shift_id)
-    return lock_event(business=business, event_id=event_id).shifts.select_related("user").get(id=shift_id)
+    event = lock_parent_event(Shift, business=business, row_id=shift_id)
+    return event.shifts.select_related("user").get(id=shift_id)
 
 
 def apply_details(shift: Shift, details: ShiftDetails) -> None:

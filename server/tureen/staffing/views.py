@@ -11,7 +11,7 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES, Role
-from tureen.core.local_time import get_day_start, get_local_today
+from tureen.core.local_time import get_local_today, get_today_start
 from tureen.events.models import Event
 from tureen.staffing import selectors, serializers, services
 from tureen.staffing.models import Shift
@@ -34,9 +34,8 @@ class ShiftViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, BusinessView
         if self.user.role == Role.CREW:
             queryset = queryset.filter(user=self.user)
         if self.action == "list":
-            time_zone = self.business.time_zone
             queryset = queryset.only(*selectors.LISTED_SHIFT_FIELDS)
-            queryset = queryset.filter(end__gt=get_day_start(get_local_today(time_zone), time_zone))
+            queryset = queryset.filter(end__gt=get_today_start(self.business.time_zone))
         return super().filter_queryset(queryset)
 
     @extend_schema(request=serializers.ShiftCreationSerializer, responses={201: serializers.RosterSerializer})

@@ -14,7 +14,8 @@ from django.utils.translation import gettext as _
 from tureen.accounts.models import User
 from tureen.accounts.selectors import list_management_users
 from tureen.core.formats import format_date_time, format_list, format_number
-from tureen.core.local_time import get_day_start, get_local_today
+from tureen.core.local_time import get_today_start
+from tureen.core.row_updates import assign_fields
 from tureen.events.models import Event
 from tureen.guests.alerts import (
     DietaryAlert,
@@ -25,7 +26,7 @@ from tureen.guests.alerts import (
     match_event_notes,
 )
 from tureen.guests.models import Guest
-from tureen.library.allergens import get_allergen_labels
+from tureen.library.allergens import format_allergens
 from tureen.mail.content import EmailContent
 from tureen.notifications.models import Notification
 from tureen.notifications.services import notify_users
@@ -62,8 +63,7 @@ def notify_new_allergy_matches(*events: Event) -> Iterator[None]:
 def save_guest_and_notify(*, event: Event, guest: Guest, changes: Mapping[str, object]) -> None:
     """Apply `changes` to one guest of the locked `event`. The other guests are not read, so the lock is brief."""
     previous_notes = list_active_notes(guest)
-    for name, value in changes.items():
-        setattr(guest, name, value)
+    assign_fields(guest, changes)
     guest.save()
     notes = list_active_notes(guest)
     if event.status == Event.Status.CONFIRMED and notes != previous_notes:
@@ -101,12 +101,11 @@ def notify_event_staff(event: Event, alerts: list[DietaryAlert]) -> None:
 
 
 def list_users_alerted_today(event: Event) -> QuerySet[User]:
-    time_zone = event.business.time_zone
     alerts = Notification.objects.filter(
         user=OuterRef("id"),
         kind=Notification.Kind.ALLERGY_ALERT,
         target_id=event.id,
-        created_at__gte=get_day_start(get_local_today(time_zone), time_zone),
+        created_at__gte=get_today_start(event.business.time_zone),
     )
     return User.objects.filter(Exists(alerts), business=event.business)
 
@@ -130,7 +129,7 @@ def describe_alert(alert: DietaryAlert) -> str:
         "name": alert.guest_name or _("Client’s note"),
         "note": alert.note,
         "meal": alert.meal_name,
-        "allergens": format_list(get_allergen_labels(alert.allergens)),
+        "allergens": format_allergens(alert.allergens),
         "dishes": format_list(alert.dish_names),
     }
 

@@ -15,6 +15,7 @@ from tureen.accounting.sync.documents import find_or_create_document
 from tureen.accounting.sync.outbox import find_next_sync, requeue_failed
 from tureen.accounting.sync.remote_ledger import RemoteLedger
 from tureen.billing.models import Payment, Refund
+from tureen.core.row_updates import assign_fields
 from tureen.crm.models import Client
 
 logger = logging.getLogger(__name__)
@@ -81,6 +82,5 @@ def pause_connection(connection: AccountingConnection, delay: timedelta) -> None
 
 
 def update_sync(sync: AccountingSync, **values: object) -> None:
-    for name, value in values.items():
-        setattr(sync, name, value)
+    assign_fields(sync, values)
     AccountingSync.objects.filter(id=sync.id).update(**values)

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import IntegrityError, transaction
@@ -8,6 +9,7 @@ from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business, Location
 from tureen.accounts.signals import time_zone_changed
+from tureen.core.row_updates import save_fields
 
 MAX_SLUG_BASE_LENGTH = 50
 FALLBACK_SLUG_BASE = "catering"
@@ -28,18 +30,21 @@ def create_business(*, name: str, **attributes: Any) -> Business:
         order_slug = f"{slug_base}-{get_random_string(6, '0123456789')}"
 
 
+def lock_business(*, business_id: UUID) -> Business:
+    """Lock the business until the transaction ends. Rows that refer to it can still be inserted."""
+    return Business.objects.select_for_update(no_key=True).get(id=business_id)
+
+
 @transaction.atomic
 def update_business(*, business: Business, changes: dict[str, Any]) -> Business:
-    business = Business.objects.select_for_update(no_key=True).get(id=business.id)
+    business = lock_business(business_id=business.id)
     if business.is_currency_locked and changes.get("currency", business.currency) != business.currency:
         raise ValidationError(
             {"currency": _("The currency can’t change after a document has been sent or a payment recorded.")}
         )
     previous_time_zone = business.time_zone
-    for field_name, value in changes.items():
-        setattr(business, field_name, value)
     try:
-        business.save(update_fields=changes)
+        save_fields(business, changes)
     except IntegrityError as error:  # `order_slug` is the only unique field.
         raise ValidationError({"order_slug": _("Another business uses this link. Try a different one.")}) from error
     if business.time_zone != previous_time_zone:

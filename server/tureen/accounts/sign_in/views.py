@@ -11,6 +11,7 @@ from rest_framework.viewsets import ViewSet
 
 from tureen.accounts.models import DeviceSession
 from tureen.accounts.sign_in import serializers, services
+from tureen.core.api.validation import get_validated_data
 from tureen.core.rate_limits import RateLimit, enforce_rate_limit, get_client_address
 
 ADDRESS_LIMIT = RateLimit("sign_in_per_address", max_count=1000, window=timedelta(minutes=15))
@@ -24,9 +25,7 @@ class SignInViewSet(ViewSet):
         enforce_rate_limit(ADDRESS_LIMIT, get_client_address(request))
 
     def validate_body(self, serializer_class: type[BaseSerializer[Any]]) -> Any:
-        serializer = serializer_class(data=self.request.data)
-        serializer.is_valid(raise_exception=True)
-        return serializer.validated_data
+        return get_validated_data(serializer_class(data=self.request.data))
 
     @extend_schema(request=serializers.CredentialsSerializer, responses=serializers.ChallengeSerializer)
     @action(detail=False, methods=["post"], url_path="login")

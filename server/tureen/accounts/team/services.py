@@ -8,13 +8,15 @@ from django.utils import translation
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
+from tureen.accounts.business.services import lock_business
 from tureen.accounts.links import create_link_url, list_links
-from tureen.accounts.models import MANAGEMENT_ROLES, AccountLink, Business, Role, User
+from tureen.accounts.models import MANAGEMENT_ROLES, AccountLink, Role, User
 from tureen.accounts.selectors import list_management_users
 from tureen.accounts.sign_in.services import revoke_tokens
 from tureen.accounts.signals import member_deactivated
 from tureen.core.errors import DomainError
 from tureen.core.rate_limits import RateLimit, enforce_rate_limit
+from tureen.core.row_updates import save_fields
 from tureen.mail.content import EmailContent, EmailLink
 from tureen.mail.services import enqueue_email
 
@@ -59,7 +61,7 @@ def check_is_invited(member: User) -> None:
 
 def lock_member(*, actor: User, member: User) -> User:
     """Reload `member` and authorize `actor`. The business row's lock stops two owners from removing each other."""
-    Business.objects.select_for_update(no_key=True).get(id=member.business_id)
+    lock_business(business_id=member.business_id)
     member = User.objects.select_for_update(no_key=True).get(id=member.id)
     check_can_manage_role(actor, member.role)
     return member
@@ -121,9 +123,7 @@ def update_member(*, actor: User, member: User, changes: dict[str, Any]) -> User
         check_is_not_last_owner(member)
         if Role.BOOKER in (new_role, member.role):
             raise ValidationError({"role": _("Bookers and staff need separate accounts.")})
-    for field_name, value in changes.items():
-        setattr(member, field_name, value)
-    member.save(update_fields=changes)
+    save_fields(member, changes)
     return member
 
 

@@ -19,7 +19,7 @@ from tureen.core.money import ZERO
 from tureen.core.tax import RateTotal, TaxableLine, Totals, calculate_totals
 from tureen.crm.models import Client
 from tureen.events.models import Event
-from tureen.events.pricing import get_price_lines
+from tureen.events.pricing import get_price_lines, is_reduced_rate
 
 
 def populate_draft(invoice: Invoice, ledger: Ledger) -> None:
@@ -92,10 +92,6 @@ def build_lines(invoice: Invoice, ledger: Ledger) -> list[InvoiceLine]:
 def describe_invoice(invoice: Invoice) -> str:
     values = {"number": invoice.number, "date": format_date(invoice.issue_date, invoice.seller)}
     return _("Invoice %(number)s of %(date)s") % values
-
-
-def is_reduced_rate(tax_rate: Decimal, business: Business) -> bool:
-    return business.has_reduced_rate and tax_rate == business.reduced_tax_rate
 
 
 def build_rate_lines(

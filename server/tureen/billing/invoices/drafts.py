@@ -19,7 +19,7 @@ from tureen.core.tax import Totals
 from tureen.crm.models import Client
 from tureen.documents.drafts import create_draft_document
 from tureen.documents.models import Document
-from tureen.events.status import lock_event
+from tureen.events.status import lock_event, lock_parent_event
 
 
 class InvoiceIssuedError(DomainError):
@@ -29,8 +29,8 @@ class InvoiceIssuedError(DomainError):
 
 def lock_invoice(*, business: Business, invoice_id: UUID) -> Invoice:
     """Lock the invoice's event, then read the invoice."""
-    event_id = Invoice.objects.values_list("event_id", flat=True).get(business=business, id=invoice_id)
-    return lock_event(business=business, event_id=event_id).invoices.get(id=invoice_id)
+    event = lock_parent_event(Invoice, business=business, row_id=invoice_id)
+    return event.invoices.get(id=invoice_id)
 
 
 def lock_draft(*, business: Business, invoice_id: UUID) -> Invoice:

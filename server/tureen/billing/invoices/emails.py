@@ -10,6 +10,7 @@ from tureen.billing.invoices.drafts import lock_invoice
 from tureen.billing.invoices.titles import get_numbered_title, get_pdf_file_name
 from tureen.billing.models import Invoice
 from tureen.core.errors import DomainError
+from tureen.core.files import PDF_CONTENT_TYPE
 from tureen.core.formats import format_date, format_money
 from tureen.documents.client_links import build_client_page_url
 from tureen.mail.content import EmailAttachment, EmailContent, EmailLink
@@ -60,7 +61,7 @@ def build_reminder_email(invoice: Invoice) -> EmailContent:
         details=build_invoice_details(invoice),
         link=build_invoice_link(invoice),
         footnote=_("If you’ve already paid, thank you. Please ignore this reminder."),
-        attachments=[EmailAttachment(get_pdf_file_name(invoice), "application/pdf", str(invoice.document.pdf.name))],
+        attachments=[EmailAttachment(get_pdf_file_name(invoice), PDF_CONTENT_TYPE, str(invoice.document.pdf.name))],
     )
 
 

@@ -7,7 +7,7 @@ from tureen.billing.invoices.content import populate_draft
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.ledger_updates import update_ledger
 from tureen.billing.models import Invoice
-from tureen.billing.payments.services import withdraw_pending_payments
+from tureen.billing.payments.requests import withdraw_pending_payments
 from tureen.billing.selectors import can_invoice_deposit
 from tureen.billing.signals import invoice_issued
 from tureen.core.errors import DomainError

@@ -8,20 +8,16 @@ from tureen.accounts.selectors import list_management_users
 from tureen.billing.models import Payment
 from tureen.core.formats import format_date, format_money
 from tureen.documents.client_links import build_client_page_url
-from tureen.events.models import Event
+from tureen.events.selectors import get_contact_email
 from tureen.mail.content import EmailContent, EmailLink
 from tureen.mail.services import enqueue_email
 from tureen.notifications.models import Notification
 from tureen.notifications.services import notify_users
 
 
-def get_payer_email(event: Event) -> str:
-    return event.contact_email or event.client.email
-
-
 def email_payer(payment: Payment, build_content: Callable[[Payment], EmailContent]) -> None:
     event = payment.event
-    if recipient := get_payer_email(event):
+    if recipient := get_contact_email(event):
         with translation.override(event.client.language):
             enqueue_email(recipients=[recipient], content=build_content(payment), sender=event.business.email_sender)
 

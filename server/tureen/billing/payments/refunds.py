@@ -12,14 +12,13 @@ from tureen.billing.payments.gateway import GatewayUnavailableError, load_gatewa
 from tureen.billing.signals import refund_recorded
 from tureen.billing.validation import validate_amount
 from tureen.core.local_time import get_local_today
-from tureen.events.status import lock_event
+from tureen.events.status import lock_parent_event
 
 
 @transaction.atomic
 def refund_payment(*, business: Business, payment_id: UUID, amount: Decimal) -> Refund:
     """Record a refund dated today. A card payment is also refunded through the gateway."""
-    event_id = Payment.objects.values_list("event_id", flat=True).get(business=business, id=payment_id)
-    event = lock_event(business=business, event_id=event_id)
+    event = lock_parent_event(Payment, business=business, row_id=payment_id)
     payment = event.payments.get(id=payment_id)
     unrefunded_totals = get_unrefunded_totals(payment)
     validate_amount(amount, max_amount=payment.refundable_amount, business=business)

@@ -10,7 +10,6 @@ from tureen.billing.amounts import prorate_totals
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.models import Payment
 from tureen.billing.payments.emails import build_request_email, email_payer
-from tureen.billing.payments.services import withdraw_pending_payments
 from tureen.billing.selectors import can_settle_cancellation
 from tureen.core.errors import DomainError
 from tureen.core.formats import get_local_date
@@ -72,3 +71,8 @@ def request_payment(*, business: Business, event_id: UUID, kind: str) -> Payment
 @transaction.atomic
 def withdraw_request(*, business: Business, event_id: UUID) -> None:
     withdraw_pending_payments(event=lock_event(business=business, event_id=event_id))
+
+
+def withdraw_pending_payments(*, event: Event) -> None:
+    """Cancel the open payment request of the locked `event`."""
+    event.payments.filter(status__in=Payment.OPEN_STATUSES).update(status=Payment.Status.CANCELLED)

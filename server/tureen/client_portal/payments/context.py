@@ -12,9 +12,9 @@ from tureen.billing.snapshots import Seller
 from tureen.client_portal.payments.forms import CardPaymentForm
 from tureen.core.money import ZERO
 from tureen.events.models import Event
+from tureen.events.status import UNCONFIRMED_STATUSES
 
 MAX_REFERENCE_LENGTH = 35
-UNCONFIRMED_STATUSES = (Event.Status.DRAFT, Event.Status.QUOTED, Event.Status.CONTRACTED)
 
 
 @dataclass(frozen=True)

@@ -12,7 +12,7 @@ from tureen.accounts.tests.factories import BusinessFactory
 from tureen.billing.models import Payment
 from tureen.billing.payments.gateway import GatewayUnavailableError
 from tureen.billing.payments.refunds import refund_payment
-from tureen.billing.payments.services import withdraw_pending_payments
+from tureen.billing.payments.requests import withdraw_pending_payments
 from tureen.billing.tests.factories import (
     BANK_DETAILS,
     create_contracted_event,

@@ -1,5 +1,10 @@
 from django.http import HttpResponse
 from django.utils.http import content_disposition_header
+from drf_spectacular.types import OpenApiTypes
+
+from tureen.core.files import PDF_CONTENT_TYPE
+
+PDF_RESPONSES = {(200, PDF_CONTENT_TYPE): OpenApiTypes.BINARY}
 
 
 def build_download_response(
@@ -10,3 +15,7 @@ def build_download_response(
     response["Content-Disposition"] = str(content_disposition_header(as_attachment=not is_inline, filename=file_name))
     response["Cache-Control"] = "private, no-cache"
     return response
+
+
+def build_pdf_response(content: bytes, *, file_name: str, is_inline: bool = False) -> HttpResponse:
+    return build_download_response(content, file_name=file_name, content_type=PDF_CONTENT_TYPE, is_inline=is_inline)

@@ -5,6 +5,7 @@ from django.utils.translation import gettext_lazy
 from PIL import Image, ImageOps
 
 from tureen.core.errors import DomainError
+from tureen.core.files import encode_data_uri
 from tureen.media.uploads import decode_image
 
 PNG_URI_PREFIX = "data:image/png;base64,"
@@ -31,4 +32,4 @@ def normalize_drawing(data_uri: str) -> str:
         raise InvalidDrawingError("data_uri contains a blank image")
     output = io.BytesIO()
     drawing.crop(stroke_bounds).save(output, "PNG")
-    return PNG_URI_PREFIX + base64.b64encode(output.getvalue()).decode()
+    return encode_data_uri(output.getvalue(), "image/png")

@@ -2,7 +2,8 @@ import io
 
 from django.template.loader import render_to_string
 
-from tureen.documents.content import DocumentPdf, read_stored_file
+from tureen.core.files import read_stored_file
+from tureen.documents.content import DocumentPdf
 from tureen.documents.models import Signature
 from tureen.documents.quotes.types import build_letterhead_context
 from tureen.documents.types import use_document_type

@@ -11,6 +11,7 @@ from django.db import models
 from django.utils.translation import gettext as _
 
 from tureen.core.money import round_money, round_unit_cost
+from tureen.core.text import collapse_whitespace
 from tureen.imports.parsing.measures import PURCHASE_UNITS
 from tureen.imports.price_lists.cells import Measure, RejectedRowError, build_number_error
 from tureen.imports.price_lists.reading import Quote, build_pack_error
@@ -59,11 +60,11 @@ class PriceChange:
 
 
 def get_name_key(item: Quote | IngredientPrice) -> Hashable:
-    return " ".join(item.name.casefold().split())
+    return collapse_whitespace(item.name.casefold())
 
 
 def get_offer_key(item: Quote | IngredientPrice) -> Hashable:
-    return get_name_key(item), " ".join(item.supplier.casefold().split())
+    return get_name_key(item), collapse_whitespace(item.supplier.casefold())
 
 
 def match_quotes(quotes: Sequence[Quote], prices: Sequence[IngredientPrice]) -> dict[int, IngredientPrice]:

@@ -6,6 +6,7 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
+from tureen.accounts.business.services import lock_business
 from tureen.accounts.models import Business
 from tureen.core.errors import DomainError
 from tureen.imports.price_lists.changes import ChangeStatus, PriceChange
@@ -41,7 +42,7 @@ def apply_price_list(
         raise IncompleteMappingError(f"mapping={price_list.mapping} lacks a name or a price column")
     with transaction.atomic():
         # A concurrent import of the same file would otherwise create each new ingredient twice.
-        Business.objects.select_for_update(no_key=True).get(id=business.id)
+        lock_business(business_id=business.id)
         ingredients = Ingredient.objects.select_for_update(no_key=True)
         changes = plan_price_changes(ingredients, business=business, price_list=price_list, options=options)
         if not skips_rejected:

@@ -6,6 +6,7 @@ from django.db.models import QuerySet, RestrictedError
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
+from tureen.accounts.business.services import lock_business
 from tureen.accounts.models import Business, Location
 from tureen.core.errors import DomainError
 
@@ -19,7 +20,7 @@ class LocationInUseError(DomainError):
 
 def lock_locations(business: Business) -> QuerySet[Location]:
     """Serialize changes to the locations of `business` by locking its row."""
-    Business.objects.select_for_update(no_key=True).get(id=business.id)
+    lock_business(business_id=business.id)
     return Location.objects.filter(business=business)
 
 

@@ -8,8 +8,8 @@ from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business
+from tureen.core.files import PDF_CONTENT_TYPE, read_stored_file
 from tureen.core.formats import get_locale
-from tureen.documents.content import PDF_CONTENT_TYPE, read_stored_file
 from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine
 from tureen.mail.content import EmailAttachment, EmailContent
 from tureen.media.services import build_data_uri

@@ -1,15 +1,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from functools import partial
 
-from django.core.files.storage import default_storage
 from django.db import transaction
 from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import Location
 from tureen.accounts.sequences import allocate_number
 from tureen.core.errors import DomainError
+from tureen.core.files import delete_file_on_commit
 from tureen.documents.models import DeliveryState
 from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine
 from tureen.inventory.purchasing.selectors import lock_order
@@ -75,7 +74,7 @@ def update_order(*, order: PurchaseOrder, supplier: str, lines: Sequence[PricedQ
 
 def discard_pdf(order: PurchaseOrder) -> None:
     if order.pdf:
-        transaction.on_commit(partial(default_storage.delete, str(order.pdf.name)))
+        delete_file_on_commit(str(order.pdf.name))
 
 
 @transaction.atomic

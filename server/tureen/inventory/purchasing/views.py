@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.http import HttpResponse
 from django_filters import rest_framework as filters
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins, status
 from rest_framework.decorators import action
@@ -11,8 +10,7 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES
-from tureen.core.api.downloads import build_download_response
-from tureen.documents.content import PDF_CONTENT_TYPE
+from tureen.core.api.downloads import PDF_RESPONSES, build_pdf_response
 from tureen.inventory.models import PurchaseOrder
 from tureen.inventory.purchasing.content import get_order_pdf
 from tureen.inventory.purchasing.drafts import create_order, delete_order, update_order
@@ -68,8 +66,8 @@ class PurchaseOrderViewSet(
         receive_order(user=self.user, order=self.get_object(), **self.validate_body(PurchaseOrderReceiptSerializer))
         return self.retrieve(request)
 
-    @extend_schema(responses={(200, PDF_CONTENT_TYPE): OpenApiTypes.BINARY})
+    @extend_schema(responses=PDF_RESPONSES)
     @action(detail=True, url_path="pdf")
     def download_purchase_order(self, request: Request, pk: UUID) -> HttpResponse:
         order = self.get_object()
-        return build_download_response(get_order_pdf(order), file_name=order.file_name, content_type=PDF_CONTENT_TYPE)
+        return build_pdf_response(get_order_pdf(order), file_name=order.file_name)

@@ -11,6 +11,7 @@ from django.utils.translation import gettext_lazy, pgettext
 from django_stubs_ext import StrPromise
 
 from tureen.core.formats import format_date, format_date_time, format_number
+from tureen.core.text import omit_empty_values
 from tureen.documents.models import Document
 from tureen.documents.types import DocumentType
 from tureen.events.models import Event
@@ -78,7 +79,7 @@ class CrewDocumentType(DocumentType):
             subject=heading,
             heading=heading,
             paragraphs=[_("Please read the attached document before the event. It replaces any earlier version.")],
-            details=[(label, value) for label, value in details if value],
+            details=omit_empty_values(details),
         )
 
 

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.http import HttpResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -10,15 +9,13 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
-from tureen.core.api.downloads import build_download_response
+from tureen.core.api.downloads import PDF_RESPONSES, build_pdf_response
 from tureen.events.models import Event
 from tureen.kitchen.briefings.documents import BEO_TYPE, RUN_SHEET_TYPE, CrewDocumentType
 from tureen.kitchen.briefings.selectors import build_briefing, list_week_briefings
 from tureen.kitchen.briefings.serializers import EventBriefingSerializer
 from tureen.kitchen.run_sheets.services import add_starter_items
 from tureen.pdf.rendering import render_pdf
-
-PDF_RESPONSES = {(200, "application/pdf"): OpenApiTypes.BINARY}
 
 
 class EventBriefingViewSet(BusinessViewSet[Event]):
@@ -49,16 +46,16 @@ class EventBriefingViewSet(BusinessViewSet[Event]):
     @action(detail=True, url_path="beo/pdf")
     def download_beo(self, request: Request, pk: UUID) -> HttpResponse:
         """The banquet event order from current data, in the caller's language."""
-        return self.build_pdf_response(BEO_TYPE)
+        return self.build_document_response(BEO_TYPE)
 
     @extend_schema(responses=PDF_RESPONSES)
     @action(detail=True, url_path="run-sheet/pdf")
     def download_run_sheet(self, request: Request, pk: UUID) -> HttpResponse:
         """The run sheet from current data, in the caller's language."""
-        return self.build_pdf_response(RUN_SHEET_TYPE)
+        return self.build_document_response(RUN_SHEET_TYPE)
 
-    def build_pdf_response(self, document_type: CrewDocumentType) -> HttpResponse:
+    def build_document_response(self, document_type: CrewDocumentType) -> HttpResponse:
         event = self.get_object()
         pdf = render_pdf(document_type.render_event_html(event))
         file_name = document_type.get_event_file_name(event)
-        return build_download_response(pdf, file_name=file_name, content_type="application/pdf")
+        return build_pdf_response(pdf, file_name=file_name)

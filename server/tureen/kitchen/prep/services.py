@@ -6,7 +6,7 @@ from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import Business
 from tureen.core.errors import DomainError
-from tureen.events.status import lock_event, require_open_event
+from tureen.events.status import lock_parent_event, require_open_event
 from tureen.kitchen.models import PrepTask
 from tureen.kitchen.planning import schedule_task
 from tureen.kitchen.prep.selectors import PlannedTask, build_planned_tasks
@@ -52,6 +52,5 @@ def get_planned_task(task: PrepTask, business: Business) -> PlannedTask:
 
 
 def lock_task(*, business: Business, task_id: UUID) -> PrepTask:
-    """Lock the event of `task_id`, which serializes every write to its tasks, and return the current row."""
-    event_id = PrepTask.objects.values_list("event_id", flat=True).get(business=business, id=task_id)
-    return lock_event(business=business, event_id=event_id).prep_tasks.get(id=task_id)
+    event = lock_parent_event(PrepTask, business=business, row_id=task_id)
+    return event.prep_tasks.get(id=task_id)

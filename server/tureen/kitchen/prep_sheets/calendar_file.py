@@ -12,9 +12,10 @@ from django.utils.translation import ngettext
 from tureen.accounts.models import Business
 from tureen.core.formats import format_date_time, format_number
 from tureen.events.models import Event
+from tureen.events.status import UNCONFIRMED_STATUSES
 from tureen.kitchen.prep.selectors import PlannedTask
 from tureen.kitchen.prep_sheets.content import PrepSheet
-from tureen.kitchen.templatetags.kitchen import format_allergens, is_unconfirmed
+from tureen.library.allergens import format_allergens
 
 SERVICE_DURATION = timedelta(hours=2)
 
@@ -30,7 +31,7 @@ class CalendarEntry(NamedTuple):
 
 
 def get_entry_status(event: Event) -> str:
-    return "TENTATIVE" if is_unconfirmed(event) else "CONFIRMED"
+    return "TENTATIVE" if event.status in UNCONFIRMED_STATUSES else "CONFIRMED"
 
 
 def build_task_entry(planned: PlannedTask, business: Business) -> CalendarEntry:

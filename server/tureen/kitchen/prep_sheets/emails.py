@@ -1,5 +1,4 @@
 from collections.abc import Iterable
-from functools import partial
 from typing import Any
 from uuid import uuid4
 
@@ -11,6 +10,7 @@ from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business, User
 from tureen.accounts.sequences import allocate_number
+from tureen.core.files import PDF_CONTENT_TYPE, delete_file_on_commit
 from tureen.core.formats import format_date_time, format_weekday_date
 from tureen.core.local_time import get_local_today
 from tureen.kitchen.prep_sheets.calendar_file import build_calendar_entries, render_calendar_file
@@ -41,7 +41,7 @@ def email_prep_sheet(*, business: Business, users: Iterable[User]) -> None:
             entries += list_cancelled_entries(user=user, current_entries=entries)
             calendar_file = render_calendar_file(entries, sequence=sequence)
             attachments = [
-                store_attachment(PDF_FILE_NAME, "application/pdf", pdfs_by_language[user.locale]),
+                store_attachment(PDF_FILE_NAME, PDF_CONTENT_TYPE, pdfs_by_language[user.locale]),
                 store_attachment(CALENDAR_FILE_NAME, "text/calendar", calendar_file),
             ]
             content = build_email(sheet, attachments)
@@ -77,4 +77,4 @@ def delete_stored_attachments(*, email: OutgoingEmail, **kwargs: Any) -> None:
     """Receive `email_finished`. Each prep sheet email has its own copy of the files, which nothing else reads."""
     for attachment in email.attachments:
         if attachment["storage_name"].startswith(STORAGE_PREFIX):
-            transaction.on_commit(partial(default_storage.delete, attachment["storage_name"]))
+            delete_file_on_commit(attachment["storage_name"])

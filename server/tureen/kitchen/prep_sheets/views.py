@@ -11,8 +11,7 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES, User
-from tureen.core.api.downloads import build_download_response
-from tureen.kitchen.briefings.views import PDF_RESPONSES
+from tureen.core.api.downloads import PDF_RESPONSES, build_pdf_response
 from tureen.kitchen.models import PrepTask
 from tureen.kitchen.prep_sheets.content import build_prep_sheet, render_prep_sheet
 from tureen.kitchen.prep_sheets.emails import PDF_FILE_NAME
@@ -39,7 +38,7 @@ class PrepSheetViewSet(BusinessViewSet[PrepTask]):
     @action(detail=False, url_path="pdf")
     def download_prep_sheet(self, request: Request) -> HttpResponse:
         pdf = render_prep_sheet(build_prep_sheet(self.business))
-        return build_download_response(pdf, file_name=PDF_FILE_NAME, content_type="application/pdf")
+        return build_pdf_response(pdf, file_name=PDF_FILE_NAME)
 
     @extend_schema(request=PrepSheetEmailSerializer, responses={204: None})
     @action(detail=False, methods=["post"], url_path="email")

@@ -1,19 +1,13 @@
-from collections.abc import Iterable
 from datetime import datetime
 
 from django import template
 
-from tureen.core.formats import format_list, format_weekday_date, get_local_date
+from tureen.core.formats import format_weekday_date, get_local_date
 from tureen.events.models import Event
-from tureen.library.allergens import get_allergen_labels
+from tureen.events.status import UNCONFIRMED_STATUSES
 from tureen.library.units import Unit
 
 register = template.Library()
-
-
-@register.filter(name="allergen_list")
-def format_allergens(codes: Iterable[str]) -> str:
-    return format_list(get_allergen_labels(codes))
 
 
 @register.filter(name="unit_label")
@@ -23,7 +17,7 @@ def get_unit_label(unit: str) -> str:
 
 @register.filter
 def is_unconfirmed(event: Event) -> bool:
-    return event.status in (Event.Status.DRAFT, Event.Status.QUOTED, Event.Status.CONTRACTED)
+    return event.status in UNCONFIRMED_STATUSES
 
 
 @register.filter(name="date_unless_service_day")

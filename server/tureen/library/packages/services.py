@@ -6,7 +6,8 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
-from tureen.library.items import assign_fields, build_duplicate
+from tureen.core.row_updates import assign_fields
+from tureen.library.items import build_duplicate
 from tureen.library.models import Course, CourseDish, Package
 from tureen.library.packages.selectors import CourseRecipes, get_package_courses
 

@@ -3,7 +3,8 @@ from typing import Any
 
 from django.db import transaction
 
-from tureen.library.items import assign_fields, build_duplicate
+from tureen.core.row_updates import assign_fields
+from tureen.library.items import build_duplicate
 from tureen.library.models import Recipe, RecipeLine
 from tureen.library.recipes.selectors import IngredientLine, get_recipe_lines
 

@@ -4,9 +4,10 @@ from dataclasses import dataclass
 
 from tureen.accounts.models import User
 from tureen.billing.ledger import Ledger
-from tureen.core.links import build_public_url
 from tureen.core.tax import Totals
+from tureen.documents.client_links import build_client_page_url
 from tureen.events.models import Event
+from tureen.guests.rsvp_links import build_event_rsvp_url
 from tureen.orders.models import QuoteRequest
 
 MAX_PAST_CLIENTS = 500
@@ -53,13 +54,13 @@ class Booking:
         """None until the caterer has sent a proposal or a contract, or has confirmed the event."""
         if self.event is None or self.event.status == Event.Status.DRAFT:
             return None
-        return build_public_url("client_page", self.event.client_token)
+        return build_client_page_url(self.event)
 
     @property
     def rsvp_url(self) -> str | None:
         if self.event is None or self.event.status not in Event.OPEN_STATUSES:
             return None
-        return build_public_url("event_rsvp_page", self.event.rsvp_token)
+        return build_event_rsvp_url(self.event)
 
 
 def list_past_client_names(booker: User) -> list[str]:

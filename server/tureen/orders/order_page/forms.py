@@ -2,16 +2,16 @@
 
 from collections.abc import Iterator
 from enum import IntEnum
-from typing import Any, cast
+from typing import cast
 from uuid import UUID
 
 from django import forms
 from django.http import QueryDict
-from django.utils.text import normalize_newlines
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import Business
+from tureen.core.forms import MultilineField
 from tureen.core.languages import get_active_language
 from tureen.core.local_time import get_local_today
 from tureen.library.models import MAX_HEADCOUNT
@@ -41,12 +41,6 @@ def get_field_step(field_name: str) -> Step:
     if field_name == "package_id":
         return Step.PACKAGE
     return Step.CONTACT if field_name in CONTACT_FIELD_NAMES else Step.DETAILS
-
-
-class MultilineField(forms.CharField):
-    def to_python(self, value: Any) -> str:
-        # A browser counts a line break as one character for `maxlength`, then sends it as two.
-        return normalize_newlines(super().to_python(value) or "")
 
 
 class OrderForm(forms.ModelForm[QuoteRequest]):

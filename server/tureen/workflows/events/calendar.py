@@ -11,7 +11,7 @@ from django.db.models.functions import TruncDate
 
 from tureen.accounts.models import Business
 from tureen.billing.selectors import get_credited_net_by_event
-from tureen.core.local_time import get_day_start, get_local_today
+from tureen.core.local_time import get_day_start, get_today_start
 from tureen.events.models import Event, EventCharge
 from tureen.profit.expressions import build_charge_net, build_package_net
 
@@ -49,7 +49,7 @@ def list_calendar_days(*, business: Business, date_from: date, date_to: date) ->
 
 def get_upcoming_totals(*, business: Business) -> UpcomingTotals:
     """Total the open events that are served today or later."""
-    today_start = get_day_start(get_local_today(business.time_zone), business.time_zone)
+    today_start = get_today_start(business.time_zone)
     events = Event.objects.filter(business=business, status__in=Event.OPEN_STATUSES, service_at__gte=today_start)
     packages = events.aggregate(count=Count("*"), net=Sum(build_package_net(business.currency), default=0))
     charges = EventCharge.objects.filter(event__in=events).aggregate(

@@ -7,13 +7,14 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.db.models import F, Max, Model
+from django.db.models import F, Max
 from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business
+from tureen.core.row_updates import save_fields
 from tureen.events.limits import require_row_capacity
 from tureen.events.models import Event, EventCharge, EventDish
-from tureen.events.status import lock_event, require_open_event
+from tureen.events.status import lock_event, lock_open_event
 from tureen.kitchen.planning import sync_prep_tasks
 from tureen.library.models import Recipe
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches
@@ -31,8 +32,7 @@ def propagate_menu_change(event: Event) -> Iterator[None]:
 @contextmanager
 def edit_dishes(business: Business, event_id: UUID) -> Iterator[Event]:
     with transaction.atomic():
-        event = lock_event(business=business, event_id=event_id)
-        require_open_event(event)
+        event = lock_open_event(business=business, event_id=event_id)
         with propagate_menu_change(event):
             yield event
 
@@ -45,12 +45,6 @@ def edit_charges(business: Business, event_id: UUID) -> Iterator[Event]:
         with propagate_menu_change(event):
             yield event
         require_billable_totals(event)
-
-
-def save_changes(row: Model, changes: Mapping[str, Any]) -> None:
-    for name, value in changes.items():
-        setattr(row, name, value)
-    row.save(update_fields=list(changes))
 
 
 def require_new_recipe(event: Event, recipe: Recipe) -> None:
@@ -75,7 +69,7 @@ def update_dish(*, business: Business, dish: EventDish, changes: Mapping[str, An
         dish.refresh_from_db()
         if "recipe" in changes and changes["recipe"].id != dish.recipe_id:
             require_new_recipe(event, changes["recipe"])
-        save_changes(dish, changes)
+        save_fields(dish, changes)
     return dish
 
 
@@ -93,7 +87,7 @@ def add_charge(*, business: Business, event: Event, **values: Any) -> EventCharg
 def update_charge(*, business: Business, charge: EventCharge, changes: Mapping[str, Any]) -> EventCharge:
     with edit_charges(business, charge.event_id):
         charge.refresh_from_db()
-        save_changes(charge, changes)
+        save_fields(charge, changes)
     return charge
 
 

@@ -6,13 +6,13 @@ from django.db import transaction
 from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import User
-from tureen.billing.payments.services import withdraw_pending_payments
+from tureen.billing.payments.requests import withdraw_pending_payments
 from tureen.core.errors import DomainError
-from tureen.core.money import ZERO
 from tureen.events.models import CompletedDish, Event
 from tureen.events.status import advance_status, lock_event
 from tureen.guests.menus import get_served_dishes
 from tureen.inventory.stock.services import deduct_event_stock
+from tureen.profit.calculation import sum_dish_costs
 from tureen.profit.selectors import get_menu_costs
 from tureen.staffing.services import cancel_event_shifts
 from tureen.workflows.events.rules import require_total_within_limit
@@ -41,7 +41,7 @@ def complete_event(*, user: User, event_id: UUID) -> Event:
     """Complete the event, freeze its projected portions at the current ingredient costs, and deduct its stock."""
     event = lock_event(business=user.business, event_id=event_id)
     dish_costs = get_menu_costs(event, get_served_dishes(event)).projected
-    require_total_within_limit(event, sum((dish.cost for dish in dish_costs if dish.cost), ZERO))
+    require_total_within_limit(event, sum_dish_costs(dish_costs))
     apply_transition(event=event, status=Event.Status.COMPLETED, user=user)
     CompletedDish.objects.bulk_create(
         CompletedDish(

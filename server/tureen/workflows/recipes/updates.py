@@ -5,10 +5,10 @@ from typing import Any
 from django.db import transaction
 from django.db.models import Q, QuerySet
 
+from tureen.core.row_updates import assign_fields
 from tureen.events.models import Event, EventCharge, EventDish
 from tureen.inventory.unit_changes import convert_inventory_unit
 from tureen.kitchen.planning import sync_prep_tasks
-from tureen.library.items import assign_fields
 from tureen.library.models import Ingredient, Recipe
 from tureen.library.recipes.selectors import IngredientLine
 from tureen.library.recipes.services import save_recipe

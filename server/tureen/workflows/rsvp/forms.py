@@ -3,9 +3,9 @@ from typing import Any
 from uuid import UUID
 
 from django import forms
-from django.utils.text import normalize_newlines
 from django.utils.translation import gettext_lazy as _
 
+from tureen.core.forms import MultilineField
 from tureen.core.models import generate_link_token
 from tureen.core.text import collapse_whitespace
 from tureen.events.models import MAX_DIETARY_LENGTH
@@ -17,12 +17,6 @@ UNDECIDED_MEAL = "undecided"
 MAX_EMAIL_LENGTH = 254
 
 
-class NoteField(forms.CharField):
-    def to_python(self, value: Any) -> str:
-        # A browser counts a line break as one character against `maxlength`, but submits two.
-        return normalize_newlines(super().to_python(value) or "")
-
-
 class AnswerForm(forms.Form):
     rsvp = forms.ChoiceField(
         label=_("Can you come?"),
@@ -30,7 +24,7 @@ class AnswerForm(forms.Form):
         widget=forms.RadioSelect,
     )
     meal = forms.CharField(label=_("Choose your meal"), required=False)
-    dietary = NoteField(
+    dietary = MultilineField(
         label=_("Allergies and dietary needs"),
         help_text=_("Name everything you need to avoid, in any language. Up to 500 characters."),
         max_length=MAX_DIETARY_LENGTH,

@@ -9,20 +9,14 @@ from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
 from tureen.accounts.models import Business
-from tureen.events.models import MAX_DIETARY_LENGTH, Event
-from tureen.events.status import lock_event, require_open_event
+from tureen.events.models import MAX_DIETARY_LENGTH
+from tureen.events.status import lock_open_event
 from tureen.guests.models import Guest
 from tureen.guests.rules import require_capacity
 from tureen.guests.selectors import get_meal_names_by_id
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches, save_guest_and_notify
 
 IMPORT_BATCH_SIZE = 500
-
-
-def lock_open_event(*, business: Business, event_id: UUID) -> Event:
-    event = lock_event(business=business, event_id=event_id)
-    require_open_event(event)
-    return event
 
 
 def validate_meal(details: Mapping[str, Any], meal_ids: Collection[UUID]) -> None:

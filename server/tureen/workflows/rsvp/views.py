@@ -11,8 +11,9 @@ from tureen.accounts.models import MANAGEMENT_ROLES
 from tureen.events.models import Event
 from tureen.guests import serializers
 from tureen.guests.filters import GuestFilterSet
-from tureen.guests.invitations import replace_guest_link, send_invitation
+from tureen.guests.invitations import send_invitation
 from tureen.guests.models import Guest
+from tureen.guests.rsvp_links import replace_guest_link
 from tureen.guests.selectors import annotate_shared_email
 from tureen.workflows.rsvp.guest_list import create_guest, import_guests, update_guest
 

@@ -1,4 +1,4 @@
-{% load i18n kitchen tureen %}
+{% load allergen_labels i18n tureen %}
 {% if briefing.alerts %}
 <table class="rows">
   <thead>
