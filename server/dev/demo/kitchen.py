@@ -45,7 +45,7 @@ SHIFT_PLANS_BY_PACKAGE = {
     "Working Lunch": [ShiftPlan("Chef", -5, 2, "Dara")],
 }
 LUNCH_STEPS = {-55: "Load the van", -30: "Set up in the boardroom", 75: "Clear down and return"}
-DONE_TASKS_TODAY = 2
+TODAY_DONE_TASK_COUNT = 2
 
 
 def seed_shifts(demo: Demo, event: Event) -> None:
@@ -75,10 +75,13 @@ def seed_run_sheet(demo: Demo, event: Event) -> None:
         add_starter_items(business=demo.business, event_id=event.id)
 
 
-def seed_ticks(demo: Demo, event: Event) -> None:
+def seed_done_tasks(demo: Demo, event: Event) -> None:
     today_start, _period_end = get_plan_period(demo.business)
     tasks = event.prep_tasks.filter(start_at__lt=timezone.now()).order_by("start_at")
-    for task in [*tasks.filter(start_at__lt=today_start), *tasks.filter(start_at__gte=today_start)[:DONE_TASKS_TODAY]]:
+    for task in [
+        *tasks.filter(start_at__lt=today_start),
+        *tasks.filter(start_at__gte=today_start)[:TODAY_DONE_TASK_COUNT],
+    ]:
         with time_machine.travel(task.start_at):
             set_task_done(business=demo.business, task_id=task.id, done=True)
 
@@ -86,6 +89,6 @@ def seed_ticks(demo: Demo, event: Event) -> None:
 def seed_kitchen(demo: Demo) -> None:
     for title, event in demo.events.items():
         seed_shifts(demo, event)
-        seed_ticks(demo, event)
+        seed_done_tasks(demo, event)
         if demo.final_statuses[title] != Event.Status.DRAFT:
             seed_run_sheet(demo, event)

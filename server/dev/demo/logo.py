@@ -3,7 +3,7 @@ import io
 
 from PIL import Image, ImageDraw
 
-SIDE = 1200
+IMAGE_SIZE = 1200
 BACKGROUND_COLOR = "#FBF6E9"
 STEM_COLOR = "#0C4A38"
 GRAIN_COLOR = "#D99A0B"
@@ -21,9 +21,9 @@ def draw_leaf(canvas: ImageDraw.ImageDraw, *, base: complex, axis: complex, widt
 
 def draw_logo() -> bytes:
     """Return a PNG of an ear of rye with juniper berries."""
-    image = Image.new("RGBA", (SIDE, SIDE))
+    image = Image.new("RGBA", (IMAGE_SIZE, IMAGE_SIZE))
     canvas = ImageDraw.Draw(image)
-    center = SIDE / 2
+    center = IMAGE_SIZE / 2
     canvas.circle((center, center), center, fill=BACKGROUND_COLOR)
     canvas.circle((center, center), center - 60, outline=STEM_COLOR, width=18)
     canvas.line([(center, 380), (center, 1010)], fill=STEM_COLOR, width=22)

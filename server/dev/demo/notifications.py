@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from dev.demo.business import Demo
 from tureen.notifications.models import Notification
-from tureen.staffing.notices import notify_assignee
+from tureen.staffing.emails import notify_assignee
 
 UNREAD_COUNT = 3
 

@@ -1,7 +1,7 @@
 from rest_framework.test import APIClient
 
 from tureen.accounts.models import DeviceSession
-from tureen.accounts.sign_in.services import issue_tokens
+from tureen.accounts.sign_in.tokens import issue_tokens
 
 
 def create_api_client(user):

@@ -7,8 +7,8 @@ from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext_lazy
 
+from tureen.accounts.hashing import hash_secret
 from tureen.accounts.models import AccountLink
-from tureen.accounts.sign_in.services import hash_secret
 from tureen.core.errors import DomainError
 from tureen.core.links import build_public_url
 from tureen.core.models import generate_link_token

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import ALL_ROLES, DeviceSession, User
 from tureen.accounts.serializers import AccountSerializer, DeviceSessionSerializer
-from tureen.accounts.sign_in.services import REFRESH_TOKEN_LIFETIME
+from tureen.accounts.sign_in.tokens import REFRESH_TOKEN_LIFETIME
 
 
 class AccountViewSet(BusinessViewSet[User]):

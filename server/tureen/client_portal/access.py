@@ -12,7 +12,7 @@ from tureen.events.models import Event
 View = Callable[..., HttpResponse]
 
 
-def client_view(view: View) -> View:
+def require_client_token(view: View) -> View:
     """Call `view(request, event, ...)` with the event whose link has the route's `token`."""
 
     @never_cache

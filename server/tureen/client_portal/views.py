@@ -5,7 +5,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
 from django.views.decorators.http import require_safe
 
-from tureen.client_portal.access import client_view
+from tureen.client_portal.access import require_client_token
 from tureen.client_portal.forms import SignatureForm
 from tureen.client_portal.page import render_client_page
 from tureen.core.api.downloads import build_pdf_response
@@ -26,20 +26,20 @@ def get_client_document(event: Event, document_id: UUID) -> Document:
 
 
 @require_safe
-@client_view
+@require_client_token
 def show_client_page(request: HttpRequest, event: Event) -> HttpResponse:
     return render_client_page(request, event)
 
 
 @require_safe
-@client_view
+@require_client_token
 def open_client_document(request: HttpRequest, event: Event, document_id: UUID) -> HttpResponse:
     document = get_client_document(event, document_id)
     mark_viewed(document)
     return build_pdf_response(get_pdf(document).content, file_name=get_file_name(document), is_inline=True)
 
 
-@client_view
+@require_client_token
 def submit_signature(request: HttpRequest, event: Event, document_id: UUID) -> HttpResponse:
     page_redirect = redirect("client_page", event.client_token)
     if request.method != "POST":  # The language switcher links to this URL after a refused submission.

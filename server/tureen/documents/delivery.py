@@ -37,7 +37,7 @@ def record_delivery(*, email: OutgoingEmail, **kwargs: Any) -> None:
         users=[document.sent_by] if document.sent_by else list_management_users(business=document.business),
         kind=Notification.Kind.SEND_FAILED,
         target_id=document.event_id,
-        build_content=partial(build_failure_notice, document),
+        build_content=partial(build_failure_notification, document),
         should_email=False,
     )
 
@@ -63,7 +63,7 @@ def describe_delivery_error(email: OutgoingEmail | None) -> str:
     return _("The mail server couldn’t be reached or refused the email. Try again.")
 
 
-def build_failure_notice(document: Document) -> EmailContent:
+def build_failure_notification(document: Document) -> EmailContent:
     values = {"document": document.get_kind_display(), "event": document.event.title}
     if document.delivery_state == DeliveryState.UNKNOWN:
         heading = _("May have been sent: %(document)s, %(event)s") % values

@@ -15,24 +15,19 @@ from tureen.core.api.downloads import PDF_RESPONSES, build_download_response, bu
 from tureen.core.links import build_public_url
 from tureen.core.rate_limits import get_client_address
 from tureen.documents import drafts
-from tureen.documents.client_links import replace_client_link
 from tureen.documents.content import get_file_name, get_pdf
 from tureen.documents.models import Document
 from tureen.documents.selectors import filter_readable_documents
 from tureen.documents.sending import mark_viewed, send_document
 from tureen.documents.serializers import (
-    ClientLinkSerializer,
     DocumentDetailSerializer,
-    DocumentKindSerializer,
     DocumentNoteSerializer,
     DocumentPagesSerializer,
     DocumentSendSerializer,
-    DocumentSummarySerializer,
     InPersonSignatureSerializer,
 )
 from tureen.documents.signing.services import sign_contract
 from tureen.documents.types import DOCUMENT_TYPES
-from tureen.events.models import Event
 from tureen.pdf.rendering import render_page_image
 
 
@@ -125,45 +120,3 @@ class DocumentViewSet(mixins.RetrieveModelMixin, mixins.DestroyModelMixin, Busin
             **self.validate_body(InPersonSignatureSerializer),
         )
         return self.build_response(DocumentDetailSerializer, document)
-
-
-class EventDocumentViewSet(BusinessViewSet[Event]):
-    queryset = Event.objects.all()
-    allowed_roles = MANAGEMENT_ROLES
-    allowed_roles_by_action = {"list_event_documents": ALL_ROLES}
-    pagination_class = None
-
-    def get_object(self) -> Event:
-        events = self.get_queryset()
-        if self.user.role == Role.BOOKER:
-            events = events.filter(booker=self.user)
-        return events.get(id=self.kwargs["pk"])
-
-    @extend_schema(responses=DocumentSummarySerializer(many=True))
-    @action(detail=True, url_path="documents")
-    def list_event_documents(self, request: Request, pk: UUID) -> Response:
-        """Returns the newest version of each kind first."""
-        documents = self.get_object().documents.select_related("email", "signature").defer("signature__drawing")
-        documents = filter_readable_documents(documents, self.user).order_by("-created_at", "-version")
-        return self.build_response(DocumentSummarySerializer, documents, many=True)
-
-    @extend_schema(request=DocumentKindSerializer, responses=DocumentSummarySerializer)
-    @list_event_documents.mapping.post
-    def open_document(self, request: Request, pk: UUID) -> Response:
-        """Returns the newest version of the kind, or a new draft if there is none."""
-        event_id = self.get_object().id
-        data = self.validate_body(DocumentKindSerializer)
-        document = drafts.open_document(business=self.business, event_id=event_id, **data)
-        return self.build_response(DocumentSummarySerializer, document)
-
-    @extend_schema(responses=ClientLinkSerializer)
-    @action(detail=True, url_path="client-link")
-    def get_client_link(self, request: Request, pk: UUID) -> Response:
-        return self.build_response(ClientLinkSerializer, self.get_object())
-
-    @extend_schema(request=None, responses=ClientLinkSerializer)
-    @get_client_link.mapping.post
-    def replace_client_link(self, request: Request, pk: UUID) -> Response:
-        event = self.get_object()
-        replace_client_link(event=event)
-        return self.build_response(ClientLinkSerializer, event)

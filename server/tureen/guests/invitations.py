@@ -44,7 +44,10 @@ def send_invitation(*, business: Business, guest: Guest) -> int:
 def defer_guest_emails(event: Event, guests: QuerySet[Guest], *, is_reminder: bool) -> int:
     require_open_rsvp(event)
     guest_ids = [str(guest_id) for guest_id in guests.values_list("id", flat=True)]
-    guests.update(**{"reminded_at" if is_reminder else "invited_at": timezone.now()})
+    if is_reminder:
+        guests.update(reminded_at=timezone.now())
+    else:
+        guests.update(invited_at=timezone.now())
     for start in range(0, len(guest_ids), GUESTS_PER_JOB):
         enqueue_guest_emails.configure(priority=PRIORITY_BULK).defer(
             event_id=str(event.id), guest_ids=[*guest_ids[start : start + GUESTS_PER_JOB]], is_reminder=is_reminder

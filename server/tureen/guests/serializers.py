@@ -5,11 +5,8 @@ from rest_framework import serializers
 from tureen.accounts.api import BusinessModelSerializer
 from tureen.core.qr_codes import render_qr_code
 from tureen.events.models import Event
-from tureen.guests.alert_serializers import AllergenListField, DietaryAlertSerializer
-from tureen.guests.alerts import DietaryAlert
 from tureen.guests.models import MAX_GUESTS_PER_EVENT, Guest
 from tureen.guests.rsvp_links import build_event_rsvp_url
-from tureen.library.allergens import ALLERGEN_CODES
 
 
 class GuestDetailsSerializer(BusinessModelSerializer[Guest]):
@@ -57,31 +54,6 @@ class GuestCountSerializer(serializers.Serializer[Any]):
     guest_count = serializers.IntegerField()
 
 
-class GuestFileSerializer(serializers.Serializer[Any]):
-    file = serializers.FileField()
-
-
-class GuestTextSerializer(serializers.Serializer[Any]):
-    text = serializers.CharField(trim_whitespace=False)
-
-
-class GuestDraftSerializer(serializers.Serializer[Any]):
-    row_number = serializers.IntegerField()
-    guest_id = serializers.UUIDField(allow_null=True, help_text="The guest on the list whom this row repeats.")
-    name = serializers.CharField()
-    email = serializers.CharField()
-    rsvp = serializers.ChoiceField(Guest.Rsvp.values)
-    meal_recipe_id = serializers.UUIDField(allow_null=True)
-    dietary = serializers.CharField()
-    error = serializers.CharField(help_text="What must be corrected before the import, or an empty string.")
-    warnings = serializers.ListField(child=serializers.CharField())
-
-
-class GuestListReviewSerializer(serializers.Serializer[Any]):
-    drafts = GuestDraftSerializer(many=True)
-    ignored_headings = serializers.ListField(child=serializers.CharField())
-
-
 class PlateCountSerializer(serializers.Serializer[Any]):
     recipe_id = serializers.UUIDField(source="recipe.id")
     name = serializers.CharField(source="recipe.name")
@@ -117,44 +89,3 @@ class RsvpLinkSerializer(serializers.Serializer[Event]):
 
 class GuestLinkSerializer(serializers.Serializer[Guest]):
     url = serializers.URLField(source="rsvp_url")
-
-
-class MatrixRowSerializer(serializers.Serializer[Any]):
-    recipe_id = serializers.UUIDField(source="dish.recipe_id")
-    name = serializers.CharField(source="dish.name")
-    allergens = AllergenListField(source="dish.allergens")
-    allergens_verified = serializers.BooleanField(source="dish.allergens_verified")
-    portions = serializers.IntegerField()
-
-
-class MatrixColumnSerializer(serializers.Serializer[Any]):
-    allergen = serializers.ChoiceField(ALLERGEN_CODES)
-    dish_names = serializers.ListField(child=serializers.CharField())
-    guest_count = serializers.IntegerField(help_text="The guests at risk. A minimum when `isInClientNote`.")
-    is_in_client_note = serializers.BooleanField()
-
-
-class AllergenMatrixSerializer(serializers.Serializer[Any]):
-    headcount = serializers.IntegerField()
-    rows = MatrixRowSerializer(many=True)
-    columns = MatrixColumnSerializer(many=True)
-    other_columns = MatrixColumnSerializer(many=True)
-    at_risk_guest_count = serializers.IntegerField()
-    review_count = serializers.IntegerField()
-
-
-class DietaryNoteSerializer(DietaryAlertSerializer):
-    id = serializers.SerializerMethodField(help_text="The guest’s ID, or `client` for the client’s note.")
-
-    def get_id(self, alert: DietaryAlert) -> str:
-        return str(alert.guest_id or "client")
-
-
-class DietaryNoteQuerySerializer(serializers.Serializer[Any]):
-    cursor = serializers.RegexField(r"^[0-9]{1,5}$", default="0")
-    page_size = serializers.IntegerField(min_value=1, max_value=200, default=50)
-
-
-class DietaryNotePageSerializer(serializers.Serializer[Any]):
-    next_cursor = serializers.CharField(allow_null=True)
-    results = DietaryNoteSerializer(many=True)

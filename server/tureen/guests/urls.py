@@ -1,5 +1,6 @@
 from tureen.core.api.routers import create_router
-from tureen.guests.views import EventAllergenViewSet, EventGuestViewSet
+from tureen.guests.alert_views import EventAllergenViewSet
+from tureen.guests.views import EventGuestViewSet
 
 router = create_router()
 router.register("events", EventGuestViewSet, basename="event_guests")

@@ -1,20 +1,21 @@
 from uuid import UUID
 
-from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
-from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
-from tureen.core.api.downloads import PDF_RESPONSES, build_pdf_response
+from tureen.accounts.models import MANAGEMENT_ROLES
 from tureen.events.models import Event
 from tureen.guests import serializers
-from tureen.guests.alerts import get_dietary_alerts
 from tureen.guests.invitations import send_invitations
 from tureen.guests.list_import.review import review_guest_file, review_guest_text
-from tureen.guests.matrix import get_allergen_matrix, render_matrix_pdf
+from tureen.guests.list_import.serializers import (
+    GuestFileSerializer,
+    GuestListReviewSerializer,
+    GuestTextSerializer,
+)
 from tureen.guests.rsvp_links import replace_event_link
 from tureen.guests.selectors import get_guest_summary
 from tureen.media.uploads import UploadParser
@@ -54,46 +55,19 @@ class EventGuestViewSet(BusinessViewSet[Event]):
         guest_count = send_invitations(business=self.business, event_id=pk, is_reminder=True)
         return self.build_response(serializers.GuestCountSerializer, {"guest_count": guest_count})
 
-    @extend_schema(request=serializers.GuestFileSerializer, responses=serializers.GuestListReviewSerializer)
+    @extend_schema(request=GuestFileSerializer, responses=GuestListReviewSerializer)
     @action(detail=True, methods=["post"], url_path="guest-import/file", parser_classes=[UploadParser])
     def parse_guest_file(self, request: Request, pk: UUID) -> Response:
         """Read a CSV or XLSX file for review. Nothing is saved."""
         event = self.get_object()
-        content = self.validate_body(serializers.GuestFileSerializer)["file"].read()
+        content = self.validate_body(GuestFileSerializer)["file"].read()
         review = review_guest_file(event=event, content=content)
-        return self.build_response(serializers.GuestListReviewSerializer, review)
+        return self.build_response(GuestListReviewSerializer, review)
 
-    @extend_schema(request=serializers.GuestTextSerializer, responses=serializers.GuestListReviewSerializer)
+    @extend_schema(request=GuestTextSerializer, responses=GuestListReviewSerializer)
     @action(detail=True, methods=["post"], url_path="guest-import/text")
     def parse_guest_text(self, request: Request, pk: UUID) -> Response:
         """Read a pasted list for review. Nothing is saved."""
         event = self.get_object()
-        review = review_guest_text(event=event, **self.validate_body(serializers.GuestTextSerializer))
-        return self.build_response(serializers.GuestListReviewSerializer, review)
-
-
-class EventAllergenViewSet(BusinessViewSet[Event]):
-    queryset = Event.objects.all()
-    allowed_roles = STAFF_ROLES
-
-    @extend_schema(responses=serializers.AllergenMatrixSerializer)
-    @action(detail=True, url_path="allergen-matrix")
-    def get_allergen_matrix(self, request: Request, pk: UUID) -> Response:
-        return self.build_response(serializers.AllergenMatrixSerializer, get_allergen_matrix(self.get_object()))
-
-    @extend_schema(responses=PDF_RESPONSES)
-    @action(detail=True, url_path="allergen-matrix/pdf")
-    def download_allergen_matrix(self, request: Request, pk: UUID) -> HttpResponse:
-        pdf = render_matrix_pdf(self.get_object())
-        return build_pdf_response(pdf, file_name="allergen-matrix.pdf")
-
-    @extend_schema(parameters=[serializers.DietaryNoteQuerySerializer], responses=serializers.DietaryNotePageSerializer)
-    @action(detail=True, url_path="dietary-notes")
-    def list_dietary_notes(self, request: Request, pk: UUID) -> Response:
-        """List every note, matched or not, most urgent first."""
-        query = self.validate_query(serializers.DietaryNoteQuerySerializer)
-        alerts = get_dietary_alerts(self.get_object())
-        start = int(query["cursor"])
-        end = start + query["page_size"]
-        page = {"next_cursor": str(end) if end < len(alerts) else None, "results": alerts[start:end]}
-        return self.build_response(serializers.DietaryNotePageSerializer, page)
+        review = review_guest_text(event=event, **self.validate_body(GuestTextSerializer))
+        return self.build_response(GuestListReviewSerializer, review)

@@ -29,8 +29,10 @@ def convert_inventory_unit(*, ingredient: Ingredient) -> None:
         convert_stock_item(item, factor, ingredient)
     for line in lines:
         line.qty = scale_value(line.qty, factor, ingredient)
-        line.ordered_qty = line.ordered_qty and scale_value(line.ordered_qty, factor, ingredient)
-        line.unit_price = line.unit_price and scale_value(line.unit_price, 1 / factor, ingredient)
+        if line.ordered_qty is not None:
+            line.ordered_qty = scale_value(line.ordered_qty, factor, ingredient)
+        if line.unit_price is not None:
+            line.unit_price = scale_value(line.unit_price, 1 / factor, ingredient)
     PurchaseOrderLine.objects.bulk_update(lines, ["qty", "ordered_qty", "unit_price"], batch_size=BATCH_SIZE)
 
 

@@ -4,7 +4,7 @@ from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from tureen.accounts.models import AccountLink, DeviceSession, LoginChallenge
-from tureen.accounts.sign_in.services import REFRESH_TOKEN_LIFETIME
+from tureen.accounts.sign_in.tokens import REFRESH_TOKEN_LIFETIME
 from tureen.core.models import IdempotencyRecord, RateLimitCounter
 from tureen.inventory.models import PurchaseOrder
 from tureen.mail.models import OutgoingEmail

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from tureen.accounts.models import Business, Role, User
+from tureen.accounts.models import MANAGEMENT_ROLES, Business, Role, User
 from tureen.accounts.selectors import list_management_users
 from tureen.accounts.sequences import allocate_number
 from tureen.crm.models import Lead
@@ -15,6 +15,7 @@ from tureen.orders.leads import link_lead, update_lead_value
 from tureen.orders.models import QuoteRequest, RequestDish
 from tureen.orders.questionnaire import Answers, CourseChoice
 
+REQUEST_AUTHOR_ROLES = MANAGEMENT_ROLES | {Role.BOOKER}
 REQUEST_NUMBER_OFFSET = 1000
 
 

@@ -69,7 +69,8 @@ def get_profit_report(*, business: Business, start_date: date, is_completed_only
         service_at__gte=get_day_start(month_starts[0], business.time_zone),
         service_at__lt=get_day_start(end_date, business.time_zone),
     )
-    events = period_events.filter(status__in=[Event.Status.COMPLETED, *(() if is_completed_only else BOOKED_STATUSES)])
+    statuses = [Event.Status.COMPLETED] if is_completed_only else [Event.Status.COMPLETED, *BOOKED_STATUSES]
+    events = period_events.filter(status__in=statuses)
     open_events = list(events.filter(status__in=BOOKED_STATUSES).only("status", "headcount", "service_at", "package"))
     menu_costs = get_current_menu_costs(get_served_dishes_by_event(open_events), business.currency)
     credited_nets = get_credited_net_by_event(events)

@@ -6,6 +6,6 @@ class StaffingConfig(AppConfig):
 
     def ready(self) -> None:
         from tureen.accounts.signals import member_deactivated
-        from tureen.staffing.services import unassign_future_shifts
+        from tureen.staffing.cascades import unassign_future_shifts
 
         member_deactivated.connect(unassign_future_shifts)

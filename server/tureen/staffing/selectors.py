@@ -13,8 +13,15 @@ from tureen.staffing.models import Shift
 
 ROSTER_ORDERING = ("start", "user__name", "duty", "id")
 LISTED_SHIFT_FIELDS = (
-    *("duty", "start", "end", "hourly_rate", "user__name"),
-    *("event__title", "event__status", "event__service_at", "event__venue"),
+    "duty",
+    "start",
+    "end",
+    "hourly_rate",
+    "user__name",
+    "event__title",
+    "event__status",
+    "event__service_at",
+    "event__venue",
 )
 
 

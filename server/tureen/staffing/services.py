@@ -2,12 +2,10 @@ from copy import copy
 from dataclasses import dataclass
 from datetime import date, time, timedelta
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business, User
@@ -17,8 +15,8 @@ from tureen.core.local_time import convert_to_utc
 from tureen.events.models import Event
 from tureen.events.status import EventClosedError, lock_event, lock_parent_event
 from tureen.notifications.models import Notification
+from tureen.staffing.emails import format_shift_period, notify_assignee
 from tureen.staffing.models import Shift
-from tureen.staffing.notices import format_shift_period, notify_assignee, notify_event_cancelled
 
 MAX_SHIFTS_PER_EVENT = 500
 MAX_DAYS_FROM_EVENT = 31
@@ -83,35 +81,6 @@ def delete_shift(*, business: Business, shift_id: UUID) -> None:
     shift = lock_shift(business=business, shift_id=shift_id)
     notify_assignee(shift, Notification.Kind.SHIFT_CANCELLED)
     shift.delete()
-
-
-def cancel_event_shifts(*, event: Event) -> None:
-    """Tell the crew of the locked `event` and delete its future shifts. Started shifts remain as a labour cost."""
-    now = timezone.now()
-    notify_event_cancelled(event, list(event.shifts.filter(end__gt=now).select_related("user")))
-    event.shifts.filter(start__gt=now).delete()
-
-
-def move_event_shifts(*, event: Event, offset: timedelta) -> None:
-    """Move the future shifts of the locked `event` by `offset`, after its service time has moved by that much."""
-    if not offset:
-        return
-    shifts = list(event.shifts.filter(start__gt=timezone.now()).select_related("user"))
-    for shift in shifts:
-        shift.start += offset
-        shift.end += offset
-        notify_assignee(shift, Notification.Kind.SHIFT_CHANGED)
-    Shift.objects.bulk_update(shifts, ["start", "end"])
-
-
-def notify_venue_change(*, event: Event) -> None:
-    for shift in event.shifts.select_related("user"):
-        notify_assignee(shift, Notification.Kind.SHIFT_CHANGED)
-
-
-def unassign_future_shifts(*, member: User, **kwargs: Any) -> None:
-    """Receive `member_deactivated`. The shifts keep their cost and appear as unassigned."""
-    member.shifts.filter(start__gt=timezone.now()).update(user=None)
 
 
 def lock_shift(*, business: Business, shift_id: UUID) -> Shift:

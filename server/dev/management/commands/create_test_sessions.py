@@ -11,7 +11,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 from dev.demo.business import DEMO_ORDER_SLUG
 from tureen.accounts.models import Business, DeviceSession, Location, Role, User
 from tureen.accounts.sign_in.serializers import SignInResultSerializer
-from tureen.accounts.sign_in.services import issue_tokens
+from tureen.accounts.sign_in.tokens import issue_tokens
 from tureen.core.api.renderers import CamelCaseJSONRenderer
 
 USER_NAMES = {Role.OWNER: "Robin Hale", Role.MANAGER: "Ines Duarte", Role.CREW: "Kit Moran", Role.BOOKER: "Jo Tierney"}

@@ -10,7 +10,7 @@ from django.utils.translation import gettext as _
 from tureen.accounts.business.services import create_business
 from tureen.accounts.links import LinkExpiredError, consume_link, create_link_url
 from tureen.accounts.models import AccountLink, Role, User
-from tureen.accounts.sign_in.services import revoke_tokens
+from tureen.accounts.sign_in.tokens import revoke_tokens
 from tureen.core.links import build_public_url
 from tureen.mail.content import EmailContent, EmailLink
 from tureen.mail.services import PRIORITY_URGENT, enqueue_email

@@ -1,28 +1,26 @@
-"""Password check, emailed one-time code, and rotating refresh tokens."""
+"""The password check and the emailed one-time code."""
 
-import secrets
-from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 from django.contrib.auth import authenticate
 from django.db import transaction
-from django.db.models import F, Q
+from django.db.models import F
 from django.utils import timezone
-from django.utils.crypto import get_random_string, salted_hmac
+from django.utils.crypto import get_random_string
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
-from tureen.accounts.authentication import create_access_token
-from tureen.accounts.models import DeviceSession, LoginChallenge, User
+from tureen.accounts.hashing import hash_secret
+from tureen.accounts.models import LoginChallenge, User
 from tureen.core.errors import DomainError
 from tureen.core.rate_limits import RateLimit, enforce_rate_limit
 from tureen.mail.content import EmailContent
 from tureen.mail.services import PRIORITY_URGENT, enqueue_email
 
 CODE_LIFETIME = timedelta(minutes=10)
+RESEND_PERIOD = timedelta(hours=1)
 MAX_CODE_ATTEMPTS = 5
-REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 PASSWORD_LIMIT = RateLimit("password_per_account", max_count=20, window=timedelta(minutes=15))
 CODE_EMAIL_LIMIT = RateLimit("code_email_per_account", max_count=20, window=timedelta(minutes=15))
 
@@ -45,22 +43,6 @@ class ChallengeExpiredError(DomainError):
     user_message = gettext_lazy("That code is no longer valid. Ask for a new one.")
 
 
-class InvalidRefreshTokenError(DomainError):
-    code = "unauthenticated"
-    status_code = 401
-    user_message = gettext_lazy("Please sign in again.")
-
-
-@dataclass(frozen=True)
-class TokenPair:
-    access_token: str
-    refresh_token: str
-
-
-def hash_secret(secret: str) -> str:
-    return salted_hmac("tureen.sign_in", secret, algorithm="sha256").hexdigest()
-
-
 def start_sign_in(*, email: str, password: str) -> LoginChallenge:
     enforce_rate_limit(PASSWORD_LIMIT, email.lower())
     user = authenticate(email=email.lower(), password=password)
@@ -70,7 +52,7 @@ def start_sign_in(*, email: str, password: str) -> LoginChallenge:
 
 
 def resend_code(*, challenge_id: UUID) -> LoginChallenge:
-    challenges = LoginChallenge.objects.filter(id=challenge_id, created_at__gt=timezone.now() - timedelta(hours=1))
+    challenges = LoginChallenge.objects.filter(id=challenge_id, created_at__gt=timezone.now() - RESEND_PERIOD)
     challenge = challenges.select_related("user").first()
     if challenge is None:
         raise ChallengeExpiredError(f"challenge_id={challenge_id} is unknown", user_message=_("Please sign in again."))
@@ -112,33 +94,3 @@ def verify_code(*, challenge_id: UUID, code: str) -> User:
     if matching_challenges.delete()[0] == 0:
         raise IncorrectCodeError(f"code does not match challenge_id={challenge_id}")
     return challenge.user
-
-
-def issue_tokens(device_session: DeviceSession) -> TokenPair:
-    refresh_token = secrets.token_urlsafe(32)
-    device_session.refresh_token_hash = hash_secret(refresh_token)
-    device_session.refreshed_at = timezone.now()
-    device_session.save()
-    return TokenPair(access_token=create_access_token(device_session), refresh_token=refresh_token)
-
-
-@transaction.atomic
-def refresh_tokens(*, refresh_token: str) -> TokenPair:
-    """Rotate `refresh_token`. It stays valid until its successor is used, so a lost response can be retried."""
-    token_hash = hash_secret(refresh_token)
-    device_session = (
-        DeviceSession.objects.select_for_update(of=["self"])
-        .filter(Q(refresh_token_hash=token_hash) | Q(previous_refresh_token_hash=token_hash))
-        .filter(user__is_active=True, refreshed_at__gt=timezone.now() - REFRESH_TOKEN_LIFETIME)
-        .first()
-    )
-    if device_session is None:
-        raise InvalidRefreshTokenError("refresh_token matches no active device session")
-    device_session.previous_refresh_token_hash = token_hash
-    return issue_tokens(device_session)
-
-
-def revoke_tokens(*, user: User) -> None:
-    """Sign `user` out on every device and cancel their sign-ins in progress."""
-    user.device_sessions.all().delete()
-    user.login_challenges.all().delete()

@@ -11,6 +11,7 @@ from rest_framework.viewsets import ViewSet
 
 from tureen.accounts.models import DeviceSession
 from tureen.accounts.sign_in import serializers, services
+from tureen.accounts.sign_in.tokens import issue_tokens, refresh_tokens
 from tureen.core.api.validation import get_validated_data
 from tureen.core.rate_limits import RateLimit, enforce_rate_limit, get_client_address
 
@@ -44,11 +45,11 @@ class SignInViewSet(ViewSet):
     def verify_code(self, request: Request) -> Response:
         data = self.validate_body(serializers.CodeVerificationSerializer)
         user = services.verify_code(challenge_id=data["challenge_id"], code=data["code"])
-        tokens = services.issue_tokens(DeviceSession(user=user, **data["device"]))
+        tokens = issue_tokens(DeviceSession(user=user, **data["device"]))
         return Response(serializers.SignInResultSerializer({**asdict(tokens), "account": user}).data)
 
     @extend_schema(request=serializers.RefreshTokenSerializer, responses=serializers.TokenPairSerializer)
     @action(detail=False, methods=["post"], url_path="refresh")
     def refresh_tokens(self, request: Request) -> Response:
-        tokens = services.refresh_tokens(**self.validate_body(serializers.RefreshTokenSerializer))
+        tokens = refresh_tokens(**self.validate_body(serializers.RefreshTokenSerializer))
         return Response(serializers.TokenPairSerializer(tokens).data)

@@ -12,7 +12,7 @@ from tureen.accounts.business.services import lock_business
 from tureen.accounts.links import create_link_url, list_links
 from tureen.accounts.models import MANAGEMENT_ROLES, AccountLink, Role, User
 from tureen.accounts.selectors import list_management_users
-from tureen.accounts.sign_in.services import revoke_tokens
+from tureen.accounts.sign_in.tokens import revoke_tokens
 from tureen.accounts.signals import member_deactivated
 from tureen.core.errors import DomainError
 from tureen.core.rate_limits import RateLimit, enforce_rate_limit
@@ -43,18 +43,18 @@ def can_manage_role(actor: User, role: str) -> bool:
     return actor.role == Role.OWNER or role not in MANAGEMENT_ROLES
 
 
-def check_can_manage_role(actor: User, role: str) -> None:
+def require_manageable_role(actor: User, role: str) -> None:
     if not can_manage_role(actor, role):
         raise OwnerRequiredError(f"actor role={actor.role} cannot manage role={role}")
 
 
-def check_is_not_last_owner(member: User) -> None:
+def require_other_owner(member: User) -> None:
     other_owners = list_management_users(business=member.business).filter(role=Role.OWNER).exclude(id=member.id)
     if member.role == Role.OWNER and not other_owners.exists():
         raise LastOwnerError(f"user id={member.id} is the only active owner")
 
 
-def check_is_invited(member: User) -> None:
+def require_pending_invitation(member: User) -> None:
     if member.status != User.Status.INVITED:
         raise InvitationNotPendingError(f"user id={member.id} has status={member.status}")
 
@@ -63,7 +63,7 @@ def lock_member(*, actor: User, member: User) -> User:
     """Reload `member` and authorize `actor`. The business row's lock stops two owners from removing each other."""
     lock_business(business_id=member.business_id)
     member = User.objects.select_for_update(no_key=True).get(id=member.id)
-    check_can_manage_role(actor, member.role)
+    require_manageable_role(actor, member.role)
     return member
 
 
@@ -90,7 +90,7 @@ def send_invitation(*, actor: User, member: User) -> None:
 
 @transaction.atomic
 def invite_member(*, actor: User, email: str, role: str, **attributes: Any) -> User:
-    check_can_manage_role(actor, role)
+    require_manageable_role(actor, role)
     defaults = {"business": actor.business, "role": role, "locale": actor.locale, "password": make_password(None)}
     member, is_created = User.objects.get_or_create(email=email.lower(), defaults={**defaults, **attributes})
     if not is_created:
@@ -102,14 +102,14 @@ def invite_member(*, actor: User, email: str, role: str, **attributes: Any) -> U
 @transaction.atomic
 def resend_invitation(*, actor: User, member: User) -> None:
     member = lock_member(actor=actor, member=member)
-    check_is_invited(member)
+    require_pending_invitation(member)
     send_invitation(actor=actor, member=member)
 
 
 @transaction.atomic
 def cancel_invitation(*, actor: User, member: User) -> None:
     member = lock_member(actor=actor, member=member)
-    check_is_invited(member)
+    require_pending_invitation(member)
     list_links(email=member.email).exclude(purpose=AccountLink.Purpose.SIGN_UP).delete()
     member.delete()
 
@@ -119,8 +119,8 @@ def update_member(*, actor: User, member: User, changes: dict[str, Any]) -> User
     member = lock_member(actor=actor, member=member)
     new_role = changes.get("role", member.role)
     if new_role != member.role:
-        check_can_manage_role(actor, new_role)
-        check_is_not_last_owner(member)
+        require_manageable_role(actor, new_role)
+        require_other_owner(member)
         if Role.BOOKER in (new_role, member.role):
             raise ValidationError({"role": _("Bookers and staff need separate accounts.")})
     save_fields(member, changes)
@@ -130,7 +130,7 @@ def update_member(*, actor: User, member: User, changes: dict[str, Any]) -> User
 @transaction.atomic
 def deactivate_member(*, actor: User, member: User) -> User:
     member = update_member(actor=actor, member=member, changes={"is_active": False})
-    check_is_not_last_owner(member)
+    require_other_owner(member)
     revoke_tokens(user=member)
     member_deactivated.send(sender=User, member=member)
     return member

@@ -22,8 +22,17 @@ from tureen.core.api.downloads import build_download_response
 
 XML_CONTENT_TYPE = "application/xml"
 SUMMARY_FIELDS = [
-    *("event__title", "document_id", "kind", "number", "issued_at", "issue_date", "due_date"),
-    *("buyer_data", "totals_data", "amount_due", "is_fully_credited"),
+    "event__title",
+    "document_id",
+    "kind",
+    "number",
+    "issued_at",
+    "issue_date",
+    "due_date",
+    "buyer_data",
+    "totals_data",
+    "amount_due",
+    "is_fully_credited",
 ]
 FILTER_STATUSES = [InvoiceStatus.OUTSTANDING, InvoiceStatus.OVERDUE, InvoiceStatus.PAID]
 

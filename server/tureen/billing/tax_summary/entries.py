@@ -66,11 +66,13 @@ def count_advances_once(timeline: list[TaxPoint], ledger: Ledger) -> Iterator[Ta
     closing_invoice = None
     for tax_point in timeline:
         invoice = tax_point.invoice
-        (invoiced if invoice else advances).append(tax_point.totals)
         if invoice is None:
+            advances.append(tax_point.totals)
             if closing_invoice is None:
                 yield tax_point
-        elif invoice.kind in Invoice.CLOSING_KINDS:
+            continue
+        invoiced.append(tax_point.totals)
+        if invoice.kind in Invoice.CLOSING_KINDS:
             closing_invoice = invoice
             yield tax_point
             yield build_adjustment(invoice, counted=advances, expected=invoiced[:-1])

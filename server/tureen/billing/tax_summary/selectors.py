@@ -40,8 +40,15 @@ def build_export_rows(entries: QuerySet[TaxEntry], currency: str) -> Iterator[li
     source_columns = [_("Date"), _("Type"), _("Invoice number"), _("Event"), _("Client"), _("Client’s tax number")]
     yield [*source_columns, _("Tax rate"), _("Net amount"), _("Tax"), _("Total"), _("Currency")]
     for entry in entries.order_by("date", "created_at").values(
-        *("date", "kind", "tax_rate", "net", "tax"),
-        *("invoice__number", "invoice__buyer_data", "event__title", "event__client__name"),
+        "date",
+        "kind",
+        "tax_rate",
+        "net",
+        "tax",
+        "invoice__number",
+        "invoice__buyer_data",
+        "event__title",
+        "event__client__name",
     ):
         buyer = Buyer(**entry["invoice__buyer_data"] or {"name": entry["event__client__name"]})
         yield [

@@ -37,8 +37,18 @@ def test_invoice_prints_the_mandatory_content(business, event):
     buyer = Buyer(name="Halden Labs Ltd", address_line1="12 Lockside Quay", tax_reg_no="IE1234567T", reference="PO 77")
     update_row(create_draft_invoice(event), buyer_data=asdict(buyer))
     expected_texts = [
-        *("INV-2027-0001", "1 Harbour Road", "VAT No. IE6388047V", "12 Lockside Quay", "IE1234567T", "PO 77"),
-        *("12 Jan 2027", "15 Jan 2027", "26 Jan 2027", "VAT 9% on €312.50 €28.13", "€340.63", "reduced"),
+        "INV-2027-0001",
+        "1 Harbour Road",
+        "VAT No. IE6388047V",
+        "12 Lockside Quay",
+        "IE1234567T",
+        "PO 77",
+        "12 Jan 2027",
+        "15 Jan 2027",
+        "26 Jan 2027",
+        "VAT 9% on €312.50 €28.13",
+        "€340.63",
+        "reduced",
         "IE29 AIBK 9311 5212 3456 78",
     ]
     assert find_missing_texts(create_issued_invoice(event), expected_texts) == []

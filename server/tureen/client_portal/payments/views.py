@@ -6,7 +6,7 @@ from django.views.decorators.debug import sensitive_post_parameters, sensitive_v
 
 from tureen.billing.payments.gateway import load_gateway
 from tureen.billing.payments.receipts import pay_by_card
-from tureen.client_portal.access import client_view
+from tureen.client_portal.access import require_client_token
 from tureen.client_portal.page import render_client_page
 from tureen.client_portal.payments.forms import CardPaymentForm
 from tureen.core.errors import DomainError
@@ -18,7 +18,7 @@ CARD_RATE_LIMIT = RateLimit(scope="card_payment", max_count=10, window=timedelta
 
 @sensitive_post_parameters()
 @sensitive_variables()
-@client_view
+@require_client_token
 def submit_card_payment(request: HttpRequest, event: Event) -> HttpResponse:
     page_redirect = redirect("client_page", event.client_token)
     gateway = load_gateway()

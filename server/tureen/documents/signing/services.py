@@ -93,11 +93,11 @@ def distribute_signed_copy(document: Document, *, sent_by: User | None) -> None:
         users=list_management_users(business=document.business),
         kind=Notification.Kind.CONTRACT_SIGNED,
         target_id=document.event_id,
-        build_content=partial(build_signed_notice, document),
+        build_content=partial(build_signed_notification, document),
     )
 
 
-def build_signed_notice(document: Document) -> EmailContent:
+def build_signed_notification(document: Document) -> EmailContent:
     heading = _("Contract signed")
     values = {"name": document.signature.signer_name, "event": document.event.title}
     return EmailContent(

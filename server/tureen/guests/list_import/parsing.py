@@ -54,7 +54,7 @@ def read_labelled_values(table: Table, row: TableRow) -> dict[str, str]:
     first_name, name, last_name = (table.get_value(row, column) for column in ("first_name", "name", "last_name"))
     # Beside a first-name column, "Name" or "Nom" is the last name, and "Nombre" beside a last-name one is the first.
     name_parts = [part for part in (first_name, last_name) if part and f" {part} " not in f" {name} "]
-    name_parts.insert(int(first_name in name_parts), name)
+    name_parts.insert(1 if first_name in name_parts else 0, name)
     notes = [describe_dietary_cell(heading, value) for heading, value in table.get_cells(row, "dietary")]
     notes += [describe_unknown_cell(heading, value) for heading, value in table.get_cells(row, None)]
     full_name = " ".join(filter(None, name_parts))

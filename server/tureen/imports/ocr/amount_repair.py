@@ -9,13 +9,13 @@ from tureen.imports.ocr.recognition import CONFIDENT_WORD_SCORE, Word
 from tureen.imports.parsing.normalization import fold_text, is_wide_character
 from tureen.imports.parsing.vocabulary import get_unit_pattern
 
-INK_THRESHOLD = 150
+FOREGROUND_THRESHOLD = 150
 MISREAD_ONE = re.compile(r"[\[\]{}|!()]?[1lIiı|!\[\]{}][\[\]{}|!']?")
 MISREAD_DIGITS = str.maketrans("OolIS", "00115")
 MISREAD_GRAMS = re.compile(r"(\d{1,3}[05])(?:[98]g?|q)")
 ATTACHED_UNIT = re.compile(r"([\d%⁄/lIYV|!\]]{1,4})((?:cup|tsp|tbl?sp|teaspoon|tablespoon)\S*)")
 MISREAD_POUND = re.compile(r"(?<![^\W\d])[1I|]b(s?)\b")
-FRACTION_DEBRIS = re.compile(r"\d{0,2}[%¥YVvyW/⁄'’\"”°*&lI!]{1,3}[\d%sza,;]{0,2}|\d{1,3}[%,;]")
+MISREAD_FRACTION = re.compile(r"\d{0,2}[%¥YVvyW/⁄'’\"”°*&lI!]{1,3}[\d%sza,;]{0,2}|\d{1,3}[%,;]")
 WELL_FORMED_FRACTION = re.compile(r"(\d?)([1-7])[/⁄]([2348])")
 FRACTION_WITHOUT_SLASH = re.compile(r"\d?(?:1[2348]|23|34)")
 SINGULAR_MEASURE = re.compile(r"(?:cup|pound|teaspoon|tablespoon|pint|quart)(?:ful)?\b", re.IGNORECASE)
@@ -38,20 +38,22 @@ def repair_line(words: Sequence[Word], page: Image.Image, language: str) -> tupl
     if index == 1:
         texts[1] = re.sub(r"^\d (?=\d/)", "", texts[1])
     text = join_words(texts)
-    is_doubtful = any(word.confidence < CONFIDENT_WORD_SCORE and re.search(r"\d", word.text) for word in words)
+    has_low_confidence = any(word.confidence < CONFIDENT_WORD_SCORE and re.search(r"\d", word.text) for word in words)
     contradicts_unit = (PLURAL_MEASURE if token == "1" else SINGULAR_MEASURE).match(remainder)
     has_fraction = re.search(r"\d ?[/⁄] ?\d|[¼-¾⅐-⅞]", text)
-    return text, bool(texts[index] != words[index].text or is_doubtful or contradicts_unit or has_fraction)
+    return text, bool(texts[index] != words[index].text or has_low_confidence or contradicts_unit or has_fraction)
 
 
 def has_denominator(word: Word, page: Image.Image) -> bool:
     """Return whether the last glyph of `word` fills only the lower part of its box, as no full-size digit does."""
-    ink = page.crop((word.left, word.top, word.right, word.bottom)).point(lambda level: level < INK_THRESHOLD)
-    if (box := ink.getbbox()) is None:
+    foreground = page.crop((word.left, word.top, word.right, word.bottom)).point(
+        lambda level: level < FOREGROUND_THRESHOLD
+    )
+    if (box := foreground.getbbox()) is None:
         return False
     left, top, right, bottom = box
     height = bottom - top
-    glyph_box = ink.crop((right - height // 4, top, right, bottom)).getbbox()
+    glyph_box = foreground.crop((right - height // 4, top, right, bottom)).getbbox()
     if glyph_box is None or right - left < 0.7 * height:
         return False
     return glyph_box[1] > 0.25 * height and glyph_box[3] - glyph_box[1] > 0.35 * height
@@ -70,12 +72,14 @@ def repair_quantity(token: str, remainder: str, is_fraction_shaped: bool, langua
         quantity, unit = attached_unit.groups()
         return f"{repair_quantity(quantity, unit, False, language)} {unit}"
     is_misread_one = MISREAD_ONE.fullmatch(token) is not None
-    is_debris = FRACTION_DEBRIS.fullmatch(token) and not is_misread_one and (precedes_unit or not token.isalpha())
-    lost_slash = FRACTION_WITHOUT_SLASH.fullmatch(token) and (
+    is_misread_fraction = (
+        MISREAD_FRACTION.fullmatch(token) and not is_misread_one and (precedes_unit or not token.isalpha())
+    )
+    is_missing_slash = FRACTION_WITHOUT_SLASH.fullmatch(token) and (
         SINGULAR_MEASURE.match(remainder) or (is_plural and len(token) == 3)
     )
     is_number_like = len(token) <= 4 and (token.isdigit() or is_misread_one or (precedes_unit and len(token) <= 2))
-    if is_debris or lost_slash or (is_fraction_shaped and is_number_like and token not in ("A", "a")):
+    if is_misread_fraction or is_missing_slash or (is_fraction_shaped and is_number_like and token not in ("A", "a")):
         return guess_fraction(token, is_plural)
     if is_misread_one and (precedes_unit or not token.isalpha() or token == "l" or len(remainder.split()) <= 3):
         return "1"

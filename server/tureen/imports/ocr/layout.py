@@ -15,7 +15,7 @@ from tureen.imports.parsing.normalization import fold_text, measure_text
 from tureen.imports.parsing.vocabulary import get_words_pattern
 
 MIN_PROSE_LENGTH = 34
-FULL_LINE_SHARE = 0.8
+FULL_LINE_RATIO = 0.8
 # Distances are multiples of the median height of a word.
 MAX_LINE_PITCH = 3
 MIN_INDENT = 0.6
@@ -106,7 +106,7 @@ def continues_line(line: list[Segment], segment: Segment, column: Column, word_h
     column_start, column_end = min(other.start for other in column), max(other.end for other in column)
     indent = (segment.start - previous.start) / word_height
     is_item = line[0].starts_with_amount and not STEP_NUMBER.match(line[0].text)
-    fills_column = previous.end - previous.start >= FULL_LINE_SHARE * (column_end - column_start)
+    fills_column = previous.end - previous.start >= FULL_LINE_RATIO * (column_end - column_start)
     if fills_column and measure_text(previous.text) >= MIN_PROSE_LENGTH:
         if not is_item:
             ends_paragraph = SENTENCE_END.search(previous.text) or not line[0].text[0].isalnum()
@@ -121,9 +121,13 @@ def continues_line(line: list[Segment], segment: Segment, column: Column, word_h
     if segment.starts_with_amount:
         return False
     first_word = segment.words[0]
-    had_no_room = previous.end + word_height + first_word.right - first_word.left > column_end
-    is_hanging = (segment.start - line[0].start) / word_height > MIN_INDENT
-    return is_unfinished(line, language) or segment.text.startswith("(") or (is_item and is_hanging and had_no_room)
+    would_overflow = previous.end + word_height + first_word.right - first_word.left > column_end
+    has_hanging_indent = (segment.start - line[0].start) / word_height > MIN_INDENT
+    return (
+        is_unfinished(line, language)
+        or segment.text.startswith("(")
+        or (is_item and has_hanging_indent and would_overflow)
+    )
 
 
 def is_unfinished(line: list[Segment], language: str) -> bool:

@@ -8,8 +8,8 @@ WHITE = 255
 BACKGROUND_SAMPLE_SIDE = 200
 SKEW_SAMPLE_SIDE = 700
 MAX_SKEW_DEGREES = 15
-INK_THRESHOLD = 190
-PAPER_LEVEL = 0.88  # Pixels above this share of the local background become white, which removes sensor noise.
+FOREGROUND_THRESHOLD = 190
+BACKGROUND_RATIO = 0.88  # Pixels above this ratio of the local background become white, which removes sensor noise.
 
 
 def prepare_page(photo: Image.Image) -> Image.Image:
@@ -27,25 +27,25 @@ def convert_to_greyscale(photo: Image.Image) -> Image.Image:
 
 
 def flatten_shadows(page: Image.Image) -> Image.Image:
-    """Divide each pixel by the brightness of the paper around it."""
+    """Divide each pixel by the brightness of the background around it."""
     sample = page.reduce(max(1, max(page.size) // BACKGROUND_SAMPLE_SIDE))
-    paper = sample.filter(ImageFilter.MaxFilter(7)).filter(ImageFilter.MinFilter(7))
+    background = sample.filter(ImageFilter.MaxFilter(7)).filter(ImageFilter.MinFilter(7))
     flattened: Image.Image = ImageMath.lambda_eval(
-        lambda images: images["page"] * round(WHITE / PAPER_LEVEL) / images["paper"],
+        lambda images: images["page"] * round(WHITE / BACKGROUND_RATIO) / images["background"],
         page=page,
-        paper=paper.resize(page.size, Image.Resampling.BILINEAR),
+        background=background.resize(page.size, Image.Resampling.BILINEAR),
     )
     return flattened.convert("L")
 
 
 def estimate_skew(page: Image.Image) -> float:
     """Return the counter-clockwise rotation in degrees that gives the sharpest edges between rows of text."""
-    ink = ImageOps.invert(page.point(lambda level: WHITE * (level > INK_THRESHOLD)))
-    ink.thumbnail((SKEW_SAMPLE_SIDE, SKEW_SAMPLE_SIDE))
+    foreground = ImageOps.invert(page.point(lambda level: WHITE * (level > FOREGROUND_THRESHOLD)))
+    foreground.thumbnail((SKEW_SAMPLE_SIDE, SKEW_SAMPLE_SIDE))
 
     def score_angle(degrees: float) -> tuple[int, float]:
-        rotated = ink.rotate(degrees, Image.Resampling.BILINEAR)
-        row_means = rotated.resize((1, ink.height), Image.Resampling.BOX).tobytes()
+        rotated = foreground.rotate(degrees, Image.Resampling.BILINEAR)
+        row_means = rotated.resize((1, foreground.height), Image.Resampling.BOX).tobytes()
         return sum((upper - lower) ** 2 for upper, lower in pairwise(row_means)), -abs(degrees)
 
     coarse_degrees = max(range(-MAX_SKEW_DEGREES, MAX_SKEW_DEGREES + 1), key=score_angle)

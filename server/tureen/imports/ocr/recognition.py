@@ -15,8 +15,8 @@ SINGLE_BLOCK_MODE = 6
 AUTOMATIC_LAYOUT_MODE = 1
 TIMEOUT_SECONDS = 25
 CONFIDENT_WORD_SCORE = 75
-CLEAN_CONFIDENT_SHARE = 0.97
-MIN_KEPT_NUMBER_SHARE = 0.85
+SINGLE_PASS_CONFIDENT_RATIO = 0.97
+MIN_KEPT_NUMBER_RATIO = 0.85
 
 
 class RecognitionTimeoutError(DomainError):
@@ -43,19 +43,19 @@ def recognize_rows(page: Image.Image, language: str) -> list[list[Word]]:
     """Read `page` as one block, which keeps short list lines. If that reads badly, detect orientation and layout."""
     models = f"{MODELS_BY_LANGUAGE[language]}+eng" if language in MODELS_BY_LANGUAGE else LATIN_MODEL
     rows = run_tesseract(page, models, SINGLE_BLOCK_MODE)
-    if has_confident_share(rows, CLEAN_CONFIDENT_SHARE):
+    if has_confident_ratio(rows, SINGLE_PASS_CONFIDENT_RATIO):
         return rows
     try:
         layout_rows = run_tesseract(page, models, AUTOMATIC_LAYOUT_MODE)
     except RecognitionTimeoutError:
         return rows
     # Layout detection can discard a narrow column of quantities as a picture.
-    if count_numbered_words(layout_rows) < MIN_KEPT_NUMBER_SHARE * count_numbered_words(rows):
+    if count_numbered_words(layout_rows) < MIN_KEPT_NUMBER_RATIO * count_numbered_words(rows):
         return rows
     return max(rows, layout_rows, key=count_confident_characters)
 
 
-def has_confident_share(rows: list[list[Word]], min_share: float) -> bool:
+def has_confident_ratio(rows: list[list[Word]], min_share: float) -> bool:
     return count_confident_characters(rows) >= min_share * sum(len(word.text) for row in rows for word in row)
 
 

@@ -68,7 +68,9 @@ def infer_decimal_separator(numeral: str) -> str | None:
     if not separators or re.fullmatch(r"[1-9]\d{0,2}[.,]\d{3}", numeral):
         return None
     is_grouping = len(separators) > 1 and len(set(separators)) == 1
-    return ".,".replace(separators[0], "") if is_grouping else separators[-1]
+    if is_grouping:
+        return "," if separators[0] == "." else "."
+    return separators[-1]
 
 
 def infer_common_separator(cells: Iterable[str]) -> str | None:

@@ -19,7 +19,7 @@ from tureen.library.ingredients.pricing import MAX_UNIT_COST, calculate_unit_cos
 from tureen.library.units import Unit, convert_quantity
 
 MAX_STORED_PACK_SIZE = 9_999_999
-MAX_PACK_ROUNDING_SHARE = Decimal("0.002")
+MAX_PACK_ROUNDING_RATIO = Decimal("0.002")
 
 
 class ChangeStatus(models.TextChoices):
@@ -125,7 +125,7 @@ def apply_quote(quote: Quote, before: IngredientPrice | None, currency: str) -> 
     if quote.price / size > MAX_UNIT_COST:
         raise build_number_error(f"{quote.price:f}")
     pack_size, pack_price = round(min(size, Decimal(MAX_STORED_PACK_SIZE)), 3), round_money(quote.price, currency)
-    is_storable = pack_price == round_unit_cost(quote.price) and abs(pack_size - size) <= size * MAX_PACK_ROUNDING_SHARE
+    is_storable = pack_price == round_unit_cost(quote.price) and abs(pack_size - size) <= size * MAX_PACK_ROUNDING_RATIO
     if quote.is_pack_price and is_storable:
         unit_cost = calculate_unit_cost(pack_price=pack_price, pack_size=pack_size)
         return price._replace(unit_cost=unit_cost, pack_size=pack_size, pack_price=pack_price)

@@ -135,7 +135,8 @@ class QuoteReader:
             raise RejectedRowError(f"a cell of {row.number=} exceeds {MAX_CELL_LENGTH=}", user_message=message)
         # An unquoted decimal comma in a comma-separated file splits a price over two cells.
         last_index = len(row.cells) - 1
-        has_extra_cell = self.table.headings[last_index:][:1] == [""] and last_index not in self.mapping.values()
+        has_blank_heading = last_index < len(self.table.headings) and not self.table.headings[last_index]
+        has_extra_cell = has_blank_heading and last_index not in self.mapping.values()
         if has_extra_cell and all(map(str.isdigit, row.cells[-2:])):
             raise build_number_error(",".join(row.cells[-2:])[:MAX_CELL_LENGTH])
 

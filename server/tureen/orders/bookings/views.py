@@ -14,9 +14,22 @@ from tureen.orders.bookings.serializers import BookingDetailSerializer, BookingS
 from tureen.orders.models import QuoteRequest
 
 SUMMARY_FIELDS = [
-    *("created_at", "number", "status", "decline_reason", "end_client", "date", "service_time", "headcount"),
-    *("price_per_head", "package__name", "event__title", "event__status", "event__service_at", "event__headcount"),
-    *("event__package_name", "event__price_per_head"),
+    "created_at",
+    "number",
+    "status",
+    "decline_reason",
+    "end_client",
+    "date",
+    "service_time",
+    "headcount",
+    "price_per_head",
+    "package__name",
+    "event__title",
+    "event__status",
+    "event__service_at",
+    "event__headcount",
+    "event__package_name",
+    "event__price_per_head",
 ]
 
 

@@ -109,7 +109,7 @@ class QuoteRequestDetailSerializer(QuoteRequestSummarySerializer):
     @extend_schema_field(SuggestedClientSerializer(allow_null=True))
     def get_suggested_client(self, quote_request: QuoteRequest) -> Any:
         client = self.context["suggested_client"]
-        return client and SuggestedClientSerializer(client).data
+        return SuggestedClientSerializer(client).data if client else None
 
 
 class RequestOverviewSerializer(serializers.Serializer[Any]):

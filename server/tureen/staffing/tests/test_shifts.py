@@ -11,8 +11,8 @@ from tureen.accounts.models import Business, Role
 from tureen.accounts.tests.factories import UserFactory
 from tureen.events.tests.factories import EventFactory
 from tureen.notifications.models import Notification
+from tureen.staffing.cascades import cancel_event_shifts, move_event_shifts
 from tureen.staffing.models import Shift
-from tureen.staffing.services import cancel_event_shifts, move_event_shifts
 from tureen.staffing.tests.factories import ShiftFactory
 
 URL = "/api/v1/shifts"

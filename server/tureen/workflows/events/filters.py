@@ -16,8 +16,9 @@ class EventFilter(filters.FilterSet):  # type: ignore[misc]
     date_to = filters.DateFilter(method="filter_date_to", validators=DATE_VALIDATORS)
 
     def filter_cancelled(self, events: QuerySet[Event], name: str, is_cancelled: bool) -> QuerySet[Event]:
-        select_events = events.filter if is_cancelled else events.exclude
-        return select_events(status=Event.Status.CANCELLED)
+        if is_cancelled:
+            return events.filter(status=Event.Status.CANCELLED)
+        return events.exclude(status=Event.Status.CANCELLED)
 
     def filter_date_from(self, events: QuerySet[Event], name: str, first_date: date) -> QuerySet[Event]:
         return events.filter(service_at__gte=get_day_start(first_date, self.request.user.business.time_zone))

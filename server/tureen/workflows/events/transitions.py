@@ -14,7 +14,7 @@ from tureen.guests.menus import get_served_dishes
 from tureen.inventory.stock.services import deduct_event_stock
 from tureen.profit.calculation import sum_dish_costs
 from tureen.profit.selectors import get_menu_costs
-from tureen.staffing.services import cancel_event_shifts
+from tureen.staffing.cascades import cancel_event_shifts
 from tureen.workflows.events.rules import require_total_within_limit
 
 

@@ -14,7 +14,7 @@ from tureen.core.local_time import convert_to_local, convert_to_utc, get_local_t
 from tureen.events.models import Event, EventActivity
 from tureen.events.status import lock_event, record_activity, require_open_event
 from tureen.kitchen.planning import sync_prep_tasks
-from tureen.staffing.services import move_event_shifts, notify_venue_change
+from tureen.staffing.cascades import move_event_shifts, notify_venue_change
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches
 from tureen.workflows.events.rules import require_billable_totals, require_open_or_completed_event
 

@@ -37,7 +37,10 @@ def load_public_menu(event: Event) -> PublicMenu:
     event_dishes = list(event.dishes.select_related("recipe"))
     menu = PublicMenu([], [])
     for event_dish, dish in zip(event_dishes, load_dish_allergens(row.recipe for row in event_dishes), strict=True):
-        (menu.meals if event_dish.is_meal_choice else menu.other_dishes).append(dish)
+        if event_dish.is_meal_choice:
+            menu.meals.append(dish)
+        else:
+            menu.other_dishes.append(dish)
     return menu
 
 
