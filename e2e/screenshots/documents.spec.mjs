@@ -65,7 +65,7 @@ captureScreen('documents/viewer', { open: openDemoDocument('DocumentViewer', 'Ha
 captureScreen('documents/sign-in-person', {
   async open(app, session) {
     await openDemoDocument('SignContract', 'Halden', 'contract')(app, session);
-    await app.fill(app.t('documents.sign.fullName'), 'Maeve Doran');
+    await app.fill(app.t('common.fullName'), 'Maeve Doran');
     await drawSignature(app.page);
   },
 });

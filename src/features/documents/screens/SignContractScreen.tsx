@@ -51,9 +51,7 @@ function SignatureForm({ contract: { id, contentVersion } }: { contract: Documen
       <ScrollBody>
         <DocumentPreviewCard documentId={id} />
         <form.AppField name="signerName">
-          {(field) => (
-            <field.TextField label={t('documents.sign.fullName')} autoCapitalize="words" autoCorrect={false} />
-          )}
+          {(field) => <field.TextField label={t('common.fullName')} autoCapitalize="words" autoCorrect={false} />}
         </form.AppField>
       </ScrollBody>
       <View style={{ paddingHorizontal: spacing.screenGutter, paddingVertical: spacing.sm }}>

@@ -74,7 +74,9 @@ function SectionFields({ form, section }: { form: ApiForm<EventValues>; section:
     case 'contact':
       return (
         <>
-          <form.AppField name="contactName">{(field) => <field.TextField label={t('common.name')} />}</form.AppField>
+          <form.AppField name="contactName">
+            {(field) => <field.TextField label={t('common.fullName')} />}
+          </form.AppField>
           <form.AppField name="contactEmail">
             {(field) => <field.TextField label={t('common.email')} inputMode="email" />}
           </form.AppField>

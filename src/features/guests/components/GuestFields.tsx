@@ -21,7 +21,7 @@ export function GuestFields({ form, meals }: { form: ApiForm<GuestValues>; meals
   return (
     <>
       <form.AppField name="name">
-        {(field) => <field.TextField label={t('common.name')} autoCapitalize="words" />}
+        {(field) => <field.TextField label={t('common.fullName')} autoCapitalize="words" />}
       </form.AppField>
       <form.AppField name="email">
         {(field) => <field.TextField label={t('common.email')} inputMode="email" />}

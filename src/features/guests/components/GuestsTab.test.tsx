@@ -34,7 +34,7 @@ it('filters the guests by answer', async () => {
 it('adds a guest', async () => {
   await renderTab();
   await pressButton('Add a guest');
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Ben Cole');
+  await userEvent.paste(await screen.findByLabelText('Full name'), 'Ben Cole');
   await pressButton('Save');
   expect(await screen.findByText('Ben Cole')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ it('shows a refused value at its field', async () => {
 it('sends only the fields that were edited', async () => {
   const fakeApi = await renderTab();
   await pressButton(/Ann Lee/);
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Ann Cole');
+  await userEvent.paste(await screen.findByLabelText('Full name'), 'Ann Cole');
   await pressButton('Save');
   await waitFor(() => expect(fakeApi.getCalls('PATCH /guests/:id')[0]?.body).toEqual({ name: 'Ann Cole' }));
 });

@@ -25,7 +25,7 @@ export function PersonalDetailsSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <form.AppField name="name">
-        {(field) => <field.TextField label={t('common.name')} autoComplete="name" autoCapitalize="words" />}
+        {(field) => <field.TextField label={t('common.fullName')} autoComplete="name" autoCapitalize="words" />}
       </form.AppField>
       <form.AppField name="phone">
         {(field) => <field.TextField label={t('common.phone')} autoComplete="tel" inputMode="tel" />}

@@ -57,7 +57,7 @@ export function TeamMemberSheet({ group, member, onClose }: TeamMemberSheetProps
       onClose={onClose}
     >
       <form.AppField name="name">
-        {(field) => <field.TextField label={t('common.name')} autoCapitalize="words" />}
+        {(field) => <field.TextField label={t('common.fullName')} autoCapitalize="words" />}
       </form.AppField>
       {!member && (
         <form.AppField name="email">

@@ -23,7 +23,7 @@ it('invites a booker and lists the invitation', async () => {
   const { fakeApi } = await renderScreen(TeamScreen);
   await userEvent.press(screen.getByRole('tab', { name: 'Bookers' }));
   await userEvent.press(screen.getAllByRole('button', { name: 'Invite a booker' })[0]);
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Jo Tierney');
+  await userEvent.paste(await screen.findByLabelText('Full name'), 'Jo Tierney');
   await userEvent.paste(screen.getByLabelText('Email'), 'jo@lantern.example');
   await pressButton('Send invitation');
   await screen.findByText('Invited');
@@ -72,7 +72,7 @@ it('shows the refusal to deactivate the last owner', async () => {
 it('sends only the changed fields of a member', async () => {
   const fakeApi = await openMemberActions({ hourlyRate: null });
   await pressButton('Edit');
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Kit Byrne');
+  await userEvent.paste(await screen.findByLabelText('Full name'), 'Kit Byrne');
   await pressButton('Save');
   await screen.findByText('Saved');
   expect(fakeApi.getCalls('PATCH /team-members/:id')[0].body).toEqual({ name: 'Kit Byrne' });
