@@ -11879,7 +11879,8 @@ components:
           format: date
         serviceTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         headcount:
           type: integer
           maximum: 5000
@@ -12521,7 +12522,8 @@ components:
           nullable: true
         serviceTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         headcount:
           type: integer
@@ -13263,7 +13265,8 @@ components:
           format: date
         serviceTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         headcount:
           type: integer
           maximum: 5000
@@ -13360,7 +13363,8 @@ components:
           format: date
         serviceTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         headcount:
           type: integer
           maximum: 5000
@@ -14931,10 +14935,12 @@ components:
           format: date
         startTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         endTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           description: A time before `startTime` is on the next day.
         hourlyRate:
           type: string
@@ -14973,10 +14979,12 @@ components:
           format: date
         startTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         endTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           description: A time before `startTime` is on the next day.
         hourlyRate:
           type: string
