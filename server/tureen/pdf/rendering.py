@@ -65,18 +65,21 @@ def render_pdf_parts(parts: Sequence[Callable[[int], str]]) -> bytes:
 
     WeasyPrint holds several megabytes per page until a document is written, so parts bound the memory of a long one.
     """
-    import pypdfium2
-
     pdf = render_pdf(parts[0](1))
     for render_html in parts[1:]:
         gc.collect()  # The previous part's boxes form reference cycles.
-        part = render_pdf(render_html(count_pages(pdf) + 1))
-        output = io.BytesIO()
-        with RENDER_LOCK, pypdfium2.PdfDocument(pdf) as document, pypdfium2.PdfDocument(part) as part_document:
-            document.import_pages(part_document)
-            document.save(output)
-        pdf = output.getvalue()
+        pdf = join_pdfs(pdf, render_pdf(render_html(count_pages(pdf) + 1)))
     return pdf
+
+
+def join_pdfs(first_pdf: bytes, second_pdf: bytes) -> bytes:
+    import pypdfium2
+
+    output = io.BytesIO()
+    with RENDER_LOCK, pypdfium2.PdfDocument(first_pdf) as document, pypdfium2.PdfDocument(second_pdf) as appendix:
+        document.import_pages(appendix)
+        document.save(output)
+    return output.getvalue()
 
 
 def count_pages(pdf: bytes) -> int:

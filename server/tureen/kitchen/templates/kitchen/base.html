@@ -15,7 +15,8 @@
   .badge.overnight { background: #eeedfc; color: #4a42a8; }
   .badge.risk { background: #fdeeec; color: #b42318; }
   .badge.done { background: #e3f6ec; color: #0f6f50; }
-  .ingredient { display: inline-block; }
+  /* With the inherited `anywhere`, WeasyPrint would measure each character to find the minimum width. */
+  .ingredient { display: inline-block; max-width: 100%; overflow-wrap: break-word; }
   .rows td.day { padding-top: 16pt; padding-bottom: 0; border: none; }
   tr.station { background: #f3f8f8; break-after: avoid; }
   .rows tr.station td { padding: 3pt; }

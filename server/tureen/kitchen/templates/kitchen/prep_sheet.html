@@ -1,6 +1,14 @@
 {% extends "kitchen/base.html" %}
 {% load i18n tureen %}
 {% block sheet %}
+{% if is_split %}
+<style>
+  /* A part does not know the total number of pages. */
+  .page-number::after { content: counter(page); }
+  @page :first { counter-reset: page {{ first_page_number|stringformat:"d" }}; }
+  {% if first_page_number > 1 %}.letterhead { display: none; }{% endif %}
+</style>
+{% endif %}
 {% for start_date, recipes in days %}
 <table class="rows">
   <col class="tick-column"><col style="width: 52pt"><col><col style="width: 96pt"><col class="narrow-column">
@@ -24,7 +32,7 @@
   {% endfor %}
 </table>
 {% empty %}
-<p class="muted">{% translate "There is no prep in the next seven days." %}</p>
+{% if not is_split %}<p class="muted">{% translate "There is no prep in the next seven days." %}</p>{% endif %}
 {% endfor %}
 {% if briefings %}<h2>{% translate "Dietary alerts" %}</h2>{% endif %}
 {% for briefing in briefings %}
