@@ -126,7 +126,10 @@ class AccountingSync(BusinessOwnedModel):
     synced_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [models.Index(fields=["organisation", "status", "-created_at"])]
+        indexes = [
+            models.Index(fields=["organisation", "status", "-created_at"]),
+            models.Index(fields=["business", "status", "-created_at"]),
+        ]
         constraints = [models.UniqueConstraint(fields=["organisation", "source_id"], name="one_sync_per_record")]
 
     @property

@@ -1,4 +1,4 @@
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, F, Q, QuerySet
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 from django.utils.translation import gettext_lazy
@@ -37,7 +37,9 @@ def filter_current_syncs(business: Business) -> QuerySet[AccountingSync]:
 
 def add_display_fields(syncs: QuerySet[AccountingSync]) -> QuerySet[AccountingSync]:
     client_name = Coalesce("client__name", "event__client__name")
-    return syncs.select_related("organisation", "invoice").annotate(client_name=client_name)
+    return syncs.select_related("organisation").annotate(
+        client_name=client_name, document_id=F("invoice__document_id"), number=F("invoice__number")
+    )
 
 
 def count_syncs(business: Business) -> dict[str, int]:

@@ -3,19 +3,27 @@ import shutil
 from typing import IO, Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
-from django.core import serializers
 from django.core.files.storage import default_storage
+from django.core.serializers.json import DjangoJSONEncoder
+from django.core.serializers.python import Serializer as PythonSerializer
 from django.db import models
 
 from tureen.accounts.models import Business
 from tureen.operations.export.tables import list_business_querysets, list_exported_fields
+
+JSON_ENCODER = DjangoJSONEncoder(ensure_ascii=False)
 
 
 def write_table(archive: ZipFile, queryset: models.QuerySet[Any]) -> None:
     field_names = [field.name for field in list_exported_fields(queryset.model)]
     entry = archive.open(f"data/{queryset.model._meta.label_lower}.json", "w", force_zip64=True)
     with io.TextIOWrapper(entry, encoding="utf-8") as stream:
-        serializers.serialize("json", queryset.iterator(), fields=field_names, stream=stream, indent=2)
+        # Django's JSON serializer cannot use the C encoder, so each row is encoded here.
+        stream.write("[")
+        for index, row in enumerate(queryset.iterator()):
+            [record] = PythonSerializer().serialize([row], fields=field_names)
+            stream.write((",\n" if index else "\n") + JSON_ENCODER.encode(record))
+        stream.write("\n]\n")
 
 
 def list_storage_names(queryset: models.QuerySet[Any]) -> list[str]:

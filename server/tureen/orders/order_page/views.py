@@ -7,6 +7,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect, render
 from django.utils.crypto import salted_hmac
 from django.views.decorators.cache import never_cache
+from django.views.decorators.gzip import gzip_page
 from django.views.decorators.http import require_http_methods, require_safe
 
 from tureen.accounts.models import Business
@@ -24,6 +25,7 @@ ORDERS_PER_EMAIL = RateLimit("order_email", max_count=15, window=timedelta(hours
 STEPS_BY_VALUE = {str(step.value): step for step in Step}
 
 
+@gzip_page
 @require_http_methods(["GET", "HEAD", "POST"])
 def show_order_page(request: HttpRequest, slug: str) -> HttpResponse:
     """Show the step that the pressed button names, or submit the request after the last one."""
@@ -88,9 +90,9 @@ def submit_order(request: HttpRequest, form: OrderForm, submission_key: str) -> 
 
 
 def build_price_context(business: Business, package: Package, headcount: int | None) -> dict[str, Any]:
-    totals = headcount and calculate_package_totals(
-        business, price_per_head=package.price_per_head, headcount=headcount
-    )
+    totals = None
+    if headcount:
+        totals = calculate_package_totals(business, price_per_head=package.price_per_head, headcount=headcount)
     return {"business": business, "package": package, "totals": totals}
 
 
