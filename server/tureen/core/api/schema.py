@@ -5,6 +5,7 @@ from typing import Any
 
 import inflection
 from drf_spectacular import openapi
+from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 
 from tureen.core.api.errors import ErrorBodySerializer
 
@@ -16,6 +17,15 @@ VERB_BY_ACTION = {
     "partial_update": "update",
     "destroy": "delete",
 }
+
+
+class LocalTimeFieldExtension(OpenApiSerializerFieldExtension):  # type: ignore[no-untyped-call]
+    """Times are local to the business. The standard `time` format requires seconds and a UTC offset."""
+
+    target_class = "rest_framework.fields.TimeField"
+
+    def map_serializer_field(self, auto_schema: Any, direction: Any) -> dict[str, Any]:
+        return {"type": "string", "format": "time-local", "pattern": "^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$"}
 
 
 class AutoSchema(openapi.AutoSchema):
