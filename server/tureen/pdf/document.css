@@ -20,6 +20,11 @@ html {
   line-height: 1.5;
 }
 
+/* Fontconfig does not know the tag zh-Hans, and would fall back to the Japanese forms of the characters. */
+html:lang(zh) {
+  font-family: Figtree, 'Noto Sans', 'Noto Sans CJK SC', sans-serif;
+}
+
 /* WeasyPrint does not clip a gradient to its background-size, so the band at the top of each page is a box. */
 body::before {
   content: '';
