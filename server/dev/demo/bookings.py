@@ -4,12 +4,11 @@ from dataclasses import dataclass
 from datetime import time, timedelta
 
 import time_machine
-from django.utils import timezone
 from django.utils.text import slugify
 
 from dev.demo.business import Demo
 from tureen.accounts.models import Role
-from tureen.core.local_time import get_local_today
+from tureen.core.local_time import convert_to_utc, get_local_today
 from tureen.events.models import Event
 from tureen.orders.approval import approve_request
 from tureen.orders.models import QuoteRequest
@@ -18,6 +17,8 @@ from tureen.orders.questionnaire import Answers, build_default_courses
 from tureen.orders.submission import submit_request
 
 Status = Event.Status
+NOTICE_DAYS = 40
+REQUEST_TIME = time(10)
 SERVICE_TIMES = {"Winter Table": time(19), "Canapé Hour": time(18), "Working Lunch": time(12, 30)}
 
 
@@ -91,14 +92,16 @@ def create_demo_request(
 
 
 def seed_bookings(demo: Demo) -> None:
-    notice_days = 40
+    time_zone = demo.business.time_zone
+    today = get_local_today(time_zone)
     for booking in BOOKINGS:
         title = f"{booking.end_client} {booking.occasion}"
-        with time_machine.travel(timezone.now() + timedelta(days=booking.day_offset - notice_days)):
+        request_date = today + timedelta(days=booking.day_offset - NOTICE_DAYS)
+        with time_machine.travel(convert_to_utc(request_date, REQUEST_TIME, time_zone)):
             quote_request = create_demo_request(
                 demo,
                 package_name=booking.package_name,
-                day_offset=notice_days,
+                day_offset=NOTICE_DAYS,
                 has_booker=booking.has_booker,
                 end_client=booking.end_client,
                 contact_name=booking.contact_name,
