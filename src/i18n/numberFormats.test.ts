@@ -37,3 +37,7 @@ it('formats a currency without minor units', () => {
 it('formats a zero deduction without a sign', () => {
   expect(createFormats('en-IE').formatDeduction('0.00')).toBe('€0.00');
 });
+
+it('pads a price to minor units without rounding it', () => {
+  expect(['9.6', '0.0125', '42', ''].map(createFormats('de-DE').padMinorUnits)).toEqual(['9.60', '0.0125', '42', '']);
+});

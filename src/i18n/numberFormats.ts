@@ -38,6 +38,14 @@ export function createNumberFormats({ localeTag, currency, t }: { localeTag: str
     /** Localizes a decimal string character by character, so trailing zeros and precision are kept. */
     formatDecimalInput: (value: string) =>
       value.replace('.', decimalSeparator).replace(/\d/g, (digit) => formatInput(digit)),
+    /** Pads a decimal string to the currency's minor units, because the API trims the zeros of a unit price. */
+    padMinorUnits(value: string): string {
+      const digitCount = toAsciiDigits(formatMoney(0)).replace(/\D/g, '').length - 1;
+      return value.replace(
+        /^(\d+\.)(\d+)$/,
+        (_match, whole: string, fraction: string) => whole + fraction.padEnd(digitCount, '0'),
+      );
+    },
     parseDecimalInput: (text: string) => parseDecimal(text, decimalSeparator),
   };
 }

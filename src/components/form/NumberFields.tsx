@@ -17,7 +17,7 @@ export function DecimalField({ help, fill, ...inputProps }: NumberFieldProps) {
 }
 
 export function MoneyField(props: NumberFieldProps) {
-  return <DecimalField prefix={useLocale().getCurrencySymbol()} {...props} />;
+  return <DecimalField prefix={useLocale().getCurrencySymbol()} isMoney {...props} />;
 }
 
 /** For a whole number. An empty field is NaN, which JSON encodes as null. Characters other than digits are ignored. */
