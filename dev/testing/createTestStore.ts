@@ -1,6 +1,8 @@
 import { createFakeApi } from '@dev/fakeApi';
 
 import { api } from '@/api';
+import { waitUntilQueriesFinish } from '@/offline/replay';
+import { setTokens } from '@/state/sessionSlice';
 import { restoreSession, startSession } from '@/state/sessionThunks';
 import { createStore } from '@/state/store';
 
@@ -8,10 +10,15 @@ import { createTestDevice } from './createTestDevice';
 
 const openStores = [];
 
-afterEach(() => {
-  // Resetting the API state cancels its polling and cache eviction timers.
-  openStores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState()));
-});
+async function closeStore({ dispatch }) {
+  // Without tokens, a prefetch starts no further request.
+  dispatch(setTokens(null));
+  await dispatch(waitUntilQueriesFinish());
+  // This cancels the polling and cache eviction timers, which would keep the Jest process running.
+  dispatch(api.util.resetApiState());
+}
+
+afterEach(() => Promise.all(openStores.splice(0).map(closeStore)));
 
 /** Creates the real store on stand-ins. Pass the `deviceServices` of an earlier store to simulate a restart. */
 export async function createTestStore({
@@ -21,7 +28,7 @@ export async function createTestStore({
   isSignedIn = true,
 } = {}) {
   const options = { deviceServices, serverUrl: 'http://127.0.0.1', fetch: fakeApi.fetch };
-  const { store, persistor } = createStore(options);
+  const { store, persistor } = createStore({ ...options, cacheWriteIntervalMs: 0 });
   openStores.push(store);
   await new Promise((resolve) => persistor.subscribe(() => persistor.getState().bootstrapped && resolve()));
   fakeApi.state.account = { ...fakeApi.state.account, role };

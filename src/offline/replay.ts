@@ -87,7 +87,7 @@ function refetchQueries(): AppThunk<Promise<boolean>> {
   };
 }
 
-function waitUntilQueriesFinish(): AppThunk {
+export function waitUntilQueriesFinish(): AppThunk {
   return async (dispatch) => {
     const getRunningQueries = () => dispatch(api.util.getRunningQueriesThunk());
     for (let queries = getRunningQueries(); queries.length > 0; queries = getRunningQueries()) {

@@ -18,7 +18,13 @@ import { offlineCacheSlice } from '@/offline/offlineCacheSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
-export type StoreOptions = { deviceServices: DeviceServices; serverUrl: string; fetch?: typeof fetch };
+export type StoreOptions = {
+  deviceServices: DeviceServices;
+  serverUrl: string;
+  fetch?: typeof fetch;
+  /** The minimum time between two writes of the offline cache to storage. */
+  cacheWriteIntervalMs?: number;
+};
 export type ThunkDependencies = StoreOptions & {
   flushStorage: () => Promise<void>;
   /** The token refresh in progress, which concurrent 401 responses share. */
@@ -31,7 +37,10 @@ export type ThunkDependencies = StoreOptions & {
 const STORAGE_VERSION = 1;
 const CACHE_WRITE_INTERVAL_MS = 1000;
 
-function createRootReducer(storage: DeviceServices['storage']) {
+function createRootReducer({
+  deviceServices: { storage },
+  cacheWriteIntervalMs = CACHE_WRITE_INTERVAL_MS,
+}: StoreOptions) {
   function persistSlice<State>(
     slice: { name: string; reducer: Reducer<State> },
     options: Partial<PersistConfig<State>> = {},
@@ -48,7 +57,7 @@ function createRootReducer(storage: DeviceServices['storage']) {
     preferences: persistSlice(preferencesSlice),
     session: persistSlice(sessionSlice, { whitelist: ['account'] }),
     actionQueue: persistSlice(actionQueueSlice, { blacklist: ['isReplaying'] }),
-    offlineCache: persistSlice(offlineCacheSlice, { throttle: CACHE_WRITE_INTERVAL_MS }),
+    offlineCache: persistSlice(offlineCacheSlice, { throttle: cacheWriteIntervalMs }),
   });
 }
 
@@ -60,7 +69,7 @@ export function createStore(options: StoreOptions) {
     idempotencyKeys: new Map(),
   };
   const store = configureStore({
-    reducer: createRootReducer(options.deviceServices.storage),
+    reducer: createRootReducer(options),
     middleware: (getDefaultMiddleware) =>
       // Both development checks traverse the whole offline cache on every action.
       getDefaultMiddleware({ thunk: { extraArgument: dependencies }, serializableCheck: false, immutableCheck: false })
