@@ -1,11 +1,14 @@
 import pytest
+import time_machine
 from django.db import connection
 from django.utils import translation
 from hypothesis import settings as hypothesis_settings
 
 from tests.support.clients import create_api_client
+from tests.support.clock import START_TIME
 from tureen.accounts.models import Role
 from tureen.accounts.tests.factories import BusinessFactory, UserFactory
+from tureen.events.tests.factories import EventFactory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -15,6 +18,13 @@ hypothesis_settings.load_profile("seeded")
 def activate_english():
     """The test client leaves the language of its last request active."""
     translation.activate("en")
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Start each test at START_TIME, so that no result depends on the real date or time of day."""
+    with time_machine.travel(START_TIME) as traveller:
+        yield traveller
 
 
 @pytest.fixture
@@ -53,6 +63,11 @@ def crew(business):
 @pytest.fixture
 def booker(business):
     return UserFactory(business=business, role=Role.BOOKER)
+
+
+@pytest.fixture
+def event(business):
+    return EventFactory(business=business)
 
 
 @pytest.fixture

@@ -7,13 +7,13 @@ import pytest
 
 from tests.support.clients import create_api_client
 from tests.support.jobs import run_queued_jobs
+from tests.support.operations import OPERATIONS, PRIVATE_OPERATION_IDS, ROUTES
 from tests.support.pdf_text import extract_pdf_text
-from tests.test_route_access import OPERATIONS, PRIVATE_OPERATION_IDS, ROUTES
 from tureen.accounts.models import Role, User
 from tureen.billing.tests.factories import create_draft_invoice, record_transfer
 from tureen.documents.models import Document
 from tureen.documents.tests.factories import DocumentFactory
-from tureen.documents.tests.sending import deliver
+from tureen.documents.tests.sending import deliver_document
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, EventFactory, SupplyCostFactory
 from tureen.guests.tests.factories import GuestFactory
@@ -74,12 +74,12 @@ def event(business, owner_api, crew):
     RunSheetItemFactory(event=event)
     shift = {"date": event.service_at.date(), "startTime": "09:00", "endTime": "17:00", "userId": crew.id}
     send_request(owner_api.post, "shifts", {**shift, "eventId": event.id, "hourlyRate": AMOUNTS["shift_rate"]})
-    deliver(owner_api, DocumentFactory(event=event, kind="proposal"))
+    deliver_document(owner_api, DocumentFactory(event=event, kind="proposal"))
     send_request(owner_api.post, f"events/{event.id}/confirm")
     record_transfer(event, AMOUNTS["payment"])
-    deliver(owner_api, create_draft_invoice(event).document)
+    deliver_document(owner_api, create_draft_invoice(event).document)
     for kind in ("beo", "runsheet"):
-        deliver(owner_api, DocumentFactory(event=event, kind=kind), recipients=[crew.email])
+        deliver_document(owner_api, DocumentFactory(event=event, kind=kind), recipients=[crew.email])
     return event
 
 

@@ -1,28 +1,13 @@
 """Calls every API operation as every role, anonymously and from another business."""
 
-from importlib import import_module
-
 import pytest
-from django.conf import settings
-from drf_spectacular.generators import SchemaGenerator
 
 from tests.support.clients import create_api_client
+from tests.support.operations import OPERATIONS, PRIVATE_OPERATION_IDS, ROUTES
 from tests.support.routes import PUBLIC
 from tureen.accounts.models import Role
 from tureen.accounts.tests.factories import UserFactory
 
-SCHEMA = SchemaGenerator().get_schema(public=True)
-OPERATIONS = {
-    operation["operationId"]: (method, path)
-    for path, operations in SCHEMA["paths"].items()
-    for method, operation in operations.items()
-}
-ROUTES = {
-    operation_id: route
-    for module_path in sorted(settings.BASE_DIR.glob("tureen/*/tests/routes*.py"))
-    for operation_id, route in import_module(f"tureen.{module_path.parts[-3]}.tests.{module_path.stem}").ROUTES.items()
-}
-PRIVATE_OPERATION_IDS = [operation_id for operation_id, route in ROUTES.items() if route.roles is not PUBLIC]
 OBJECT_OPERATION_IDS = [operation_id for operation_id, route in ROUTES.items() if route.create_object]
 
 
@@ -54,6 +39,6 @@ def test_operation_requires_a_token(owner, operation_id):
 
 @pytest.mark.parametrize("operation_id", OBJECT_OPERATION_IDS)
 def test_operation_hides_objects_of_another_business(business, other_business, operation_id):
-    role = max(ROUTES[operation_id].roles)
+    role = Role.OWNER if Role.OWNER in ROUTES[operation_id].roles else Role.BOOKER
     caller, object_owner = UserFactory(business=other_business, role=role), UserFactory(business=business, role=role)
     assert call_operation(operation_id, caller=caller, object_owner=object_owner).status_code == 404

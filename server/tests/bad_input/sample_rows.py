@@ -6,10 +6,11 @@ from functools import cached_property
 from django.db import connection, transaction
 
 from dev.mock_accounting.onboarding import connect_mock_provider
-from tests.test_route_access import ROUTES
+from tests.support.operations import ROUTES
+from tests.support.rows import update_row
 from tureen.accounts.models import Role
 from tureen.accounts.tests.factories import LocationFactory, UserFactory
-from tureen.billing.tests.factories import BANK_DETAILS, create_contracted_event, update_row
+from tureen.billing.tests.factories import BANK_DETAILS, create_contracted_event
 from tureen.crm.tests.factories import ClientFactory, LeadFactory
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, SupplyCostFactory

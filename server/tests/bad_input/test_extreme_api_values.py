@@ -10,16 +10,16 @@ from django.utils import timezone
 
 from tests.bad_input.extreme_values import DATES, NUMBERS, TEXTS, TIMES, WRONG_TYPES
 from tests.bad_input.sample_rows import discard_writes
-from tests.test_route_access import OPERATIONS, SCHEMA
+from tests.support.operations import OPERATIONS, SCHEMA
 
 CURSORS = ["!", *(b64encode(query).decode() for query in (b"p=x", b"p=%00", b"p=9999-99-99", b"o=9999999", b"r=1&o=9"))]
-EXTREME_VALUES_BY_FORMAT = {"date": DATES, "time": TIMES, "decimal": NUMBERS, "integer": NUMBERS, "boolean": []}
+EXTREME_VALUES_BY_FORMAT = {"date": DATES, "time-local": TIMES, "decimal": NUMBERS, "integer": NUMBERS, "boolean": []}
 VALID_VALUES_BY_FORMAT = {
     "boolean": False,
     "decimal": "2",
     "email": "ann@client.example",
     "string": "Text",
-    "time": "12:00",
+    "time-local": "12:00",
     "uri": "https://recipes.example/soup",
 }
 VALID_VALUES_BY_NAME = {

@@ -13,7 +13,7 @@ from tureen.accounts.links import create_link_url
 from tureen.accounts.models import AccountLink
 from tureen.billing.tests.factories import request_deposit
 from tureen.documents.tests.factories import DocumentFactory
-from tureen.documents.tests.sending import deliver
+from tureen.documents.tests.sending import deliver_document
 
 FORM_CONTENT_TYPE = "application/x-www-form-urlencoded"
 EXTREME_VALUES_BY_TYPE = {int: NUMBERS, Decimal: NUMBERS, date: DATES, time: TIMES}
@@ -111,7 +111,7 @@ def test_extreme_value_causes_no_server_error(client, db, request, fixture_name)
 
 
 def test_extreme_signature_causes_no_server_error(client, business, owner_api):
-    contract = deliver(owner_api, DocumentFactory(business=business, kind="contract"))
+    contract = deliver_document(owner_api, DocumentFactory(business=business, kind="contract"))
     path = f"/client/{contract.event.client_token}/documents/{contract.id}/sign"
     assert list_server_errors(client, path, {"signer_name": "Maeve", "method": "drawn", "drawing": "data:"}) == []
 

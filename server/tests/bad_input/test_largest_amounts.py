@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from tests.test_route_access import OPERATIONS
+from tests.support.operations import OPERATIONS
 from tureen.library.ingredients.pricing import MAX_UNIT_COST
 from tureen.library.models import MAX_HEADCOUNT
 from tureen.library.recipes.serializers import MAX_LINE_QUANTITY

@@ -19,7 +19,7 @@ from tests.support.jobs import run_queued_jobs
 from tests.support.pdf_text import extract_pdf_text
 from tureen.billing.tests.factories import create_draft_invoice, create_issued_invoice, request_deposit
 from tureen.documents.tests.factories import DocumentFactory
-from tureen.documents.tests.sending import deliver, download_pdf
+from tureen.documents.tests.sending import deliver_document, download_pdf
 from tureen.operations.export.tables import list_business_querysets, list_exported_fields
 from tureen.orders.tests.factories import QuoteRequestFactory
 
@@ -94,7 +94,7 @@ def test_kitchen_pdf_shows_markup_as_text(owner_api, event, sample_rows, path):
 
 
 def test_invoice_shows_markup_as_text(owner_api, event):
-    document = deliver(owner_api, create_draft_invoice(event).document)
+    document = deliver_document(owner_api, create_draft_invoice(event).document)
     assert_shows_markup(extract_pdf_text(download_pdf(owner_api, document)))
 
 
@@ -116,7 +116,7 @@ def test_csv_has_no_formula_or_split_row(owner_api, event, path):
 def messages(owner_api, event, sample_rows, mailoutbox):
     """The emails for a payment request, a document, a guest, the kitchen and a cancellation."""
     request_deposit(event)
-    deliver(owner_api, DocumentFactory(event=event), note=TEXT)
+    deliver_document(owner_api, DocumentFactory(event=event), note=TEXT)
     owner_api.post(f"/api/v1/events/{event.id}/guest-invitations")
     owner_api.post("/api/v1/prep-sheet/email", {"userIds": [sample_rows.crew.id]})
     run_queued_jobs()

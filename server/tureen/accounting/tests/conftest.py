@@ -3,8 +3,6 @@ from datetime import timedelta
 
 import pytest
 import requests
-import time_machine
-from django.utils import timezone
 
 from dev.mock_accounting.models import MockCompany
 from dev.mock_accounting.onboarding import connect_mock_provider, save_suggested_mapping
@@ -113,12 +111,10 @@ def event(business):
 
 
 @pytest.fixture
-def run_worker_after():
-    with time_machine.travel(timezone.now()) as clock:
+def run_worker_after(clock):
+    def run_worker(**delay):
+        clock.shift(timedelta(**delay))
+        resume_accounting_syncs(timestamp=0)
+        run_queued_jobs()
 
-        def run_worker(**delay):
-            clock.shift(timedelta(**delay))
-            resume_accounting_syncs(timestamp=0)
-            run_queued_jobs()
-
-        yield run_worker
+    return run_worker

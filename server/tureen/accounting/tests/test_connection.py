@@ -1,18 +1,17 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 from django.db import connection as database
 from django.db import transaction
-from django.utils import timezone
 
 from dev.mock_accounting.models import MockGrant
 from dev.mock_accounting.onboarding import connect_mock_provider, save_suggested_mapping
 from tests.support.jobs import run_queued_jobs
+from tests.support.rows import update_row
 from tureen.accounting.models import AccountingConnection
 from tureen.accounting.providers.oauth import refresh_tokens
 from tureen.accounting.tests.factories import get_statuses
-from tureen.billing.tests.factories import create_issued_invoice, record_transfer, update_row
+from tureen.billing.tests.factories import create_issued_invoice, record_transfer
 
 API_PATH = "/api/v1/accounting"
 CONSENT = {"name": "Demo Books", "country": "IE", "currency": "EUR"}
@@ -32,11 +31,19 @@ def fetch_connection(api):
     return api.get(f"{API_PATH}/connection").json()["connection"]
 
 
-def test_server_without_credentials_says_so(owner_api, settings):
+def remove_xero_credentials(settings):
     providers = settings.ACCOUNTING_PROVIDERS
     settings.ACCOUNTING_PROVIDERS = providers | {"xero": providers["xero"] | {"client_secret": ""}}
+
+
+def test_provider_without_credentials_is_listed_as_not_configured(owner_api, settings):
+    remove_xero_credentials(settings)
     rows = owner_api.get(f"{API_PATH}/connection").json()["providers"]
     assert {row["id"]: row["isConfigured"] for row in rows} == {"quickbooks": True, "xero": False}
+
+
+def test_provider_without_credentials_cannot_be_authorized(owner_api, settings):
+    remove_xero_credentials(settings)
     response = owner_api.post(f"{API_PATH}/authorizations", {"provider": "xero"})
     assert response.json()["code"] == "provider_not_configured"
 
@@ -75,9 +82,9 @@ def test_state_works_once(client, consent_url, callback_url):
     assert client.get(client.post(consent_url, CONSENT).url).status_code == 400
 
 
-def test_state_expires(client, callback_url):
-    with time_machine.travel(timezone.now() + timedelta(minutes=16)):
-        assert client.get(callback_url).status_code == 400
+def test_state_expires(client, callback_url, clock):
+    clock.shift(timedelta(minutes=16))
+    assert client.get(callback_url).status_code == 400
 
 
 def test_deactivated_owner_cannot_finish_connecting(client, callback_url, owner):
@@ -122,19 +129,29 @@ def test_tokens_are_never_refreshed_inside_a_transaction(books):
         refresh_tokens(AccountingConnection.objects.get())
 
 
-def test_revoked_grant_asks_the_owner_to_reconnect(books, event, owner, manager, owner_api, mailoutbox):
+def sync_with_revoked_grant(event):
     MockGrant.objects.all().delete()
     create_issued_invoice(event)
     run_queued_jobs()
+
+
+def test_revoked_grant_needs_a_reconnection(books, event, owner_api):
+    sync_with_revoked_grant(event)
     assert fetch_connection(owner_api)["status"] == "needs_reconnect"
+
+
+def test_revoked_grant_is_emailed_to_owners_only(books, event, owner, manager, mailoutbox):
+    sync_with_revoked_grant(event)
     assert [email.to for email in mailoutbox if email.subject.startswith("Reconnect")] == [[owner.email]]
+
+
+def test_revoked_grant_refuses_a_retry(books, event, owner_api):
+    sync_with_revoked_grant(event)
     assert owner_api.post(f"{API_PATH}/syncs/retry").json()["code"] == "reconnect_required"
 
 
 def test_reconnecting_sends_the_waiting_records(books, event, owner, provider):
-    MockGrant.objects.all().delete()
-    create_issued_invoice(event)
-    run_queued_jobs()
+    sync_with_revoked_grant(event)
     connect_mock_provider(owner, provider)
     run_queued_jobs()
     assert (books.invoice_totals, get_statuses()) == ([1090], {"synced"})

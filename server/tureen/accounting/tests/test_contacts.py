@@ -1,9 +1,10 @@
 import pytest
 
 from tests.support.jobs import run_queued_jobs
+from tests.support.rows import update_row
 from tureen.accounting.tests.factories import get_statuses
 from tureen.accounts.tests.factories import UserFactory
-from tureen.billing.tests.factories import create_contracted_event, create_issued_invoice, pay_deposit, update_row
+from tureen.billing.tests.factories import create_contracted_event, create_issued_invoice, pay_deposit
 from tureen.crm.tests.factories import ClientFactory
 from tureen.workflows.clients.services import merge_clients
 

@@ -6,9 +6,10 @@ from django.http import HttpResponse, JsonResponse
 from dev.mock_accounting.onboarding import save_suggested_mapping
 from tests.support.jobs import run_queued_jobs
 from tests.support.queries import count_queries
+from tests.support.rows import update_row
 from tureen.accounting.sync.worker import MAX_ATTEMPTS, sync_next_record
 from tureen.accounting.tests.factories import get_statuses, get_sync
-from tureen.billing.tests.factories import create_contracted_event, create_issued_invoice, record_transfer, update_row
+from tureen.billing.tests.factories import create_contracted_event, create_issued_invoice, record_transfer
 
 REFUSALS_IN_HTTP_200 = {
     "xero": {"Invoices": [{"HasErrors": True, "ValidationErrors": [{"Message": "The period is 100% closed."}]}]},

@@ -4,18 +4,16 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
-import time_machine
-from django.utils import timezone
 
 from dev.mock_accounting.onboarding import connect_mock_provider, save_suggested_mapping
 from tests.support.jobs import run_queued_jobs
+from tests.support.rows import update_row
 from tureen.accounting.models import AccountingSync
 from tureen.accounting.tasks import queue_missed_accounting_records
 from tureen.accounting.tests.factories import get_statuses, get_sync
 from tureen.billing.amounts import prorate_totals
 from tureen.billing.invoices.drafts import create_draft
 from tureen.billing.ledger import load_ledger
-from tureen.billing.payments.refunds import refund_payment
 from tureen.billing.tests.factories import (
     create_contracted_event,
     create_draft_invoice,
@@ -23,9 +21,9 @@ from tureen.billing.tests.factories import (
     create_issued_invoice,
     issue_draft,
     pay_deposit,
+    record_refund,
     record_transfer,
     request_deposit,
-    update_row,
 )
 from tureen.events.tests.factories import EventChargeFactory
 
@@ -50,10 +48,6 @@ def run_steps(request, books, network, run_worker_after):
         assert get_statuses() == {"synced"}
 
     return run_generator
-
-
-def record_refund(payment, amount):
-    return refund_payment(business=payment.business, payment_id=payment.id, amount=Decimal(amount))
 
 
 def test_invoice_carries_tureens_rounded_tax(books, business):
@@ -180,9 +174,9 @@ def test_refund_of_a_paid_invoice_waits_for_its_credit_note(books, event):
     assert (get_statuses(), books.amounts_due, books.bank_balance) == ({"synced"}, [0], 981)
 
 
-def test_only_records_from_the_start_date_are_sent(owner, provider, event):
-    with time_machine.travel(timezone.now() - timedelta(days=2)):
-        create_issued_invoice(create_contracted_event(owner.business))
+def test_only_records_from_the_start_date_are_sent(owner, provider, event, clock):
+    create_issued_invoice(create_contracted_event(owner.business))
+    clock.shift(timedelta(days=2))
     invoice = create_issued_invoice(event)
     connect_mock_provider(owner, provider)
     save_suggested_mapping(owner.business, invoice.issue_date)

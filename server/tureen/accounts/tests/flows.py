@@ -2,18 +2,12 @@
 
 import re
 
-from django.core import mail
 from django.test import Client
 
 from tests.support.clients import create_api_client
-from tests.support.jobs import run_queued_jobs
+from tests.support.mail import read_newest_email
 
 PASSWORD = "copper ladle sunrise"
-
-
-def read_newest_email():
-    run_queued_jobs()
-    return mail.outbox[-1]
 
 
 def read_link_path():

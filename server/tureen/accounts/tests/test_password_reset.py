@@ -2,7 +2,6 @@ from dataclasses import replace
 from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from tureen.accounts.models import User
 from tureen.accounts.onboarding import pages
@@ -31,8 +30,8 @@ def test_link_works_once(link_path):
     assert [submit_password(link_path).status_code for _ in range(2)] == [200, 410]
 
 
-def test_link_expires_after_one_hour(link_path, time_machine):
-    time_machine.move_to(timezone.now() + timedelta(hours=1))
+def test_link_expires_after_one_hour(link_path, clock):
+    clock.shift(timedelta(hours=1))
     assert submit_password(link_path).status_code == 410
 
 
@@ -68,7 +67,6 @@ def test_response_does_not_reveal_a_registered_email(db, client):
 
 
 @pytest.mark.parametrize("limit_name", ["PASSWORD_RESET_LIMIT", "ADDRESS_LIMIT"])
-def test_requests_are_rate_limited(client, owner, monkeypatch, time_machine, limit_name):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_requests_are_rate_limited(client, owner, monkeypatch, limit_name):
     monkeypatch.setattr(pages, limit_name, replace(getattr(pages, limit_name), max_count=1))
     assert [client.post("/password-reset", {"email": owner.email}).status_code for _ in range(2)] == [200, 429]

@@ -6,10 +6,11 @@ from django.utils import timezone
 
 from tests.support.clients import create_api_client
 from tests.support.concurrency import run_concurrently
+from tests.support.mail import read_newest_email
 from tureen.accounts.models import LoginChallenge
 from tureen.accounts.sign_in.services import PASSWORD_LIMIT
 from tureen.accounts.tests.factories import DeviceSessionFactory, UserFactory
-from tureen.accounts.tests.flows import PASSWORD, post_credentials, read_newest_email
+from tureen.accounts.tests.flows import PASSWORD, post_credentials
 from tureen.mail.models import OutgoingEmail
 
 DEVICE = {"deviceName": "Pixel 10", "operatingSystem": "Android 17", "appVersion": "1.0.0"}
@@ -71,10 +72,10 @@ def test_code_is_not_stored_in_plain_text_after_delivery(user):
 
 
 @pytest.mark.parametrize(("elapsed_seconds", "expected_status"), [(599, 200), (600, 400)])
-def test_code_expires_after_ten_minutes(user, time_machine, elapsed_seconds, expected_status):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_code_expires_after_ten_minutes(user, clock, elapsed_seconds, expected_status):
+    clock.move_to(timezone.now(), tick=False)
     challenge = start_challenge(user)
-    time_machine.shift(elapsed_seconds)
+    clock.shift(elapsed_seconds)
     assert post_code(*challenge).status_code == expected_status
 
 
@@ -104,8 +105,7 @@ def test_resend_replaces_the_code(user, anonymous_api):
     assert [post_code(challenge_id, code).status_code for code in (first_code, read_code())] == [400, 200]
 
 
-def test_password_attempts_are_rate_limited_per_account(user, time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_password_attempts_are_rate_limited_per_account(user):
     for _ in range(PASSWORD_LIMIT.max_count):
         post_credentials(user.email, "incorrect")
     assert post_credentials(user.email).status_code == 429
@@ -123,9 +123,9 @@ def test_refresh_token_is_invalid_once_its_successor_is_used(user):
     assert post_refresh(tokens).status_code == 401
 
 
-def test_refresh_replaces_an_expired_access_token(user, time_machine):
+def test_refresh_replaces_an_expired_access_token(user, clock):
     tokens = sign_in(user)
-    time_machine.move_to(timezone.now() + timedelta(minutes=16))
+    clock.shift(timedelta(minutes=16))
     assert get_account(tokens).status_code == 401
     assert get_account(post_refresh(tokens).json()).status_code == 200
 

@@ -4,16 +4,16 @@ from zoneinfo import available_timezones
 
 import pytest
 from django.test import Client
-from django.utils import timezone
 
 from tests.support.concurrency import run_concurrently
+from tests.support.mail import read_newest_email
 from tureen.accounts import regions
 from tureen.accounts.models import Business, Role, User
 from tureen.accounts.onboarding.pages import SIGN_UP_LIMIT
 from tureen.accounts.onboarding.proposals import propose_regional_settings
 from tureen.accounts.selectors import get_default_location
 from tureen.accounts.tests.factories import BusinessFactory, UserFactory
-from tureen.accounts.tests.flows import post_credentials, read_link_path, read_newest_email, submit_password
+from tureen.accounts.tests.flows import post_credentials, read_link_path, submit_password
 
 EMAIL = "ada@fennel.example"
 
@@ -72,11 +72,17 @@ def test_invalid_form_keeps_the_input(db):
 
 
 def test_verification_creates_the_business_with_the_confirmed_values(db):
-    owner = sign_up(reduced_tax_rate="8.875", email=EMAIL.upper())
-    business = owner.business
-    assert (owner.role, owner.name, owner.status) == (Role.OWNER, "Ada Roth", "active")
+    business = sign_up(reduced_tax_rate="8.875").business
     assert (business.order_slug, business.country, business.reduced_tax_rate) == ("fennel-fig", "DE", Decimal("8.875"))
-    assert get_default_location(business=business).name == "Main kitchen"
+
+
+def test_verification_creates_a_default_location(db):
+    assert get_default_location(business=sign_up().business).name == "Main kitchen"
+
+
+def test_verification_creates_an_owner_who_can_sign_in(db):
+    owner = sign_up(email=EMAIL.upper())
+    assert (owner.role, owner.name, owner.status) == (Role.OWNER, "Ada Roth", "active")
     assert post_credentials(EMAIL).status_code == 200
 
 
@@ -124,14 +130,13 @@ def test_concurrent_verifications_create_one_business(concurrent_db):
     assert Business.objects.count() == 1
 
 
-def test_link_expires_after_24_hours(db, time_machine):
+def test_link_expires_after_24_hours(db, clock):
     post_sign_up()
     link_path = read_link_path()
-    time_machine.move_to(timezone.now() + timedelta(hours=24))
+    clock.shift(timedelta(hours=24))
     assert submit_password(link_path).status_code == 410
 
 
-def test_sign_up_is_rate_limited_per_email(db, time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_sign_up_is_rate_limited_per_email(db):
     statuses = [post_sign_up().status_code for _ in range(SIGN_UP_LIMIT.max_count + 1)]
     assert statuses[-2:] == [200, 429]

@@ -1,13 +1,14 @@
 from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from tests.support.concurrency import run_concurrently
+from tests.support.mail import read_newest_email
+from tests.support.responses import list_error_fields
 from tureen.accounts.models import Role, User
 from tureen.accounts.team.services import RECIPIENT_LIMIT, deactivate_member
 from tureen.accounts.tests.factories import UserFactory
-from tureen.accounts.tests.flows import PASSWORD, post_credentials, read_link_path, read_newest_email, submit_password
+from tureen.accounts.tests.flows import PASSWORD, post_credentials, read_link_path, submit_password
 from tureen.staffing.tests.factories import ShiftFactory
 
 MEMBERS_PATH = "/api/v1/team-members"
@@ -35,9 +36,9 @@ def test_invitation_uses_the_members_language(owner_api):
     assert "انضم" in read_newest_email().subject
 
 
-def test_invitation_expires_after_seven_days(invitation_path, time_machine):
+def test_invitation_expires_after_seven_days(invitation_path, clock):
     link_path = read_link_path()
-    time_machine.move_to(timezone.now() + timedelta(days=7))
+    clock.shift(timedelta(days=7))
     assert submit_password(link_path).status_code == 410
 
 
@@ -47,8 +48,7 @@ def test_resend_replaces_the_link(owner_api, invitation_path):
     assert [submit_password(path).status_code for path in (first_link_path, read_link_path())] == [410, 200]
 
 
-def test_resend_is_rate_limited(business, owner_api, time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_resend_is_rate_limited(business, owner_api):
     path = f"{MEMBERS_PATH}/{UserFactory(business=business, email_verified_at=None).id}/invitation"
     assert [owner_api.post(path).status_code for _ in range(RECIPIENT_LIMIT.max_count + 1)][-2:] == [204, 429]
 
@@ -71,12 +71,16 @@ def test_accepted_invitation_cannot_be_resent_or_cancelled(owner_api, crew, meth
 
 
 def test_registered_email_cannot_be_invited(owner_api):
-    assert post_invitation(owner_api, email=UserFactory().email).json()["fieldErrors"][0]["field"] == "email"
+    assert list_error_fields(post_invitation(owner_api, email=UserFactory().email)) == ["email"]
 
 
 @pytest.mark.parametrize("role", ["owner", "manager"])
-def test_manager_cannot_grant_a_management_role(manager_api, crew, role):
+def test_manager_cannot_invite_to_a_management_role(manager_api, role):
     assert post_invitation(manager_api, role=role).status_code == 403
+
+
+@pytest.mark.parametrize("role", ["owner", "manager"])
+def test_manager_cannot_promote_to_a_management_role(manager_api, crew, role):
     assert manager_api.patch(f"{MEMBERS_PATH}/{crew.id}", {"role": role}).status_code == 403
 
 
@@ -118,9 +122,12 @@ def test_deactivation_blocks_sign_in_until_reactivation(business, manager_api):
     assert post_credentials(booker.email).status_code == 200
 
 
-def test_last_active_owner_cannot_be_deactivated_or_demoted(business, owner, owner_api):
+def test_last_active_owner_cannot_be_deactivated(business, owner, owner_api):
     UserFactory(business=business, role=Role.OWNER, email_verified_at=None)
     assert owner_api.post(f"{MEMBERS_PATH}/{owner.id}/deactivate").json()["code"] == "last_owner"
+
+
+def test_last_active_owner_cannot_be_demoted(owner, owner_api):
     assert owner_api.patch(f"{MEMBERS_PATH}/{owner.id}", {"role": "manager"}).json()["code"] == "last_owner"
 
 

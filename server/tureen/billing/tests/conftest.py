@@ -1,15 +1,6 @@
-from datetime import UTC, datetime
-
 import pytest
-import time_machine
 
 from tureen.billing.tests.factories import create_contracted_event
-
-
-@pytest.fixture(autouse=True)
-def clock():
-    with time_machine.travel(datetime(2027, 1, 12, 10, tzinfo=UTC)) as traveller:
-        yield traveller
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from tureen.billing.invoices.drafts import create_credit_note, open_invoice
 from tureen.billing.invoices.issuing import issue_invoice
 from tureen.billing.models import Invoice, Payment
 from tureen.billing.payments.receipts import record_payment
+from tureen.billing.payments.refunds import refund_payment
 from tureen.billing.payments.requests import request_payment
 from tureen.core.local_time import get_local_today
 from tureen.documents.tests.factories import SignedContractFactory
@@ -78,10 +79,9 @@ def pay_deposit(event, date=None):
     return record_transfer(event, request_deposit(event).amount, date)
 
 
-def update_row(row, **attributes):
-    type(row).objects.filter(id=row.id).update(**attributes)
-    row.refresh_from_db()
-
-
 def list_taxes(invoice):
     return [rate_total.tax for rate_total in invoice.totals.by_rate]
+
+
+def record_refund(payment, amount):
+    return refund_payment(business=payment.business, payment_id=payment.id, amount=Decimal(amount))

@@ -5,6 +5,7 @@ from decimal import Decimal
 import pytest
 
 from tests.support.pdf_text import extract_pdf_text
+from tests.support.rows import update_row
 from tureen.billing.models import Invoice, Refund
 from tureen.billing.selectors import get_billing_summary
 from tureen.billing.tax_summary.selectors import sum_tax_entries
@@ -15,11 +16,10 @@ from tureen.billing.tests.factories import (
     create_issued_invoice,
     pay_deposit,
     request_deposit,
-    update_row,
 )
 from tureen.documents.signing.services import sign_contract
 from tureen.documents.tests.factories import DocumentFactory
-from tureen.documents.tests.sending import deliver, download_pdf
+from tureen.documents.tests.sending import deliver_document, download_pdf
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
 
@@ -45,7 +45,7 @@ def cancel_and_settle(api, event, kept_amount, path="settlement"):
 
 def test_more_guests_raise_the_balance_but_not_the_signed_contract(business, owner_api):
     event = EventFactory(business=business, **WEDDING_PRICE)
-    contract = deliver(owner_api, DocumentFactory(event=event, kind="contract"))
+    contract = deliver_document(owner_api, DocumentFactory(event=event, kind="contract"))
     sign_contract(
         business=business,
         document_id=contract.id,

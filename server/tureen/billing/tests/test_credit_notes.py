@@ -3,6 +3,7 @@ from decimal import Decimal
 import pytest
 from django.core.exceptions import ValidationError
 
+from tests.support.rows import update_row
 from tureen.billing.amounts import sum_totals
 from tureen.billing.invoices.drafts import create_credit_note
 from tureen.billing.invoices.issuing import InvoiceNotAllowedError
@@ -17,7 +18,6 @@ from tureen.billing.tests.factories import (
     list_taxes,
     pay_deposit,
     record_transfer,
-    update_row,
 )
 
 pytestmark = pytest.mark.django_db

@@ -7,6 +7,7 @@ import pytest
 import requests
 from saxonche import PySaxonProcessor
 
+from tests.support.rows import update_row
 from tureen.billing.invoices.e_invoice import generate_invoice_xml
 from tureen.billing.models import Invoice
 from tureen.billing.tests.factories import (
@@ -16,7 +17,6 @@ from tureen.billing.tests.factories import (
     create_two_rate_event,
     pay_deposit,
     record_transfer,
-    update_row,
 )
 from tureen.documents.content import get_pdf
 from tureen.events.models import TaxCategory

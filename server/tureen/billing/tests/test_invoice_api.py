@@ -4,15 +4,15 @@ from decimal import Decimal
 import pytest
 
 from tests.support.jobs import run_queued_jobs
+from tests.support.rows import update_row
 from tureen.billing.tests.factories import (
     create_draft_invoice,
     create_issued_credit_note,
     create_issued_invoice,
     issue_draft,
     record_transfer,
-    update_row,
 )
-from tureen.documents.tests.sending import deliver, download_pdf
+from tureen.documents.tests.sending import deliver_document, download_pdf
 from tureen.events.tests.factories import EventFactory
 from tureen.media.tests.factories import MediaFileFactory
 
@@ -54,7 +54,7 @@ def test_opening_twice_returns_one_draft(event, owner_api):
 
 def test_sent_invoice_is_frozen(business, event, owner_api):
     invoice = create_draft_invoice(event)
-    pdf = download_pdf(owner_api, deliver(owner_api, invoice.document))
+    pdf = download_pdf(owner_api, deliver_document(owner_api, invoice.document))
     expected_invoice = get_detail(owner_api, invoice)["invoice"]
     update_row(business, address_line1="9 New Street", reduced_tax_rate=13, logo=MediaFileFactory(business=business))
     update_row(event, price_per_head=99)
@@ -98,14 +98,14 @@ def test_buyer_is_saved_to_the_client_on_request(event, owner_api, should_update
 
 
 def test_email_has_the_number_and_the_pdf(event, owner_api, mailoutbox):
-    deliver(owner_api, create_draft_invoice(event).document)
+    deliver_document(owner_api, create_draft_invoice(event).document)
     assert mailoutbox[0].subject == "Invoice INV-2027-0001 from Harbour Kitchen"
     assert mailoutbox[0].attachments[0].filename == "INV-2027-0001.pdf"
 
 
 def test_reminder_states_what_remains_due(event, owner_api, mailoutbox):
     invoice = create_draft_invoice(event)
-    deliver(owner_api, invoice.document, recipients=["accounts@client.example"])
+    deliver_document(owner_api, invoice.document, recipients=["accounts@client.example"])
     record_transfer(event, 161)
     owner_api.post(f"/api/v1/invoices/{invoice.id}/reminders")
     run_queued_jobs()

@@ -3,6 +3,7 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.rows import update_row
 from tureen.accounts.tests.factories import BusinessFactory
 from tureen.billing.invoices.issuing import InvoiceNotAllowedError
 from tureen.billing.models import Invoice
@@ -17,7 +18,6 @@ from tureen.billing.tests.factories import (
     list_taxes,
     pay_deposit,
     request_deposit,
-    update_row,
 )
 from tureen.events.models import Event, TaxCategory
 from tureen.events.tests.factories import EventChargeFactory

@@ -5,6 +5,7 @@ from decimal import Decimal
 import pytest
 
 from tests.support.pdf_text import extract_pdf_text
+from tests.support.rows import update_row
 from tureen.billing.bank_transfer import BankTransfer
 from tureen.billing.invoices.rendering import encode_zatca_fields
 from tureen.billing.snapshots import Buyer, Seller
@@ -14,7 +15,6 @@ from tureen.billing.tests.factories import (
     create_issued_credit_note,
     create_issued_invoice,
     create_two_rate_event,
-    update_row,
 )
 from tureen.documents.content import get_pdf
 from tureen.events.tests.factories import EventChargeFactory

@@ -5,19 +5,16 @@ import pytest
 from django.db import IntegrityError
 
 from tests.support.concurrency import run_concurrently
+from tests.support.mail import fail_smtp
+from tests.support.rows import update_row
 from tureen.accounts.tests.factories import BusinessFactory, UserFactory
 from tureen.billing.invoices.drafts import create_draft
 from tureen.billing.ledger import load_ledger
 from tureen.billing.models import Invoice
 from tureen.billing.settlement import send_invoice
 from tureen.billing.signals import invoice_issued
-from tureen.billing.tests.factories import (
-    create_draft_invoice,
-    create_issued_credit_note,
-    create_issued_invoice,
-    update_row,
-)
-from tureen.documents.tests.sending import deliver, fail_smtp, post_send
+from tureen.billing.tests.factories import create_draft_invoice, create_issued_credit_note, create_issued_invoice
+from tureen.documents.tests.sending import deliver_document, post_send
 from tureen.events.tests.factories import EventFactory
 
 
@@ -56,9 +53,9 @@ def test_deleted_blocked_and_failed_sends_leave_no_gap(business, event, owner_ap
     post_send(owner_api, invoice.document)
     update_row(business, tax_reg_no="IE6388047V")
     fail_smtp(monkeypatch)
-    assert (deliver(owner_api, invoice.document).status, get_number(invoice)) == ("draft", "INV-2027-0002")
+    assert (deliver_document(owner_api, invoice.document).status, get_number(invoice)) == ("draft", "INV-2027-0002")
     monkeypatch.undo()
-    assert (deliver(owner_api, invoice.document).status, get_number(invoice)) == ("sent", "INV-2027-0002")
+    assert (deliver_document(owner_api, invoice.document).status, get_number(invoice)) == ("sent", "INV-2027-0002")
 
 
 def test_blank_tax_number_blocks_the_send(business, event, owner_api):

@@ -4,16 +4,17 @@ import pytest
 from django.core.exceptions import ValidationError
 
 from tests.support.jobs import run_queued_jobs
+from tests.support.responses import list_error_fields
+from tests.support.rows import update_row
 from tureen.billing.models import Payment
-from tureen.billing.payments.refunds import refund_payment
 from tureen.billing.payments.requests import NothingToRequestError
 from tureen.billing.tests.factories import (
     create_issued_credit_note,
     create_issued_invoice,
     pay_deposit,
+    record_refund,
     record_transfer,
     request_deposit,
-    update_row,
 )
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
@@ -30,10 +31,6 @@ def post_request(api, event, kind):
 
 def get_event_status(event):
     return Event.objects.get(id=event.id).status
-
-
-def record_refund(payment, amount):
-    return refund_payment(business=payment.business, payment_id=payment.id, amount=Decimal(amount))
 
 
 @pytest.mark.parametrize("status", [Event.Status.QUOTED, Event.Status.CONFIRMED])
@@ -111,7 +108,7 @@ def test_payment_before_a_contract_does_not_confirm_the_event(business):
 )
 def test_invalid_payment_is_refused_at_its_field(event, owner_api, field, value):
     body = {"amount": "100", "method": "cash", "date": "2027-01-12", field: value}
-    assert owner_api.post(f"/api/v1/events/{event.id}/payments", body).json()["fieldErrors"][0]["field"] == field
+    assert list_error_fields(owner_api.post(f"/api/v1/events/{event.id}/payments", body)) == [field]
 
 
 def test_refund_increases_the_balance(event, owner_api):

@@ -4,8 +4,9 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.responses import list_error_fields
+from tests.support.rows import update_row
 from tureen.billing.models import Invoice
-from tureen.billing.payments.refunds import refund_payment
 from tureen.billing.tax_summary.selectors import sum_tax_entries
 from tureen.billing.tests.factories import (
     create_draft_invoice,
@@ -13,8 +14,8 @@ from tureen.billing.tests.factories import (
     create_issued_invoice,
     create_two_rate_event,
     pay_deposit,
+    record_refund,
     record_transfer,
-    update_row,
 )
 
 pytestmark = pytest.mark.django_db
@@ -71,7 +72,7 @@ def test_credit_note_counts_on_its_date_and_leaves_the_deposit_tax(clock):
 def test_refunded_deposit_reverses_its_tax():
     event = create_two_rate_event()
     payment = pay_deposit(event, DECEMBER_DATE)
-    refund_payment(business=event.business, payment_id=payment.id, amount=payment.amount)
+    record_refund(payment, payment.amount)
     assert list_monthly_tax(event) == [DEPOSIT_TAX, -DEPOSIT_TAX]
 
 
@@ -89,7 +90,7 @@ def test_summary_omits_drafts(event, owner_api):
 
 def test_reversed_period_is_refused(owner_api):
     response = owner_api.get("/api/v1/tax-summary", {"dateFrom": "2027-02-01", "dateTo": "2027-01-01"})
-    assert response.json()["fieldErrors"][0]["field"] == "dateTo"
+    assert list_error_fields(response) == ["dateTo"]
 
 
 def test_csv_keeps_text_as_text_and_negative_amounts_as_numbers(event, owner_api):

@@ -1,4 +1,3 @@
-from decimal import Decimal
 from functools import partial
 
 import pytest
@@ -8,17 +7,17 @@ from config import settings as production_settings
 from dev.payment_gateway import APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER, FakeCardGateway
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import run_queued_jobs
+from tests.support.rows import update_row
 from tureen.accounts.tests.factories import BusinessFactory
 from tureen.billing.models import Payment
 from tureen.billing.payments.gateway import GatewayUnavailableError
-from tureen.billing.payments.refunds import refund_payment
 from tureen.billing.payments.requests import withdraw_pending_payments
 from tureen.billing.tests.factories import (
     BANK_DETAILS,
     create_contracted_event,
     create_issued_invoice,
+    record_refund,
     request_deposit,
-    update_row,
 )
 from tureen.client_portal.payments.views import CARD_RATE_LIMIT
 
@@ -140,16 +139,15 @@ def test_card_number_is_not_sent_back(deposit):
     assert APPROVED_CARD_NUMBER not in submit_card(deposit, security_code="").text
 
 
-def test_card_attempts_are_rate_limited(deposit, time_machine):
-    time_machine.move_to(deposit.created_at, tick=False)
+def test_card_attempts_are_rate_limited(deposit):
     for _ in range(CARD_RATE_LIMIT.max_count):
         submit_card(deposit, card_number=DECLINED_CARD_NUMBER)
     assert submit_card(deposit).status_code == 429
 
 
-def test_card_payment_is_refunded_through_the_gateway(business, deposit):
+def test_card_payment_is_refunded_through_the_gateway(deposit):
     submit_card(deposit)
-    refund = refund_payment(business=business, payment_id=deposit.id, amount=Decimal(10))
+    refund = record_refund(deposit, 10)
     assert refund.provider_ref.startswith("test-refund-")
 
 

@@ -1,8 +1,8 @@
 import pytest
 
+from tests.support.files import build_blank_pdf, build_drawing
 from tureen.documents.models import Document, Signature
 from tureen.documents.tests.factories import DocumentFactory, SentDocumentFactory
-from tureen.documents.tests.files import build_blank_pdf, build_drawing
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
 

@@ -1,9 +1,9 @@
 import io
 import zipfile
 
-import openpyxl
 import pytest
 
+from tests.support.files import build_workbook
 from tureen.core import spreadsheets
 from tureen.core.spreadsheets import SpreadsheetTooLargeError, TableSchema, UnreadableSpreadsheetError, read_tables
 
@@ -14,16 +14,6 @@ EXPECTED_VALUES = [("Zoë", "nuts, eggs"), ("Ben", "")]
 def read_values(content):
     tables = read_tables(content, SCHEMA)
     return [(table.get_value(row, "name"), table.get_value(row, "note")) for table in tables for row in table.rows]
-
-
-def build_workbook(*sheets):
-    workbook, output = openpyxl.Workbook(), io.BytesIO()
-    for rows in sheets:
-        sheet = workbook.create_sheet()
-        for row in rows:
-            sheet.append(row)
-    workbook.save(output)
-    return output.getvalue()
 
 
 @pytest.mark.parametrize(

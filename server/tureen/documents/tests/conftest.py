@@ -2,12 +2,6 @@ import pytest
 
 from tureen.documents.models import Document
 from tureen.documents.tests.factories import DocumentFactory
-from tureen.events.tests.factories import EventFactory
-
-
-@pytest.fixture
-def event(business):
-    return EventFactory(business=business)
 
 
 @pytest.fixture

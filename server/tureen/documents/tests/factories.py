@@ -13,7 +13,7 @@ class DocumentFactory(EventPartFactory):
 
 
 class SentDocumentFactory(DocumentFactory):
-    """Its PDF is a placeholder. Use `deliver` for a rendered one."""
+    """Its PDF is a placeholder. Use `deliver_document` for a rendered one."""
 
     status = Document.Status.SENT
     pdf = factory.django.FileField(data=b"%PDF-sent")

@@ -1,8 +1,8 @@
+from tests.support.files import build_blank_pdf
 from tests.support.routes import Route, use_factory
 from tureen.accounts.models import ALL_ROLES, MANAGEMENT_ROLES, Role
 from tureen.documents.models import Document
 from tureen.documents.tests.factories import DocumentFactory, SentDocumentFactory
-from tureen.documents.tests.files import build_blank_pdf
 from tureen.events.tests.factories import EventFactory
 
 

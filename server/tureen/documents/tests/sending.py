@@ -1,7 +1,3 @@
-import smtplib
-
-from django.core.mail.backends.locmem import EmailBackend
-
 from tests.support.jobs import run_queued_jobs
 
 
@@ -19,17 +15,10 @@ def post_send(api, document, headers=None, **body):
     return api.post(f"/api/v1/documents/{document.id}/send", {**defaults, **body}, headers=headers)
 
 
-def deliver(api, document, **body):
+def deliver_document(api, document, **body):
     """Send `document`, run the email job and reload the document."""
     response = post_send(api, document, **body)
     assert response.status_code == 200, response.json()
     run_queued_jobs()
     document.refresh_from_db()
     return document
-
-
-def fail_smtp(monkeypatch, error=None):
-    def send_messages(self, messages):
-        raise error or smtplib.SMTPDataError(554, b"Rejected")
-
-    monkeypatch.setattr(EmailBackend, "send_messages", send_messages)

@@ -15,11 +15,14 @@ def create_sent_documents(event):
         SentDocumentFactory(event=event, kind=kind, recipients=[event.contact_email])
 
 
-def test_crew_list_has_only_team_documents_without_addresses(crew_api, event):
+def test_crew_list_has_only_team_documents(crew_api, event):
     create_sent_documents(event)
-    response = list_documents(crew_api, event)
-    assert {document["kind"] for document in response.json()} == {"beo", "runsheet"}
-    assert b"@" not in response.content
+    assert {document["kind"] for document in list_documents(crew_api, event).json()} == {"beo", "runsheet"}
+
+
+def test_crew_list_has_no_email_address(crew_api, event):
+    create_sent_documents(event)
+    assert b"@" not in list_documents(crew_api, event).content
 
 
 @pytest.mark.parametrize("path", ["pdf", "pages", "pages/0"])

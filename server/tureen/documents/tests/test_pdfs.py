@@ -6,7 +6,7 @@ import pytest
 from tests.support.pdf_text import extract_pdf_text
 from tureen.accounts.models import Business
 from tureen.crm.models import Client
-from tureen.documents.tests.sending import deliver, download_pdf, get_detail
+from tureen.documents.tests.sending import deliver_document, download_pdf, get_detail
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, EventDishFactory
 from tureen.library.tests.factories import RecipeFactory, RecipeLineFactory
@@ -55,7 +55,7 @@ def test_standard_rate_is_not_called_reduced(read_text, proposal):
 
 
 def test_proposal_prints_markup_in_the_note_as_text(read_text, owner_api, proposal):
-    assert "<b>Fish & chips</b>" in read_text(deliver(owner_api, proposal, note="<b>Fish & chips</b>"))
+    assert "<b>Fish & chips</b>" in read_text(deliver_document(owner_api, proposal, note="<b>Fish & chips</b>"))
 
 
 def test_contract_has_default_terms(read_text, contract):
@@ -71,7 +71,7 @@ def test_contract_prints_the_terms_of_the_business_instead(read_text, contract):
 
 def test_email_uses_the_language_of_the_client(owner_api, proposal, mailoutbox):
     Client.objects.update(language="ar")
-    deliver(owner_api, proposal)
+    deliver_document(owner_api, proposal)
     assert "عرض السعر" in mailoutbox[0].subject
 
 
@@ -81,7 +81,7 @@ def test_draft_is_rendered_once_for_its_pages_download_and_send(owner_api, contr
         page_urls = owner_api.get(f"/api/v1/documents/{contract.id}/pages").json()["pageUrls"]
         content_types = [owner_api.get(url)["Content-Type"] for url in page_urls]
         download_pdf(owner_api, contract)
-        deliver(owner_api, contract)
+        deliver_document(owner_api, contract)
     assert (content_types, render_spy.call_count) == (["image/png", "image/png"], 1)
 
 

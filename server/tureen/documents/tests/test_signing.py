@@ -4,14 +4,14 @@ from functools import partial
 import pytest
 
 from tests.support.concurrency import run_concurrently
+from tests.support.files import build_drawing
 from tests.support.jobs import run_queued_jobs
 from tests.support.pdf_text import extract_pdf_text
 from tureen.documents.content import get_content_version
 from tureen.documents.models import Signature
 from tureen.documents.signing.services import ContractAlreadySignedError, sign_contract
 from tureen.documents.tests.factories import DocumentFactory, SentDocumentFactory
-from tureen.documents.tests.files import build_drawing
-from tureen.documents.tests.sending import deliver, download_pdf, get_detail
+from tureen.documents.tests.sending import deliver_document, download_pdf, get_detail
 from tureen.events.models import Event
 from tureen.notifications.models import Notification
 from tureen.pdf.rendering import count_pages, render_page_image
@@ -33,14 +33,14 @@ def test_signing_a_draft_in_person_contracts_the_event(owner_api, contract):
 
 
 def test_evidence_names_the_signer_address_and_signed_pdf(owner_api, owner, contract):
-    sent_sha256 = hashlib.sha256(download_pdf(owner_api, deliver(owner_api, contract))).hexdigest()
+    sent_sha256 = hashlib.sha256(download_pdf(owner_api, deliver_document(owner_api, contract))).hexdigest()
     post_signature(owner_api, contract)
     text = extract_pdf_text(download_pdf(owner_api, contract))
     assert [value for value in ("Ciara Vale", "127.0.0.1", owner.name, sent_sha256) if value not in text] == []
 
 
 def test_signed_copy_is_the_sent_pages_and_one_more(owner_api, contract):
-    sent_pdf = download_pdf(owner_api, deliver(owner_api, contract))
+    sent_pdf = download_pdf(owner_api, deliver_document(owner_api, contract))
     Event.objects.update(headcount=152)
     post_signature(owner_api, contract)
     signed_pdf = download_pdf(owner_api, contract)

@@ -2,7 +2,7 @@ from tests.support.pdf_text import extract_pdf_text
 from tureen.accounts.models import Business
 from tureen.documents.models import Document
 from tureen.documents.tests.factories import DocumentFactory, SentDocumentFactory
-from tureen.documents.tests.sending import deliver, download_pdf, get_detail, post_send
+from tureen.documents.tests.sending import deliver_document, download_pdf, get_detail, post_send
 from tureen.events.models import Event
 
 
@@ -22,7 +22,7 @@ def test_draft_follows_the_event(owner_api, proposal):
 
 
 def test_sent_document_never_changes(owner_api, proposal):
-    sent_pdf = download_pdf(owner_api, deliver(owner_api, proposal))
+    sent_pdf = download_pdf(owner_api, deliver_document(owner_api, proposal))
     Event.objects.update(headcount=152)
     Business.objects.update(name="Renamed Kitchen", reduced_tax_rate=13)
     assert download_pdf(owner_api, proposal) == sent_pdf
@@ -30,7 +30,7 @@ def test_sent_document_never_changes(owner_api, proposal):
 
 
 def test_sent_document_is_outdated_only_after_the_event_changes(owner_api, proposal):
-    deliver(owner_api, proposal, note="See you on Friday")
+    deliver_document(owner_api, proposal, note="See you on Friday")
     assert not get_detail(owner_api, proposal)["isOutdated"]
     Event.objects.update(headcount=152)
     assert get_detail(owner_api, proposal)["isOutdated"]

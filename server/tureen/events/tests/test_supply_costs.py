@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.responses import list_error_fields
 from tureen.events.limits import MAX_ROWS_PER_EVENT
 from tureen.events.tests.factories import EventFactory, SupplyCostFactory
 
@@ -18,12 +19,12 @@ def test_supply_cost_is_added(owner_api, business, status):
 @pytest.mark.parametrize("amount", ["-1", "1.005", "", "100000000001"])
 def test_invalid_amount_is_rejected(owner_api, business, amount):
     response = post_supply_cost(owner_api, EventFactory(business=business), amount)
-    assert response.json()["fieldErrors"][0]["field"] == "amount"
+    assert list_error_fields(response) == ["amount"]
 
 
 def test_event_of_another_business_is_rejected(owner_api, other_business):
     response = post_supply_cost(owner_api, EventFactory(business=other_business))
-    assert response.json()["fieldErrors"][0]["field"] == "eventId"
+    assert list_error_fields(response) == ["eventId"]
 
 
 def test_row_limit_is_named(owner_api, business):

@@ -3,7 +3,8 @@ import pytest
 from tests.support.pdf_text import extract_pdf_text
 from tureen.events.tests.factories import EventChargeFactory, EventFactory
 from tureen.guests.alerts import get_dietary_alerts
-from tureen.guests.tests.factories import GuestFactory, add_dish, create_recipe_with_allergens
+from tureen.guests.tests.factories import GuestFactory, add_dish
+from tureen.library.tests.factories import create_costed_recipe
 
 
 def fetch_matrix(api, event):
@@ -47,7 +48,9 @@ def test_guest_who_declined_is_not_listed(event):
 
 
 def test_recipe_of_an_extra_charge_is_matched(event):
-    EventChargeFactory(event=event, recipe=create_recipe_with_allergens(event.business, "Fish fingers", ["fish"]))
+    EventChargeFactory(
+        event=event, recipe=create_costed_recipe(event.business, name="Fish fingers", allergens=["fish"])
+    )
     GuestFactory(event=event, dietary="no fish")
     assert get_dietary_alerts(event)[0].dish_names == ["Fish fingers"]
 

@@ -7,7 +7,7 @@ from procrastinate.contrib.django.models import ProcrastinateJob
 from tests.support.jobs import run_queued_jobs
 from tureen.events.models import Event
 from tureen.guests.models import Guest
-from tureen.guests.tests.factories import GuestFactory
+from tureen.guests.tests.factories import GuestFactory, create_guests
 from tureen.mail.services import PRIORITY_BULK
 
 
@@ -49,10 +49,7 @@ def test_guest_is_reminded_once_in_24_hours(guest, send_emails):
 
 
 def test_long_list_is_split_into_bulk_jobs(event, send_emails):
-    Guest.objects.bulk_create(
-        Guest(business=event.business, event=event, name="Guest", email=f"{index}@guest.example")
-        for index in range(250)
-    )
+    create_guests(event, 250, email="household@guest.example")
     send_emails("invitations")
     jobs = ProcrastinateJob.objects.order_by("id")
     assert [(len(job.args["guest_ids"]), job.priority) for job in jobs] == [(n, PRIORITY_BULK) for n in (100, 100, 50)]

@@ -1,9 +1,8 @@
-import io
 from decimal import Decimal
 
-import openpyxl
 import pytest
 
+from tests.support.files import build_workbook
 from tureen.imports.price_lists.reading import PriceListOptions, read_price_list
 
 
@@ -88,11 +87,8 @@ def test_unquoted_decimal_comma_is_rejected():
 
 
 def test_numeric_workbook_cell_is_not_ambiguous():
-    workbook, output = openpyxl.Workbook(), io.BytesIO()
-    for row in [["Item", "Pack size", "Price"], ["Rice", "2,5 kg", 1.234]]:
-        workbook.active.append(row)
-    workbook.save(output)
-    assert read_quotes(output.getvalue())[0].price == Decimal("1.234")
+    content = build_workbook([["Item", "Pack size", "Price"], ["Rice", "2,5 kg", 1.234]])
+    assert read_quotes(content)[0].price == Decimal("1.234")
 
 
 def test_mapping_reads_a_file_without_a_header():

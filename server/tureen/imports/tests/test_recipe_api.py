@@ -2,6 +2,7 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
 from tests.support.queries import count_queries
+from tests.support.responses import list_error_fields
 from tureen.imports.web import fetch
 from tureen.library.models import Ingredient, Recipe
 from tureen.library.tests.factories import IngredientFactory
@@ -86,7 +87,7 @@ def test_new_ingredient_is_created_once_unpriced_and_unverified(owner_api):
 )
 def test_incomplete_review_saves_nothing(owner_api, line_overrides, overrides, field):
     response = save_recipe(owner_api, [build_line(), build_line(**line_overrides)], **overrides)
-    assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
+    assert list_error_fields(response) == [field]
     assert (Recipe.objects.count(), Ingredient.objects.count()) == (0, 0)
 
 

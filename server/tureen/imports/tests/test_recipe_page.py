@@ -4,6 +4,7 @@ import pytest
 
 from tureen.imports.drafts import NoRecipeError
 from tureen.imports.recipe_page import parse_recipe_page
+from tureen.imports.tests.drafts import list_original_texts
 from tureen.imports.web.errors import PageTooComplexError
 
 URL = "https://recipes.example/scones"
@@ -15,10 +16,6 @@ def parse_structured_page(body="", **fields):
     return parse_recipe_page(f'<html><script type="application/ld+json">{data}</script>{body}</html>', URL)
 
 
-def list_texts(draft):
-    return [line.original_text for line in draft.lines]
-
-
 def build_section(*steps):
     elements = [{"@type": "HowToStep", "text": step} for step in steps]
     return {"@type": "HowToSection", "name": "Section", "itemListElement": elements}
@@ -26,7 +23,11 @@ def build_section(*steps):
 
 def test_reads_structured_data():
     draft = parse_structured_page()
-    assert (draft.name, draft.source_url, list_texts(draft)) == ("Tea & scones", URL, ["500 g flour", "2 eggs"])
+    assert (draft.name, draft.source_url, list_original_texts(draft)) == (
+        "Tea & scones",
+        URL,
+        ["500 g flour", "2 eggs"],
+    )
 
 
 def test_sections_become_ordered_steps():
@@ -58,12 +59,19 @@ def test_reads_a_page_without_structured_data(markup):
     step = "Mix everything together, then bake for 12 minutes."
     html = f"<title>Scones | A blog</title><h1>Scones</h1>{markup}<h2>Method</h2><ol><li>{step}</li></ol><p>3 likes</p>"
     draft = parse_recipe_page(html, URL)
-    assert (draft.name, list_texts(draft), draft.steps) == ("Scones", ["500 g flour", "2 eggs", "Salt"], [step])
+    assert (draft.name, list_original_texts(draft), draft.steps) == (
+        "Scones",
+        ["500 g flour", "2 eggs", "Salt"],
+        [step],
+    )
 
 
 def test_visible_list_replaces_structured_names_without_quantities():
     body = "<h2>Ingredients</h2><ul><li>250 g oats</li><li>1 l milk</li></ul>"
-    assert list_texts(parse_structured_page(body, recipeIngredient=["oats", "milk"])) == ["250 g oats", "1 l milk"]
+    assert list_original_texts(parse_structured_page(body, recipeIngredient=["oats", "milk"])) == [
+        "250 g oats",
+        "1 l milk",
+    ]
 
 
 @pytest.mark.parametrize("html", ["", "<h1>News</h1><p>5 things happened today.</p>"])

@@ -7,6 +7,7 @@ from PIL import ExifTags, Image, ImageChops, ImageDraw, ImageFont
 from tureen.imports.drafts import NoRecipeError
 from tureen.imports.ocr.amount_repair import repair_quantity
 from tureen.imports.recipe_photo import parse_recipe_photo
+from tureen.imports.tests.drafts import list_original_texts
 
 FONT_PATH = next(path for path in (fontpkg_figtree.ROOT / "files").iterdir() if "Italic" not in path.name)
 LEFT_COLUMN = ["500 g potatoes", "2 cups milk", "salt and pepper"]
@@ -30,26 +31,22 @@ def parse_page(page, **save_options):
     return parse_recipe_photo(output.getvalue(), "en")
 
 
-def list_texts(draft):
-    return [line.original_text for line in draft.lines]
-
-
 def test_reads_two_columns_and_the_method():
     draft = parse_page(draw_page())
-    assert (draft.name, list_texts(draft)) == ("Potato gratin", LEFT_COLUMN + RIGHT_COLUMN)
+    assert (draft.name, list_original_texts(draft)) == ("Potato gratin", LEFT_COLUMN + RIGHT_COLUMN)
     assert draft.steps == [" ".join(METHOD)]
 
 
 def test_reads_a_skewed_page_under_a_shadow():
     page = draw_page().rotate(6, Image.Resampling.BICUBIC, expand=True, fillcolor="white")
     shadow = Image.linear_gradient("L").rotate(90).resize(page.size).point(lambda level: 90 + level * 0.6)
-    assert list_texts(parse_page(ImageChops.multiply(page, shadow))) == LEFT_COLUMN + RIGHT_COLUMN
+    assert list_original_texts(parse_page(ImageChops.multiply(page, shadow))) == LEFT_COLUMN + RIGHT_COLUMN
 
 
 def test_applies_the_exif_orientation():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
-    assert list_texts(parse_page(draw_page().rotate(90, expand=True), exif=exif)) == LEFT_COLUMN + RIGHT_COLUMN
+    assert list_original_texts(parse_page(draw_page().rotate(90, expand=True), exif=exif)) == LEFT_COLUMN + RIGHT_COLUMN
 
 
 def test_every_fraction_is_marked_for_review():

@@ -3,10 +3,11 @@ import pytest
 from tureen.imports.drafts import NoRecipeError
 from tureen.imports.parsing.yields import parse_yield
 from tureen.imports.recipe_text import TooManyLinesError, parse_recipe_text
+from tureen.imports.tests.drafts import list_original_texts
 
 
 def list_ingredient_texts(*lines):
-    return [line.original_text for line in parse_recipe_text("\n".join(lines), "en").lines]
+    return list_original_texts(parse_recipe_text("\n".join(lines), "en"))
 
 
 def test_reads_title_yield_ingredients_and_steps():

@@ -1,3 +1,4 @@
+from tests.support.responses import list_error_fields
 from tureen.accounts.tests.factories import LocationFactory
 from tureen.inventory.tests.factories import create_stock
 
@@ -17,7 +18,7 @@ def test_default_location_stays_the_default_when_renamed(owner_api, location):
 
 
 def test_duplicate_name_is_rejected(owner_api, other_location):
-    assert owner_api.post("/api/v1/locations", {"name": "STORE"}).json()["fieldErrors"][0]["field"] == "name"
+    assert list_error_fields(owner_api.post("/api/v1/locations", {"name": "STORE"})) == ["name"]
 
 
 def test_location_count_is_limited(owner_api, business):

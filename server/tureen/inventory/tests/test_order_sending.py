@@ -3,8 +3,8 @@ import smtplib
 import pytest
 
 from tests.support.jobs import run_queued_jobs
+from tests.support.mail import fail_smtp
 from tests.support.pdf_text import extract_pdf_text
-from tureen.documents.tests.sending import fail_smtp
 from tureen.inventory.tests.factories import create_purchase_order
 
 RECIPIENT = "orders@liffey.example"

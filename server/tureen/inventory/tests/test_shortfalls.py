@@ -1,24 +1,10 @@
-from datetime import UTC, datetime
-
 import pytest
 
 from tests.support.queries import count_queries
 from tureen.events.tests.factories import EventDishFactory
-from tureen.guests.models import Guest
+from tureen.guests.tests.factories import create_guests
 from tureen.inventory.tests.factories import create_demand, create_purchase_order, create_stock
 from tureen.library.tests.factories import RecipeLineFactory
-
-
-@pytest.fixture(autouse=True)
-def set_clock_to_tuesday(time_machine):
-    time_machine.move_to(datetime(2027, 1, 12, 12, tzinfo=UTC))
-
-
-def create_guests(event, count, meal_recipe):
-    Guest.objects.bulk_create(
-        Guest(business=event.business, event=event, name=f"Guest {index}", rsvp="yes", meal_recipe=meal_recipe)
-        for index in range(count)
-    )
 
 
 def test_shortfall_is_demand_less_stock_and_sent_orders(owner, flour, get_shortfalls):
@@ -87,7 +73,7 @@ def test_line_that_cannot_be_converted_is_listed(flour, get_report):
 def test_demand_includes_undecided_guests(flour, get_shortfalls):
     event = create_demand(flour, 8)
     event.dishes.update(is_meal_choice=True)
-    create_guests(event, 1, event.dishes.get().recipe)
+    create_guests(event, 1, rsvp="yes", meal_recipe=event.dishes.get().recipe)
     assert get_shortfalls() == {"Flour": "8"}
 
 
@@ -96,6 +82,6 @@ def test_query_count_is_constant_at_40_dishes_and_5000_guests(flour, get_shortfa
     initial_query_count = count_queries(get_shortfalls)
     for dish in EventDishFactory.create_batch(39, event=event, is_meal_choice=True):
         RecipeLineFactory.create_batch(3, recipe=dish.recipe)
-    create_guests(event, 5000, None)
+    create_guests(event, 5000, rsvp="yes")
     create_demand(flour, 1)
     assert (count_queries(get_shortfalls), len(get_shortfalls())) == (initial_query_count, 118)

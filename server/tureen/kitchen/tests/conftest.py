@@ -5,11 +5,6 @@ import pytest
 from tureen.events.tests.factories import EventFactory
 
 
-@pytest.fixture(autouse=True)
-def freeze_tuesday_morning(time_machine):
-    time_machine.move_to(datetime(2027, 1, 12, 8, tzinfo=UTC))
-
-
 @pytest.fixture
 def event(business):
     """Served on Thursday at noon. Dublin is on UTC in January."""

@@ -36,8 +36,8 @@ def test_each_user_gets_the_pdf_and_the_calendar_file(event, owner_api, crew, ma
     assert file_names == {user.email: ["prep-sheet.pdf", "prep-plan.ics"] for user in (crew, manager)}
 
 
-def test_calendar_keeps_the_instant_and_texts_of_a_service(db, time_machine):
-    time_machine.move_to(datetime(2027, 3, 26, tzinfo=UTC))
+def test_calendar_keeps_the_instant_and_texts_of_a_service(db, clock):
+    clock.move_to(datetime(2027, 3, 26, tzinfo=UTC))
     note = "يرجى تجنب المكسرات، والسمسم؛ في جميع الأطباق. " * 10 + "\nشكرًا"
     event = EventFactory(
         business__time_zone="Europe/Berlin",

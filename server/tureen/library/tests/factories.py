@@ -66,3 +66,17 @@ class CourseDishFactory(factory.django.DjangoModelFactory):
     business = factory.SelfAttribute("course.business")
     recipe = create_in_same_business(RecipeFactory)
     position = factory.Sequence(int)
+
+
+def create_costed_recipe(business, cost_per_portion=1, *, allergens=(), is_verified=True, **attributes):
+    """Create a recipe of one ingredient. `cost_per_portion=None` makes its cost incomplete."""
+    recipe = RecipeFactory(business=business, yield_portions=1, **attributes)
+    RecipeLineFactory(
+        recipe=recipe,
+        qty=Decimal(1),
+        unit="kg",
+        ingredient__unit_cost=None if cost_per_portion is None else Decimal(cost_per_portion),
+        ingredient__allergens=list(allergens),
+        ingredient__allergens_verified=is_verified,
+    )
+    return recipe

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.responses import list_error_fields
 from tureen.library.tests.factories import IngredientFactory
 
 URL = "/api/v1/ingredients"
@@ -42,7 +43,7 @@ def test_saving_a_response_again_changes_nothing(owner_api, eggs_url):
     ],
 )
 def test_invalid_input_is_refused_at_its_field(owner_api, overrides, expected_field):
-    assert owner_api.post(URL, {**EGGS, **overrides}).json()["fieldErrors"][0]["field"] == expected_field
+    assert list_error_fields(owner_api.post(URL, {**EGGS, **overrides})) == [expected_field]
 
 
 def test_new_ingredient_is_not_verified(owner_api):

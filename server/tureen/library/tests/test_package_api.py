@@ -6,18 +6,11 @@ from tureen.library.tests.factories import (
     CourseDishFactory,
     CourseFactory,
     PackageFactory,
-    RecipeFactory,
-    RecipeLineFactory,
+    create_costed_recipe,
 )
 from tureen.media.tests.factories import MediaFileFactory
 
 URL = "/api/v1/packages"
-
-
-def create_dish(business, cost_per_portion, **attributes):
-    recipe = RecipeFactory(business=business, yield_portions=1, **attributes)
-    RecipeLineFactory(recipe=recipe, qty=1, unit="kg", ingredient__unit_cost=cost_per_portion)
-    return recipe
 
 
 def build_course(*recipes, name="Main", **overrides):
@@ -30,7 +23,7 @@ def build_body(*courses, **overrides):
 
 @pytest.fixture
 def hake(business):
-    return create_dish(business, 7, name="Hake")
+    return create_costed_recipe(business, 7, name="Hake")
 
 
 @pytest.fixture
@@ -39,15 +32,15 @@ def package(owner_api, hake):
 
 
 def test_package_keeps_the_order_of_courses_and_dishes(owner_api, business, hake):
-    soup, beef = create_dish(business, 1, name="Soup"), create_dish(business, 8, name="Beef")
+    soup, beef = create_costed_recipe(business, 1, name="Soup"), create_costed_recipe(business, 8, name="Beef")
     body = build_body(build_course(soup, name="Starter"), build_course(hake, beef))
     courses = owner_api.post(URL, body).json()["courses"]
     assert [[dish["name"] for dish in course["dishes"]] for course in courses] == [["Soup"], ["Hake", "Beef"]]
 
 
 def test_preview_gives_the_cost_range_and_names_incomplete_dishes(owner_api, business, hake):
-    starters = build_course(create_dish(business, 1), create_dish(business, 6), selectionCount=1)
-    mains = build_course(hake, create_dish(business, None, name="Lamb"))
+    starters = build_course(create_costed_recipe(business, 1), create_costed_recipe(business, 6), selectionCount=1)
+    mains = build_course(hake, create_costed_recipe(business, None, name="Lamb"))
     assert owner_api.post(f"{URL}/cost-preview", build_body(starters, mains)).json()["cost"] == {
         "minCostPerHead": "8.00",
         "maxCostPerHead": "13.00",
@@ -117,7 +110,7 @@ def test_invalid_courses_are_refused(owner_api, courses, expected_message):
 
 
 def test_recipe_of_another_business_is_refused(owner_api, other_business):
-    body = build_body(build_course(create_dish(other_business, 1)))
+    body = build_body(build_course(create_costed_recipe(other_business, 1)))
     assert owner_api.post(f"{URL}/cost-preview", body).status_code == 422
 
 

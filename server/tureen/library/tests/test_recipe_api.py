@@ -2,6 +2,7 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.responses import list_error_fields
 from tureen.library.models import Recipe
 from tureen.library.tests.factories import IngredientFactory, RecipeFactory, RecipeLineFactory
 from tureen.media.tests.factories import MediaFileFactory
@@ -71,7 +72,7 @@ def test_more_than_200_lines_are_refused(owner_api, flour):
 @pytest.mark.parametrize("qty", ["0", "-1", "", "100001"])
 def test_invalid_quantity_is_refused_at_its_line(owner_api, flour, qty):
     response = owner_api.post(URL, build_body(build_line(flour), build_line(flour, qty)))
-    assert response.json()["fieldErrors"][0]["field"] == "lines[1].qty"
+    assert list_error_fields(response) == ["lines[1].qty"]
 
 
 @pytest.mark.parametrize("yield_portions", [None, 0])
@@ -102,7 +103,7 @@ def test_update_without_lines_keeps_them(owner_api, business):
 def test_update_requires_every_field_of_a_line(owner_api, business, flour):
     lines = [{"ingredientId": flour.id, "unit": "g"}]
     response = owner_api.patch(f"{URL}/{RecipeFactory(business=business).id}", {"lines": lines})
-    assert response.json()["fieldErrors"][0]["field"] == "lines[0].qty"
+    assert list_error_fields(response) == ["lines[0].qty"]
 
 
 def test_saving_ten_lines_takes_a_constant_query_count(owner_api, business, django_assert_max_num_queries):

@@ -1,9 +1,9 @@
 import smtplib
 
 import pytest
-from django.core.mail.backends.locmem import EmailBackend
 
 from tests.support.jobs import run_queued_jobs
+from tests.support.mail import fail_smtp
 from tureen.mail.content import EmailContent
 from tureen.mail.delivery import EmailNotAcceptedError, deliver_email
 from tureen.mail.models import OutgoingEmail
@@ -15,13 +15,6 @@ pytestmark = pytest.mark.django_db
 def enqueue_test_email(subject="Subject", paragraph="Body", **options):
     content = EmailContent(subject=subject, heading="Heading", paragraphs=[paragraph])
     return enqueue_email(recipients=["client@client.example"], content=content, **options)
-
-
-def fail_smtp_with(monkeypatch, error):
-    def send_messages(self, messages):
-        raise error
-
-    monkeypatch.setattr(EmailBackend, "send_messages", send_messages)
 
 
 def test_repeated_job_sends_one_message(mailoutbox):
@@ -50,20 +43,20 @@ def test_line_break_in_the_subject_becomes_a_space(mailoutbox):
 
 
 def test_refused_message_is_queued_again_while_attempts_remain(monkeypatch):
-    fail_smtp_with(monkeypatch, smtplib.SMTPDataError(451, b"Try later"))
+    fail_smtp(monkeypatch, smtplib.SMTPDataError(451, b"Try later"))
     with pytest.raises(EmailNotAcceptedError):
         deliver_email(email_id=enqueue_test_email(max_attempts=2).id)
     assert OutgoingEmail.objects.get().status == "queued"
 
 
 def test_refused_message_fails_on_its_last_attempt(monkeypatch):
-    fail_smtp_with(monkeypatch, smtplib.SMTPDataError(554, b"Rejected"))
+    fail_smtp(monkeypatch, smtplib.SMTPDataError(554, b"Rejected"))
     deliver_email(email_id=enqueue_test_email(max_attempts=1).id)
     assert OutgoingEmail.objects.get().status == "failed"
 
 
 def test_disconnection_during_transmission_has_an_unknown_outcome(monkeypatch):
-    fail_smtp_with(monkeypatch, smtplib.SMTPServerDisconnected("timed out"))
+    fail_smtp(monkeypatch, smtplib.SMTPServerDisconnected("timed out"))
     deliver_email(email_id=enqueue_test_email().id)
     assert OutgoingEmail.objects.get().status == "unknown"
 

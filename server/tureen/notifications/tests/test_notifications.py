@@ -12,12 +12,17 @@ from tureen.notifications.tests.factories import NotificationFactory
 NOTIFICATIONS_PATH = "/api/v1/notifications"
 
 
-def test_list_has_the_callers_notifications_newest_first(owner, crew, crew_api, django_assert_num_queries):
+def test_list_has_the_callers_notifications_newest_first(owner, crew, crew_api):
     for user, title in [(crew, "First"), (owner, "Payment"), (crew, "Second")]:
         NotificationFactory(user=user, title=title)
-    with django_assert_num_queries(2):
-        notifications = crew_api.get(NOTIFICATIONS_PATH).json()["results"]
+    notifications = crew_api.get(NOTIFICATIONS_PATH).json()["results"]
     assert [notification["title"] for notification in notifications] == ["Second", "First"]
+
+
+def test_list_query_count_is_constant(crew, crew_api, django_assert_num_queries):
+    NotificationFactory.create_batch(5, user=crew)
+    with django_assert_num_queries(2):
+        assert len(crew_api.get(NOTIFICATIONS_PATH).json()["results"]) == 5
 
 
 def test_unread_count_is_not_limited_to_the_newest_rows(owner, owner_api):

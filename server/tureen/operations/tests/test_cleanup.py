@@ -28,8 +28,8 @@ def test_current_rows_are_kept():
     assert [model.objects.count() for model in EXPIRING_MODELS] == [1, 1, 1, 1, 1]
 
 
-def test_expired_rows_are_deleted(time_machine):
-    time_machine.move_to(timezone.now() + timedelta(days=91))
+def test_expired_rows_are_deleted(clock):
+    clock.shift(timedelta(days=91))
     delete_expired_rows()
     assert [model.objects.count() for model in EXPIRING_MODELS] == [0, 0, 0, 0, 0]
 

@@ -3,15 +3,17 @@ import re
 import pytest
 
 from tests.support.clients import create_api_client
+from tests.support.queries import count_queries
+from tests.support.responses import get_field_errors
+from tests.support.rows import update_row
 from tureen.accounts.models import Role
 from tureen.accounts.tests.factories import UserFactory
-from tureen.billing.tests.factories import create_issued_invoice, update_row
+from tureen.billing.tests.factories import create_issued_invoice
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, EventFactory
 from tureen.library.tests.factories import PackageFactory
 from tureen.orders.approval import approve_request
 from tureen.orders.tests.factories import QuoteRequestFactory
-from tureen.orders.tests.helpers import count_queries, get_field_errors
 
 PREVIEW_PATH = "/api/v1/questionnaire/answers-preview"
 
@@ -62,10 +64,10 @@ def test_quoted_event_has_the_client_and_rsvp_links(booker_api, booking, event):
 
 
 def test_list_query_count_does_not_grow_with_rows(owner, booker_api, event, create_request):
-    query_count = count_queries(booker_api, "/api/v1/bookings")
+    query_count = count_queries(lambda: booker_api.get("/api/v1/bookings"))
     create_request(booker_api)
     approve_request(user=owner, request_id=create_request(booker_api).id)
-    assert count_queries(booker_api, "/api/v1/bookings") == query_count
+    assert count_queries(lambda: booker_api.get("/api/v1/bookings")) == query_count
 
 
 def test_past_clients_are_listed_once(booker_api, event, create_request):

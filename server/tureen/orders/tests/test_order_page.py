@@ -6,6 +6,7 @@ from django.test import Client as WebClient
 from pytest_django.asserts import assertContains, assertNotContains
 
 from tests.support.concurrency import run_concurrently
+from tests.support.queries import count_queries
 from tureen.crm.models import Client
 from tureen.crm.tests.factories import ClientFactory
 from tureen.events.models import Event
@@ -13,7 +14,7 @@ from tureen.library.models import Ingredient, Package
 from tureen.library.tests.factories import CourseDishFactory, CourseFactory, PackageFactory
 from tureen.orders.models import QuoteRequest
 from tureen.orders.order_page import views
-from tureen.orders.tests.helpers import count_queries, list_dish_names
+from tureen.orders.tests.menus import list_dish_names
 
 
 @pytest.fixture
@@ -64,9 +65,9 @@ def test_page_marks_unverified_allergens(client, page_path, recipes):
 
 
 def test_page_query_count_does_not_grow_with_packages(client, page_path, business, recipes):
-    query_count = count_queries(client, page_path)
+    query_count = count_queries(lambda: client.get(page_path))
     CourseDishFactory(course=CourseFactory(package=PackageFactory(business=business)))
-    assert count_queries(client, page_path) == query_count
+    assert count_queries(lambda: client.get(page_path)) == query_count
 
 
 def test_details_step_starts_without_errors(client, page_path, package, recipes):

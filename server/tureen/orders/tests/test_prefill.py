@@ -4,7 +4,7 @@ from tureen.crm.tests.factories import LeadFactory
 from tureen.events.tests.factories import EventDishFactory
 from tureen.library.models import Package
 from tureen.orders.approval import approve_request
-from tureen.orders.tests.helpers import build_course, list_dish_names
+from tureen.orders.tests.menus import build_course, list_dish_names
 
 PREVIEW_PATH = "/api/v1/questionnaire/answers-preview"
 

@@ -2,11 +2,12 @@ from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
 import pytest
-import time_machine
 
+from tests.support.clients import create_api_client
+from tests.support.responses import get_field_errors
 from tureen.library.models import Package
 from tureen.library.tests.factories import RecipeFactory
-from tureen.orders.tests.helpers import build_course, get_field_errors, list_dish_names
+from tureen.orders.tests.menus import build_course, list_dish_names
 
 
 @pytest.fixture
@@ -41,17 +42,16 @@ def test_date_out_of_range_is_rejected(post_request, owner_api, today, day_offse
     assert list(get_field_errors(post_request(owner_api, date=today + timedelta(days=day_offset)))) == ["date"]
 
 
-@time_machine.travel(datetime(2027, 1, 9, 20, tzinfo=UTC))
-def test_today_is_in_the_business_time_zone(request, post_request, business):
+def test_today_is_in_the_business_time_zone(post_request, business, owner, clock):
     business.time_zone = "Pacific/Auckland"
     business.save()
-    response = post_request(request.getfixturevalue("owner_api"), date="2027-01-09")
+    clock.move_to(datetime(2027, 1, 12, 20, tzinfo=UTC))
+    response = post_request(create_api_client(owner), date="2027-01-12")
     assert get_field_errors(response) == {"date": "Choose today or a later date."}
 
 
-@time_machine.travel(datetime(2027, 1, 9, tzinfo=UTC))
-def test_time_skipped_by_a_clock_change_is_rejected(request, post_request):
-    response = post_request(request.getfixturevalue("owner_api"), date="2027-03-28", serviceTime="01:30")
+def test_time_skipped_by_a_clock_change_is_rejected(post_request, owner_api):
+    response = post_request(owner_api, date="2027-03-28", serviceTime="01:30")
     assert "clocks change" in get_field_errors(response)["serviceTime"]
 
 

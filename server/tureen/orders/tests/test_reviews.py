@@ -3,12 +3,12 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.queries import count_queries
 from tureen.core.local_time import convert_to_utc
 from tureen.crm.tests.factories import ClientFactory
 from tureen.events.tests.factories import EventFactory, SupplyCostFactory
 from tureen.library.models import Ingredient
 from tureen.orders.tests.factories import QuoteRequestFactory, RequestDishFactory
-from tureen.orders.tests.helpers import count_queries
 from tureen.staffing.tests.factories import ShiftFactory
 
 
@@ -46,12 +46,12 @@ def test_list_row_has_the_margin(owner_api, pending_request):
 
 
 def test_list_query_count_does_not_grow_with_rows(owner_api, business, booker, pending_request, today):
-    query_count = count_queries(owner_api, "/api/v1/requests")
+    query_count = count_queries(lambda: owner_api.get("/api/v1/requests"))
     for day_offset in range(3):
         quote_request = QuoteRequestFactory(business=business, booker=booker, date=today + timedelta(days=day_offset))
         RequestDishFactory(quote_request=quote_request)
         EventFactory(business=business, service_at=quote_request.service_at)
-    assert count_queries(owner_api, "/api/v1/requests") == query_count
+    assert count_queries(lambda: owner_api.get("/api/v1/requests")) == query_count
 
 
 def test_overview_counts_statuses_and_sums_pending_value(owner_api, business, other_business, pending_request):

@@ -1,11 +1,12 @@
 from decimal import Decimal
 
+from tests.support.mail import read_emails_to
 from tureen.crm.models import Lead
 from tureen.crm.tests.factories import LeadFactory
 from tureen.notifications.models import Notification
 from tureen.orders.approval import approve_request
 from tureen.orders.models import QuoteRequest
-from tureen.orders.tests.helpers import build_course, deliver_emails, list_dish_names
+from tureen.orders.tests.menus import build_course, list_dish_names
 
 
 def test_requests_are_numbered_in_sequence(create_request, owner_api):
@@ -24,14 +25,14 @@ def test_booker_is_the_contact_of_their_request(create_request, booker_api, book
 
 
 def test_contact_is_emailed_the_total_with_tax(pending_request):
-    [email] = deliver_emails("ciara@corrib.example")
+    [email] = read_emails_to("ciara@corrib.example")
     assert email.subject == "Your request R-1001 is pending approval"
     assert "€3,161.00" in email.body
 
 
 def test_contact_is_emailed_in_their_language(create_request, owner_api):
     create_request(owner_api, language="ar")
-    [email] = deliver_emails("ciara@corrib.example")
+    [email] = read_emails_to("ciara@corrib.example")
     assert "بانتظار الموافقة" in email.subject
 
 
@@ -42,7 +43,7 @@ def test_only_owners_and_managers_are_notified(create_request, booker_api, owner
 
 
 def test_manager_is_emailed(manager, pending_request):
-    assert [email.subject for email in deliver_emails(manager.email)] == ["New request for Corrib Architects"]
+    assert [email.subject for email in read_emails_to(manager.email)] == ["New request for Corrib Architects"]
 
 
 def test_author_is_not_notified(owner, pending_request):

@@ -7,7 +7,8 @@ from tests.support.queries import count_queries
 from tureen.events.tests.factories import EventChargeFactory, EventFactory, SupplyCostFactory
 from tureen.guests.tests.factories import GuestFactory
 from tureen.library.models import Ingredient
-from tureen.profit.tests.factories import create_costed_dish, create_costed_recipe
+from tureen.library.tests.factories import create_costed_recipe
+from tureen.profit.tests.factories import create_costed_dish
 from tureen.staffing.tests.factories import ShiftFactory
 
 

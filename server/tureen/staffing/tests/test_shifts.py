@@ -7,6 +7,7 @@ from tests.support.clients import create_api_client
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import run_queued_jobs
 from tests.support.queries import count_queries
+from tests.support.responses import list_error_fields
 from tureen.accounts.models import Business, Role
 from tureen.accounts.tests.factories import UserFactory
 from tureen.events.tests.factories import EventFactory
@@ -21,13 +22,8 @@ DETAILS = {"date": "2027-10-30", "startTime": "15:00", "endTime": "22:00", "hour
 
 
 @pytest.fixture(autouse=True)
-def freeze_time(time_machine):
-    time_machine.move_to(NOW)
-
-
-@pytest.fixture
-def event(business):
-    return EventFactory(business=business)
+def set_clock_before_clock_change(clock):
+    clock.move_to(NOW)
 
 
 def post_shift(api, event, **overrides):
@@ -63,13 +59,13 @@ def test_rate_defaults_to_the_rate_of_the_user(business, owner_api, event):
     [("hourlyRate", None), ("hourlyRate", "-1"), ("endTime", "15:00"), ("date", "9999-12-31"), ("count", 51)],
 )
 def test_invalid_value_is_reported_at_its_field(owner_api, event, field, value):
-    assert post_shift(owner_api, event, **{field: value}).json()["fieldErrors"][0]["field"] == field
+    assert list_error_fields(post_shift(owner_api, event, **{field: value})) == [field]
 
 
 @pytest.mark.parametrize("user_attributes", [{"role": Role.BOOKER}, {"is_active": False}])
 def test_only_active_staff_can_be_assigned(business, owner_api, event, user_attributes):
     user = UserFactory(business=business, **user_attributes)
-    assert post_shift(owner_api, event, userId=user.id).json()["fieldErrors"][0]["field"] == "userId"
+    assert list_error_fields(post_shift(owner_api, event, userId=user.id)) == ["userId"]
 
 
 def test_cancelled_event_takes_no_new_shift(business, owner_api):

@@ -14,12 +14,16 @@ def post_merge(api, client, duplicate):
     return api.post(f"/api/v1/clients/{client.id}/merge", {"duplicateId": duplicate.id})
 
 
-def test_list_counts_events_in_a_constant_number_of_queries(business, owner_api, end_client, django_assert_num_queries):
+def test_list_counts_the_events_of_each_client(business, owner_api, end_client):
     EventFactory.create_batch(2, business=business, client=end_client)
     ClientFactory(business=business, name="Zest Studio")
+    assert [row["eventCount"] for row in owner_api.get("/api/v1/clients").json()["results"]] == [2, 0]
+
+
+def test_list_query_count_is_constant(business, owner_api, django_assert_num_queries):
+    EventFactory.create_batch(3, business=business)
     with django_assert_num_queries(2):
-        rows = owner_api.get("/api/v1/clients").json()["results"]
-    assert [row["eventCount"] for row in rows] == [2, 0]
+        assert len(owner_api.get("/api/v1/clients").json()["results"]) == 3
 
 
 def test_search_matches_the_email(business, owner_api, end_client):

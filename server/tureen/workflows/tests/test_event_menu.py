@@ -7,14 +7,8 @@ from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, EventDishFactory, EventFactory
 from tureen.guests.menus import get_served_dishes
 from tureen.guests.tests.factories import GuestFactory
-from tureen.library.tests.factories import RecipeFactory
-from tureen.profit.tests.factories import create_costed_recipe
+from tureen.library.tests.factories import RecipeFactory, create_costed_recipe
 from tureen.workflows.events.menu_changes import add_charge
-
-
-@pytest.fixture
-def event(business):
-    return EventFactory(business=business)
 
 
 @pytest.fixture

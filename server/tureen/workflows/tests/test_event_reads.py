@@ -6,7 +6,8 @@ from django.utils import timezone
 from tests.support.queries import count_queries
 from tureen.events.tests.factories import EventChargeFactory, EventDishFactory, EventFactory
 from tureen.guests.tests.factories import GuestFactory
-from tureen.profit.tests.factories import create_costed_dish, create_costed_recipe
+from tureen.library.tests.factories import create_costed_recipe
+from tureen.profit.tests.factories import create_costed_dish
 
 OUTLINE_FIELDS = {"id", "title", "status", "serviceAt", "headcount", "venue", "packageName"}
 

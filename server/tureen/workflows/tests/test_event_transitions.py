@@ -4,7 +4,9 @@ from functools import partial
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tureen.billing.tests.factories import BANK_DETAILS, create_contracted_event, request_deposit, update_row
+from tests.support.responses import list_error_fields
+from tests.support.rows import update_row
+from tureen.billing.tests.factories import BANK_DETAILS, create_contracted_event, request_deposit
 from tureen.documents.tests.factories import DocumentFactory
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
@@ -61,7 +63,7 @@ def test_completed_food_cost_ignores_later_prices_and_headcount(owner_api, event
 
 
 def test_cancellation_requires_a_reason(event, post_action):
-    assert post_action(event, "cancel", reason=" ").json()["fieldErrors"][0]["field"] == "reason"
+    assert list_error_fields(post_action(event, "cancel", reason=" ")) == ["reason"]
 
 
 def test_cancellation_keeps_the_reason_and_documents(event, post_action):

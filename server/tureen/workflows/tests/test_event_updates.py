@@ -4,13 +4,14 @@ from functools import partial
 import pytest
 
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import list_error_fields
 from tureen.accounts.tests.factories import LocationFactory, UserFactory
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, EventDishFactory, EventFactory
 from tureen.kitchen.planning import sync_prep_tasks
 from tureen.kitchen.prep.services import set_task_done
 from tureen.kitchen.tests.factories import create_prep_task
-from tureen.profit.tests.factories import create_costed_recipe
+from tureen.library.tests.factories import create_costed_recipe
 from tureen.staffing.tests.factories import ShiftFactory
 from tureen.workflows.events.updates import update_event
 
@@ -86,7 +87,7 @@ def test_time_of_a_past_event_can_be_corrected(event, patch_event):
     ],
 )
 def test_invalid_value_is_reported_at_its_field(patch_event, field, value):
-    assert [error["field"] for error in patch_event(**{field: value}).json()["fieldErrors"]] == [field]
+    assert list_error_fields(patch_event(**{field: value})) == [field]
 
 
 def test_location_of_another_business_is_rejected(other_business, patch_event):

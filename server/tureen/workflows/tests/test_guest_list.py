@@ -1,9 +1,10 @@
 import pytest
 
+from tests.support.responses import list_error_fields
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
-from tureen.guests.models import MAX_GUESTS_PER_EVENT, Guest
-from tureen.guests.tests.factories import GuestFactory, add_dish
+from tureen.guests.models import MAX_GUESTS_PER_EVENT
+from tureen.guests.tests.factories import GuestFactory, add_dish, create_guests
 
 
 @pytest.fixture
@@ -14,10 +15,6 @@ def event(business):
 @pytest.fixture
 def post_guest(owner_api, event):
     return lambda **body: owner_api.post("/api/v1/guests", {"eventId": event.id, "name": "Ann", **body})
-
-
-def create_guests(event, count):
-    Guest.objects.bulk_create(Guest(business=event.business, event=event, name="TBC") for _ in range(count))
 
 
 def test_summary_shows_acceptances_beyond_the_headcount(event, owner_api):
@@ -37,7 +34,7 @@ def test_summary_shows_acceptances_beyond_the_headcount(event, owner_api):
 
 
 def test_meal_must_be_a_meal_choice(event, post_guest):
-    assert post_guest(mealRecipeId=add_dish(event, "Bread").id).json()["fieldErrors"][0]["field"] == "mealRecipeId"
+    assert list_error_fields(post_guest(mealRecipeId=add_dish(event, "Bread").id)) == ["mealRecipeId"]
 
 
 def test_note_is_limited_to_500_characters(post_guest):

@@ -8,16 +8,10 @@ from django.utils import timezone
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import run_queued_jobs
 from tureen.events.models import Event
-from tureen.events.tests.factories import EventFactory
 from tureen.guests.models import MAX_GUESTS_PER_EVENT, Guest
-from tureen.guests.tests.factories import GuestFactory, add_dish
+from tureen.guests.tests.factories import GuestFactory, add_dish, create_guests
 from tureen.mail.models import OutgoingEmail
 from tureen.workflows.rsvp.pages import CONFIRMATION_EMAIL_LIMIT, PERSONAL_LINK_LIMIT
-
-
-@pytest.fixture
-def event(business):
-    return EventFactory(business=business)
 
 
 @pytest.fixture
@@ -40,10 +34,13 @@ def fill_form(client, shared_url, hake):
     return build_form_data
 
 
-def test_page_shows_the_allergens_of_each_dish(client, event, shared_url, hake):
+def test_page_shows_the_allergens_of_a_dish(client, shared_url, hake):
+    assert "Contains: Fish and Sesame" in client.get(shared_url).text
+
+
+def test_page_marks_unverified_allergens(client, event, shared_url):
     add_dish(event, "Soup", is_verified=False)
     html = client.get(shared_url).text
-    assert "Contains: Fish and Sesame" in html
     assert "Allergens not verified" in html
     assert "No allergens listed" not in html
 
@@ -129,24 +126,20 @@ def test_replacing_a_personal_link_revokes_it(client, owner_api, event):
 
 
 def test_concurrent_answers_stop_at_the_guest_limit(concurrent_db, event, shared_url, fill_form):
-    Guest.objects.bulk_create(
-        Guest(business=event.business, event=event, name="TBC") for _ in range(MAX_GUESTS_PER_EVENT - 2)
-    )
+    create_guests(event, MAX_GUESTS_PER_EVENT - 2)
     submissions = [fill_form() for _ in range(5)]
     responses = run_concurrently([lambda data=data: Client().post(shared_url, data) for data in submissions])
     assert sorted(response.status_code for response in responses) == [302, 302, 422, 422, 422]
 
 
-def test_personal_link_is_rate_limited_and_keeps_the_input(client, event, time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_personal_link_is_rate_limited_and_keeps_the_input(client, event):
     url = GuestFactory(event=event).rsvp_url
     for index in range(PERSONAL_LINK_LIMIT.max_count + 1):
         response = client.post(url, {"rsvp": "yes", "dietary": f"note {index}"})
     assert (response.status_code, f"note {index}" in response.text) == (429, True)
 
 
-def test_confirmation_limit_does_not_refuse_answers(client, shared_url, fill_form, time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_confirmation_limit_does_not_refuse_answers(client, shared_url, fill_form):
     email_limit = CONFIRMATION_EMAIL_LIMIT.max_count
     for _ in range(email_limit + 1):
         client.post(shared_url, fill_form())

@@ -1,6 +1,7 @@
 import base64
 import io
 
+import openpyxl
 import pypdfium2
 from PIL import Image, ImageDraw
 
@@ -21,3 +22,13 @@ def build_drawing(*, is_blank=False):
     output = io.BytesIO()
     image.save(output, "PNG")
     return f"data:image/png;base64,{base64.b64encode(output.getvalue()).decode()}"
+
+
+def build_workbook(*sheets):
+    workbook, output = openpyxl.Workbook(), io.BytesIO()
+    for rows in sheets:
+        sheet = workbook.create_sheet()
+        for row in rows:
+            sheet.append(row)
+    workbook.save(output)
+    return output.getvalue()

@@ -1,8 +1,0 @@
-import pytest
-
-from tureen.events.tests.factories import EventFactory
-
-
-@pytest.fixture
-def event(business):
-    return EventFactory(business=business)
