@@ -29,7 +29,8 @@ async function fillDetails(page, dishNames) {
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(device, () => {
-    test.use({ viewport });
+    // The phone's width depends on the project.
+    test.use(device === 'desktop' ? { viewport } : {});
     const savePage = (page, name) => saveScreenshot(page, `order-page/${name}.${device}`, { fullPage: true });
 
     test('steps', async ({ page, demo }) => {

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { borderWidth, type ColorName, radius, size, spacing, type Theme, useColor, useTheme } from '@/theme';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { Gradient } from '../primitives/Gradient';
 import { Icon, type LucideIcon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -58,6 +59,7 @@ export function Button({
   const isBusy = Boolean(isLoading) || isRunning;
   const { content, ...surface } = getButtonAppearance(theme, isDisabled ? 'neutral' : variant);
   const contentColor = useColor(content);
+  const isNarrowWindow = useIsNarrowWindow();
   const isCompact = isSmall || variant === 'plain' || variant.startsWith('header');
   return (
     <Touchable
@@ -68,6 +70,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isNarrowWindow && styles.narrow,
         variant === 'plain' && styles.plain,
         fill && styles.fill,
         surface,
@@ -84,7 +87,7 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} color={content} size={isCompact ? 'inline' : 'default'} />
       )}
-      <Text variant={isCompact ? 'buttonSmall' : 'button'} color={content} isCentered>
+      <Text variant={isCompact || isNarrowWindow ? 'buttonSmall' : 'button'} color={content} isCentered>
         {label}
       </Text>
     </Touchable>
@@ -104,6 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   compact: { minHeight: size.buttonSmall, paddingHorizontal: spacing.lg },
+  narrow: { paddingHorizontal: spacing.md },
   plain: { minWidth: size.touchTargetMin, paddingHorizontal: spacing.xs },
   fill: { flexGrow: 1 },
   bordered: { borderWidth: borderWidth.emphasis },

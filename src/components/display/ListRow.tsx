@@ -6,6 +6,7 @@ import { type ColorName, size, spacing } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
 import { Switch } from '../controls/Switch';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { Icon } from '../primitives/Icon';
 import { Column, Row, SplitRow } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -45,7 +46,7 @@ export function ListRow({
   const row = (
     <Row style={styles.row}>
       {leading}
-      <SplitRow fill>
+      <SplitRow fill isNarrow={useIsNarrowWindow() && Boolean(leading)}>
         <Column gap="xxs" fill>
           {Boolean(overline) && (
             <Text variant="caption" color="textSecondary">

@@ -47,12 +47,17 @@ export function Row({ align = 'center', wrap, style, ...props }: RowProps) {
   return <Column {...props} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />;
 }
 
+type SplitRowProps = RowProps & {
+  /** Wraps at every text size. */
+  isNarrow?: boolean;
+};
+
 /** A `Row` of texts or fields that, at large text sizes, move to the next line instead of squeezing each other. */
-export function SplitRow({ wrap, children, style, ...props }: RowProps) {
-  const isLargeText = useIsLargeText();
+export function SplitRow({ isNarrow = false, wrap, children, style, ...props }: SplitRowProps) {
+  const isReflowing = useIsLargeText() || isNarrow;
   return (
-    <Row {...props} wrap={isLargeText || wrap} style={[{ rowGap: spacing.sm }, style]}>
-      <IsReflowingContext value={isLargeText}>{children}</IsReflowingContext>
+    <Row {...props} wrap={isReflowing || wrap} style={[{ rowGap: spacing.sm }, style]}>
+      <IsReflowingContext value={isReflowing}>{children}</IsReflowingContext>
     </Row>
   );
 }

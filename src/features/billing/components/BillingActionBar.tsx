@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type EventBilling, type Payment, useRequestPaymentMutation, useWithdrawPaymentRequestMutation } from '@/api';
-import { ActionSheet, Button, IconButton, type SheetAction, StickyBar, useOverlays } from '@/components';
+import { ActionSheet, Button, IconButton, Row, type SheetAction, StickyBar, useOverlays } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { useOpenInvoice } from '../hooks/useOpenInvoice';
@@ -66,24 +66,31 @@ export function BillingActionBar({ eventId, billing }: { eventId: string; billin
     <>
       {availableActions.length > 0 && (
         <StickyBar note={isAwaitingSignature ? t('billing.awaitingSignature') : t('billing.neverAutomatic')}>
-          {nextAction ? (
-            <Button
-              label={t(`billing.actions.${nextAction}`)}
-              isDisabled={isAwaitingSignature}
-              onPress={actions[nextAction].onPress}
-              fill
-            />
-          ) : (
-            <Button label={t('common.moreActions')} variant="secondary" onPress={() => setOpenSheet('actions')} fill />
-          )}
-          {nextAction && otherActions.length > 0 && (
-            <IconButton
-              icon={Ellipsis}
-              label={t('common.moreActions')}
-              variant="secondary"
-              onPress={() => setOpenSheet('actions')}
-            />
-          )}
+          <Row gap="sm" fill>
+            {nextAction ? (
+              <Button
+                label={t(`billing.actions.${nextAction}`)}
+                isDisabled={isAwaitingSignature}
+                onPress={actions[nextAction].onPress}
+                fill
+              />
+            ) : (
+              <Button
+                label={t('common.moreActions')}
+                variant="secondary"
+                onPress={() => setOpenSheet('actions')}
+                fill
+              />
+            )}
+            {nextAction && otherActions.length > 0 && (
+              <IconButton
+                icon={Ellipsis}
+                label={t('common.moreActions')}
+                variant="secondary"
+                onPress={() => setOpenSheet('actions')}
+              />
+            )}
+          </Row>
         </StickyBar>
       )}
       {openSheet === 'actions' && (

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { extendRefetch, type ListInvoicesApiArg, type Receivables, useGetReceivablesQuery, usePagedQuery } from '@/api';
 import {
-  Button,
   Card,
   ChipRow,
   Divider,
   Header,
+  HeaderButton,
   type Option,
   QueryList,
   Screen,
@@ -49,7 +49,7 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
         <Header
           title={t('billing.list.title')}
           actions={
-            <Button
+            <HeaderButton
               label={t('billing.tax.title')}
               icon={Percent}
               variant="headerSubtle"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { StageTotal } from '@/api';
-import { Row, Text, Touchable } from '@/components';
+import { Text, Touchable } from '@/components';
 import { useLocale } from '@/i18n';
 import { radius, size, spacing, useTheme } from '@/theme';
 
@@ -20,7 +20,13 @@ export function StageStrip({ totals, firstIndex, visibleCount, onSelect }: Stage
   const { formatNumber } = useLocale();
   const lastIndex = firstIndex + visibleCount - 1;
   return (
-    <Row gap="none" role="tablist" wrap style={styles.strip}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
       {totals.map(({ stage, count }, index) => {
         const isVisible = index >= firstIndex && index <= lastIndex;
         return (
@@ -45,12 +51,13 @@ export function StageStrip({ totals, firstIndex, visibleCount, onSelect }: Stage
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.screenGutter, paddingVertical: spacing.md },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenGutter, paddingVertical: spacing.md },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetPipelineSummaryQuery } from '@/api';
-import { Button, Column, Header, Screen, SearchInput, SegmentedControl, useSearch } from '@/components';
+import { Column, Header, HeaderButton, Screen, SearchInput, SegmentedControl, useSearch } from '@/components';
 import { InviteButton, TeamMemberList } from '@/features/team';
 import { joinDetails, useLocale } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
@@ -41,7 +41,9 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
         summary &&
         joinDetails(t('crm.openLeadCount', { count: summary.openCount }), formatWholeMoney(summary.openValue))
       }
-      actions={section === 'bookers' ? <InviteButton group="bookers" /> : <Button variant="header" {...addAction} />}
+      actions={
+        section === 'bookers' ? <InviteButton group="bookers" /> : <HeaderButton variant="header" {...addAction} />
+      }
     >
       <SegmentedControl
         options={SECTIONS.map((value) => ({ value, label: t(`crm.sections.${value}`) }))}

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, Row, Text } from '@/components';
+import { Column, Icon, Row, Text, useIsNarrowWindow } from '@/components';
 import { borderWidth, radius, spacing, useTheme } from '@/theme';
 
 import { type EventStatus, PROGRESS_STATUSES } from '../eventStatus';
@@ -35,6 +35,7 @@ function StepMark({ offset }: { offset: number }) {
 export function StatusStepper({ status }: { status: EventStatus }) {
   const { t } = useTranslation();
   const { color } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const currentIndex = PROGRESS_STATUSES.indexOf(status);
   const stepCount = PROGRESS_STATUSES.length;
 
@@ -46,7 +47,7 @@ export function StatusStepper({ status }: { status: EventStatus }) {
 
   const label = t('events.progress', { status: t(`status.event.${status}`), step: currentIndex + 1, stepCount });
   return (
-    <Row gap="none" accessible role="img" aria-label={label} style={styles.stepper}>
+    <Row gap="none" align="flex-start" accessible role="img" aria-label={label} style={styles.stepper}>
       {PROGRESS_STATUSES.map((stepStatus, index) => (
         <Column key={stepStatus} gap="sm" style={styles.step}>
           <Row gap="none">
@@ -54,16 +55,18 @@ export function StatusStepper({ status }: { status: EventStatus }) {
             <StepMark offset={index - currentIndex} />
             {renderLine(index + 1)}
           </Row>
-          <Text
-            variant={index === currentIndex ? 'badge' : 'caption'}
-            color={index === currentIndex ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            isCentered
-          >
-            {t(`status.event.${stepStatus}`)}
-          </Text>
+          {(!isNarrowWindow || index === currentIndex) && (
+            <Text
+              variant={index === currentIndex ? 'badge' : 'caption'}
+              color={index === currentIndex ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              isCentered
+            >
+              {t(`status.event.${stepStatus}`)}
+            </Text>
+          )}
         </Column>
       ))}
     </Row>

@@ -105,10 +105,12 @@ function GuestList({ eventId, summary, refetchSummary }: GuestListProps) {
       />
       {hasGuests && summary.isEditable && (
         <StickyBar>
-          <Button {...addAction} fill />
-          {otherActions.map((action) => (
-            <IconButton key={action.label} {...action} variant="secondary" />
-          ))}
+          <Row gap="sm" fill>
+            <Button {...addAction} fill />
+            {otherActions.map((action) => (
+              <IconButton key={action.label} {...action} variant="secondary" />
+            ))}
+          </Row>
         </StickyBar>
       )}
       {openSheet?.name === 'link' && <RsvpLinkSheet eventId={eventId} onClose={closeSheet} />}

@@ -76,6 +76,7 @@ export function GuestImportScreen({ route, navigation }: ScreenProps<'GuestImpor
             label={t('guests.import.restart')}
             isDisabled={guestImport.isSaving}
             onPress={restartImport}
+            fill
           />
           <Button fill label={t('guests.import.submit', { count })} isDisabled={hasErrors} onPress={importRows} />
         </StickyBar>

@@ -24,12 +24,13 @@ export function OrderActionBar({ order, onQueued }: { order: PurchaseOrder; onQu
             variant="secondary"
             isDisabled={isSending}
             onPress={() => navigation.navigate('PurchaseOrderEditor', params)}
+            fill
           />
           <Button label={t('inventory.order.send')} fill {...sendProps} />
         </StickyBar>
       ) : (
         <StickyBar>
-          <Button label={t('documents.resend')} variant="secondary" {...sendProps} />
+          <Button label={t('documents.resend')} variant="secondary" {...sendProps} fill />
           <Button
             label={t('inventory.order.receive')}
             fill

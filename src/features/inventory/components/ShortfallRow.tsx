@@ -51,5 +51,5 @@ export function ShortfallRow({ shortfall, onPress }: { shortfall: Shortfall; onP
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },
-  figures: { width: '43%' },
+  figures: { minWidth: '43%', maxWidth: '75%' },
 });

@@ -28,12 +28,18 @@ function StockItemActions({ item }: { item: StockItem }) {
   return (
     <>
       <StickyBar>
-        <Button label={t('inventory.stock.actions.waste')} variant="secondary" onPress={() => setChangeKind('waste')} />
+        <Button
+          label={t('inventory.stock.actions.waste')}
+          variant="secondary"
+          onPress={() => setChangeKind('waste')}
+          fill
+        />
         {targetLocations.length > 0 && (
           <Button
             label={t('inventory.stock.actions.transfer')}
             variant="secondary"
             onPress={() => setChangeKind('transfer')}
+            fill
           />
         )}
         <Button label={t('inventory.stock.actions.count')} fill onPress={() => setChangeKind('count')} />

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PrepTask } from '@/api';
-import { Button, Header, IconButton } from '@/components';
+import { Header, HeaderButton, IconButton } from '@/components';
 import { joinDetails } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
@@ -24,7 +24,12 @@ export function KitchenHeader({ dayLabel, dueTasks, hasPlan, children }: Kitchen
     role === 'crew' ? (
       <IconButton variant="headerSubtle" icon={Printer} label={t('kitchen.sharePdf')} onPress={sharePrepSheet} />
     ) : (
-      <Button variant="headerSubtle" icon={Mail} label={t('kitchen.emailCrew')} onPress={() => setIsEmailOpen(true)} />
+      <HeaderButton
+        variant="headerSubtle"
+        icon={Mail}
+        label={t('kitchen.emailCrew')}
+        onPress={() => setIsEmailOpen(true)}
+      />
     );
   return (
     <>

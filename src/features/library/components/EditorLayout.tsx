@@ -1,7 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Header, Row, Screen, ScrollBody, useDiscardGuard } from '@/components';
+import { Button, Header, IconButton, Row, Screen, ScrollBody, useDiscardGuard, useIsNarrowWindow } from '@/components';
 import { joinDetails } from '@/i18n';
 
 type EditorLayoutProps = {
@@ -17,6 +18,8 @@ type EditorLayoutProps = {
 
 export function EditorLayout({ title, item, menu, submit, hasUnsavedChanges, footer, children }: EditorLayoutProps) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
+  const saveAction = { label: t('common.save'), onPress: submit };
   useDiscardGuard(hasUnsavedChanges);
   return (
     <Screen
@@ -28,7 +31,11 @@ export function EditorLayout({ title, item, menu, submit, hasUnsavedChanges, foo
           actions={
             <Row gap="xs">
               {menu}
-              <Button label={t('common.save')} isSmall onPress={submit} />
+              {isNarrowWindow ? (
+                <IconButton icon={Check} variant="primary" {...saveAction} />
+              ) : (
+                <Button isSmall {...saveAction} />
+              )}
             </Row>
           }
         />

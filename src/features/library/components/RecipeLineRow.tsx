@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CostedLine } from '@/api';
-import { Column, FieldErrorText, Icon, Row, Text, Touchable, useIsLargeText } from '@/components';
+import { Column, FieldErrorText, Icon, Row, Text, Touchable, useIsLargeText, useIsNarrowWindow } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { radius, size, spacing, useTheme } from '@/theme';
@@ -32,11 +32,12 @@ export function RecipeLineRow({ line, costedLine, onChangeUnit, ...rowActions }:
   const [openSheet, setOpenSheet] = useState<'actions' | 'fix' | null>(null);
   const { id, name, unit, unitCost } = (costedLine ?? line).ingredient;
   const reason = costedLine?.incompleteReason;
-  const nameBasis = useIsLargeText() ? '100%' : '30%';
+  const isNarrowWindow = useIsNarrowWindow();
+  const nameBasis = useIsLargeText() || isNarrowWindow ? '100%' : '30%';
   const priceUnit = t(`units.name.${unit}`);
   return (
     <Column gap="xs" style={[styles.line, reason && [styles.incomplete, { backgroundColor: tone.warning.background }]]}>
-      <Row gap="sm" justify="flex-end" wrap>
+      <Row gap="sm" justify="space-between" wrap>
         <Touchable
           aria-label={name}
           onPress={() => setOpenSheet('actions')}

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { type LibrarySummary, useGetLibrarySummaryQuery } from '@/api';
-import { Button, Header, Screen, SegmentedControl } from '@/components';
+import { Header, HeaderButton, Screen, SegmentedControl } from '@/components';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -53,7 +53,7 @@ export function LibraryScreen({ navigation, route }: LibraryScreenProps) {
           title={t('tabs.Library')}
           subtitle={summary && describeCounts(t, section, summary)}
           actions={
-            <Button
+            <HeaderButton
               label={t(labelKey)}
               icon={Plus}
               variant="header"

@@ -9,7 +9,7 @@ import {
   useMarkNotificationReadMutation,
   usePagedQuery,
 } from '@/api';
-import { Button, Header, QueryList, Screen } from '@/components';
+import { Header, HeaderButton, QueryList, Screen } from '@/components';
 import { useAccount } from '@/state/hooks';
 
 import { NotificationRow } from '../components/NotificationRow';
@@ -37,7 +37,7 @@ export function NotificationsScreen() {
           subtitle={unreadCount > 0 ? t('notifications.unreadCount', { count: unreadCount }) : undefined}
           actions={
             unreadCount > 0 && (
-              <Button
+              <HeaderButton
                 variant="header"
                 icon={CheckCheck}
                 label={t('notifications.markAllRead')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, SplitRow, Text } from '@/components';
+import { Column, SplitRow, Text, useIsNarrowWindow } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { getResultColor } from '../chartLayout';
@@ -11,7 +11,7 @@ export function ProfitHeadline({ label, amountText, marginPercent }: ProfitHeadl
   const { t } = useTranslation();
   const { formatPercent } = useLocale();
   return (
-    <SplitRow align="stretch" justify="space-between" wrap>
+    <SplitRow align="stretch" justify="space-between" wrap isNarrow={useIsNarrowWindow()}>
       <Column gap="xxs" accessible style={{ flexShrink: 1 }}>
         <Text variant="label" color="textSecondary">
           {label}

@@ -16,11 +16,12 @@ export function DecisionBar({ request }: { request: QuoteRequestDetail }) {
   return (
     <>
       <StickyBar note={t('requests.detail.manualNote')}>
-        <Button label={t('requests.decline.action')} variant="danger" onPress={() => setOpenSheet('decline')} />
+        <Button label={t('requests.decline.action')} variant="danger" onPress={() => setOpenSheet('decline')} fill />
         <Button
           label={t('requests.detail.editMenu')}
           variant="secondary"
           onPress={() => navigation.navigate('RequestEditor', { requestId: request.id })}
+          fill
         />
         <Button label={t('requests.approve.action')} fill onPress={() => setOpenSheet('approve')} />
       </StickyBar>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { QueryState, RequestOverview } from '@/api';
-import { Badge, Button, Column, Row, Skeleton, Text } from '@/components';
+import { Badge, Column, HeaderButton, Row, Skeleton, Text } from '@/components';
 import { useShareOrderLink } from '@/features/library';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
@@ -37,7 +37,7 @@ export function PendingSummary({ query }: { query: QueryState<RequestOverview> }
           <Skeleton width={148} isOnHeader />
         </Column>
       )}
-      <Button label={t('requests.shareLink')} icon={Share} variant="header" onPress={shareOrderLink} />
+      <HeaderButton label={t('requests.shareLink')} icon={Share} variant="header" onPress={shareOrderLink} />
     </Row>
   );
 }

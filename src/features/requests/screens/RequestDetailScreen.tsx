@@ -38,6 +38,7 @@ function ApprovedBar({ eventId }: { eventId: string }) {
         label={t('requests.form.bookAgain')}
         variant="secondary"
         onPress={() => navigate('RequestEditor', { eventId })}
+        fill
       />
       <Button label={t('requests.detail.openEvent')} fill onPress={() => navigate('EventDetail', { eventId })} />
     </StickyBar>

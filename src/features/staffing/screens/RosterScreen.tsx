@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetWeekRosterQuery } from '@/api';
-import { Button, Header, IconButton, Row, Screen, Text, useAnnouncement } from '@/components';
+import { Header, HeaderButton, IconButton, Row, Screen, Text, useAnnouncement } from '@/components';
 import { addDays, useLocale } from '@/i18n';
 
 import { RosterList } from '../components/RosterList';
@@ -29,7 +29,7 @@ export function RosterScreen() {
       header={
         <Header
           title={t('staffing.roster')}
-          actions={<Button variant="header" icon={Plus} label={t('staffing.addShift')} onPress={addShift} />}
+          actions={<HeaderButton variant="header" icon={Plus} label={t('staffing.addShift')} onPress={addShift} />}
         >
           <Row>
             <IconButton
