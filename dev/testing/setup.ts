@@ -1,6 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./MockModal'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -8,6 +9,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 jest.setTimeout(60_000);
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup yields to the event loop before it unmounts, so due timers would update state outside `act`.
+afterEach(() => cleanupAsync());
 
 // react-native-modal calls the deprecated InteractionManager, which warns once in every test file.
 const printWarning = console.warn;

@@ -20,7 +20,7 @@ import {
   SplitRow,
   Text,
   Touchable,
-  useOverlays,
+  useCopyLink,
 } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { useAppNavigation } from '@/navigation';
@@ -33,7 +33,7 @@ export function OrderLinkCard({ hasPublishedPackage }: { hasPublishedPackage: bo
   const { t } = useTranslation();
   const { color } = useTheme();
   const { business } = useAccount();
-  const { showToast } = useOverlays();
+  const copyLink = useCopyLink();
   const navigation = useAppNavigation();
   const deviceServices = useDeviceServices();
   const { data: orderLink, isFetching } = useGetOrderLinkQuery();
@@ -51,11 +51,6 @@ export function OrderLinkCard({ hasPublishedPackage }: { hasPublishedPackage: bo
   }
   const { url, qrCode } = orderLink;
   const displayUrl = url.replace(/^https?:\/\//, '');
-
-  async function copyLink(): Promise<void> {
-    await deviceServices.copyText(url);
-    showToast(t('common.linkCopied'));
-  }
 
   return (
     <Card gap="xxs">
@@ -80,7 +75,7 @@ export function OrderLinkCard({ hasPublishedPackage }: { hasPublishedPackage: bo
       </SplitRow>
       <Row gap="sm" wrap>
         <Button label={t('common.share')} icon={Share} isSmall fill onPress={() => deviceServices.shareText(url)} />
-        <Button label={t('common.copy')} icon={Copy} variant="secondary" isSmall onPress={copyLink} />
+        <Button label={t('common.copy')} icon={Copy} variant="secondary" isSmall onPress={() => copyLink(url)} />
         <IconButton
           icon={QrCode}
           label={t('library.qrCode')}
