@@ -56,6 +56,10 @@ class IdempotencyRecord(UuidModel):
         constraints = [models.UniqueConstraint(fields=["user_id", "key"], name="idempotency_key_unique_per_user")]
 
 
+class CompletedJob(UuidModel):
+    """Its ID is the `job_key` of a task that must not run again."""
+
+
 class RateLimitCounter(models.Model):
     key = models.CharField(primary_key=True, max_length=64)
     count = models.PositiveIntegerField(default=0)

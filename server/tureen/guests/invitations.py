@@ -1,6 +1,6 @@
 """Queues the invitations and reminders of an event's guests."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -50,6 +50,9 @@ def defer_guest_emails(event: Event, guests: QuerySet[Guest], *, is_reminder: bo
         guests.update(invited_at=timezone.now())
     for start in range(0, len(guest_ids), GUESTS_PER_JOB):
         enqueue_guest_emails.configure(priority=PRIORITY_BULK).defer(
-            event_id=str(event.id), guest_ids=[*guest_ids[start : start + GUESTS_PER_JOB]], is_reminder=is_reminder
+            job_key=str(uuid4()),
+            event_id=str(event.id),
+            guest_ids=[*guest_ids[start : start + GUESTS_PER_JOB]],
+            is_reminder=is_reminder,
         )
     return len(guest_ids)

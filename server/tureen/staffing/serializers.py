@@ -25,7 +25,7 @@ class EventReferenceSerializer(RowSerializer[Event]):
     id = serializers.UUIDField()
     title = serializers.CharField()
     status = serializers.ChoiceField(Event.Status.choices)
-    service_at = serializers.DateTimeField(error_messages=TIME_ERRORS)
+    service_at = serializers.DateTimeField()
     venue = serializers.CharField()
 
 
@@ -79,7 +79,7 @@ class ShiftDetailsSerializer(serializers.Serializer[Any]):
     )
     duty = serializers.CharField(max_length=100, allow_blank=True, required=False)
     date = serializers.DateField(error_messages={"invalid": gettext_lazy("Choose a date.")})
-    start_time = serializers.TimeField()
+    start_time = serializers.TimeField(error_messages=TIME_ERRORS)
     end_time = serializers.TimeField(
         error_messages=TIME_ERRORS, help_text="A time before `startTime` is on the next day."
     )

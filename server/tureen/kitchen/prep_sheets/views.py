@@ -1,5 +1,5 @@
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.http import HttpResponse
 from django.utils.translation import gettext as _
@@ -45,5 +45,5 @@ class PrepSheetViewSet(BusinessViewSet[PrepTask]):
     def email_prep_sheet(self, request: Request) -> Response:
         """Queue an email to each user with the prep sheet of the next seven days and its calendar file."""
         user_ids = self.validate_body(PrepSheetEmailSerializer)["user_ids"]
-        send_prep_sheet.defer(business_id=str(self.business.id), user_ids=user_ids)
+        send_prep_sheet.defer(job_key=str(uuid4()), business_id=str(self.business.id), user_ids=user_ids)
         return Response(status=status.HTTP_204_NO_CONTENT)

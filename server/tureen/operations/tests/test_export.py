@@ -65,4 +65,5 @@ def test_only_credential_and_infrastructure_models_are_omitted(business):
         "LoginChallenge",
         "OutgoingEmail",
         "RateLimitCounter",
+        "CompletedJob",
     }
