@@ -123,4 +123,4 @@ export function ShortfallsTab({ locationId, eventIds, onChangeEventIds, onReview
 }
 
 // The button's touch target overlaps the list's spacing, so this heading is as tall as one without a button.
-const styles = StyleSheet.create({ heading: { marginTop: -spacing.sm, marginBottom: -spacing.md } });
+const styles = StyleSheet.create({ heading: { marginBottom: -spacing.sm } });

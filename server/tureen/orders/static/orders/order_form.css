@@ -214,6 +214,9 @@ small.unverified {
 .counted-field {
   position: relative;
 }
+.counted-field label {
+  padding-inline-end: 5.5em;
+}
 #dietary-count {
   position: absolute;
   inset-block-start: 0;
