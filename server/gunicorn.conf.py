@@ -23,4 +23,3 @@ def when_ready(server: Any) -> None:
 
     reverse("sign_up")
     gc.freeze()
-    gc.set_threshold(10_000)  # The default of 700 allocations collects dozens of times during one long list.
