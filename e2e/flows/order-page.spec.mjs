@@ -27,7 +27,7 @@ test('switching language keeps the answers', async ({ page, caterer }) => {
   await page.getByLabel('Who is the event for?').fill('Corrib Architects');
   await page.getByText('Language').click();
   await page.getByRole('link', { name: 'العربية' }).click();
-  await expect(page.getByLabel('لمن الفعالية؟')).toHaveValue('Corrib Architects');
+  await expect(page.getByLabel('لمن المناسبة؟')).toHaveValue('Corrib Architects');
 });
 
 test('the browser’s back button keeps the answers', async ({ page, caterer }) => {
