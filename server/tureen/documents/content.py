@@ -30,16 +30,20 @@ class DocumentPdf:
         return hashlib.sha256(self.content).hexdigest()
 
 
-def hash_html(document: Document) -> str:
+def render_html(document: Document) -> str:
     with use_document_type(document) as document_type:
-        return hashlib.sha256(document_type.render_html(document).encode()).hexdigest()
+        return document_type.render_html(document)
+
+
+def hash_html(html: str) -> str:
+    return hashlib.sha256(html.encode()).hexdigest()
 
 
 def calculate_content_version(document: Document) -> str:
     """Hash the document's current data. The note is left out, because a queued send carries its own."""
     document_without_note = copy.copy(document)
     document_without_note.note = ""
-    return hash_html(document_without_note)
+    return hash_html(render_html(document_without_note))
 
 
 def get_content_version(document: Document) -> str:
@@ -77,11 +81,12 @@ def get_pdf(document: Document) -> DocumentPdf:
 
 def render_draft_pdf(document: Document) -> DocumentPdf:
     """Render `document`, unless its HTML is the same as at the last rendering."""
-    html_sha256 = hash_html(document)
+    html = render_html(document)
+    html_sha256 = hash_html(html)
     draft_pdf = DraftPdf.objects.filter(document=document, html_sha256=html_sha256).first()
     if draft_pdf is None:
         with use_document_type(document) as document_type:
-            content = document_type.render_pdf(document)
+            content = document_type.render_pdf(document, html)
         values = {"html_sha256": html_sha256, "content": content, "page_count": count_pages(content)}
         draft_pdf, _ = DraftPdf.objects.update_or_create(document=document, defaults=values)
     return DocumentPdf(bytes(draft_pdf.content), draft_pdf.page_count)

@@ -32,8 +32,9 @@ class DocumentType(ABC):
     def render_html(self, document: Document) -> str:
         """Render from current data. Equal data must give equal HTML, because its hash is the content version."""
 
-    def render_pdf(self, document: Document) -> bytes:
-        return render_pdf(self.render_html(document))
+    def render_pdf(self, document: Document, html: str) -> bytes:
+        """Convert `html`, the result of `render_html(document)`."""
+        return render_pdf(html)
 
     def prepare_send(self, document: Document) -> None:  # noqa: B027
         """Raise a DomainError to block the send. Runs in its transaction, before the PDF is stored."""

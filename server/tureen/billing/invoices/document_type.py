@@ -32,9 +32,8 @@ class InvoiceDocumentType(DocumentType):
     def render_html(self, document: Document) -> str:
         return render_invoice_html(load_invoice(document))
 
-    def render_pdf(self, document: Document) -> bytes:
-        invoice = load_invoice(document)
-        html = render_invoice_html(invoice)
+    def render_pdf(self, document: Document, html: str) -> bytes:
+        invoice = document.invoice
         if invoice.is_issued and invoice.seller.country in EU_COUNTRIES:
             return embed_factur_x(render_pdf(html, pdf_variant="pdf/a-3b"), invoice)
         return render_pdf(html)
