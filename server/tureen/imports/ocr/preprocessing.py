@@ -6,6 +6,7 @@ from PIL import Image, ImageFilter, ImageMath, ImageOps
 
 WHITE = 255
 BACKGROUND_SAMPLE_SIDE = 200
+STRIP_HEIGHT = 128  # ImageMath copies each operand and result to 32 bits per pixel, so it gets one strip at a time.
 SKEW_SAMPLE_SIDE = 700
 MAX_SKEW_DEGREES = 15
 FOREGROUND_THRESHOLD = 190
@@ -30,12 +31,21 @@ def flatten_shadows(page: Image.Image) -> Image.Image:
     """Divide each pixel by the brightness of the background around it."""
     sample = page.reduce(max(1, max(page.size) // BACKGROUND_SAMPLE_SIDE))
     background = sample.filter(ImageFilter.MaxFilter(7)).filter(ImageFilter.MinFilter(7))
-    flattened: Image.Image = ImageMath.lambda_eval(
+    background = background.resize(page.size, Image.Resampling.BILINEAR)
+    flattened = Image.new("L", page.size)
+    for top in range(0, page.height, STRIP_HEIGHT):
+        box = (0, top, page.width, min(top + STRIP_HEIGHT, page.height))
+        flattened.paste(divide_by_background(page.crop(box), background.crop(box)), box)
+    return flattened
+
+
+def divide_by_background(page: Image.Image, background: Image.Image) -> Image.Image:
+    quotient: Image.Image = ImageMath.lambda_eval(
         lambda images: images["page"] * round(WHITE / BACKGROUND_RATIO) / images["background"],
         page=page,
-        background=background.resize(page.size, Image.Resampling.BILINEAR),
+        background=background,
     )
-    return flattened.convert("L")
+    return quotient.convert("L")
 
 
 def estimate_skew(page: Image.Image) -> float:
