@@ -1,18 +1,25 @@
+from collections.abc import Sequence
+
 from django.db.models import OuterRef, Prefetch, QuerySet, Subquery, TextField, Value
 from django.db.models.functions import Coalesce, NullIf
 
 from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine, SupplierContact
 
 
-def select_orders() -> QuerySet[PurchaseOrder]:
-    """Return orders with their lines by name, and `supplier_email`: the last recipient, else the remembered one."""
+def select_orders(*, line_fields: Sequence[str] = ()) -> QuerySet[PurchaseOrder]:
+    """Return orders with their lines by name, and `supplier_email`: the last recipient, else the remembered one.
+
+    `line_fields` limits the loaded columns of the lines and their ingredients.
+    """
     lines = PurchaseOrderLine.objects.select_related("ingredient").order_by("ingredient__name")
+    if line_fields:
+        lines = lines.only("order", *line_fields)
     contacts = SupplierContact.objects.filter(business=OuterRef("business"), supplier=OuterRef("supplier"))
     supplier_email = Coalesce(
         NullIf("recipient", Value("")), Subquery(contacts.values("email")), Value(""), output_field=TextField()
     )
     return (
-        PurchaseOrder.objects.select_related("business", "location", "email")
+        PurchaseOrder.objects.select_related("location", "email")
         .prefetch_related(Prefetch("lines", lines))
         .annotate(supplier_email=supplier_email)
     )
@@ -21,7 +28,7 @@ def select_orders() -> QuerySet[PurchaseOrder]:
 def lock_orders(orders: QuerySet[PurchaseOrder]) -> QuerySet[PurchaseOrder]:
     """Lock `orders`, then read them in a new statement, because a join is not repeated after waiting for a lock."""
     order_ids = list(orders.select_for_update(no_key=True).order_by("id").values_list("id", flat=True))
-    return select_orders().filter(id__in=order_ids)
+    return select_orders().select_related("business").filter(id__in=order_ids)
 
 
 def lock_order(order: PurchaseOrder) -> PurchaseOrder:

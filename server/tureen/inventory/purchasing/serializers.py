@@ -27,7 +27,7 @@ class PurchaseOrderLineSerializer(RowSerializer[PurchaseOrderLine], BusinessMode
         fields = ["ingredient", "qty", "ordered_qty", "unit_price", "amount"]
 
 
-class PurchaseOrderSerializer(BusinessModelSerializer[PurchaseOrder]):
+class PurchaseOrderSerializer(RowSerializer[PurchaseOrder], BusinessModelSerializer[PurchaseOrder]):
     location_id = serializers.UUIDField()
     location_name = serializers.CharField(source="location.name")
     supplier_email = serializers.CharField()

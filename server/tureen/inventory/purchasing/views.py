@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -24,6 +25,9 @@ from tureen.inventory.purchasing.serializers import (
     PurchaseOrderSendSerializer,
     PurchaseOrderSerializer,
 )
+from tureen.inventory.serializers import StockIngredientSerializer
+
+INGREDIENT_FIELDS = [f"ingredient__{name}" for name in StockIngredientSerializer.Meta.fields]
 
 
 class PurchaseOrderFilterSet(filters.FilterSet):  # type: ignore[misc]
@@ -34,10 +38,15 @@ class PurchaseOrderFilterSet(filters.FilterSet):  # type: ignore[misc]
 class PurchaseOrderViewSet(
     mixins.ListModelMixin, mixins.RetrieveModelMixin, mixins.DestroyModelMixin, BusinessViewSet[PurchaseOrder]
 ):
-    queryset = select_orders()
+    queryset = select_orders(line_fields=["qty", "ordered_qty", "unit_price", *INGREDIENT_FIELDS])
     serializer_class = PurchaseOrderSerializer
     allowed_roles = MANAGEMENT_ROLES
     filterset_class = PurchaseOrderFilterSet
+
+    def paginate_queryset(self, queryset: Any) -> list[Any]:
+        page = super().paginate_queryset(queryset) or []
+        self.attach_business(page)
+        return page
 
     @extend_schema(request=PurchaseOrderCreationSerializer, responses={201: PurchaseOrderSerializer})
     def create(self, request: Request) -> Response:
