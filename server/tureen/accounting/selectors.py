@@ -1,4 +1,4 @@
-from django.db.models import Count, F, Q, QuerySet
+from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 from django.utils.translation import gettext_lazy
@@ -7,6 +7,8 @@ from tureen.accounting.models import AccountingConnection, AccountingOrganisatio
 from tureen.accounts.models import Business
 from tureen.billing.models import Invoice
 from tureen.core.errors import DomainError
+from tureen.crm.models import Client
+from tureen.events.models import Event
 
 
 class NotConnectedError(DomainError):
@@ -36,7 +38,11 @@ def filter_current_syncs(business: Business) -> QuerySet[AccountingSync]:
 
 
 def add_display_fields(syncs: QuerySet[AccountingSync]) -> QuerySet[AccountingSync]:
-    client_name = Coalesce("client__name", "event__client__name")
+    # With joins instead of these subqueries, PostgreSQL takes several times longer to plan a page than to read it.
+    client_name = Coalesce(
+        Subquery(Client.objects.filter(id=OuterRef("client_id")).values("name")),
+        Subquery(Event.objects.filter(id=OuterRef("event_id")).values("client__name")),
+    )
     return syncs.select_related("organisation").annotate(
         client_name=client_name, document_id=F("invoice__document_id"), number=F("invoice__number")
     )
