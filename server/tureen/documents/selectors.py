@@ -34,9 +34,9 @@ def find_latest_version(event: Event, kind: str) -> Document | None:
 
 
 def is_latest_version(document: Document) -> bool:
-    return (
-        document.kind not in Document.VERSIONED_KINDS or find_latest_version(document.event, document.kind) == document
-    )
+    if document.kind not in Document.VERSIONED_KINDS:
+        return True
+    return not document.event.documents.filter(kind=document.kind, version__gt=document.version).exists()
 
 
 def has_signed_contract(event: Event) -> bool:

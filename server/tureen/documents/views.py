@@ -41,7 +41,7 @@ class DocumentViewSet(mixins.RetrieveModelMixin, mixins.DestroyModelMixin, Busin
         documents = super().get_queryset()
         if self.action in ("destroy", "revise_document"):
             return documents.filter(kind__in=Document.VERSIONED_KINDS)
-        return documents
+        return documents.prefetch_related("event__charges") if self.action == "retrieve" else documents
 
     def get_object(self) -> Document:
         document = filter_readable_documents(self.get_queryset(), self.user).get(id=self.kwargs["pk"])

@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass, field
 
+from django.db.models import prefetch_related_objects
+
 from tureen.events.models import Event
 from tureen.library.allergens import get_allergen_labels
 from tureen.library.selectors import get_recipe_allergens
@@ -23,14 +25,16 @@ class QuotedCourse:
 
 def list_quoted_courses(event: Event) -> list[QuotedCourse]:
     """Return the menu's courses, then one for each extra charge that names a recipe."""
-    entries = [(dish.course_name, dish.is_meal_choice, dish.recipe) for dish in event.dishes.select_related("recipe")]
-    entries += [
-        (charge.label, False, charge.recipe) for charge in event.charges.select_related("recipe") if charge.recipe
+    charges = [charge for charge in event.charges.all() if charge.recipe_id]
+    prefetch_related_objects(charges, "recipe")
+    entries = [
+        *event.dishes.values_list("course_name", "is_meal_choice", "recipe_id", "recipe__name"),
+        *((charge.label, False, charge.recipe.id, charge.recipe.name) for charge in charges if charge.recipe),
     ]
-    declarations = get_recipe_allergens(recipe.id for _, _, recipe in entries)
+    declarations = get_recipe_allergens(recipe_id for _, _, recipe_id, _ in entries)
     courses: dict[tuple[str, bool], QuotedCourse] = {}
-    for course_name, is_meal_choice, recipe in entries:
-        allergens, is_verified = declarations[recipe.id]
+    for course_name, is_meal_choice, recipe_id, recipe_name in entries:
+        allergens, is_verified = declarations[recipe_id]
         course = courses.setdefault((course_name, is_meal_choice), QuotedCourse(course_name, is_meal_choice))
-        course.dishes.append(QuotedDish(recipe.name, get_allergen_labels(allergens), is_verified))
+        course.dishes.append(QuotedDish(recipe_name, get_allergen_labels(allergens), is_verified))
     return list(courses.values())

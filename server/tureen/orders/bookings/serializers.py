@@ -10,7 +10,7 @@ from tureen.orders.models import QuoteRequest
 from tureen.orders.serializers.answers import PriceTotalsSerializer
 
 
-class BookedEventSerializer(serializers.ModelSerializer[Event]):
+class BookedEventSerializer(RowSerializer[Event], serializers.ModelSerializer[Event]):
     class Meta:
         model = Event
         fields = ["id", "status"]

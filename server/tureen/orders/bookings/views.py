@@ -34,9 +34,7 @@ SUMMARY_FIELDS = [
 
 
 class BookingViewSet(BusinessViewSet[QuoteRequest]):
-    queryset = QuoteRequest.objects.select_related("event", "package").prefetch_related(
-        "event__charges", "event__invoices"
-    )
+    queryset = QuoteRequest.objects.select_related("event", "package")
     allowed_roles = frozenset({Role.BOOKER})
     search_fields = ["number", "end_client", "event__title", "venue"]
 
@@ -47,14 +45,15 @@ class BookingViewSet(BusinessViewSet[QuoteRequest]):
     def list(self, request: Request) -> Response:
         page = self.paginate_queryset(self.filter_queryset(self.get_queryset().only(*SUMMARY_FIELDS))) or []
         self.attach_business([*page, *(quote_request.event for quote_request in page)])
-        bookings = [selectors.Booking(quote_request) for quote_request in page]
+        bookings = selectors.load_bookings(page)
         return self.get_paginated_response(self.build_response(BookingSummarySerializer, bookings, many=True).data)
 
     @extend_schema(operation_id="getBooking", responses=BookingDetailSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:
         quote_request = self.get_object()
         self.attach_business([quote_request.event])
-        return self.build_response(BookingDetailSerializer, selectors.Booking(quote_request))
+        [booking] = selectors.load_bookings([quote_request])
+        return self.build_response(BookingDetailSerializer, booking)
 
     @extend_schema(responses={200: {"type": "array", "items": {"type": "string"}}})
     @action(detail=False, url_path="client-names", pagination_class=None, filter_backends=[])
