@@ -68,6 +68,13 @@ def get_billing_summary(event: Event) -> BillingSummary:
     return summarize_ledger(load_ledger(event))
 
 
+def get_credited_net(ledger: Ledger) -> Decimal:
+    """Return `get_credited_net_by_event` for the event of `ledger`, without a query if it has no credit note."""
+    if not any(invoice.is_credit_note for invoice in ledger.invoices):
+        return ZERO
+    return get_credited_net_by_event([ledger.event])[ledger.event.id]
+
+
 def get_credited_net_by_event(events: Iterable[Event]) -> defaultdict[UUID, Decimal]:
     """Return the net amount of each event's partial credit notes, which reduces its revenue.
 

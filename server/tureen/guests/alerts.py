@@ -11,8 +11,9 @@ from tureen.events.models import Event, EventCharge, EventDish
 from tureen.guests.allergens import detect_allergens
 from tureen.guests.models import Guest
 from tureen.library.allergens import ALLERGEN_CODES
+from tureen.library.costing import RecipeCosting
 from tureen.library.models import Recipe
-from tureen.library.selectors import get_recipe_allergens
+from tureen.library.selectors import RecipeColumns, get_recipe_allergens
 
 
 class Severity(models.TextChoices):
@@ -68,6 +69,10 @@ def load_dish_allergens(recipes: Iterable[Recipe]) -> list[DishAllergens]:
     recipes = list(recipes)
     declarations = get_recipe_allergens(recipe.id for recipe in recipes)
     return [DishAllergens(recipe.id, recipe.name, *declarations[recipe.id]) for recipe in recipes]
+
+
+def build_dish_allergens(recipe: Recipe | RecipeColumns, costing: RecipeCosting) -> DishAllergens:
+    return DishAllergens(recipe.id, recipe.name, costing.allergens, costing.allergens_verified)
 
 
 def match_menu(mentioned_codes: frozenset[str], dishes: Sequence[DishAllergens]) -> MenuMatch:

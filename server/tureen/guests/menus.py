@@ -2,12 +2,12 @@
 
 import math
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
-from typing import NamedTuple, cast
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Count, prefetch_related_objects
+from django.db.models import Count
 
 from tureen.events.models import CompletedDish, Event, EventCharge, EventDish
 from tureen.guests.models import Guest
@@ -39,6 +39,7 @@ class ServedDish:
 
 
 Menu = dict[UUID, ServedDish]  # By recipe ID.
+MenuPortions = dict[UUID, Portions]  # By recipe ID.
 
 
 def get_served_dishes(event: Event) -> list[ServedDish]:
@@ -46,7 +47,20 @@ def get_served_dishes(event: Event) -> list[ServedDish]:
 
 
 def get_served_dishes_by_event(events: Sequence[Event]) -> dict[UUID, list[ServedDish]]:
-    return load_served_dishes(events, EventCharge.objects.filter(event__in=events, recipe__isnull=False))
+    return load_served_dishes(events, select_recipe_charges(events))
+
+
+def get_portions_by_event(open_events: Sequence[Event]) -> dict[UUID, MenuPortions]:
+    """Return only the portions of `get_served_dishes_by_event`, for events that are not completed."""
+    entries_by_event_id: dict[UUID, list[MenuEntry]] = {event.id: [] for event in open_events}
+    dishes = EventDish.objects.filter(event__in=entries_by_event_id)
+    for event_id, *values in dishes.values_list("event_id", *MenuEntry._fields):
+        entries_by_event_id[event_id].append(MenuEntry(*values))
+    return load_portions(open_events, entries_by_event_id, select_recipe_charges(open_events))
+
+
+def select_recipe_charges(events: Sequence[Event]) -> Iterable[EventCharge]:
+    return EventCharge.objects.filter(event__in=[event.id for event in events], recipe__isnull=False)
 
 
 def load_served_dishes(events: Sequence[Event], charges: Iterable[EventCharge]) -> dict[UUID, list[ServedDish]]:
@@ -54,11 +68,7 @@ def load_served_dishes(events: Sequence[Event], charges: Iterable[EventCharge]) 
 
     A completed event has the portions that were frozen at completion.
     """
-    menus = load_menus(events)
-    recipe_charges = [charge for charge in charges if charge.recipe_id]
-    prefetch_related_objects(recipe_charges, "recipe")
-    for charge in recipe_charges:
-        add_portions(menus[charge.event_id], cast(Recipe, charge.recipe), math.ceil(charge.quantity))
+    menus = load_menus(events, charges)
     if completed_events := [event for event in events if event.status == Event.Status.COMPLETED]:
         menus |= load_frozen_menus(completed_events, menus)
     return {event_id: list(menu.values()) for event_id, menu in menus.items()}
@@ -73,16 +83,35 @@ def load_frozen_menus(events: Sequence[Event], live_menus: dict[UUID, Menu]) -> 
     return menus
 
 
-def load_menus(events: Sequence[Event]) -> dict[UUID, Menu]:
-    dishes_by_event_id: defaultdict[UUID, list[EventDishColumns]] = defaultdict(list)
-    rows = EventDish.objects.filter(event__in=events).values_list("event_id", *EventDishColumns._fields)
+def load_menus(events: Sequence[Event], charges: Iterable[EventCharge]) -> dict[UUID, Menu]:
+    entries_by_event_id: dict[UUID, list[MenuEntry]] = {event.id: [] for event in events}
+    event_dishes: dict[tuple[UUID, UUID], EventDishColumns] = {}
+    rows = EventDish.objects.filter(event__in=entries_by_event_id).values_list("event_id", *EventDishColumns._fields)
     for event_id, *values in rows:
-        dishes_by_event_id[event_id].append(EventDishColumns(*values))
-    recipes = Recipe.objects.in_bulk({dish.recipe_id for dishes in dishes_by_event_id.values() for dish in dishes})
+        dish = EventDishColumns(*values)
+        event_dishes[event_id, dish.recipe_id] = dish
+        entries_by_event_id[event_id].append(MenuEntry(dish.recipe_id, dish.is_meal_choice, dish.portions_override))
+    portions_by_event_id = load_portions(events, entries_by_event_id, charges)
+    recipes = Recipe.objects.in_bulk(collect_recipe_ids(portions_by_event_id.values()))
+    return {
+        event_id: {
+            recipe_id: ServedDish(recipes[recipe_id], portions, event_dishes.get((event_id, recipe_id)))
+            for recipe_id, portions in menu_portions.items()
+        }
+        for event_id, menu_portions in portions_by_event_id.items()
+    }
 
+
+def collect_recipe_ids(menus: Iterable[MenuPortions]) -> set[UUID]:
+    return set().union(*menus)
+
+
+def load_portions(
+    events: Sequence[Event], entries_by_event_id: Mapping[UUID, list[MenuEntry]], charges: Iterable[EventCharge]
+) -> dict[UUID, MenuPortions]:
     yes_counts: Counter[UUID] = Counter()
     chosen_counts: defaultdict[UUID, dict[UUID, int]] = defaultdict(dict)
-    accepted_guests = Guest.objects.filter(event__in=events, rsvp=Guest.Rsvp.YES)
+    accepted_guests = Guest.objects.filter(event__in=entries_by_event_id, rsvp=Guest.Rsvp.YES)
     for event_id, recipe_id, count in accepted_guests.values_list("event_id", "meal_recipe_id").annotate(
         count=Count("*")
     ):
@@ -90,22 +119,21 @@ def load_menus(events: Sequence[Event]) -> dict[UUID, Menu]:
         if recipe_id:
             chosen_counts[event_id][recipe_id] = count
 
-    menus = {}
-    for event in events:
-        dishes = dishes_by_event_id[event.id]
-        portions = calculate_portions(
-            [MenuEntry(dish.recipe_id, dish.is_meal_choice, dish.portions_override) for dish in dishes],
+    menus = {
+        event.id: calculate_portions(
+            entries_by_event_id[event.id],
             headcount=event.headcount,
             yes_count=yes_counts[event.id],
             chosen_counts=chosen_counts[event.id],
         )
-        menus[event.id] = {
-            dish.recipe_id: ServedDish(recipes[dish.recipe_id], portions[dish.recipe_id], dish) for dish in dishes
-        }
+        for event in events
+    }
+    for charge in charges:
+        if charge.recipe_id:
+            add_portions(menus[charge.event_id], charge.recipe_id, math.ceil(charge.quantity))
     return menus
 
 
-def add_portions(menu: Menu, recipe: Recipe, count: int) -> None:
-    dish = menu.get(recipe.id, ServedDish(recipe, NO_PORTIONS))
-    portions = replace(dish.portions, actual=dish.portions.actual + count, projected=dish.portions.projected + count)
-    menu[recipe.id] = replace(dish, portions=portions)
+def add_portions(menu: MenuPortions, recipe_id: UUID, count: int) -> None:
+    portions = menu.get(recipe_id, NO_PORTIONS)
+    menu[recipe_id] = portions._replace(actual=portions.actual + count, projected=portions.projected + count)

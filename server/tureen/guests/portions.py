@@ -1,7 +1,6 @@
 """Portions per dish, from the headcount, the guests' meal choices and the owner's typed figures."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
@@ -12,8 +11,7 @@ class MenuEntry(NamedTuple):
     portions_override: int | None = None
 
 
-@dataclass(frozen=True)
-class Portions:
+class Portions(NamedTuple):
     actual: int  # Exactly the meals chosen once any guest has chosen. The headline P&L uses it.
     projected: int  # Includes undecided guests. Prep, purchasing, reports and completion use it.
     chosen_count: int = 0

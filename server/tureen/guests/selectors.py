@@ -56,7 +56,7 @@ def get_guest_summary(event: Event) -> GuestSummary:
     )
     return GuestSummary(
         headcount=event.headcount,
-        meals=[dish for dish in load_menus([event])[event.id].values() if dish.is_meal_choice],
+        meals=[dish for dish in load_menus([event], charges=[])[event.id].values() if dish.is_meal_choice],
         is_editable=event.status in Event.OPEN_STATUSES,
         is_rsvp_open=is_rsvp_open(event),
         **counts,

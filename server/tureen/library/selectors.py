@@ -9,6 +9,15 @@ from tureen.library.costing import CostLine, RecipeCosting, calculate_recipe_cos
 from tureen.library.models import Recipe, RecipeLine
 
 
+class RecipeColumns(NamedTuple):
+    """The Recipe fields that costing a dish reads."""
+
+    id: UUID
+    business_id: UUID
+    name: str
+    yield_portions: int
+
+
 class IngredientColumns(NamedTuple):
     """The Ingredient fields that costing reads. Tuples load several times faster than model instances."""
 
@@ -31,15 +40,17 @@ def get_recipe_allergens(recipe_ids: Iterable[UUID]) -> dict[UUID, AllergenDecla
     return {recipe_id: combine_declarations(rows) for recipe_id, rows in ingredients_by_recipe_id.items()}
 
 
-def get_recipe_costings(recipes: Iterable[Recipe]) -> dict[UUID, RecipeCosting]:
+def get_recipe_costings(recipes: Iterable[Recipe | RecipeColumns]) -> dict[UUID, RecipeCosting]:
     """Return the cost and allergens of `recipes` by recipe ID, in one query."""
-    yields_by_recipe_id = {recipe.id: recipe.yield_portions for recipe in recipes}
+    recipes_by_id = {recipe.id: recipe for recipe in recipes}
     ingredient_columns = [f"ingredient__{name}" for name in IngredientColumns._fields]
-    rows = RecipeLine.objects.filter(recipe_id__in=yields_by_recipe_id).order_by()
+    # Without the business condition, PostgreSQL hashes every business's ingredients to join a long list of recipes.
+    business_ids = {recipe.business_id for recipe in recipes_by_id.values()}
+    rows = RecipeLine.objects.filter(recipe_id__in=recipes_by_id, ingredient__business__in=business_ids).order_by()
     lines_by_recipe_id: defaultdict[UUID, list[CostLine]] = defaultdict(list)
     for recipe_id, qty, unit, *ingredient_values in rows.values_list("recipe_id", "qty", "unit", *ingredient_columns):
         lines_by_recipe_id[recipe_id].append(CostLine(qty, unit, IngredientColumns(*ingredient_values)))
     return {
-        recipe_id: calculate_recipe_costing(lines_by_recipe_id[recipe_id], yield_portions)
-        for recipe_id, yield_portions in yields_by_recipe_id.items()
+        recipe_id: calculate_recipe_costing(lines_by_recipe_id[recipe_id], recipe.yield_portions)
+        for recipe_id, recipe in recipes_by_id.items()
     }

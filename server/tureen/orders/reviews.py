@@ -6,25 +6,25 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from django.db.models import Q
+from django.db.models.functions import TruncDate
 
 from tureen.accounts.models import Business
-from tureen.core.local_time import convert_to_local, get_day_start
+from tureen.core.local_time import get_day_start
 from tureen.core.money import ZERO
 from tureen.events.models import Event
-from tureen.guests.alerts import DishAllergens, match_note
+from tureen.guests.alerts import build_dish_allergens, match_note
 from tureen.guests.portions import MenuEntry, calculate_portions
 from tureen.library.costing import RecipeCosting
-from tureen.library.models import Recipe
-from tureen.library.selectors import get_recipe_costings
+from tureen.library.selectors import RecipeColumns, get_recipe_costings
 from tureen.orders.models import QuoteRequest, RequestDish
 from tureen.profit.calculation import ProfitAndLoss, calculate_dish_cost, calculate_profit
 from tureen.profit.estimates import CostHistory, get_cost_histories
 
 
 class RequestedDish(NamedTuple):
-    recipe: Recipe
+    recipe: RecipeColumns
     costing: RecipeCosting
     is_meal_choice: bool
     portions: int
@@ -35,13 +35,18 @@ class AllergenMatch(NamedTuple):
     dish_count: int
 
 
+class SameDayEvent(NamedTuple):
+    id: UUID
+    title: str
+
+
 @dataclass(frozen=True)
 class RequestReview:
     dishes: list[RequestedDish]
     draft_profit: ProfitAndLoss
     has_cost_history: bool  # False when `draft_profit` is after food only.
     allergen_matches: list[AllergenMatch]
-    same_day_events: list[Event]
+    same_day_events: list[SameDayEvent]
 
     @property
     def is_cost_incomplete(self) -> bool:
@@ -72,11 +77,13 @@ def review_requests(business: Business, quote_requests: Sequence[QuoteRequest]) 
 
 def load_dishes(quote_requests: Sequence[QuoteRequest]) -> dict[UUID, list[RequestedDish]]:
     menus: defaultdict[UUID, list[MenuEntry]] = defaultdict(list)
-    rows = RequestDish.objects.filter(quote_request__in=quote_requests)
-    for request_id, recipe_id, is_meal_choice in rows.values_list("quote_request_id", "recipe_id", "is_meal_choice"):
-        menus[request_id].append(MenuEntry(recipe_id, is_meal_choice))
-    recipe_ids = {entry.recipe_id for menu in menus.values() for entry in menu}
-    recipes = Recipe.objects.only("name", "yield_portions").in_bulk(recipe_ids)
+    recipes: dict[UUID, RecipeColumns] = {}
+    recipe_columns = [f"recipe__{name}" for name in RecipeColumns._fields]
+    rows = RequestDish.objects.filter(quote_request__in=[row.id for row in quote_requests])
+    for request_id, is_meal_choice, *values in rows.values_list("quote_request_id", "is_meal_choice", *recipe_columns):
+        recipe = RecipeColumns(*values)
+        recipes[recipe.id] = recipe
+        menus[request_id].append(MenuEntry(recipe.id, is_meal_choice))
     costings = get_recipe_costings(recipes.values())
 
     def build_dishes(menu: list[MenuEntry], headcount: int) -> list[RequestedDish]:
@@ -89,16 +96,19 @@ def load_dishes(quote_requests: Sequence[QuoteRequest]) -> dict[UUID, list[Reque
     return {row.id: build_dishes(menus[row.id], row.headcount) for row in quote_requests}
 
 
-def load_events_by_date(business: Business, dates: set[date]) -> Mapping[date, list[Event]]:
+def load_events_by_date(business: Business, dates: set[date]) -> Mapping[date, list[SameDayEvent]]:
     time_zone = business.time_zone
-    is_on_any_date = Q(id__in=[])
-    for day in dates:
-        start, end = get_day_start(day, time_zone), get_day_start(day + timedelta(days=1), time_zone)
-        is_on_any_date |= Q(service_at__gte=start, service_at__lt=end)
-    events = Event.objects.filter(is_on_any_date, business=business).exclude(status=Event.Status.CANCELLED)
+    events = Event.objects.annotate(date=TruncDate("service_at", tzinfo=ZoneInfo(time_zone))).filter(
+        business=business,
+        date__in=dates,
+        # No index covers `date`, so the range limits the scan.
+        service_at__gte=get_day_start(min(dates), time_zone),
+        service_at__lt=get_day_start(max(dates) + timedelta(days=1), time_zone),
+    )
+    rows = events.exclude(status=Event.Status.CANCELLED).order_by("service_at").values_list("date", "id", "title")
     events_by_date = defaultdict(list)
-    for event in events.only("title", "service_at").order_by("service_at"):
-        events_by_date[convert_to_local(event.service_at, time_zone).date()].append(event)
+    for service_date, event_id, title in rows:
+        events_by_date[service_date].append(SameDayEvent(event_id, title))
     return events_by_date
 
 
@@ -124,11 +134,9 @@ def calculate_draft_profit(
 
 
 def match_allergens(note: str, dishes: list[RequestedDish]) -> list[AllergenMatch]:
-    dish_allergens = [
-        DishAllergens(dish.recipe.id, dish.recipe.name, dish.costing.allergens, dish.costing.allergens_verified)
-        for dish in dishes
-    ]
-    alert = match_note(note, dish_allergens)
+    if not note:
+        return []
+    alert = match_note(note, [build_dish_allergens(dish.recipe, dish.costing) for dish in dishes])
     return [
         AllergenMatch(allergen, sum(allergen in dish.allergens for dish in alert.dishes))
         for allergen in alert.allergens

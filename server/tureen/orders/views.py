@@ -30,6 +30,24 @@ from tureen.orders.serializers.requests import (
 )
 from tureen.orders.submission import REQUEST_AUTHOR_ROLES
 
+SUMMARY_FIELDS = [
+    "created_at",
+    "number",
+    "status",
+    "channel",
+    "event",
+    "source_event",
+    "package",
+    "price_per_head",
+    "end_client",
+    "date",
+    "service_time",
+    "headcount",
+    "dietary",
+    "booker__name",
+    "booker__company",
+]
+
 
 class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
     queryset = QuoteRequest.objects.select_related("booker").annotate(package_name=F("package__name"))
@@ -40,7 +58,7 @@ class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
 
     @extend_schema(responses=QuoteRequestSummarySerializer(many=True))
     def list(self, request: Request) -> Response:
-        page = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        page = self.paginate_queryset(self.filter_queryset(self.get_queryset().only(*SUMMARY_FIELDS))) or []
         self.attach_business(page)
         pending_requests = [row for row in page if row.status == QuoteRequest.Status.PENDING]
         context = {**self.get_serializer_context(), "reviews": review_requests(self.business, pending_requests)}

@@ -3,14 +3,15 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from tureen.core.money import ZERO, calculate_percent, round_money
 from tureen.library.models import Recipe
+from tureen.library.selectors import RecipeColumns
 
 
-@dataclass(frozen=True)
-class DishCost:
+class DishCost(NamedTuple):
     recipe_id: UUID
     name: str
     portions: int
@@ -59,10 +60,12 @@ class ProfitAndLoss(ProfitFigures):
         return [dish.name for dish in self.dishes if dish.cost is None]
 
 
-def calculate_dish_cost(*, recipe: Recipe, portions: int, cost_per_portion: Decimal | None, currency: str) -> DishCost:
+def calculate_dish_cost(
+    *, recipe: Recipe | RecipeColumns, portions: int, cost_per_portion: Decimal | None, currency: str
+) -> DishCost:
     """Round once per dish, so that the dishes add up to the food cost."""
     cost = None if cost_per_portion is None else round_money(cost_per_portion * portions, currency)
-    return DishCost(recipe_id=recipe.id, name=recipe.name, portions=portions, cost=cost)
+    return DishCost(recipe.id, recipe.name, portions, cost)
 
 
 def sum_dish_costs(dishes: Iterable[DishCost]) -> Decimal:

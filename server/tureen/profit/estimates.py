@@ -5,12 +5,12 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Sum
+from django.db.models import F, Sum
 
 from tureen.accounts.models import Business
 from tureen.core.money import ZERO, round_money
 from tureen.events.models import Event, SupplyCost
-from tureen.profit.expressions import build_shift_cost
+from tureen.profit.expressions import build_event_total, build_shift_cost
 from tureen.staffing.models import Shift
 
 
@@ -31,16 +31,14 @@ class CostHistory:
 
 def get_cost_histories(*, business: Business, package_ids: Collection[UUID]) -> dict[UUID, CostHistory]:
     """Return the history by package ID. A package has none until a completed event records labour or supplies."""
-    conditions = {"business": business, "package__in": package_ids, "status": Event.Status.COMPLETED}
-    events = Event.objects.filter(**conditions)
-    # A join filters and groups in one pass over the events; `event__in` would read them twice.
-    join_conditions = {f"event__{name}": value for name, value in conditions.items()}
-    shifts = Shift.objects.filter(business=business, **join_conditions).values_list("event__package_id")
-    supply_costs = SupplyCost.objects.filter(business=business, **join_conditions).values_list("event__package_id")
-    labour_totals = dict(shifts.annotate(total=Sum(build_shift_cost(business.currency))))
-    supplies_totals = dict(supply_costs.annotate(total=Sum("amount")))
+    events = Event.objects.filter(business=business, package__in=package_ids, status=Event.Status.COMPLETED)
+    rows = events.values_list("package_id").annotate(
+        total_headcount=Sum("headcount"),
+        labour=Sum(build_event_total(Shift.objects.all(), build_shift_cost(business.currency))),
+        supplies=Sum(build_event_total(SupplyCost.objects.all(), F("amount"))),
+    )
     return {
-        package_id: CostHistory(headcount, labour_totals.get(package_id, ZERO), supplies_totals.get(package_id, ZERO))
-        for package_id, headcount in events.values_list("package_id").annotate(total=Sum("headcount"))
-        if package_id in labour_totals or package_id in supplies_totals
+        package_id: CostHistory(headcount, labour or ZERO, supplies or ZERO)
+        for package_id, headcount, labour, supplies in rows
+        if labour is not None or supplies is not None
     }

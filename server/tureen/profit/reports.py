@@ -1,38 +1,41 @@
 """Twelve months' profit by month and by package. The database sums everything but the food of open events."""
 
 from collections import defaultdict
-from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Aggregate, Count, QuerySet, Sum
+from django.db.models import Count, F, QuerySet, Sum
 from django.db.models.functions import ExtractMonth
 
 from tureen.accounts.models import Business
 from tureen.billing.selectors import get_cancellation_net_by_event, get_credited_net_by_event
 from tureen.core.local_time import convert_to_local, get_day_start
+from tureen.core.money import ZERO
 from tureen.events.models import CompletedDish, Event, EventCharge, SupplyCost
-from tureen.guests.menus import get_served_dishes_by_event
-from tureen.library.models import Package
-from tureen.profit.calculation import ProfitFigures, sum_dish_costs
-from tureen.profit.expressions import build_charge_net, build_package_net, build_shift_cost
-from tureen.profit.selectors import get_current_menu_costs
+from tureen.guests.menus import collect_recipe_ids, get_portions_by_event
+from tureen.library.models import Package, Recipe
+from tureen.library.selectors import RecipeColumns, get_recipe_costings
+from tureen.profit.calculation import DishCost, ProfitFigures, calculate_dish_cost, sum_dish_costs
+from tureen.profit.expressions import build_charge_net, build_event_total, build_package_net, build_shift_cost
 from tureen.staffing.models import Shift
 
 BOOKED_STATUSES = (Event.Status.CONTRACTED, Event.Status.CONFIRMED)
 
 
 class Subtotal(NamedTuple):
-    """An addend of one ReportFigures field, for one month and package."""
+    """An addend of ReportFigures, for one month and package."""
 
-    field_name: str
     month: int
     package_id: UUID
-    amount: Decimal
+    revenue: Decimal = ZERO
+    food: Decimal = ZERO
+    labour: Decimal = ZERO
+    supplies: Decimal = ZERO
+    event_count: int = 0
 
 
 @dataclass(frozen=True)
@@ -72,16 +75,16 @@ def get_profit_report(*, business: Business, start_date: date, is_completed_only
     statuses = [Event.Status.COMPLETED] if is_completed_only else [Event.Status.COMPLETED, *BOOKED_STATUSES]
     events = period_events.filter(status__in=statuses)
     open_events = list(events.filter(status__in=BOOKED_STATUSES).only("status", "headcount", "service_at", "package"))
-    menu_costs = get_current_menu_costs(get_served_dishes_by_event(open_events), business.currency)
+    dish_costs = get_projected_costs_by_event(open_events, business.currency)
     credited_nets = get_credited_net_by_event(events)
     subtotals = [
         *sum_stored_amounts(business, events),
         *(
-            build_subtotal(business, event, "food", sum_dish_costs(menu_costs[event.id].projected))
+            Subtotal(get_service_month(business, event), event.package_id, food=sum_dish_costs(dish_costs[event.id]))
             for event in open_events
         ),
         *(
-            build_subtotal(business, event, "revenue", -credited_nets[event.id])
+            Subtotal(get_service_month(business, event), event.package_id, revenue=-credited_nets[event.id])
             for event in events.filter(id__in=credited_nets)
         ),
     ]
@@ -90,7 +93,7 @@ def get_profit_report(*, business: Business, start_date: date, is_completed_only
     uncosted_dishes = CompletedDish.objects.filter(event__in=events, cost=None).order_by()
     incomplete_dish_names = {
         *uncosted_dishes.values_list("recipe__name", flat=True).distinct(),
-        *(dish.name for costs in menu_costs.values() for dish in costs.projected if dish.cost is None),
+        *(dish.name for costs in dish_costs.values() for dish in costs if dish.cost is None),
     }
     return ProfitReport(
         total=add_subtotals(subtotals),
@@ -108,44 +111,56 @@ def get_month_start(start_date: date, month_offset: int) -> date:
     return date(start_date.year + year_offset, month_index + 1, 1)
 
 
-def sum_stored_amounts(business: Business, events: QuerySet[Event]) -> Iterator[Subtotal]:
+def get_projected_costs_by_event(open_events: list[Event], currency: str) -> dict[UUID, list[DishCost]]:
+    menus = get_portions_by_event(open_events)
+    rows = Recipe.objects.filter(id__in=collect_recipe_ids(menus.values())).values_list(*RecipeColumns._fields)
+    recipes = [RecipeColumns(*row) for row in rows]
+    costings = get_recipe_costings(recipes)
+    costed_recipes = {recipe.id: (recipe, costings[recipe.id].cost_per_portion) for recipe in recipes}
+
+    def calculate_cost(recipe_id: UUID, portions: int) -> DishCost:
+        recipe, cost = costed_recipes[recipe_id]
+        return calculate_dish_cost(recipe=recipe, portions=portions, cost_per_portion=cost, currency=currency)
+
+    return {
+        event_id: [calculate_cost(recipe_id, portions.projected) for recipe_id, portions in menu.items()]
+        for event_id, menu in menus.items()
+    }
+
+
+def sum_stored_amounts(business: Business, events: QuerySet[Event]) -> list[Subtotal]:
     currency = business.currency
-    sources: list[tuple[str, QuerySet[Any], Aggregate]] = [
-        ("event_count", events, Count("*")),
-        ("revenue", events, Sum(build_package_net(currency))),
-        ("revenue", EventCharge.objects.filter(event__in=events), Sum(build_charge_net(currency))),
-        ("food", CompletedDish.objects.filter(event__in=events), Sum("cost", default=0)),
-        ("labour", Shift.objects.filter(event__in=events), Sum(build_shift_cost(currency))),
-        ("supplies", SupplyCost.objects.filter(event__in=events), Sum("amount")),
-    ]
-    for field_name, rows, aggregate in sources:
-        prefix = "" if rows.model is Event else "event__"
-        month = ExtractMonth(f"{prefix}service_at", tzinfo=ZoneInfo(business.time_zone))
-        for row in rows.values_list(month, f"{prefix}package_id").annotate(subtotal=aggregate):
-            yield Subtotal(field_name, *row)
+    charges = Sum(build_event_total(EventCharge.objects.all(), build_charge_net(currency)), default=ZERO)
+    month = ExtractMonth("service_at", tzinfo=ZoneInfo(business.time_zone))
+    rows = events.values_list(month, "package_id").annotate(
+        revenue=Sum(build_package_net(currency)) + charges,
+        food=Sum(build_event_total(CompletedDish.objects.all(), F("cost")), default=ZERO),
+        labour=Sum(build_event_total(Shift.objects.all(), build_shift_cost(currency)), default=ZERO),
+        supplies=Sum(build_event_total(SupplyCost.objects.all(), F("amount")), default=ZERO),
+        event_count=Count("*"),
+    )
+    return [Subtotal(*row) for row in rows]
 
 
-def list_cancellation_subtotals(business: Business, cancelled_events: QuerySet[Event]) -> Iterator[Subtotal]:
+def list_cancellation_subtotals(business: Business, cancelled_events: QuerySet[Event]) -> list[Subtotal]:
     charged_nets = get_cancellation_net_by_event(cancelled_events)
-    for event in cancelled_events.filter(id__in=charged_nets):
-        yield build_subtotal(business, event, "revenue", charged_nets[event.id])
-        yield build_subtotal(business, event, "event_count", Decimal(1))
+    return [
+        Subtotal(get_service_month(business, event), event.package_id, revenue=charged_nets[event.id], event_count=1)
+        for event in cancelled_events.filter(id__in=charged_nets)
+    ]
 
 
-def build_subtotal(business: Business, event: Event, field_name: str, amount: Decimal) -> Subtotal:
-    return Subtotal(field_name, convert_to_local(event.service_at, business.time_zone).month, event.package_id, amount)
+def get_service_month(business: Business, event: Event) -> int:
+    return convert_to_local(event.service_at, business.time_zone).month
 
 
 def add_subtotals(subtotals: list[Subtotal]) -> ReportFigures:
-    sums: defaultdict[str, Decimal] = defaultdict(Decimal)
-    for subtotal in subtotals:
-        sums[subtotal.field_name] += subtotal.amount
     return ReportFigures(
-        revenue=sums["revenue"],
-        food=sums["food"],
-        labour=sums["labour"],
-        supplies=sums["supplies"],
-        event_count=int(sums["event_count"]),
+        revenue=sum((row.revenue for row in subtotals), ZERO),
+        food=sum((row.food for row in subtotals), ZERO),
+        labour=sum((row.labour for row in subtotals), ZERO),
+        supplies=sum((row.supplies for row in subtotals), ZERO),
+        event_count=sum(row.event_count for row in subtotals),
     )
 
 

@@ -1,6 +1,8 @@
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cached_property
+from operator import attrgetter
 from uuid import UUID
 
 from django.db.models import Sum
@@ -10,6 +12,8 @@ from tureen.core.money import ZERO
 from tureen.events.models import Event, EventCharge, SupplyCost
 from tureen.events.pricing import get_price_lines
 from tureen.guests.menus import ServedDish
+from tureen.guests.portions import Portions
+from tureen.library.costing import RecipeCosting
 from tureen.library.selectors import get_recipe_costings
 from tureen.profit.calculation import DishCost, ProfitAndLoss, calculate_dish_cost, calculate_profit
 from tureen.profit.expressions import build_charge_net
@@ -18,8 +22,40 @@ from tureen.staffing.labour import calculate_shift_cost, count_minutes
 
 @dataclass(frozen=True)
 class MenuCosts:
-    actual: list[DishCost]
-    projected: list[DishCost]
+    """The frozen costs of a completed `event`, or the current costs of any other. Each part loads on first use."""
+
+    event: Event
+    menu: list[ServedDish]
+
+    @cached_property
+    def costings(self) -> dict[UUID, RecipeCosting]:
+        return get_recipe_costings(dish.recipe for dish in self.menu)
+
+    @cached_property
+    def frozen_costs(self) -> list[DishCost]:
+        rows = self.event.completed_dishes.values_list("recipe_id", "recipe__name", "portions", "cost")
+        return [DishCost(*row) for row in rows]
+
+    @property
+    def actual(self) -> list[DishCost]:
+        return self.list_costs(attrgetter("actual"))
+
+    @property
+    def projected(self) -> list[DishCost]:
+        return self.list_costs(attrgetter("projected"))
+
+    def list_costs(self, get_count: Callable[[Portions], int]) -> list[DishCost]:
+        if self.event.status == Event.Status.COMPLETED:
+            return self.frozen_costs
+        return [
+            calculate_dish_cost(
+                recipe=dish.recipe,
+                portions=get_count(dish.portions),
+                cost_per_portion=self.costings[dish.recipe.id].cost_per_portion,
+                currency=self.event.business.currency,
+            )
+            for dish in self.menu
+        ]
 
 
 @dataclass(frozen=True)
@@ -40,7 +76,7 @@ class EventProfit:
 
 
 def get_revenue_by_event(events: Sequence[Event], currency: str) -> dict[UUID, Decimal]:
-    charges = EventCharge.objects.filter(event__in=events)
+    charges = EventCharge.objects.filter(event__in=[event.id for event in events])
     charged_nets = dict(charges.values_list("event_id").annotate(net=Sum(build_charge_net(currency))))
     credited_nets = get_credited_net_by_event(events)
     return {
@@ -51,45 +87,21 @@ def get_revenue_by_event(events: Sequence[Event], currency: str) -> dict[UUID, D
     }
 
 
-def get_current_menu_costs(menus: dict[UUID, list[ServedDish]], currency: str) -> dict[UUID, MenuCosts]:
-    """Cost `menus`, which are keyed by event ID, from the current price book in one query."""
-    costings = get_recipe_costings(dish.recipe for menu in menus.values() for dish in menu)
-
-    def calculate_cost(dish: ServedDish, portions: int) -> DishCost:
-        cost_per_portion = costings[dish.recipe.id].cost_per_portion
-        return calculate_dish_cost(
-            recipe=dish.recipe, portions=portions, cost_per_portion=cost_per_portion, currency=currency
-        )
-
-    return {
-        event_id: MenuCosts(
-            actual=[calculate_cost(dish, dish.portions.actual) for dish in menu],
-            projected=[calculate_cost(dish, dish.portions.projected) for dish in menu],
-        )
-        for event_id, menu in menus.items()
-    }
-
-
-def get_menu_costs(event: Event, menu: list[ServedDish]) -> MenuCosts:
-    """Return the frozen costs of a completed `event`, and the current costs of any other."""
-    if event.status != Event.Status.COMPLETED:
-        return get_current_menu_costs({event.id: menu}, event.business.currency)[event.id]
-    rows = event.completed_dishes.values_list("recipe_id", "recipe__name", "portions", "cost")
-    frozen_costs = [DishCost(*row) for row in rows]
-    return MenuCosts(actual=frozen_costs, projected=frozen_costs)
-
-
 def get_event_profit(event: Event, menu: list[ServedDish]) -> EventProfit:
     """Return the P&L of `event`, whose served dishes are `menu`."""
+    return load_event_profit(MenuCosts(event, menu), credited_net=get_credited_net_by_event([event])[event.id])
+
+
+def load_event_profit(menu_costs: MenuCosts, *, credited_net: Decimal) -> EventProfit:
+    """Add the charges, shifts and supplies of `menu_costs.event` to the parts that the caller has loaded."""
+    event = menu_costs.event
     currency = event.business.currency
     price_lines = get_price_lines(event)
-    credited_net = get_credited_net_by_event([event]).get(event.id, ZERO)
     shifts = event.shifts.values_list("start", "end", "hourly_rate")
     shift_costs = [
         calculate_shift_cost(start=start, end=end, hourly_rate=rate, currency=currency) for start, end, rate in shifts
     ]
     supply_costs = list(event.supply_costs.all())
-    menu_costs = get_menu_costs(event, menu)
     amounts = {
         "revenue": sum(line.calculate_net(currency) for line in price_lines) - credited_net,
         "labour": sum(shift_costs, ZERO),
@@ -99,7 +111,7 @@ def get_event_profit(event: Event, menu: list[ServedDish]) -> EventProfit:
         event=event,
         actual=calculate_profit(dishes=menu_costs.actual, **amounts),
         projected=calculate_profit(dishes=menu_costs.projected, **amounts),
-        chosen_count=sum(dish.portions.chosen_count for dish in menu),
+        chosen_count=sum(dish.portions.chosen_count for dish in menu_costs.menu),
         charge_count=len(price_lines) - 1,
         credited_net=credited_net,
         shift_count=len(shifts),

@@ -8,7 +8,7 @@ from tureen.events.models import Event
 from tureen.events.serializers import SupplyCostSerializer
 
 
-class ProfitFiguresSerializer(serializers.Serializer[Any]):
+class ProfitFiguresSerializer(RowSerializer[Any]):
     revenue = MoneyField()
     food = MoneyField()
     labour = MoneyField()
@@ -57,12 +57,12 @@ class ReportFiguresSerializer(ProfitFiguresSerializer):
     event_count = serializers.IntegerField()
 
 
-class MonthReportSerializer(serializers.Serializer[Any]):
+class MonthReportSerializer(RowSerializer[Any]):
     month = serializers.DateField(help_text="The first day of the month.")
     figures = ReportFiguresSerializer()
 
 
-class PackageReportSerializer(serializers.Serializer[Any]):
+class PackageReportSerializer(RowSerializer[Any]):
     id = serializers.UUIDField()
     name = serializers.CharField()
     figures = ReportFiguresSerializer()

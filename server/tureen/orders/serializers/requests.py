@@ -32,19 +32,19 @@ class SameDayEventSerializer(RowSerializer[Any]):
     title = serializers.CharField()
 
 
-class AllergenMatchSerializer(serializers.Serializer[Any]):
+class AllergenMatchSerializer(RowSerializer[Any]):
     allergen = serializers.ChoiceField(ALLERGEN_CODES)
     dish_count = serializers.IntegerField()
 
 
-class RequestedDishSerializer(serializers.Serializer[Any]):
+class RequestedDishSerializer(RowSerializer[Any]):
     name = serializers.CharField(source="recipe.name")
     is_meal_choice = serializers.BooleanField()
     portions = serializers.IntegerField()
     allergens_verified = serializers.BooleanField(source="costing.allergens_verified")
 
 
-class RequestReviewSummarySerializer(serializers.Serializer[Any]):
+class RequestReviewSummarySerializer(RowSerializer[Any]):
     margin_percent = QuantityField(source="draft_profit.margin_percent", allow_null=True)
     has_cost_history = serializers.BooleanField(help_text="False when the margin is after food only.")
     is_cost_incomplete = serializers.BooleanField()

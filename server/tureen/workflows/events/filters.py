@@ -1,11 +1,27 @@
 from datetime import date, timedelta
+from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
 from tureen.core.api.fields import DATE_VALIDATORS
+from tureen.core.api.filters import SearchFilter
 from tureen.core.local_time import get_day_start
+from tureen.crm.models import Client
 from tureen.events.models import Event
+
+
+class EventSearchFilter(SearchFilter):
+    """Matches each term against the view's `search_fields` and the client's name."""
+
+    def filter_queryset(self, request: Any, queryset: Any, view: Any) -> Any:
+        for term in self.get_search_terms(request):
+            # With a subquery PostgreSQL stops after one page of matches; with a join it compares every event.
+            is_match = Q(client__in=Client.objects.filter(business=view.business, name__icontains=term))
+            for field_name in view.search_fields:
+                is_match |= Q(**{f"{field_name}__icontains": term})
+            queryset = queryset.filter(is_match)
+        return queryset
 
 
 class EventFilter(filters.FilterSet):  # type: ignore[misc]

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.core.api.fields import MoneyField, QuantityField
+from tureen.core.api.rows import RowSerializer
 from tureen.events.models import Event, EventCharge, EventDish, TaxCategory
 from tureen.library.models import Recipe, Station
 
@@ -42,7 +43,7 @@ class NewEventChargeSerializer(EventChargeSerializer):
         fields = [*EventChargeSerializer.Meta.fields, "event_id"]
 
 
-class ServedDishSerializer(serializers.Serializer[Any]):
+class ServedDishSerializer(RowSerializer[Any]):
     recipe_id = serializers.UUIDField(source="recipe.id")
     name = serializers.CharField(source="recipe.name")
     station = serializers.ChoiceField(Station.choices, source="recipe.station")

@@ -13,7 +13,7 @@ from tureen.events.status import advance_status, lock_event
 from tureen.guests.menus import get_served_dishes
 from tureen.inventory.stock.services import deduct_event_stock
 from tureen.profit.calculation import sum_dish_costs
-from tureen.profit.selectors import get_menu_costs
+from tureen.profit.selectors import MenuCosts
 from tureen.staffing.cascades import cancel_event_shifts
 from tureen.workflows.events.rules import require_total_within_limit
 
@@ -40,7 +40,7 @@ def confirm_event(*, user: User, event_id: UUID) -> Event:
 def complete_event(*, user: User, event_id: UUID) -> Event:
     """Complete the event, freeze its projected portions at the current ingredient costs, and deduct its stock."""
     event = lock_event(business=user.business, event_id=event_id)
-    dish_costs = get_menu_costs(event, get_served_dishes(event)).projected
+    dish_costs = MenuCosts(event, get_served_dishes(event)).projected
     require_total_within_limit(event, sum_dish_costs(dish_costs))
     apply_transition(event=event, status=Event.Status.COMPLETED, user=user)
     CompletedDish.objects.bulk_create(

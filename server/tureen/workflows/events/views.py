@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -9,11 +9,12 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
+from tureen.core.api.filters import FilterBackend
 from tureen.events.models import Event
 from tureen.profit.selectors import get_revenue_by_event
 from tureen.workflows.events import calendar, pricing, transitions
 from tureen.workflows.events.details import EventDetails
-from tureen.workflows.events.filters import EventFilter
+from tureen.workflows.events.filters import EventFilter, EventSearchFilter
 from tureen.workflows.events.menu_serializers import EventPricingSerializer
 from tureen.workflows.events.serializers import (
     CalendarDaySerializer,
@@ -34,15 +35,17 @@ class EventViewSet(BusinessViewSet[Event]):
     queryset = Event.objects.all()
     allowed_roles = MANAGEMENT_ROLES
     allowed_roles_by_action = {"list": STAFF_ROLES, "retrieve": STAFF_ROLES}
+    filter_backends = [FilterBackend, EventSearchFilter]
     filterset_class = EventFilter
-    search_fields = ["title", "venue", "contact_name", "package_name", "client__name"]
+    search_fields = ["title", "venue", "contact_name", "package_name"]
 
     def get_queryset(self) -> QuerySet[Event]:
         events = super().get_queryset()
         if self.action == "list":
             return events.only("title", "status", "service_at", "headcount", "venue", "package_name", "price_per_head")
         if self.action == "retrieve":
-            return events.select_related("client", "location").prefetch_related("charges")
+            events = events.annotate(client_name=F("client__name"), location_name=F("location__name"))
+            return events.prefetch_related("charges")
         return events.prefetch_related("charges__recipe") if self.action == "get_event_pricing" else events
 
     def get_ordering(self) -> tuple[str, ...]:
