@@ -24,4 +24,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject) };
+// Each test file leaves its module graph in the worker's heap, so a worker is restarted when it grows.
+module.exports = { projects: ['ios', 'android'].map(createProject), workerIdleMemoryLimit: '1GB' };
