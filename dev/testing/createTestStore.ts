@@ -16,6 +16,8 @@ async function closeStore({ dispatch }) {
   await dispatch(waitUntilQueriesFinish());
   // This cancels the polling and cache eviction timers, which would keep the Jest process running.
   dispatch(api.util.resetApiState());
+  // The store notifies its subscribers in an animation frame, which must run before Jest tears the environment down.
+  await new Promise(requestAnimationFrame);
 }
 
 afterEach(() => Promise.all(openStores.splice(0).map(closeStore)));
