@@ -1,6 +1,0 @@
-# `npm run ios` installs CocoaPods through this file.
-source 'https://rubygems.org'
-
-ruby '>= 3.1'
-
-gem 'cocoapods', '~> 1.16'
