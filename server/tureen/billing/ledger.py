@@ -5,6 +5,7 @@ from decimal import Decimal
 from functools import cached_property
 
 from tureen.billing.amounts import prorate_totals, subtract_totals, sum_totals
+from tureen.billing.country_rules import TAX_ON_RECEIPT_COUNTRIES
 from tureen.billing.models import Invoice, Payment
 from tureen.core.money import ZERO
 from tureen.core.tax import Totals
@@ -71,6 +72,14 @@ class Ledger:
     @property
     def is_cancelled(self) -> bool:
         return self.event.status == Event.Status.CANCELLED
+
+    @property
+    def is_tax_due_on_receipt(self) -> bool:
+        """The rule at the event's first payment or invoice, so that a later change of country re-dates no tax."""
+        if self.received_payments:
+            return self.received_payments[0].is_tax_due_on_receipt
+        seller = self.issued_invoices[0].seller if self.issued_invoices else self.event.business
+        return seller.country in TAX_ON_RECEIPT_COUNTRIES
 
     def get_credit_notes(self, invoice: Invoice) -> list[Invoice]:
         return [other for other in self.issued_invoices if other.credited_invoice_id == invoice.id]

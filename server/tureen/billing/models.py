@@ -164,6 +164,7 @@ class Payment(TaxedModel):
     provider_ref = models.CharField(max_length=200, blank=True)
     requested_at = models.DateTimeField(null=True)
     decline_count = models.PositiveIntegerField(default=0)
+    is_tax_due_on_receipt = models.BooleanField(default=False, help_text="The event's rule, stored on receipt.")
 
     class Meta:
         constraints = [

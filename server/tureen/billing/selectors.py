@@ -7,7 +7,6 @@ from uuid import UUID
 from django.db import models
 from django.db.models import Q
 
-from tureen.billing.country_rules import TAX_ON_RECEIPT_COUNTRIES
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.models import Invoice
 from tureen.core.money import ZERO
@@ -51,7 +50,7 @@ def can_settle_cancellation(ledger: Ledger) -> bool:
 
 
 def summarize_ledger(ledger: Ledger) -> BillingSummary:
-    is_tax_due = bool(ledger.paid_deposits) and ledger.event.business.country in TAX_ON_RECEIPT_COUNTRIES
+    is_tax_due = bool(ledger.paid_deposits) and ledger.is_tax_due_on_receipt
     return BillingSummary(
         total=ledger.owed_totals.gross,
         paid=ledger.paid,

@@ -75,6 +75,7 @@ def save_receipt(
     event = ledger.event
     should_confirm = event.status == Event.Status.CONTRACTED and is_deposit_covered(ledger, amount)
     payment = apply_to_request(ledger, amount)
+    payment.is_tax_due_on_receipt = ledger.is_tax_due_on_receipt  # Read before `payment` counts as received.
     payment.status = Payment.Status.PAID
     payment.method = method
     payment.date = date

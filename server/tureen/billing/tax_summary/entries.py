@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import date
 
 from tureen.billing.amounts import negate_totals, subtract_totals, sum_totals
-from tureen.billing.country_rules import TAX_ON_RECEIPT_COUNTRIES
 from tureen.billing.ledger import Ledger
 from tureen.billing.models import Invoice, Payment, TaxEntry
 from tureen.core.tax import Totals
@@ -24,7 +23,7 @@ class TaxPoint:
 def build_tax_entries(ledger: Ledger) -> list[TaxEntry]:
     event = ledger.event
     tax_points = [build_invoice_point(invoice) for invoice in ledger.issued_invoices]
-    if event.business.country in TAX_ON_RECEIPT_COUNTRIES:
+    if ledger.is_tax_due_on_receipt:
         timeline = sorted([*build_advance_points(ledger), *tax_points], key=lambda tax_point: tax_point.date)
         tax_points = list(count_advances_once(timeline, ledger))
     return [

@@ -16,6 +16,7 @@ from tureen.billing.tests.factories import (
     pay_deposit,
     record_refund,
     record_transfer,
+    request_deposit,
 )
 
 pytestmark = pytest.mark.django_db
@@ -43,6 +44,28 @@ def test_elsewhere_only_invoices_count():
     pay_deposit(event, DECEMBER_DATE)
     create_issued_invoice(event)
     assert list_monthly_tax(event) == [0, EVENT_TAX]
+
+
+@pytest.mark.parametrize(
+    ("old_country", "new_country", "expected_taxes"),
+    [("DE", "US", [DEPOSIT_TAX, FINAL_TAX]), ("US", "DE", [0, EVENT_TAX])],
+)
+def test_change_of_country_keeps_the_tax_date_of_a_paid_deposit(old_country, new_country, expected_taxes):
+    event = create_two_rate_event(country=old_country)
+    pay_deposit(event, DECEMBER_DATE)
+    update_row(event.business, country=new_country)
+    create_issued_invoice(event)
+    assert list_monthly_tax(event) == expected_taxes
+
+
+def test_change_of_country_keeps_the_tax_date_of_a_deposit_invoice(clock):
+    event = create_two_rate_event(country="US")
+    deposit = request_deposit(event)
+    create_issued_invoice(event, Invoice.Kind.DEPOSIT)
+    update_row(event.business, country="DE")
+    clock.move_to(datetime(2027, 2, 2, tzinfo=UTC))
+    record_transfer(event, deposit.amount)
+    assert list_monthly_tax(event, (1, 2)) == [DEPOSIT_TAX, 0]
 
 
 def test_advance_recorded_after_the_invoice_counts_on_its_own_date():
