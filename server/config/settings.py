@@ -63,6 +63,7 @@ MIDDLEWARE = [
     "tureen.core.structured_logs.RequestLogMiddleware",
     "csp.middleware.CSPMiddleware",
     "tureen.core.middleware.Utf8RequestMiddleware",
+    "tureen.core.middleware.ApiMiddleware",
     "tureen.core.middleware.LanguageMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",

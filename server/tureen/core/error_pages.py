@@ -6,10 +6,11 @@ from django.shortcuts import render
 from django.utils.translation import gettext as _
 
 from tureen.core.errors import BODY_TOO_LARGE_MESSAGE
+from tureen.core.middleware import is_api_request
 
 
 def render_error(request: HttpRequest, *, status: int, code: str, title: str, message: str = "") -> HttpResponse:
-    if request.path.startswith("/api/"):
+    if is_api_request(request):
         return JsonResponse({"code": code, "message": title, "fieldErrors": []}, status=status)
     return render(
         request, "web/message.html", {"icon": "circle-alert", "title": title, "message": message}, status=status

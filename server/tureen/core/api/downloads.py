@@ -10,10 +10,9 @@ PDF_RESPONSES = {(200, PDF_CONTENT_TYPE): OpenApiTypes.BINARY}
 def build_download_response(
     content: bytes, *, file_name: str, content_type: str, is_inline: bool = False
 ) -> HttpResponse:
-    """Return `content` as a private file. Declare it as `responses={(200, content_type): OpenApiTypes.BINARY}`."""
+    """Return `content` as a file. Declare it as `responses={(200, content_type): OpenApiTypes.BINARY}`."""
     response = HttpResponse(content, content_type=content_type)
     response["Content-Disposition"] = str(content_disposition_header(as_attachment=not is_inline, filename=file_name))
-    response["Cache-Control"] = "private, no-cache"
     return response
 
 

@@ -88,7 +88,7 @@ def test_public_route_serves_order_page_images_only(db, client, purpose, expecte
 def test_recipe_photo_download_is_private(business, crew_api, anonymous_api):
     photo = MediaFileFactory(business=business)
     response = crew_api.get(photo.url, headers={"Accept": "image/*"})
-    assert (response.content, response["Cache-Control"]) == (photo.read_content(), "private, no-cache")
+    assert (response.content, response["Cache-Control"]) == (photo.read_content(), "no-store")
     assert anonymous_api.get(photo.url).status_code == 401
 
 
