@@ -14,3 +14,12 @@ it('shows an instant on the clock of the business', () => {
 it('does not shift a date without a time', () => {
   expect(createFormats('America/Los_Angeles').formatDate('2027-01-14', 'medium')).toBe('14 Jan 2027');
 });
+
+it.each([
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+])('passes %s to Intl as %s', (timeZone, formerId) => {
+  const constructorSpy = jest.spyOn(Intl, 'DateTimeFormat');
+  createFormats(timeZone).toLocalTime('2027-01-14T10:00:00Z');
+  expect(constructorSpy).toHaveBeenLastCalledWith('en', expect.objectContaining({ timeZone: formerId }));
+});

@@ -26,6 +26,15 @@ type DateFormatOptions = { localeTag: string; timeZone: string; uses24HourClock:
 /** It has no region, so it never equals the phone's locale, to which iOS applies the user's format settings. */
 const PARSING_LOCALE = 'en';
 
+/** Hermes throws for a zone that the system does not list. Some phones list only these zones' former IDs. */
+const FORMER_TIME_ZONE_IDS: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** Constructing a formatter costs far more than using one, so each is built once. */
@@ -39,7 +48,8 @@ function getFormatter(localeTag: string, options: Intl.DateTimeFormatOptions): I
 const isInstant = (value: string) => value.includes('T');
 
 /** A value is an ISO instant, shown in `timeZone`, or a `YYYY-MM-DD` date or `HH:mm` time, shown as it is. */
-export function createDateFormats({ localeTag, timeZone, uses24HourClock, t }: DateFormatOptions) {
+export function createDateFormats({ localeTag, timeZone: timeZoneId, uses24HourClock, t }: DateFormatOptions) {
+  const timeZone = FORMER_TIME_ZONE_IDS[timeZoneId] ?? timeZoneId;
   const gregorianTag = `${localeTag}-u-ca-gregory`;
   const hourCycle = uses24HourClock === null ? undefined : uses24HourClock ? 'h23' : 'h12';
 
