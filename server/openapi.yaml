@@ -10025,6 +10025,11 @@ components:
           type: string
           default: ''
           maxLength: 100
+        placeOfSupply:
+          type: string
+          default: ''
+          description: 'India: the venue''s state, if it is not the seller''s.'
+          maxLength: 100
       required:
       - addressLine1
       - addressLine2
@@ -10032,6 +10037,7 @@ components:
       - contactName
       - country
       - name
+      - placeOfSupply
       - postalCode
       - reference
       - region
@@ -10077,6 +10083,11 @@ components:
         reference:
           type: string
           default: ''
+          maxLength: 100
+        placeOfSupply:
+          type: string
+          default: ''
+          description: 'India: the venue''s state, if it is not the seller''s.'
           maxLength: 100
         shouldUpdateClient:
           type: boolean

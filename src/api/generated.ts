@@ -4602,6 +4602,8 @@ export type InvoiceBuyer = {
   country: string;
   taxRegNo: string;
   reference: string;
+  /** India: the venue's state, if it is not the seller's. */
+  placeOfSupply: string;
 };
 export type BillingRateTotal = {
   net: string;
@@ -4978,6 +4980,8 @@ export type InvoiceBuyerUpdateRequest = {
   country?: string;
   taxRegNo?: string;
   reference?: string;
+  /** India: the venue's state, if it is not the seller's. */
+  placeOfSupply?: string;
   shouldUpdateClient?: boolean;
 };
 export type CreditNoteRequest = {

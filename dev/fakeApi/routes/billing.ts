@@ -41,7 +41,7 @@ export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
     status: 'draft',
     number: '',
     buyerName: 'Halden Labs',
-    buyer: { ...address, name: 'Halden Labs', contactName: '', taxRegNo: '', reference: '' },
+    buyer: { ...address, name: 'Halden Labs', contactName: '', taxRegNo: '', reference: '', placeOfSupply: '' },
     sellerTaxRegNo: 'IE6388047V',
     issueDate: '2027-01-12',
     dueDate: '2027-01-26',

@@ -21,6 +21,7 @@ class CountryRules:
     credit_note_title: StrOrPromise = CREDIT_NOTE_TITLE
     required_language: str = ""
     tax_components: tuple[str, ...] = ()  # Taxes that share each rate equally.
+    interstate_tax: str = ""  # Replaces `tax_components` for a place of supply outside the seller's state.
     service_code: str = ""
     legal_note: StrOrPromise = ""
     has_line_tax: bool = False
@@ -40,6 +41,7 @@ RULES_BY_COUNTRY = {
     "IN": CountryRules(
         required_title=TAX_INVOICE_TITLE,
         tax_components=("CGST", "SGST"),
+        interstate_tax="IGST",
         service_code="SAC 996334",
         legal_note=gettext_lazy("Tax is not payable on reverse charge."),
         has_place_of_supply=True,

@@ -28,6 +28,7 @@ class Party:
 class Buyer(Party):
     contact_name: str = ""
     reference: str = ""
+    place_of_supply: str = ""  # The state in which the event is served. Empty means the seller's.
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -50,6 +50,7 @@ def build_default_buyer(client: Client, business: Business) -> Buyer:
         country=client.country or business.country,
         contact_name="" if client.contact_name == client.name else client.contact_name,
         reference="",
+        place_of_supply="",
     )
 
 

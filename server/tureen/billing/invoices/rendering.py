@@ -16,6 +16,7 @@ from tureen.billing.country_rules import CountryRules, get_country_rules
 from tureen.billing.invoices.content import describe_invoice
 from tureen.billing.invoices.titles import get_invoice_title
 from tureen.billing.models import Invoice
+from tureen.billing.snapshots import Seller
 from tureen.core.formats import get_country_name
 from tureen.core.money import round_money
 from tureen.core.qr_codes import render_qr_code
@@ -64,7 +65,7 @@ def render_invoice_html(invoice: Invoice) -> str:
         "rules": rules,
         "labels": {name: translate_label(partial(str, label), rules) for name, label in LABELS.items()},
         "tax_rows": build_tax_rows(invoice, rules),
-        "place_of_supply": seller.region or seller.city or get_country_name(seller.country),
+        "place_of_supply": invoice.buyer.place_of_supply or get_seller_state(seller),
         "credited_invoice_text": describe_invoice(invoice.credited_invoice) if invoice.credited_invoice else "",
         "bank_transfer": None if invoice.is_credit_note else bank_transfer,
         "zatca_qr_code": render_qr_code(encode_zatca_fields(invoice))
@@ -85,9 +86,20 @@ def translate_label(get_text: Callable[[], str], rules: CountryRules) -> str:
     return " / ".join(part.replace(" ", "\N{NO-BREAK SPACE}") for part in (text, required_text))
 
 
+def get_seller_state(seller: Seller) -> str:
+    return seller.region or seller.city or get_country_name(seller.country)
+
+
+def list_tax_names(invoice: Invoice, rules: CountryRules) -> tuple[str, ...]:
+    is_interstate = invoice.buyer.place_of_supply.casefold() not in ("", get_seller_state(invoice.seller).casefold())
+    if rules.interstate_tax and is_interstate:
+        return (rules.interstate_tax,)
+    return rules.tax_components or (invoice.seller.tax_label or _("Tax"),)
+
+
 def build_tax_rows(invoice: Invoice, rules: CountryRules) -> list[TaxRow]:
     seller = invoice.seller
-    names = rules.tax_components or (seller.tax_label or _("Tax"),)
+    names = list_tax_names(invoice, rules)
     rows = []
     for rate_total in invoice.totals.by_rate:
         shares = [round_money(rate_total.tax / len(names), seller.currency)] * (len(names) - 1)

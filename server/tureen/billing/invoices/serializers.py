@@ -37,6 +37,9 @@ class InvoiceBuyerSerializer(serializers.Serializer[Any]):
     country = serializers.CharField(allow_blank=True, default="", validators=[validate_country])
     tax_reg_no = serializers.CharField(max_length=40, allow_blank=True, default="")
     reference = serializers.CharField(max_length=100, allow_blank=True, default="")
+    place_of_supply = serializers.CharField(
+        max_length=100, allow_blank=True, default="", help_text="India: the venue's state, if it is not the seller's."
+    )
 
 
 class InvoiceBuyerUpdateSerializer(InvoiceBuyerSerializer):

@@ -78,6 +78,21 @@ def test_invoice_follows_the_rules_of_the_country(country, expected_texts):
     assert find_missing_texts(create_issued_invoice(create_two_rate_event(country=country)), expected_texts) == []
 
 
+@pytest.mark.parametrize(
+    ("place_of_supply", "expected_texts"),
+    [
+        ("Rajasthan", ["IGST 7% on €1,000.00 €70.00", "Place of supply: Rajasthan"]),
+        ("delhi", ["CGST 3.5%"]),
+        ("", ["CGST 3.5%", "Place of supply: Delhi"]),
+    ],
+)
+def test_indian_tax_follows_the_state_of_the_venue(place_of_supply, expected_texts):
+    event = create_two_rate_event(country="IN", region="Delhi")
+    buyer = Buyer(name="Mehta family", region="Haryana", place_of_supply=place_of_supply)
+    update_row(create_draft_invoice(event), buyer_data=asdict(buyer))
+    assert find_missing_texts(create_issued_invoice(event), expected_texts) == []
+
+
 def test_saudi_qr_code_ends_with_the_total_and_tax():
     invoice = create_issued_invoice(create_two_rate_event(country="SA", currency="SAR"))
     assert base64.b64decode(encode_zatca_fields(invoice)).endswith(b"\x04\x071308.00\x05\x06108.00")

@@ -25,6 +25,7 @@ export function BuyerCard({ invoice }: { invoice: Invoice }) {
             buyer.city,
             buyer.taxRegNo,
             buyer.reference,
+            buyer.placeOfSupply,
           )}
           leading={<IconTile icon={MapPin} tone={needsAddress ? 'warning' : 'neutral'} />}
           onPress={isEditable ? () => setIsEditing(true) : undefined}

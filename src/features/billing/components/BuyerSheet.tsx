@@ -7,7 +7,7 @@ import { useAccount } from '@/state/hooks';
 
 export function BuyerSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const { t } = useTranslation();
-  const { registrationLabel } = useAccount().business;
+  const { country, registrationLabel } = useAccount().business;
   const [updateBuyer] = useUpdateInvoiceBuyerMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm({
     defaultValues: { ...invoice.buyer, shouldUpdateClient: false },
@@ -29,6 +29,13 @@ export function BuyerSheet({ invoice, onClose }: { invoice: Invoice; onClose: ()
       <form.AppField name="reference">
         {(field) => <field.TextField label={t('billing.reference')} help={t('billing.buyer.referenceHelp')} />}
       </form.AppField>
+      {country === 'IN' && (
+        <form.AppField name="placeOfSupply">
+          {(field) => (
+            <field.TextField label={t('billing.buyer.placeOfSupply')} help={t('billing.buyer.placeOfSupplyHelp')} />
+          )}
+        </form.AppField>
+      )}
       <form.AppField name="shouldUpdateClient">
         {(field) => <field.SwitchField label={t('billing.buyer.updateClient')} />}
       </form.AppField>

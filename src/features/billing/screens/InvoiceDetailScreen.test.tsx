@@ -10,10 +10,11 @@ import { InvoiceDetailScreen } from './InvoiceDetailScreen';
 const SEND_ROUTE = 'POST /documents/:id/send';
 const ISSUED_FIELDS = { status: 'outstanding', number: 'INV-2027-0001' };
 
-async function renderInvoice(invoiceFields = {}, documentFields = {}) {
+async function renderInvoice(invoiceFields = {}, documentFields = {}, businessFields = {}) {
   const invoice = buildInvoice(invoiceFields);
   const document = buildDocument({ id: invoice.documentId, kind: 'invoice', ...documentFields });
   const fakeApi = createFakeApi({ invoices: [invoice], documents: [document] });
+  Object.assign(fakeApi.state.account.business, businessFields);
   return renderScreen(InvoiceDetailScreen, { fakeApi, params: { invoiceId: invoice.id } });
 }
 
@@ -58,6 +59,14 @@ it('shows the edited billing reference', async () => {
   await pressButton('Save');
   await waitFor(() => expect(screen.queryByLabelText('Reference')).not.toBeOnTheScreen());
   expect(await screen.findByText(/PO 77/)).toBeOnTheScreen();
+});
+
+it('saves the place of supply of an Indian business', async () => {
+  await renderInvoice({}, {}, { country: 'IN' });
+  await pressButton(/Bill to/);
+  fireEvent.changeText(await screen.findByLabelText('Place of supply'), 'Rajasthan');
+  await pressButton('Save');
+  expect(await screen.findByText(/Rajasthan/)).toBeOnTheScreen();
 });
 
 it('opens the draft of a partial credit note', async () => {
