@@ -1,8 +1,20 @@
+import { useTheme } from '@/theme';
 import { Component, type ReactNode } from 'react';
 
-import { ErrorState, Screen, ScrollBody } from '@/components';
+import { ErrorState, Screen, ScrollBody, Column } from '@/components';
 
 type CrashState = { error: unknown };
+
+/** It renders outside the navigation container, which `Screen` requires. */
+function CrashScreen({ error, onRetry }: CrashState & { onRetry: () => void }) {
+  return (
+    <Column fill style={{ backgroundColor: useTheme().color.background }}>
+      <ScrollBody>
+        <ErrorState error={error} onRetry={onRetry} />
+      </ScrollBody>
+    </Column>
+  );
+}
 
 /** Replaces a tree that failed to render with a screen that can mount it again. */
 export class CrashBoundary extends Component<{ children: ReactNode }, CrashState> {
@@ -16,12 +28,6 @@ export class CrashBoundary extends Component<{ children: ReactNode }, CrashState
     if (!this.state.error) {
       return this.props.children;
     }
-    return (
-      <Screen header={null}>
-        <ScrollBody>
-          <ErrorState error={this.state.error} onRetry={() => this.setState({ error: null })} />
-        </ScrollBody>
-      </Screen>
-    );
+    return <CrashScreen error={this.state.error} onRetry={() => this.setState({ error: null })} />;
   }
 }
