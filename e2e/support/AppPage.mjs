@@ -5,12 +5,15 @@ import { createInstance } from 'i18next';
 
 import { previewUrl } from './environment.mjs';
 
+/** The app isolates a Latin value inside an Arabic sentence. */
+const isolateLatinText = (text) => (/[a-z]/i.test(text) ? `\u2068${text}\u2069` : text);
+
 function createTranslator(locale) {
   const translation = JSON.parse(readFileSync(`src/i18n/locales/${locale.replace(/-[A-Z]{2}$/, '')}.json`));
   const i18n = createInstance({
     lng: locale,
     resources: { [locale]: { translation } },
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: locale.startsWith('ar'), escape: isolateLatinText },
     initAsync: false,
   });
   i18n.init();

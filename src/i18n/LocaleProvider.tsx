@@ -7,8 +7,9 @@ import { useAppSelector } from '@/state/hooks';
 
 import { loadCatalogue } from './catalogues';
 import { createDateFormats } from './dateFormats';
-import { getLocaleTag, type Language, resolveLanguage } from './languages';
+import { getDirection, getLocaleTag, type Language, resolveLanguage } from './languages';
 import { createNumberFormats } from './numberFormats';
+import { isolateOpposingText } from './textDirection';
 
 export type Locale = ReturnType<typeof createDateFormats> &
   ReturnType<typeof createNumberFormats> & {
@@ -24,7 +25,8 @@ function createI18n(language: Language, localeTag: string): I18n {
     lng: localeTag, // `{{count, number}}` formats with this tag; the catalogue is found by its language.
     fallbackLng: language,
     resources: { [language]: { translation: loadCatalogue(language) } },
-    interpolation: { escapeValue: false },
+    // Values need no HTML escaping, but one in another script must not reorder the sentence around it.
+    interpolation: { escapeValue: true, escape: (value) => isolateOpposingText(value, getDirection(language)) },
     initAsync: false,
   });
   i18n.init();

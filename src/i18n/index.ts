@@ -2,4 +2,4 @@ export * from './calendarDates';
 export * from './instants';
 export * from './languages';
 export * from './LocaleProvider';
-export * from './text';
+export * from './textDirection';

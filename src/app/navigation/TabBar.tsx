@@ -12,7 +12,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, MAX_BAR_FONT_SCALE, Text, Touchable } from '@/components';
+import { FontScaleLimit, Icon, Text, Touchable } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { radius, size, spacing, useTheme } from '@/theme';
 
@@ -56,13 +56,7 @@ function TabButton({ name, badgeCount, isSelected, onPress }: TabButtonProps) {
           </View>
         )}
       </View>
-      <Text
-        variant="tabLabel"
-        color={contentColor}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        adjustsFontSizeToFit
-      >
+      <Text variant="tabLabel" color={contentColor} numberOfLines={1} adjustsFontSizeToFit>
         {t(`tabs.${name}`)}
       </Text>
     </Touchable>
@@ -89,15 +83,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         },
       ]}
     >
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name as keyof TabParamList}
-          badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
-          isSelected={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
+      <FontScaleLimit area="fixedWidth">
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </FontScaleLimit>
     </View>
   );
 }

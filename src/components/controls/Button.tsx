@@ -35,6 +35,7 @@ export type ButtonProps = {
   /** `primary` is the gradient. Use it once per screen. */
   variant?: ButtonVariant;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   isSmall?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -48,6 +49,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  trailingIcon,
   isSmall,
   isDisabled,
   isLoading,
@@ -90,6 +92,7 @@ export function Button({
       <Text variant={isCompact || isNarrowWindow ? 'buttonSmall' : 'button'} color={content} isCentered>
         {label}
       </Text>
+      {trailingIcon && <Icon icon={trailingIcon} color={content} size="inline" />}
     </Touchable>
   );
 }

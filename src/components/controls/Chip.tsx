@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/i18n';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
+import { ScrollingRow } from '../layout/ScrollingRow';
 import { Icon, type LucideIcon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -42,17 +43,10 @@ export function Chip({ label, icon, count, isSelected, onPress, role = 'radio' }
   );
 }
 
-/** A single-choice filter. It scrolls sideways through the screen's gutters. */
+/** A single-choice filter. */
 export function ChipRow<Value>({ options, value, onChange }: SelectionProps<Value>) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
+    <ScrollingRow role="radiogroup" gap="sm">
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -61,7 +55,7 @@ export function ChipRow<Value>({ options, value, onChange }: SelectionProps<Valu
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 
@@ -77,6 +71,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: borderWidth.default,
   },
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screenGutter },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screenGutter },
 });

@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServices';
-import { hasRightToLeftText } from '@/i18n';
+import { detectDirection } from '@/i18n';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
 import { useMaxFontScale } from '../primitives/fontScale';
@@ -53,7 +53,7 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   // A line height shifts single-line text off centre on iOS.
   const { lineHeight, ...textStyle } = useTextStyle('bodyLarge');
-  const isLeftToRight = props.inputMode === 'decimal' || !hasRightToLeftText(props.value || props.placeholder || '');
+  const writingDirection = detectDirection(props.value || props.placeholder || '', props.inputMode ? 'ltr' : direction);
   return (
     <View style={[useControlBoxStyle({ isFocused, hasError }), Boolean(accessory) && styles.withAccessory, boxStyle]}>
       {icon && <Icon icon={icon} />}
@@ -79,8 +79,7 @@ export function Input({
         style={[
           styles.input,
           textStyle,
-          { color: color.textPrimary, textAlign: direction === 'rtl' ? 'right' : 'left' },
-          isLeftToRight && { writingDirection: 'ltr' },
+          { color: color.textPrimary, textAlign: direction === 'rtl' ? 'right' : 'left', writingDirection },
           props.multiline && [styles.multiline, { lineHeight }],
         ]}
       />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { radius, size } from '@/theme';
 
-import { MAX_BAR_FONT_SCALE } from '../primitives/fontScale';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -15,7 +14,6 @@ export function SearchInput(props: SearchInputProps) {
   return (
     <Input
       {...props}
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       role="searchbox"
       icon={Search}
       placeholder={props.label}

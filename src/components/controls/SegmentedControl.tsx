@@ -17,6 +17,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
           <Touchable
             key={String(option.value)}
             role="tab"
+            aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: color.headerButton }]}

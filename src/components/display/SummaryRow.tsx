@@ -13,7 +13,6 @@ export function SummaryRow({ label, value, isTotal, valueColor, leading }: Summa
     <Row gap="sm" accessible>
       {leading}
       <SplitRow gap="sm" fill style={{ rowGap: 0 }}>
-        {' '}
         <Text
           variant={isTotal ? 'title' : 'body'}
           color={isTotal ? 'textPrimary' : 'textSecondary'}

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { useIsLargeText } from '../primitives/fontScale';
 import { Text } from '../primitives/Text';
 import { ErrorMessage } from './ErrorScroller';
+import { AlignedLabel } from './FieldRow';
 
 export type FieldProps = {
   label: string;
   help?: string;
-  /** Shares the width of a `SplitRow` with other fields. Give the row `align="flex-start"`. */
+  /** Shares the width of a `FieldRow` with other fields. */
   fill?: boolean;
 };
 
@@ -20,11 +21,10 @@ export function FieldFrame({
   children,
 }: FieldProps & { error?: string; children: ReactNode }) {
   const fillStyle = useIsLargeText() ? ({ width: '100%', flexShrink: 1 } as const) : { flex: 1 };
+  const labelText = (<Text variant="label" color="textSecondary" aria-hidden>{label}</Text>);
   return (
     <View style={[{ gap: 6 }, fill && fillStyle]}>
-      <Text variant="label" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
+{fill ? <AlignedLabel>{labelText}</AlignedLabel> : labelText}
       {children}
       {error ? (
         <ErrorMessage message={error} />

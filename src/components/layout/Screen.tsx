@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/theme';
 
-import { BarFontScaleLimit } from '../primitives/fontScale';
+import { FontScaleLimit } from '../primitives/fontScale';
 import { SyncBanner } from './SyncBanner';
 
 type ScreenProps = {
@@ -17,12 +17,13 @@ type ScreenProps = {
 export function Screen({ header, children, footer }: ScreenProps) {
   return (
     <View style={{ flex: 1, backgroundColor: useTheme().color.background }}>
-      <BarFontScaleLimit>
-        {header}
+      <FontScaleLimit area="header">{header}</FontScaleLimit>
+      <FontScaleLimit area="actionBar">
+        {' '}
         <SyncBanner />
-      </BarFontScaleLimit>
+      </FontScaleLimit>
       <View style={{ flex: 1 }}>{children}</View>
-      <BarFontScaleLimit>{footer}</BarFontScaleLimit>
+      {footer}
     </View>
   );
 }

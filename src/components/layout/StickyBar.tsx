@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '@/theme';
 
-import { BarFontScaleLimit } from '../primitives/fontScale';
+import { FontScaleLimit } from '../primitives/fontScale';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -30,7 +30,7 @@ export function StickyBar({ children, note }: { children: ReactNode; note?: stri
         borderColor: color.border,
       }}
     >
-      <BarFontScaleLimit>
+      <FontScaleLimit area="actionBar">
         {Boolean(note) && (
           <Row gap="sm" justify="center">
             <Icon icon={ShieldCheck} color="textLink" size="inline" />
@@ -42,7 +42,7 @@ export function StickyBar({ children, note }: { children: ReactNode; note?: stri
         <Row gap="sm" wrap>
           {children}
         </Row>
-      </BarFontScaleLimit>
+      </FontScaleLimit>
     </KeyboardStickyView>
   );
 }

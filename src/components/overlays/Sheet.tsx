@@ -10,7 +10,7 @@ import { radius, spacing, useTheme } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
 import { ErrorScroller } from '../form/ErrorScroller';
-import { BarFontScaleLimit } from '../primitives/fontScale';
+import { FontScaleLimit } from '../primitives/fontScale';
 import { Column, Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { runAfterDismissal } from './dismissal';
@@ -35,12 +35,17 @@ export type SheetProps = {
 
 const SheetDepthContext = createContext(0);
 
+/** Set while the navigator waits for its sheets to close, so that it can unmount. */
+export const IsNavigatorClosingContext = createContext(false);
+
 /** A bottom sheet, open while it is mounted. To open a sheet over another, render it among that one's children. */
 export function Sheet(props: SheetProps) {
   const [childModalCount, reportChildModal] = useReducer((count: number, change: number) => count + change, 0);
   // A modal covers every screen, so the sheet is withdrawn while another screen is on top of its own.
   // Its child modals go first, because iOS cannot dismiss a modal that is presenting another.
-  return (useIsFocused() || childModalCount > 0) && <SheetModal {...props} reportChildModal={reportChildModal} />;
+  const isFocused = useIsFocused();
+  const isWithdrawn = use(IsNavigatorClosingContext) || !isFocused;
+  return (!isWithdrawn || childModalCount > 0) && <SheetModal {...props} reportChildModal={reportChildModal} />;
 }
 
 function SheetModal({
@@ -101,11 +106,11 @@ function SheetModal({
             >
               <View style={[styles.handle, { backgroundColor: color.border }]} />
               <Row style={styles.gutters}>
-                <BarFontScaleLimit>
+                <FontScaleLimit area="header">
                   <Text variant="heading2" role="heading" fill>
                     {title}
                   </Text>
-                </BarFontScaleLimit>
+                </FontScaleLimit>
                 <IconButton icon={X} variant="neutral" label={t('common.close')} onPress={() => void closeSheet()} />
               </Row>
               {hasList ? (
@@ -122,7 +127,7 @@ function SheetModal({
               )}
               {Boolean(footer) && (
                 <Column gap="sm" style={[styles.gutters, styles.footer]}>
-                  <BarFontScaleLimit>{footer}</BarFontScaleLimit>
+                  <FontScaleLimit area="actionBar">{footer}</FontScaleLimit>
                 </Column>
               )}
             </View>

@@ -1,7 +1,7 @@
-import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle, I18nManager } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServices';
-import { SYSTEM_FONT_LANGUAGES, useLocale } from '@/i18n';
+import { SYSTEM_FONT_LANGUAGES, useLocale, detectDirection, markDirection } from '@/i18n';
 import { type ColorName, type TextVariant, typeScale, useColor } from '@/theme';
 
 import { useMaxFontScale } from './fontScale';
@@ -17,19 +17,16 @@ export type TextProps = NativeTextProps & {
   fill?: boolean;
 };
 
-/** By default iOS aligns text by the phone's language, not the app's. It mirrors `left` in a right-to-left layout. */
-const START_ALIGNMENT = Platform.OS === 'ios' ? 'left' : undefined;
-
 export function useTextStyle(variant: TextVariant): TextStyle {
   const { language } = useLocale();
-  const { direction } = useDeviceServices();
   const { fontWeight, letterSpacing, ...metrics } = typeScale[variant];
   const font = SYSTEM_FONT_LANGUAGES.includes(language)
     ? { fontWeight }
     : { fontFamily: `Figtree${fontWeight}`, letterSpacing };
-  return { ...metrics, ...font, writingDirection: direction };
+  return { ...metrics, ...font };
 }
 
+/** A string keeps its own writing direction, such as an English note in the Arabic interface, and aligns to the start. */
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -37,21 +34,29 @@ export function Text({
   isNumeric,
   fill,
   style,
+  children,
   ...props
 }: TextProps) {
   const fillStyle = useFillStyle();
+  const { direction } = useDeviceServices();
+  const isString = typeof children === 'string';
+  const writingDirection = isString ? detectDirection(children, direction) : direction;
+  // React Native mirrors `left` when `I18nManager.isRTL` is set.
+  const textAlign = direction === 'rtl' && !I18nManager.isRTL ? 'right' : 'left';
   return (
     <NativeText
       maxFontSizeMultiplier={useMaxFontScale(variant)}
       {...props}
       style={[
         useTextStyle(variant),
-        { color: useColor(color), flexShrink: 1, textAlign: START_ALIGNMENT },
+        { color: useColor(color), flexShrink: 1, textAlign, writingDirection },
         isCentered && { textAlign: 'center' },
         isNumeric && { fontVariant: ['tabular-nums'] },
         fill && fillStyle,
         style,
       ]}
-    />
+    >
+{/* Android ignores `writingDirection`. */}
+{isString && Platform.OS === 'android' ? markDirection(children, writingDirection) : children}</NativeText>
   );
 }

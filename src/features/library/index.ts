@@ -1,4 +1,3 @@
-export { Amount } from './components/Amount';
 export { EditorLayout } from './components/EditorLayout';
 export { IngredientPickerSheet } from './components/IngredientPickerSheet';
 export { PackageTile } from './components/PackageTile';

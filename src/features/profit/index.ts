@@ -1,5 +1,4 @@
 export { COST_PARTS } from './chartLayout';
-export { AmountDetail } from './components/AmountDetail';
 export { IncompleteCostNotice } from './components/IncompleteCostNotice';
 export { LegendSwatch } from './components/LegendSwatch';
 export { ProfitTab } from './components/ProfitTab';

@@ -128,7 +128,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <Text color="textSecondary">{t('auth.noAccount')}</Text>
           <Button
             variant="plain"
-            icon={ArrowUpRight}
+            trailingIcon={ArrowUpRight}
             label={t('auth.signUp')}
             onPress={() => openUrl(`${serverUrl}/signup?lang=${language}`)}
           />

@@ -11,6 +11,7 @@ import {
   ChipRow,
   Divider,
   EmptyState,
+  FieldRow,
   getVisibleData,
   Header,
   ListCard,
@@ -20,7 +21,6 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
-  SplitRow,
   StickyBar,
   SummaryRow,
   Text,
@@ -74,12 +74,12 @@ export function TaxSummaryScreen() {
     >
       <ScrollBody onRefresh={summaryQuery.refetch}>
         <ChipRow options={options} value={findTaxPeriodName(period, today)} onChange={selectPeriod} />
-        <SplitRow align="flex-start">
+        <FieldRow>
           <form.AppField name="dateFrom">
             {(field) => <field.DateField label={t('billing.tax.from')} fill />}
           </form.AppField>
           <form.AppField name="dateTo">{(field) => <field.DateField label={t('billing.tax.to')} fill />}</form.AppField>
-        </SplitRow>
+        </FieldRow>
         {summary ? <TaxFigures {...summary} /> : <QueryPlaceholder query={summaryQuery} />}
       </ScrollBody>
     </Screen>

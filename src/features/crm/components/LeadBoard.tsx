@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Lead, StageTotal } from '@/api';
-import { BarFontScaleLimit } from '@/components';
+import { FontScaleLimit } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { spacing } from '@/theme';
 
@@ -68,9 +68,9 @@ export function LeadBoard({ totals, search, movingLeads, onMoveLead, onOpenLead 
 
   return (
     <>
-      <BarFontScaleLimit>
+      <FontScaleLimit area="header">
         <StageStrip totals={totals} firstIndex={firstIndex} visibleCount={visibleCount} onSelect={setRequestedIndex} />
-      </BarFontScaleLimit>
+      </FontScaleLimit>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={[styles.fill, { marginBottom: useSafeAreaInsets().bottom + spacing.md }]}>
           <View

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { StageTotal } from '@/api';
-import { Text, Touchable } from '@/components';
+import { Text, Touchable, ScrollingRow } from '@/components';
 import { useLocale } from '@/i18n';
 import { radius, size, spacing, useTheme } from '@/theme';
 
@@ -20,13 +20,7 @@ export function StageStrip({ totals, firstIndex, visibleCount, onSelect }: Stage
   const { formatNumber } = useLocale();
   const lastIndex = firstIndex + visibleCount - 1;
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.strip}><ScrollingRow role="tablist" gap="none">
       {totals.map(({ stage, count }, index) => {
         const isVisible = index >= firstIndex && index <= lastIndex;
         return (
@@ -51,13 +45,12 @@ export function StageStrip({ totals, firstIndex, visibleCount, onSelect }: Stage
           </Touchable>
         );
       })}
-    </ScrollView>
+    </ScrollingRow></View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenGutter, paddingVertical: spacing.md },
+  strip: { paddingHorizontal: spacing.screenGutter, paddingVertical: spacing.md },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventCharge, EventDetail, EventPricing } from '@/api';
-import { Button, ListCard, ListRow, SectionHeader, Text } from '@/components';
-import { AmountDetail } from '@/features/profit';
+import { Amount, Button, ListCard, ListRow, SectionHeader, Text } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
@@ -35,9 +34,9 @@ export function ChargeSection({ event, pricing }: { event: EventDetail; pricing:
                 charge.recipeName,
               )}
               trailing={
-                <AmountDetail
-                  amountText={formatMoney(net)}
-                  detail={t('events.charges.tax', { taxLabel, rate: formatPercent(taxRate) })}
+                <Amount
+                  amount={formatMoney(net)}
+                  caption={t('events.charges.tax', { taxLabel, rate: formatPercent(taxRate) })}
                 />
               }
               hasChevron={isEditable}

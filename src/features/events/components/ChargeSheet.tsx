@@ -7,7 +7,7 @@ import {
   useDeleteEventChargeMutation,
   useUpdateEventChargeMutation,
 } from '@/api';
-import { FormSheet, SplitRow, useApiForm, useOverlays } from '@/components';
+import { FieldRow, FormSheet, useApiForm, useOverlays } from '@/components';
 import { RemoveButton } from '@/features/profit';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
@@ -79,14 +79,14 @@ export function ChargeSheet({ eventId, pricing, charge, onClose }: ChargeSheetPr
         {(field) => <field.ChipField label={t('events.charges.kind')} options={kindOptions} />}
       </form.AppField>
       <form.AppField name="label">{(field) => <field.TextField label={t('profit.description')} />}</form.AppField>
-      <SplitRow align="flex-start">
+      <FieldRow>
         <form.AppField name="quantity">
           {(field) => <field.DecimalField label={t('common.quantity')} fill />}
         </form.AppField>
         <form.AppField name="unitPrice">
           {(field) => <field.MoneyField label={t('events.charges.unitPrice')} fill />}
         </form.AppField>
-      </SplitRow>
+      </FieldRow>
       <form.AppField name="taxCategory">
         {(field) => <field.ChipField label={t('events.charges.taxRate', { taxLabel })} options={taxOptions} />}
       </form.AppField>

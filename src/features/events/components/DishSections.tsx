@@ -3,7 +3,17 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
-import { Badge, Button, ListCard, ListRow, Row, SectionHeader, StationTile, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  ListCard,
+  ListRow,
+  Row,
+  SectionHeader,
+  StationTile,
+  Text,
+  useFormatMealChoices,
+} from '@/components';
 
 import { isOpenStatus } from '../eventStatus';
 import { listCourseNames, listMenuDishes, type MenuDish } from '../menuDishes';
@@ -11,13 +21,14 @@ import { DishSheet } from './DishSheet';
 
 function DishRow({ dish, onPress }: { dish: MenuDish; onPress?: () => void }) {
   const { t } = useTranslation();
+  const formatMealChoices = useFormatMealChoices();
   const { chosenCount, undecidedCount, isMealChoice } = dish;
   const hasTypedPortions = dish.portionsOverride !== null;
   const isPartlyChosen = chosenCount > 0 && undecidedCount > 0;
   return (
     <ListRow
       title={dish.name}
-      subtitle={isPartlyChosen ? t('events.menu.chosenAndUndecided', { chosenCount, undecidedCount }) : undefined}
+      subtitle={isPartlyChosen ? formatMealChoices(dish) : undefined}
       leading={<StationTile station={dish.station} />}
       trailing={
         <Text variant="label" color="textSecondary">

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
 import { IconTile, ListCard, ListRow, type LucideIcon } from '@/components';
-import { isolateText, joinDetails, useLocale } from '@/i18n';
+import { joinDetails, useLocale } from '@/i18n';
 
 import { isOpenStatus } from '../eventStatus';
 import { ClientCard } from './ClientCard';
@@ -47,14 +47,9 @@ export function EventFields({ event }: { event: EventDetail }) {
       </ListCard>
       <ClientCard event={event} onEditContact={() => setEditedSection('contact')} />
       <ListCard>
-        {renderRow(
-          'dietaryNotes',
-          Salad,
-          t('events.edit.dietaryNotes'),
-          event.dietaryNotes && isolateText(event.dietaryNotes),
-        )}
+        {renderRow('dietaryNotes', Salad, t('events.edit.dietaryNotes'), event.dietaryNotes)}
         {renderRow('location', Boxes, t('events.edit.location'), event.locationName)}
-        {renderRow('notes', StickyNote, t('events.edit.notes'), event.notes && isolateText(event.notes))}
+        {renderRow('notes', StickyNote, t('events.edit.notes'), event.notes)}
       </ListCard>
       {editedSection && <EventEditSheet event={event} section={editedSection} onClose={() => setEditedSection(null)} />}
     </>

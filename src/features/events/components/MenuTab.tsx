@@ -2,8 +2,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 
 import { type EventPricing, useGetEventPricingQuery, useGetEventQuery } from '@/api';
-import { Card, Divider, IconTile, ListCard, ListRow, QueryView, SummaryRow } from '@/components';
-import { AmountDetail } from '@/features/profit';
+import { Amount, Card, Divider, IconTile, ListCard, ListRow, QueryView, SummaryRow } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
@@ -54,7 +53,7 @@ export function MenuTab({ eventId }: { eventId: string }) {
               title={event.packageName}
               subtitle={t('profit.guestsAtPrice', { count: event.headcount, price: formatMoney(event.pricePerHead) })}
               leading={<IconTile icon={Utensils} />}
-              trailing={<AmountDetail amountText={formatMoney(pricing.packageNet)} detail={null} />}
+              trailing={<Amount amount={formatMoney(pricing.packageNet)} />}
             />
           </ListCard>
           <DishSections event={event} />

@@ -22,7 +22,7 @@ export function PlateCountsCard({ summary }: { summary: GuestSummary }) {
           />
           {projectedCount > chosenCount && (
             <Text variant="caption" color="textTertiary">
-              {t('guests.totals.projected', { portions: projectedCount })}
+              {t('guests.totals.projected', { count: projectedCount })}
             </Text>
           )}
         </Column>

@@ -13,7 +13,7 @@ export function RsvpTotalsCard({ eventId, summary }: { eventId: string; summary:
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const counts = { yes: summary.yesCount, no: summary.noCount, invited: summary.unansweredCount };
-  const progress = t('guests.totals.progress', { accepted: summary.yesCount, headcount: summary.headcount });
+  const progress = t('guests.totals.progress', { accepted: summary.yesCount, count: summary.headcount });
   return (
     <Card>
       <Row wrap>

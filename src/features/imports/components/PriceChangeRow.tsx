@@ -3,8 +3,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
 import type { PriceListRow } from '@/api';
-import { Badge, Column, ListRow, Row, Text } from '@/components';
-import { Amount } from '@/features/library';
+import { Badge, Column, ListRow, Row, Text, Amount } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 export function PriceChangeRow({ row: { name, rowNumber, before, after, error } }: { row: PriceListRow }) {
@@ -33,7 +32,7 @@ export function PriceChangeRow({ row: { name, rowNumber, before, after, error } 
       subtitle={joinDetails(pack, supplier)}
       trailing={
         <Column gap="none" align="flex-end">
-          <Amount amount={formatUnitCost(unitCost)} caption={t(`units.per.${unit}`)} />
+          <Amount variant="button" amount={formatUnitCost(unitCost)} caption={t(`units.per.${unit}`)} />
         </Column>
       }
     >

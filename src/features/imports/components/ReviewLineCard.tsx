@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { AllergenBadge, Button, Card, FieldErrorText, IconButton, Notice, Row, Text } from '@/components';
 import { QuantityInput } from '@/features/library';
-import { isolateText } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { getUnresolvedReason, isLineComplete, type ReviewForm, type ReviewLine } from '../hooks/useReviewForm';
@@ -27,7 +26,7 @@ export function ReviewLineCard({ form, line, index }: { form: ReviewForm; line: 
     <Card gap="sm">
       <Row gap="sm" style={styles.source}>
         <Text color="textSecondary" fill>
-          {isolateText(originalText)}
+          {originalText}
         </Text>
         <IconButton
           icon={X}

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import type { StockIngredient } from '@/api';
-import { type ApiForm, Card, IconButton, Row, SplitRow, Text } from '@/components';
+import { type ApiForm, Card, FieldRow, IconButton, Row, Text } from '@/components';
 
 import type { OrderValues } from '../orderForm';
 
@@ -29,14 +29,14 @@ export function LineFields({ form, index, ingredient: { name, unit }, detail, on
           <IconButton icon={X} variant="neutral" label={t('common.removeNamed', { name })} onPress={onRemove} />
         )}
       </Row>
-      <SplitRow align="flex-start">
+      <FieldRow>
         <form.AppField name={`lines[${index}].qty`}>
           {(field) => <field.DecimalField label={t('common.quantity')} suffix={t(`units.name.${unit}`)} fill />}
         </form.AppField>
         <form.AppField name={`lines[${index}].unitPrice`}>
           {(field) => <field.MoneyField label={t('inventory.order.price')} suffix={t(`units.per.${unit}`)} fill />}
         </form.AppField>
-      </SplitRow>
+      </FieldRow>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StockIngredient, StockMovement } from '@/api';
 import { IconTile, ListRow, Text } from '@/components';
-import { isolateText, joinDetails, useLocale } from '@/i18n';
+import { joinDetails, useLocale } from '@/i18n';
 
 const APPEARANCES_BY_KIND = {
   count: { icon: ClipboardCheck, tone: 'neutral' },
@@ -40,7 +40,7 @@ export function MovementRow({ movement, unit }: { movement: StockMovement; unit:
         </Text>
       }
     >
-      {Boolean(movement.note) && <Text variant="bodySmall">{isolateText(movement.note)}</Text>}
+      {Boolean(movement.note) && <Text variant="bodySmall">{movement.note}</Text>}
     </ListRow>
   );
 }

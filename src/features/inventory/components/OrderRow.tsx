@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PurchaseOrder } from '@/api';
 import { Badge, IconTile, ListRow, StatusBadge, Text } from '@/components';
 import { displayStatusAppearances } from '@/features/documents';
-import { isolateText, joinDetails, useLocale } from '@/i18n';
+import { joinDetails, useLocale } from '@/i18n';
 
 import { useDeliveryPolling } from '../hooks/useDeliveryPolling';
 
@@ -25,7 +25,7 @@ export function OrderRow({ order, detail, hasTotal, onPress }: OrderRowProps) {
   const { formatMoney } = useLocale();
   return (
     <ListRow
-      title={order.supplier ? isolateText(order.supplier) : t('inventory.order.noSupplier')}
+      title={order.supplier || t('inventory.order.noSupplier')}
       subtitle={joinDetails(order.number, detail)}
       leading={<IconTile icon={Truck} />}
       onPress={onPress}

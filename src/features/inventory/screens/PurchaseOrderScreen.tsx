@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetPurchaseOrderQuery } from '@/api';
 import { Header, IconTile, ListCard, ListRow, QueryView, Screen } from '@/components';
-import { isolateText } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 
 import { OrderActionBar } from '../components/OrderActionBar';
@@ -33,11 +32,7 @@ export function PurchaseOrderScreen({ route }: ScreenProps<'PurchaseOrder'>) {
             <OrderCard order={order} />
             {Boolean(order.note) && (
               <ListCard>
-                <ListRow
-                  overline={t('common.notes')}
-                  title={isolateText(order.note)}
-                  leading={<IconTile icon={StickyNote} />}
-                />
+                <ListRow overline={t('common.notes')} title={order.note} leading={<IconTile icon={StickyNote} />} />
               </ListCard>
             )}
           </>

@@ -1,10 +1,11 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListLocationsQuery } from '@/api';
-import { Header, QueryBoundary, Screen, SegmentedControl } from '@/components';
+import { Button, Header, QueryBoundary, Screen, SegmentedControl } from '@/components';
 
-import { LocationButton } from '../components/LocationButton';
 import { LocationSheet } from '../components/LocationSheet';
 import { OrdersTab } from '../components/OrdersTab';
 import { ShortfallsTab } from '../components/ShortfallsTab';
@@ -29,7 +30,18 @@ export function StockScreen() {
         <Header
           title={t('inventory.title')}
           subtitle={section === 'shortfalls' ? periodText : undefined}
-          actions={location && <LocationButton name={location.name} onPress={() => setIsLocationSheetOpen(true)} />}
+          actions={
+            location && (
+              <Button
+                variant="headerSubtle"
+                icon={MapPin}
+                trailingIcon={ChevronDown}
+                label={location.name}
+                accessibilityLabel={t('inventory.location.choose', { name: location.name })}
+                onPress={() => setIsLocationSheetOpen(true)}
+              />
+            )
+          }
         >
           <SegmentedControl
             options={SECTIONS.map((value) => ({ value, label: t(`inventory.sections.${value}`) }))}

@@ -2,9 +2,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Text, Touchable } from '@/components';
+import { Icon, Row, ScrollingRow, Text, Touchable } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { radius, size, spacing, typeScale, useTheme } from '@/theme';
 
@@ -49,23 +49,15 @@ function DayTab({ day, isSelected, onPress }: { day: PlanDay; isSelected: boolea
 /** The days share the header's width, and scroll on a narrow phone or with large text. */
 export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollingRow role="tablist" gap="xs">
       {days.map((day) => (
         <DayTab key={day.date} day={day} isSelected={day.date === selectedDate} onPress={() => onSelect(day.date)} />
       ))}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.screenGutter },
-  content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.screenGutter },
   day: {
     flexGrow: 1,
     alignItems: 'center',

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { EventBriefing } from '@/api';
 import { Notice, useFormatAllergens } from '@/components';
-import { isolateText } from '@/i18n';
 
 /** Renders nothing for an event without dietary notes. */
 export function DietarySummary({ briefing }: { briefing: EventBriefing }) {
@@ -12,7 +11,7 @@ export function DietarySummary({ briefing }: { briefing: EventBriefing }) {
   const formatAllergens = useFormatAllergens();
   const { dietaryNotes, matchCount, matchedAllergens, noteCount } = briefing;
   const otherNotes = [
-    dietaryNotes && t('kitchen.clientSays', { note: isolateText(dietaryNotes) }),
+    dietaryNotes && t('kitchen.clientSays', { note: dietaryNotes }),
     noteCount > matchCount && t('kitchen.notesToRead', { count: noteCount - matchCount }),
   ].filter(Boolean);
   return (

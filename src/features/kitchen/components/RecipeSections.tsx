@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScaledRecipe } from '@/api';
 import { Badge, Button, Card, ListCard, ListRow, Row, SectionHeader, Text, useFormatAllergens } from '@/components';
-import { isolateText, joinDetails, useLocale } from '@/i18n';
+import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 import { useKitchenFormats } from '../hooks/useKitchenFormats';
@@ -77,7 +77,7 @@ export function MethodSection({ recipe }: SectionProps) {
           <Row key={index} align="flex-start">
             <Badge tone="success" label={formatNumber(index + 1)} />
             <Text variant="bodyLarge" fill>
-              {isolateText(step)}
+              {step}
             </Text>
           </Row>
         ))}

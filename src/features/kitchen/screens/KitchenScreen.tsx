@@ -31,7 +31,7 @@ type StationHeadingProps = { station: Station; dueTasks: PrepTask[]; isToday: bo
 
 function StationHeading({ station, dueTasks, isToday }: StationHeadingProps) {
   const { t } = useTranslation();
-  const progress = t('kitchen.stationProgress', { done: useDoneTasks(dueTasks).length, total: dueTasks.length });
+  const progress = t('common.doneOfTotal', { count: useDoneTasks(dueTasks).length, total: dueTasks.length });
   const advanceNotice = isToday ? t('kitchen.startsTomorrow') : t('kitchen.startsNextDay');
   return (
     <Row style={{ paddingVertical: spacing.sm }}>

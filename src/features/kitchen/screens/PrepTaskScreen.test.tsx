@@ -4,8 +4,6 @@ import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { isolateText } from '@/i18n';
-
 import { PrepTaskScreen } from './PrepTaskScreen';
 
 function renderTask(overrides) {
@@ -15,7 +13,7 @@ function renderTask(overrides) {
 
 it('shows each line of the method as a step without its typed number', async () => {
   await renderTask();
-  expect(await screen.findByText(isolateText('Dress it while warm.'))).toBeOnTheScreen();
+  expect(await screen.findByText('Dress it while warm.')).toBeOnTheScreen();
 });
 
 it('does not describe an unverified dish as having no allergens', async () => {

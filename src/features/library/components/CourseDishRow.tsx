@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { RecipeSummary } from '@/api';
-import { Column, IconButton, Row, SplitRow, StationTile, StatusBadge, Text, Touchable } from '@/components';
+import { Column, IconButton, Row, SplitRow, StationTile, StatusBadge, Text, Touchable, Amount } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { size, spacing } from '@/theme';
 
 import { useDescribeAllergens } from '../hooks/useDescribeAllergens';
-import { Amount } from './Amount';
 import { type RowActions, RowActionSheet } from './RowActionSheet';
 
 export function CourseDishRow({ dish, ...rowActions }: RowActions & { dish: RecipeSummary }) {
@@ -35,7 +34,7 @@ export function CourseDishRow({ dish, ...rowActions }: RowActions & { dish: Reci
           </Column>
           {dish.isCostComplete && (
             <Column gap="none" align="flex-end">
-              <Amount amount={formatMoney(dish.costPerPortion)} caption={t('library.perPortion')} variant="title" />
+              <Amount amount={formatMoney(dish.costPerPortion)} caption={t('library.perPortion')} />
             </Column>
           )}
         </SplitRow>

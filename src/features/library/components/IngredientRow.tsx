@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Ingredient } from '@/api';
-import { AllergenBadge, Badge, Column, ListRow, Row, SplitRow, StatusBadge } from '@/components';
+import { AllergenBadge, Badge, Column, ListRow, Row, SplitRow, StatusBadge, Amount } from '@/components';
 import { useLocale } from '@/i18n';
 
-import { Amount } from './Amount';
 
 export function IngredientRow({ ingredient, onPress }: { ingredient: Ingredient; onPress: () => void }) {
   const { t } = useTranslation();
@@ -24,7 +23,7 @@ export function IngredientRow({ ingredient, onPress }: { ingredient: Ingredient;
             {unitCost === null ? (
               <Badge label={t('library.noPrice')} tone="warning" />
             ) : (
-              <Amount amount={formatUnitCost(unitCost)} caption={t(`units.per.${unit}`)} />
+              <Amount variant="button" amount={formatUnitCost(unitCost)} caption={t(`units.per.${unit}`)} />
             )}
           </Column>
         </SplitRow>

@@ -65,7 +65,7 @@ export function OrderLinkCard({ hasPublishedPackage }: { hasPublishedPackage: bo
           <Touchable aria-label={t('library.previewOrderPage')} onPress={() => navigation.navigate('OrderPagePreview')}>
             <Row gap="xs" style={styles.link}>
               <Icon icon={Link} color="textLink" size="inline" />
-              <Text variant="label" color="textLink" numberOfLines={1} ellipsizeMode="middle" style={styles.url}>
+              <Text variant="label" color="textLink" numberOfLines={1} ellipsizeMode="middle">
                 {displayUrl}
               </Text>
             </Row>
@@ -97,7 +97,6 @@ export function OrderLinkCard({ hasPublishedPackage }: { hasPublishedPackage: bo
 
 const styles = StyleSheet.create({
   link: { minHeight: size.touchTargetMin },
-  url: { writingDirection: 'ltr' },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

@@ -2,7 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeSummary } from '@/api';
-import { Card, Row, SectionHeader, SplitRow, useFormValue } from '@/components';
+import { Card, Row, SectionHeader, useFormValue, FieldRow } from '@/components';
 import { useAccount } from '@/state/hooks';
 import { size, spacing } from '@/theme';
 
@@ -38,7 +38,7 @@ export function PackageFields({ form, isNew, previewDishes }: PackageFieldsProps
           </form.AppField>
         </Row>
       </Card>
-      <SplitRow align="flex-start">
+      <FieldRow>
         <form.AppField name="pricePerHead">
           {(field) => (
             <field.MoneyField label={t('library.pricePerHead')} help={t('library.beforeTax', { taxLabel })} fill />
@@ -47,7 +47,7 @@ export function PackageFields({ form, isNew, previewDishes }: PackageFieldsProps
         <form.AppField name="minGuests">
           {(field) => <field.IntegerField label={t('library.minGuests')} icon={Users} fill />}
         </form.AppField>
-      </SplitRow>
+      </FieldRow>
       <form.AppField name="courses">{() => <CoursesField previewDishes={previewDishes} />}</form.AppField>
       <SectionHeader title={t('library.details')} />
       {!isNew && nameField}

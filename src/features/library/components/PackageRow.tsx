@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PackageSummary } from '@/api';
-import { Badge, Column, SplitRow, StatusBadge, Text, Touchable } from '@/components';
+import { Badge, Column, SplitRow, StatusBadge, Text, Touchable, Amount } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { Amount } from './Amount';
 import { PackageTile } from './PackageTile';
 
 export function PackageRow({ menuPackage, onPress }: { menuPackage: PackageSummary; onPress: () => void }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SplitRow, useFormValue } from '@/components';
+import { useFormValue, FieldRow } from '@/components';
 
 import type { IngredientForm } from '../hooks/useIngredientForm';
 import { UNITS } from '../units';
@@ -16,14 +16,14 @@ export function PriceFields({ form }: { form: IngredientForm }) {
         {(field) => <field.ChipField label={t('common.unit')} options={unitOptions} />}
       </form.AppField>
       {isPricedPerPack ? (
-        <SplitRow align="flex-start">
+        <FieldRow>
           <form.AppField name="packPrice">
             {(field) => <field.MoneyField label={t('library.packPrice')} fill />}
           </form.AppField>
           <form.AppField name="packSize">
             {(field) => <field.DecimalField label={t('library.packSize')} suffix={t(`units.name.${unit}`)} fill />}
           </form.AppField>
-        </SplitRow>
+        </FieldRow>
       ) : (
         <form.AppField name="unitCost">
           {(field) => <field.MoneyField label={t('library.price')} suffix={t(`units.per.${unit}`)} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeCost } from '@/api';
-import { Badge, BarFontScaleLimit, Card, Column, Row, StatusBadge, Text, useAnnouncement } from '@/components';
+import { Badge, Card, Column, FontScaleLimit, Row, StatusBadge, Text, useAnnouncement } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 import { foodCostAppearances } from '../foodCost';
@@ -34,9 +34,9 @@ export function RecipeCostCard({ cost, error }: { cost?: RecipeCost; error: unkn
             <Badge label={t(`library.foodCostLevels.${foodCost.level}`)} {...foodCostAppearances[foodCost.level]} />
           )}
         </Column>
-        <BarFontScaleLimit>
+        <FontScaleLimit area="fixedWidth">
           <FoodCostGauge percent={foodCost?.percent} isLowerBound={isIncomplete} />
-        </BarFontScaleLimit>
+        </FontScaleLimit>
       </Row>
       {hint !== false && (
         <Text variant="bodySmall" color="textSecondary">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Recipe, RecipeCost } from '@/api';
-import { AllergenBadge, Badge, Card, Divider, Row, SectionHeader, SplitRow, StatusBadge, Text } from '@/components';
+import { AllergenBadge, Badge, Card, Divider, Row, SectionHeader, StatusBadge, Text, FieldRow } from '@/components';
 
 import { type RecipeForm, useRecipeCostPreview } from '../hooks/useRecipeForm';
 import { RecipeCostCard } from './RecipeCostCard';
@@ -20,14 +20,14 @@ export function RecipeFields({ form, recipe }: { form: RecipeForm; recipe?: Reci
     <>
       {!recipe && nameField}
       <RecipeCostCard cost={cost} error={preview.error} />
-      <SplitRow align="flex-start">
+      <FieldRow>
         <form.AppField name="yieldPortions">
           {(field) => <field.IntegerField label={t('library.yield')} suffix={t('library.portions')} fill />}
         </form.AppField>
         <form.AppField name="sellPrice">
           {(field) => <field.MoneyField label={t('library.sellPrice')} fill />}
         </form.AppField>
-      </SplitRow>
+      </FieldRow>
       <RecipeLinesCard form={form} costedLines={cost?.lines ?? []} />
       <Card gap="sm">
         <RecipePrepFields form={form} />

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeSummary } from '@/api';
-import { Badge, ListRow, Row, StationTile, StatusBadge } from '@/components';
+import { Badge, ListRow, Row, StationTile, StatusBadge, Amount } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { foodCostAppearances } from '../foodCost';
 import { useDescribeAllergens } from '../hooks/useDescribeAllergens';
-import { Amount } from './Amount';
 
 export function RecipeRow({ recipe, onPress }: { recipe: RecipeSummary; onPress: () => void }) {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export function RecipeRow({ recipe, onPress }: { recipe: RecipeSummary; onPress:
       subtitle={describeAllergens(recipe)}
       leading={<StationTile station={recipe.station} />}
       trailing={
-        isCostComplete && <Amount amount={formatMoney(recipe.costPerPortion)} caption={t('library.perPortion')} />
+        isCostComplete && <Amount variant="button" amount={formatMoney(recipe.costPerPortion)} caption={t('library.perPortion')} />
       }
       hasChevron={false}
       onPress={onPress}

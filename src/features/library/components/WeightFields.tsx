@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SplitRow } from '@/components';
+import { FieldRow } from '@/components';
 
 import type { IngredientForm } from '../hooks/useIngredientForm';
 import { BASE_UNITS, type Unit } from '../units';
@@ -10,7 +10,7 @@ export function WeightFields({ form, units }: { form: IngredientForm; units: rea
   const { t } = useTranslation();
   const baseUnits = units.map((unit) => BASE_UNITS[unit]);
   return (
-    <SplitRow align="flex-start">
+    <FieldRow>
       {baseUnits.includes('ml') && (
         <form.AppField name="gramsPerMl">
           {(field) => <field.DecimalField label={t('library.gramsPerMl')} suffix={t('units.name.g')} fill />}
@@ -21,6 +21,6 @@ export function WeightFields({ form, units }: { form: IngredientForm; units: rea
           {(field) => <field.DecimalField label={t('library.gramsPerEach')} suffix={t('units.name.g')} fill />}
         </form.AppField>
       )}
-    </SplitRow>
+    </FieldRow>
   );
 }

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProfitAndLoss } from '@/api';
-import { Column, Divider, ListRow, Sheet, StatusBadge, SummaryRow } from '@/components';
+import { Amount, Column, Divider, ListRow, Sheet, StatusBadge, SummaryRow } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
-
-import { AmountDetail } from './AmountDetail';
 
 export function FoodCostSheet({ figures, onClose }: { figures: ProfitAndLoss; onClose: () => void }) {
   const { t } = useTranslation();
@@ -29,9 +27,9 @@ export function FoodCostSheet({ figures, onClose }: { figures: ProfitAndLoss; on
               cost === null ? (
                 <StatusBadge status="flag.costIncomplete" />
               ) : (
-                <AmountDetail
-                  amountText={formatMoney(cost)}
-                  detail={costPerPortion && t('profit.perPortion', { amount: formatMoney(costPerPortion) })}
+                <Amount
+                  amount={formatMoney(cost)}
+                  caption={costPerPortion && t('profit.perPortion', { amount: formatMoney(costPerPortion) })}
                 />
               )
             }

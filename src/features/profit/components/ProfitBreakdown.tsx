@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ReportFigures } from '@/api';
-import { ListCard, ListRow } from '@/components';
+import { Amount, ListCard, ListRow } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { COST_PARTS, type ProfitPart } from '../chartLayout';
-import { AmountDetail } from './AmountDetail';
 import { LegendSwatch } from './LegendSwatch';
 
 type ProfitBreakdownProps = {
@@ -33,7 +32,7 @@ export function ProfitBreakdown({ figures, rowProps }: ProfitBreakdownProps) {
           key={part}
           title={t(`profit.parts.${part}`)}
           leading={<LegendSwatch part={part} />}
-          trailing={<AmountDetail amountText={amountText} detail={percent && formatPercent(percent)} />}
+          trailing={<Amount amount={amountText} caption={percent && formatPercent(percent)} />}
           hasChevron={Boolean(rowProps)}
           {...rowProps?.[part]}
         />

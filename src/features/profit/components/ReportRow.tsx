@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ReportFigures } from '@/api';
-import { ListRow } from '@/components';
+import { Amount, ListRow } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 import { getResultColor } from '../chartLayout';
-import { AmountDetail } from './AmountDetail';
 
 export function ReportRow({ title, figures }: { title: string; figures: ReportFigures }) {
   const { t } = useTranslation();
@@ -19,10 +18,10 @@ export function ReportRow({ title, figures }: { title: string; figures: ReportFi
         t('profit.reports.revenue', { amount: formatWholeMoney(revenue) }),
       )}
       trailing={
-        <AmountDetail
-          amountText={formatWholeMoney(profit)}
-          detail={marginPercent && t('profit.reports.margin', { percent: formatPercent(marginPercent) })}
-          detailColor={getResultColor(profit)}
+        <Amount
+          amount={formatWholeMoney(profit)}
+          caption={marginPercent && t('profit.reports.margin', { percent: formatPercent(marginPercent) })}
+          captionColor={getResultColor(profit)}
         />
       }
     />

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventProfit, SupplyCost } from '@/api';
-import { Button, Column, Divider, ListRow, Sheet, SummaryRow } from '@/components';
+import { Amount, Button, Column, Divider, ListRow, Sheet, SummaryRow } from '@/components';
 import { useLocale } from '@/i18n';
 
-import { AmountDetail } from './AmountDetail';
 import { SupplyCostSheet } from './SupplyCostSheet';
 
 type SupplyListSheetProps = { eventId: string; eventProfit: EventProfit; onClose: () => void };
@@ -39,7 +38,7 @@ export function SupplyListSheet({ eventId, eventProfit, onClose }: SupplyListShe
           <ListRow
             key={supplyCost.id}
             title={supplyCost.label}
-            trailing={<AmountDetail amountText={formatMoney(supplyCost.amount)} detail={null} />}
+            trailing={<Amount amount={formatMoney(supplyCost.amount)} />}
             hasChevron
             onPress={() => setEditedCost(supplyCost)}
           />

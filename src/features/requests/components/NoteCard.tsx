@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, type LucideIcon, Row, Text } from '@/components';
-import { useDeviceServices } from '@/device/DeviceServices';
-import { isolateText } from '@/i18n';
 import type { Tone } from '@/theme';
 
 type NoteCardProps = { title: string; icon: LucideIcon; note: string; tone?: Tone; children?: ReactNode };
@@ -11,7 +9,6 @@ type NoteCardProps = { title: string; icon: LucideIcon; note: string; tone?: Ton
 /** Quotes text that someone typed, such as a dietary note or the reason for a decline. */
 export function NoteCard({ title, icon, note, tone, children }: NoteCardProps) {
   const { t } = useTranslation();
-  const { direction } = useDeviceServices();
   return (
     <Card gap="xs" tone={tone}>
       <Row gap="sm">
@@ -20,9 +17,7 @@ export function NoteCard({ title, icon, note, tone, children }: NoteCardProps) {
           {title}
         </Text>
       </Row>
-      <Text selectable>
-        {t('requests.detail.quotedNote', { note: direction === 'rtl' ? isolateText(note) : note })}
-      </Text>
+      <Text selectable>{t('requests.detail.quotedNote', { note })}</Text>
       {children}
     </Card>
   );

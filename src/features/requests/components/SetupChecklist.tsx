@@ -28,7 +28,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }) {
         </Text>
         <ProgressBar ratio={counts.done / counts.total} label={t('requests.setup.title')} />
         <Text variant="bodySmall" color="textSecondary">
-          {t('requests.setup.progress', counts)}
+          {t('common.doneOfTotal', { count: counts.done, total: counts.total })}
         </Text>
       </Card>
       <ListCard>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isRefusal, type PackageOffer, type Prefill, type QuestionnaireRequest } from '@/api';
-import { Button, ScrollBody, SplitRow, StickyBar, useApiForm, useDiscardGuard, useFormValue } from '@/components';
+import { Button, FieldRow, ScrollBody, StickyBar, useApiForm, useDiscardGuard, useFormValue } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
@@ -71,13 +71,13 @@ export function QuestionnaireForm({
         <form.AppField name="packageId">
           {() => <PackageField offers={offers} initialPackage={prefill?.package} onSelect={selectOffer} />}
         </form.AppField>
-        <SplitRow gap="sm" align="flex-start">
+        <FieldRow>
           <form.AppField name="date">{(field) => <field.DateField label={t('common.date')} fill />}</form.AppField>
           <form.AppField name="serviceTime">
             {(field) => <field.TimeField label={t('common.serviceTime')} fill />}
           </form.AppField>
-        </SplitRow>
-        <SplitRow gap="sm" align="flex-start">
+        </FieldRow>
+        <FieldRow>
           <form.AppField name="headcount">
             {(field) => <field.IntegerField label={t('common.guests')} fill />}
           </form.AppField>
@@ -86,7 +86,7 @@ export function QuestionnaireForm({
               {(field) => <field.MoneyField label={t('requests.form.price')} fill />}
             </form.AppField>
           )}
-        </SplitRow>
+        </FieldRow>
         {Array.from({ length: courseCount }, (_, index) => (
           <form.AppField key={index} name={`courses[${index}]`}>
             {() => <CourseField isBespoke={!isBooker} />}

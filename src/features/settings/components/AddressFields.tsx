@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Business, useListCountriesQuery } from '@/api';
-import { type ApiForm, SplitRow } from '@/components';
+import { type ApiForm, FieldRow } from '@/components';
 
 type Address = Pick<Business, 'addressLine1' | 'addressLine2' | 'city' | 'region' | 'postalCode' | 'country'>;
 
@@ -14,18 +14,18 @@ export function AddressFields<Values extends Address>({ form }: { form: ApiForm<
     <>
       <AppField name="addressLine1">{(field) => <field.TextField label={t('settings.address.line1')} />}</AppField>
       <AppField name="addressLine2">{(field) => <field.TextField label={t('settings.address.line2')} />}</AppField>
-      <SplitRow align="flex-start">
+      <FieldRow>
         <AppField name="city">{(field) => <field.TextField label={t('settings.address.city')} fill />}</AppField>
         <AppField name="postalCode">
           {(field) => <field.TextField label={t('settings.address.postalCode')} autoCapitalize="characters" fill />}
         </AppField>
-      </SplitRow>
-      <SplitRow align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <AppField name="region">{(field) => <field.TextField label={t('settings.address.region')} fill />}</AppField>
         <AppField name="country">
           {(field) => <field.SelectField label={t('settings.address.country')} options={countryOptions} fill />}
         </AppField>
-      </SplitRow>
+      </FieldRow>
     </>
   );
 }

@@ -1,14 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type BankDetails,
-  type Business,
-  useGetBankDetailsQuery,
-  useUpdateBankDetailsMutation,
-  useUpdateBusinessMutation,
-} from '@/api';
-import { Notice, QueryBoundary, SectionHeader, SplitRow } from '@/components';
+import { type BankDetails, type Business, useGetBankDetailsQuery, useUpdateBankDetailsMutation, useUpdateBusinessMutation } from '@/api';
+import { Notice, QueryBoundary, SectionHeader, FieldRow } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
 
@@ -55,7 +49,7 @@ function PaymentForm({ business, bankDetails }: { business: Business; bankDetail
   });
   return (
     <EditorBody {...formState}>
-      <SplitRow align="flex-start">
+      <FieldRow>
         <form.AppField name="depositPercent">
           {(field) => (
             <field.DecimalField
@@ -75,7 +69,7 @@ function PaymentForm({ business, bankDetails }: { business: Business; bankDetail
             />
           )}
         </form.AppField>
-      </SplitRow>
+      </FieldRow>
       <SectionHeader title={t('settings.payments.methods')} />
       {bankDetails ? (
         <>

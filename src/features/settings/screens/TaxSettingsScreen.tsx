@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { type Business, useListCurrenciesQuery, useUpdateBusinessMutation } from '@/api';
-import { Notice, SplitRow } from '@/components';
+import { Notice, FieldRow } from '@/components';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { BusinessEditor, EditorBody } from '../components/BusinessEditor';
@@ -48,7 +48,7 @@ function TaxForm({ business, shouldPropose }: { business: Business; shouldPropos
         )}
       </form.AppField>
       {business.isTaxRegNoUnusual && <Notice tone="warning" icon={TriangleAlert} message={t('settings.tax.unusual')} />}
-      <SplitRow align="flex-start">
+      <FieldRow>
         <form.AppField name="reducedTaxRate">
           {(field) => (
             <field.DecimalField
@@ -69,15 +69,15 @@ function TaxForm({ business, shouldPropose }: { business: Business; shouldPropos
             />
           )}
         </form.AppField>
-      </SplitRow>
-      <SplitRow align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <form.AppField name="taxLabel">
           {(field) => <field.TextField label={t('settings.tax.taxLabel')} fill />}
         </form.AppField>
         <form.AppField name="registrationLabel">
           {(field) => <field.TextField label={t('settings.tax.registrationLabel')} fill />}
         </form.AppField>
-      </SplitRow>
+      </FieldRow>
       {business.isCurrencyLocked ? (
         <Notice
           tone="neutral"

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteShiftMutation } from '@/api';
-import { Button, FormSheet, SplitRow, useFormValue, useOverlays } from '@/components';
+import { Button, FieldRow, FormSheet, useFormValue, useOverlays } from '@/components';
 
 import { type ShiftTarget, useShiftForm } from '../hooks/useShiftForm';
 import { EventPicker, PersonPicker } from './ShiftPickers';
@@ -44,15 +44,15 @@ export function ShiftSheet({ shift, event, onClose }: ShiftTarget & { onClose: (
     >
       {!shift && !event && <EventPicker form={form} />}
       <PersonPicker form={form} shift={shift} />
-      <SplitRow align="flex-start">
+      <FieldRow>
         <form.AppField name="duty">
           {(field) => (
             <field.TextField label={t('staffing.duty')} placeholder={t('staffing.dutyExample')} maxLength={100} fill />
           )}
         </form.AppField>
         <form.AppField name="date">{(field) => <field.DateField label={t('common.date')} fill />}</form.AppField>
-      </SplitRow>
-      <SplitRow align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <form.AppField name="startTime">
           {(field) => <field.TimeField label={t('staffing.startTime')} fill />}
         </form.AppField>
@@ -65,8 +65,8 @@ export function ShiftSheet({ shift, event, onClose }: ShiftTarget & { onClose: (
             />
           )}
         </form.AppField>
-      </SplitRow>
-      <SplitRow align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <form.AppField name="hourlyRate">
           {(field) => <field.MoneyField label={t('staffing.hourlyRate')} fill />}
         </form.AppField>
@@ -75,7 +75,7 @@ export function ShiftSheet({ shift, event, onClose }: ShiftTarget & { onClose: (
             {(field) => <field.IntegerField label={t('staffing.peopleNeeded')} fill />}
           </form.AppField>
         )}
-      </SplitRow>
+      </FieldRow>
     </FormSheet>
   );
 }

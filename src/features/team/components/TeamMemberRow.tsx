@@ -3,7 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMember } from '@/api';
-import { Avatar, Badge, ListRow, Row, Text } from '@/components';
+import { Avatar, Badge, ListRow, Row, Text, Amount } from '@/components';
 import { useLocale } from '@/i18n';
 
 const APPEARANCE_BY_STATUS = {
@@ -23,14 +23,7 @@ export function TeamMemberRow({ member, onPress }: { member: TeamMember; onPress
       leading={<Avatar name={name} />}
       trailing={
         hourlyRate !== null && (
-          <>
-            <Text variant="title" isNumeric>
-              {formatMoney(hourlyRate)}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {t('team.perHour')}
-            </Text>
-          </>
+          <Amount amount={formatMoney(hourlyRate)} caption={t('team.perHour')} />
         )
       }
       hasChevron={false}

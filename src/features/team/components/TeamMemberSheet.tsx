@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type TeamMember, useInviteTeamMemberMutation, useUpdateTeamMemberMutation } from '@/api';
-import { FormSheet, pickChanges, SplitRow, useApiForm, useFormValue, useOverlays } from '@/components';
+import { FormSheet, pickChanges, useApiForm, useFormValue, useOverlays, FieldRow } from '@/components';
 import { LANGUAGE_OPTIONS, useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
@@ -75,7 +75,7 @@ export function TeamMemberSheet({ group, member, onClose }: TeamMemberSheetProps
           )}
         </form.AppField>
       )}
-      <SplitRow align="flex-start">
+      <FieldRow>
         {group === 'staff' ? (
           <form.AppField name="hourlyRate">
             {(field) => <field.MoneyField label={t('team.hourlyRate')} fill />}
@@ -92,7 +92,7 @@ export function TeamMemberSheet({ group, member, onClose }: TeamMemberSheetProps
             {(field) => <field.SelectField label={t('language.title')} options={LANGUAGE_OPTIONS} fill />}
           </form.AppField>
         )}
-      </SplitRow>
+      </FieldRow>
     </FormSheet>
   );
 }
