@@ -1,3 +1,4 @@
+import { IsNavigatorClosingContext } from '@/components';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
@@ -5,17 +6,18 @@ import { useDeviceServices } from '@/device/DeviceServices';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/screens/VerifyCodeScreen';
 import { navigationRef, type RootStackParamList } from '@/navigation';
-import { AccountContext, useAppSelector } from '@/state/hooks';
+import { AccountContext } from '@/state/hooks';
 import { useTheme } from '@/theme';
 
 import { RoleNavigator } from './RoleNavigator';
+import { useDisplayedAccount } from './useDisplayedAccount';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const { isDark, color } = useTheme();
   const { direction } = useDeviceServices();
-  const account = useAppSelector(({ session }) => (session.tokens ? session.account : null));
+  const { account, isOutdated } = useDisplayedAccount();
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -23,6 +25,7 @@ export function RootNavigator() {
   };
   return (
     <NavigationContainer key={account?.role} ref={navigationRef} theme={navigationTheme} direction={direction}>
+<IsNavigatorClosingContext value={isOutdated}>
       {account ? (
         <AccountContext value={account}>
           <RoleNavigator />
@@ -33,6 +36,7 @@ export function RootNavigator() {
           <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
         </Stack.Navigator>
       )}
+</IsNavigatorClosingContext>
     </NavigationContainer>
   );
 }
