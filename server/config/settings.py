@@ -31,6 +31,7 @@ INSTALLED_APPS = [
     "csp",
     "drf_spectacular",
     "lucide",
+    "pgtrigger",
     "procrastinate.contrib.django",
     "rest_framework",
     "tureen.core",

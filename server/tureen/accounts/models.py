@@ -7,6 +7,7 @@ from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
 
+from tureen.core.change_triggers import build_business_trigger
 from tureen.core.languages import LANGUAGE_CHOICES
 from tureen.core.models import AddressModel, MoneyField, UuidModel
 from tureen.mail.content import EmailSender
@@ -45,6 +46,9 @@ class Business(UuidModel, AddressModel):
     )
     payment_term_days = models.PositiveSmallIntegerField(default=14, validators=[MaxValueValidator(365)])
     contract_terms = models.TextField(max_length=20_000, blank=True, help_text="Empty selects the default terms.")
+
+    class Meta:
+        triggers = [build_business_trigger("currency", "time_zone")]
 
     @property
     def has_reduced_rate(self) -> bool:

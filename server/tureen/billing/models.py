@@ -6,6 +6,7 @@ from django.db.models import Q
 
 from tureen.accounts.models import BusinessOwnedModel
 from tureen.billing import snapshots
+from tureen.core.change_triggers import build_event_part_triggers
 from tureen.core.models import MoneyField
 from tureen.core.money import ZERO
 from tureen.core.tax import Totals
@@ -92,6 +93,7 @@ class Invoice(TaxedModel):
                 name="one_uncredited_closing_invoice",
             ),
         ]
+        triggers = build_event_part_triggers()
 
     @property
     def is_issued(self) -> bool:

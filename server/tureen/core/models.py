@@ -60,6 +60,23 @@ class CompletedJob(UuidModel):
     """Its ID is the `job_key` of a task that must not run again."""
 
 
+class PendingChange(models.Model):
+    """Outdates the stored figures that depend on its subject. Triggers insert it, and `store_figures` deletes it."""
+
+    class Subject(models.TextChoices):
+        BUSINESS = "business"
+        INGREDIENT = "ingredient"
+        RECIPE = "recipe"
+        EVENT = "event"
+
+    business_id = models.UUIDField()
+    subject = models.CharField(max_length=10, choices=Subject)
+    subject_id = models.UUIDField()
+
+    class Meta:
+        indexes = [models.Index(fields=["business_id", "subject"])]
+
+
 class RateLimitCounter(models.Model):
     key = models.CharField(primary_key=True, max_length=64)
     count = models.PositiveIntegerField(default=0)

@@ -3,7 +3,8 @@ from django.db import models
 from django.db.models import Q
 
 from tureen.accounts.models import BusinessOwnedModel, Location, User
-from tureen.core.models import MoneyField, generate_link_token
+from tureen.core.change_triggers import build_change_triggers, build_event_part_triggers
+from tureen.core.models import MoneyField, PendingChange, generate_link_token
 from tureen.crm.models import Client, Lead
 from tureen.library.models import HEADCOUNT_VALIDATORS, MAX_HEADCOUNT, NON_NEGATIVE, POSITIVE, Package, Recipe
 
@@ -51,6 +52,7 @@ class Event(BusinessOwnedModel):
         constraints = [
             models.CheckConstraint(condition=Q(headcount__range=(1, MAX_HEADCOUNT)), name="event_headcount_in_range")
         ]
+        triggers = build_change_triggers(PendingChange.Subject.EVENT, "id")
 
 
 class MenuDish(BusinessOwnedModel):
@@ -74,6 +76,7 @@ class EventDish(MenuDish):
 
     class Meta(MenuDish.Meta):
         constraints = [models.UniqueConstraint(fields=["event", "recipe"], name="recipe_unique_per_event")]
+        triggers = build_event_part_triggers()
 
 
 class CompletedDish(BusinessOwnedModel):
@@ -89,6 +92,7 @@ class CompletedDish(BusinessOwnedModel):
         ordering = ["position"]
         indexes = [models.Index(fields=["event"], condition=Q(cost=None), name="uncosted_dish_index")]
         constraints = [models.UniqueConstraint(fields=["event", "recipe"], name="recipe_frozen_once_per_event")]
+        triggers = build_event_part_triggers()
 
 
 class TaxCategory(models.TextChoices):
@@ -109,6 +113,7 @@ class EventCharge(BusinessOwnedModel):
 
     class Meta:
         ordering = ["created_at"]
+        triggers = build_event_part_triggers()
 
 
 class SupplyCost(BusinessOwnedModel):
@@ -118,6 +123,7 @@ class SupplyCost(BusinessOwnedModel):
 
     class Meta:
         ordering = ["created_at"]
+        triggers = build_event_part_triggers()
 
 
 class EventActivity(BusinessOwnedModel):

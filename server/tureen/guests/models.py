@@ -3,6 +3,7 @@ from django.db.models import Q, Value
 from django.db.models.functions import Cast, Concat, Lower
 
 from tureen.accounts.models import BusinessOwnedModel
+from tureen.core.change_triggers import build_event_part_triggers
 from tureen.core.links import build_public_url
 from tureen.core.models import generate_link_token
 from tureen.events.models import MAX_DIETARY_LENGTH, Event
@@ -41,6 +42,7 @@ class Guest(BusinessOwnedModel):
             models.Index(fields=["event", "email"]),
             models.Index(fields=["event", "sort_key"], condition=~Q(dietary=""), name="guest_with_dietary_note"),
         ]
+        triggers = build_event_part_triggers()
 
     @property
     def rsvp_url(self) -> str:

@@ -7,7 +7,8 @@ from django.db.models import Q
 from django.utils.translation import pgettext_lazy
 
 from tureen.accounts.models import BusinessOwnedModel
-from tureen.core.models import MoneyField
+from tureen.core.change_triggers import build_change_triggers
+from tureen.core.models import MoneyField, PendingChange
 from tureen.library.allergens import Allergen
 from tureen.library.units import Unit
 from tureen.media.models import MediaFile
@@ -52,6 +53,7 @@ class Ingredient(BusinessOwnedModel):
             models.Index(fields=["business", "name"]),
             models.Index(fields=["business", "is_archived", "supplier"]),
         ]
+        triggers = build_change_triggers(PendingChange.Subject.INGREDIENT, "id")
 
 
 class Recipe(BusinessOwnedModel):
@@ -70,6 +72,7 @@ class Recipe(BusinessOwnedModel):
     class Meta:
         indexes = [models.Index(fields=["business", "name"])]
         constraints = [models.CheckConstraint(condition=Q(yield_portions__gte=1), name="recipe_yield_is_positive")]
+        triggers = build_change_triggers(PendingChange.Subject.RECIPE, "id")
 
 
 class RecipeLine(BusinessOwnedModel):
@@ -81,6 +84,17 @@ class RecipeLine(BusinessOwnedModel):
 
     class Meta:
         ordering = ["position"]
+        triggers = build_change_triggers(PendingChange.Subject.RECIPE, "recipe_id")
+
+
+class StoredCosting(models.Model):
+    """A recipe's RecipeCosting. A row may be outdated, so read it through `get_recipe_costings`."""
+
+    recipe_id = models.UUIDField(primary_key=True)
+    known_cost_per_portion = models.DecimalField(max_digits=100, decimal_places=60, help_text="Unrounded.")
+    is_cost_complete = models.BooleanField()
+    allergens = ArrayField(models.CharField(max_length=10, choices=Allergen))
+    allergens_verified = models.BooleanField()
 
 
 class Package(BusinessOwnedModel):

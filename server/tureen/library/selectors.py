@@ -1,12 +1,16 @@
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from dataclasses import fields
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
+from django.db.models import Exists
+
+from tureen.core.models import PendingChange
 from tureen.library.allergens import AllergenDeclaration, combine_declarations
 from tureen.library.costing import CostLine, RecipeCosting, calculate_recipe_costing
-from tureen.library.models import Recipe, RecipeLine
+from tureen.library.models import Recipe, RecipeLine, StoredCosting
 
 
 class RecipeColumns(NamedTuple):
@@ -41,7 +45,25 @@ def get_recipe_allergens(recipe_ids: Iterable[UUID]) -> dict[UUID, AllergenDecla
 
 
 def get_recipe_costings(recipes: Iterable[Recipe | RecipeColumns]) -> dict[UUID, RecipeCosting]:
-    """Return the cost and allergens of `recipes` by recipe ID, in one query."""
+    """Return the current cost and allergens of `recipes` by recipe ID."""
+    recipes = list(recipes)
+    costings = load_stored_costings(recipes)
+    unstored_recipes = [recipe for recipe in recipes if recipe.id not in costings]
+    return costings | derive_recipe_costings(unstored_recipes) if unstored_recipes else costings
+
+
+def load_stored_costings(recipes: Sequence[Recipe | RecipeColumns]) -> dict[UUID, RecipeCosting]:
+    """Return nothing while a change to the business's ingredients or recipes is pending."""
+    library_changes = PendingChange.objects.filter(
+        business_id__in={recipe.business_id for recipe in recipes},
+        subject__in=[PendingChange.Subject.INGREDIENT, PendingChange.Subject.RECIPE],
+    )
+    rows = StoredCosting.objects.filter(~Exists(library_changes), recipe_id__in={recipe.id for recipe in recipes})
+    columns = ["recipe_id", *(field.name for field in fields(RecipeCosting))]
+    return {recipe_id: RecipeCosting(*values) for recipe_id, *values in rows.values_list(*columns)}
+
+
+def derive_recipe_costings(recipes: Iterable[Recipe | RecipeColumns]) -> dict[UUID, RecipeCosting]:
     recipes_by_id = {recipe.id: recipe for recipe in recipes}
     ingredient_columns = [f"ingredient__{name}" for name in IngredientColumns._fields]
     # Without the business condition, PostgreSQL hashes every business's ingredients to join a long list of recipes.

@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import F, Sum
+from django.db.models import Q
 
 from tureen.accounts.models import Business
-from tureen.core.money import ZERO, round_money
-from tureen.events.models import Event, SupplyCost
-from tureen.profit.expressions import build_event_total, build_shift_cost
-from tureen.staffing.models import Shift
+from tureen.core.money import round_money
+from tureen.events.models import Event
+from tureen.profit.figures.selectors import load_current_figures
 
 
 @dataclass(frozen=True)
@@ -31,14 +30,9 @@ class CostHistory:
 
 def get_cost_histories(*, business: Business, package_ids: Collection[UUID]) -> dict[UUID, CostHistory]:
     """Return the history by package ID. A package has none until a completed event records labour or supplies."""
-    events = Event.objects.filter(business=business, package__in=package_ids, status=Event.Status.COMPLETED)
-    rows = events.values_list("package_id").annotate(
-        total_headcount=Sum("headcount"),
-        labour=Sum(build_event_total(Shift.objects.all(), build_shift_cost(business.currency))),
-        supplies=Sum(build_event_total(SupplyCost.objects.all(), F("amount"))),
-    )
+    figures = load_current_figures(business, Q(package_id__in=package_ids, status=Event.Status.COMPLETED))
     return {
-        package_id: CostHistory(headcount, labour or ZERO, supplies or ZERO)
-        for package_id, headcount, labour, supplies in rows
-        if labour is not None or supplies is not None
+        package_id: CostHistory(totals.headcount, totals.labour, totals.supplies)
+        for package_id, totals in figures.sum_by("package_id").items()
+        if totals.labour or totals.supplies
     }

@@ -1,23 +1,23 @@
 """SQL forms of the rounded amounts, for sums over many events. PostgreSQL's ROUND is half-up, like `round_money`."""
 
-from typing import Any
-
 from babel.numbers import get_currency_precision
-from django.db.models import Expression, F, Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import Expression, F, Func, IntegerField, Model, OuterRef, Subquery
 from django.db.models.expressions import Combinable
-from django.db.models.functions import Cast, Extract, Round
+from django.db.models.functions import Cast, Coalesce, Extract, Round
 
 from tureen.core.models import MoneyField
+from tureen.core.money import ZERO
 
 
 def build_rounded_amount(amount: Combinable, currency: str) -> Expression:
     return Round(amount, get_currency_precision(currency), output_field=MoneyField())
 
 
-def build_event_total(rows: QuerySet[Any], amount: Combinable) -> Subquery:
-    """Return the sum of `amount` over the outer Event's `rows`, which is NULL if it has none."""
+def build_event_total(model: type[Model], amount: Combinable) -> Expression:
+    """Return the sum of `amount` over the outer Event's rows of `model`."""
     total = Func(amount, function="SUM", output_field=MoneyField())  # Sum would add a GROUP BY.
-    return Subquery(rows.filter(event=OuterRef("id")).order_by().values(total=total))
+    rows = model._default_manager.filter(event=OuterRef("id")).order_by()
+    return Coalesce(Subquery(rows.values(total=total)), ZERO, output_field=MoneyField())
 
 
 def build_package_net(currency: str) -> Expression:

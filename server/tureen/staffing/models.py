@@ -2,6 +2,7 @@ from django.db import models
 from django.db.models import F, Q
 
 from tureen.accounts.models import BusinessOwnedModel, User
+from tureen.core.change_triggers import build_event_part_triggers
 from tureen.core.models import MoneyField
 from tureen.events.models import Event
 from tureen.library.models import NON_NEGATIVE
@@ -18,3 +19,4 @@ class Shift(BusinessOwnedModel):
     class Meta:
         indexes = [models.Index(fields=["business", "start", "end"])]
         constraints = [models.CheckConstraint(condition=Q(end__gt=F("start")), name="shift_ends_after_start")]
+        triggers = build_event_part_triggers()

@@ -9,6 +9,7 @@ from tureen.crm.tests.factories import ClientFactory
 from tureen.events.tests.factories import EventFactory, SupplyCostFactory
 from tureen.library.models import Ingredient
 from tureen.orders.tests.factories import QuoteRequestFactory, RequestDishFactory
+from tureen.profit.figures.storage import store_figures
 from tureen.staffing.tests.factories import ShiftFactory
 
 
@@ -46,11 +47,13 @@ def test_list_row_has_the_margin(owner_api, pending_request):
 
 
 def test_list_query_count_does_not_grow_with_rows(owner_api, business, booker, pending_request, today):
+    store_figures(business)
     query_count = count_queries(lambda: owner_api.get("/api/v1/requests"))
     for day_offset in range(3):
         quote_request = QuoteRequestFactory(business=business, booker=booker, date=today + timedelta(days=day_offset))
         RequestDishFactory(quote_request=quote_request)
         EventFactory(business=business, service_at=quote_request.service_at)
+    store_figures(business)
     assert count_queries(lambda: owner_api.get("/api/v1/requests")) == query_count
 
 

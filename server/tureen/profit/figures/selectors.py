@@ -1,0 +1,67 @@
+"""Sums over many events that are never stale: stored figures where they still hold, and derived ones elsewhere."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import Count, Func, Q, QuerySet, Sum, UUIDField
+
+from tureen.accounts.models import Business
+from tureen.core.money import ZERO
+from tureen.events.models import Event
+from tureen.library.models import Recipe
+from tureen.profit.calculation import ProfitFigures
+from tureen.profit.figures.changes import find_outdated_ids
+from tureen.profit.figures.derivation import derive_event_figures
+from tureen.profit.models import EventFigures
+
+SUMMED_FIELDS = ["revenue", "food", "labour", "supplies", "headcount"]  # In the order of EventTotals.
+
+
+@dataclass(frozen=True)
+class EventTotals(ProfitFigures):
+    revenue: Decimal = ZERO
+    food: Decimal = ZERO
+    labour: Decimal = ZERO
+    supplies: Decimal = ZERO
+    headcount: int = 0
+    event_count: int = 0
+
+
+def add_totals(addends: Iterable[EventTotals]) -> EventTotals:
+    columns = zip(*(vars(totals).values() for totals in addends), strict=True)
+    return EventTotals(*(sum(column) for column in columns))
+
+
+@dataclass(frozen=True)
+class CurrentFigures:
+    stored: QuerySet[EventFigures]
+    derived: list[EventFigures]
+
+    def sum_by(self, field_name: str) -> defaultdict[Any, EventTotals]:
+        rows = self.stored.values_list(field_name).annotate(*map(Sum, SUMMED_FIELDS), event_count=Count("*"))
+        totals = defaultdict(EventTotals, {key: EventTotals(*sums) for key, *sums in rows})
+        for figures in self.derived:
+            key = getattr(figures, field_name)
+            addend = EventTotals(**{name: getattr(figures, name) for name in SUMMED_FIELDS}, event_count=1)
+            totals[key] = add_totals([totals[key], addend])
+        return totals
+
+    def list_uncosted_dish_names(self) -> list[str]:
+        unnested_id = Func("uncosted_recipe_ids", function="UNNEST", output_field=UUIDField())
+        recipe_ids = set(self.stored.values_list(unnested_id, flat=True).distinct())
+        recipe_ids.update(*(figures.uncosted_recipe_ids for figures in self.derived))
+        return sorted(set(Recipe.objects.filter(id__in=recipe_ids).values_list("name", flat=True)))
+
+
+def load_current_figures(business: Business, condition: Q) -> CurrentFigures:
+    """Return the figures of the events that match `condition`, which names fields of both Event and EventFigures."""
+    stored = EventFigures.objects.filter(condition, business_id=business.id)
+    outdated_ids = find_outdated_ids(business).event_ids
+    if not outdated_ids:
+        return CurrentFigures(stored, derived=[])
+    outdated_events = Event.objects.filter(condition, id__in=outdated_ids)
+    derived = derive_event_figures(business, outdated_events) if outdated_events.exists() else []
+    return CurrentFigures(stored.exclude(event_id__in=outdated_ids), derived)
