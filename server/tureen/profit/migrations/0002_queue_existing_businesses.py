@@ -15,7 +15,7 @@ def mark_businesses_changed(apps: Apps, schema_editor: BaseDatabaseSchemaEditor)
 class Migration(migrations.Migration):
     dependencies = [
         ("accounts", "0003_stored_figures"),
-        ("billing", "0002_stored_figures"),
+        ("billing", "0003_stored_figures"),
         ("events", "0002_stored_figures"),
         ("guests", "0002_stored_figures"),
         ("library", "0002_stored_figures"),

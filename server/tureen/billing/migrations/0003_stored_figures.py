@@ -8,7 +8,7 @@ from django.db import migrations
 class Migration(migrations.Migration):
     dependencies = [
         ("core", "0002_stored_figures"),
-        ("billing", "0001_initial"),
+        ("billing", "0002_payment_is_tax_due_on_receipt"),
     ]
 
     operations = [
