@@ -6,6 +6,7 @@ export type ProfitPart = 'revenue' | (typeof COST_PARTS)[number] | 'profit' | 'l
 export type ProfitAmounts = Pick<ProfitAndLoss, Exclude<ProfitPart, 'loss'>>;
 /** A bar that spans the values from `from` to `to`. They position it and are never shown. */
 export type Bar = { part: ProfitPart; columnIndex: number; from: number; to: number };
+export type LabelledBar = Bar & { name: string; amountText: string };
 
 export function getResultPart(profit: string): 'profit' | 'loss' {
   return Number(profit) < 0 ? 'loss' : 'profit';
@@ -28,10 +29,16 @@ export function buildWaterfallBars(amounts: ProfitAmounts): Bar[] {
   return [...bars, { part, columnIndex: bars.length, from: 0, to: Number(amounts.profit) }];
 }
 
-/** Returns a function from a value to its distance below the top of a plot that fits `bars` and zero. */
-export function createVerticalScale(bars: Bar[], plotHeight: number): (value: number) => number {
+/** Returns a function from a value to its position, from 0 to 1, in the range that fits `bars` and zero. */
+export function createRatioScale(bars: Bar[]): (value: number) => number {
   const values = [0, ...bars.flatMap(({ from, to }) => [from, to])];
   const minimum = Math.min(...values);
   const range = Math.max(...values) - minimum || 1;
-  return (value) => plotHeight * (1 - (value - minimum) / range);
+  return (value) => (value - minimum) / range;
+}
+
+/** Returns a function from a value to its distance below the top of a plot that fits `bars` and zero. */
+export function createVerticalScale(bars: Bar[], plotHeight: number): (value: number) => number {
+  const getRatio = createRatioScale(bars);
+  return (value) => plotHeight * (1 - getRatio(value));
 }

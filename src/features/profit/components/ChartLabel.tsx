@@ -1,19 +1,18 @@
-import { Text, type TextProps } from '@/components';
+import { StyleSheet } from 'react-native';
+
+import { Column, Text, type TextProps } from '@/components';
 
 const MAX_FONT_SCALE = 1.2;
 
-/** One column's label. It shrinks to fit, because the rows below each chart repeat it at full size. */
+/** A label centred on one column of a chart. It may be wider than the column, so `onLayout` reports its full width. */
 export function ChartLabel(props: TextProps) {
   return (
-    <Text
-      variant="caption"
-      color="textSecondary"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      isCentered
-      fill
-      {...props}
-    />
+    <Column align="center" fill>
+      <Column align="center" style={styles.track}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
+      </Column>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ track: { width: '200%' } });

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Row } from '@/components';
+import { useIsLargeText } from '@/components';
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { buildWaterfallBars, createVerticalScale, type ProfitAmounts, type ProfitPart } from '../chartLayout';
-import { BarPlot } from './BarPlot';
-import { ChartLabel } from './ChartLabel';
+import { buildWaterfallBars, type ProfitAmounts, type ProfitPart } from '../chartLayout';
+import { useLabelFit } from '../hooks/useLabelFit';
+import { WaterfallColumns } from './WaterfallColumns';
+import { WaterfallRows } from './WaterfallRows';
 
-const PLOT_HEIGHT = 148;
-
+/** Draws columns, or rows if the text is large or a label is wider than its column. */
 export function WaterfallChart({ amounts }: { amounts: ProfitAmounts }) {
   const { t } = useTranslation();
   const { formatList, formatWholeMoney } = useLocale();
-  const bars = buildWaterfallBars(amounts);
-  const getY = createVerticalScale(bars, PLOT_HEIGHT);
 
   function formatAmount(part: ProfitPart): string {
     if (part === 'profit' || part === 'loss') {
@@ -24,26 +22,19 @@ export function WaterfallChart({ amounts }: { amounts: ProfitAmounts }) {
     return formatWholeMoney(part === 'revenue' ? amounts.revenue : 0 - Number(amounts[part]));
   }
 
-  const description = formatList(bars.map(({ part }) => `${t(`profit.parts.${part}`)} ${formatAmount(part)}`));
+  const bars = buildWaterfallBars(amounts).map((bar) => ({
+    ...bar,
+    name: t(`profit.parts.${bar.part}`),
+    amountText: formatAmount(bar.part),
+  }));
+  const { hasOverflow, onChartLayout, onLabelLayout } = useLabelFit(bars.length);
+  const shouldDrawRows = useIsLargeText() || hasOverflow;
+  const description = formatList(bars.map(({ name, amountText }) => `${name} ${amountText}`));
   return (
-    <Column gap="sm" accessible role="img" aria-label={description} style={styles.chart}>
-      <BarPlot bars={bars} columnCount={bars.length} height={PLOT_HEIGHT} hasConnectors />
-      <Row gap="none" align="flex-start" style={StyleSheet.absoluteFill}>
-        {bars.map(({ part, from, to }) => (
-          <ChartLabel key={part} variant="badge" color="textPrimary" style={{ marginTop: getY(Math.max(from, to)) }}>
-            {formatAmount(part)}
-          </ChartLabel>
-        ))}
-      </Row>
-      <Row gap="none">
-        {bars.map(({ part }) => (
-          <ChartLabel key={part}>{t(`profit.parts.${part}`)}</ChartLabel>
-        ))}
-      </Row>
-    </Column>
+    <View accessible role="img" aria-label={description} style={styles.chart} onLayout={onChartLayout}>
+      {shouldDrawRows ? <WaterfallRows bars={bars} /> : <WaterfallColumns bars={bars} onLabelLayout={onLabelLayout} />}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  chart: { paddingTop: spacing.xl, marginHorizontal: -spacing.sm },
-});
+const styles = StyleSheet.create({ chart: { marginHorizontal: -spacing.sm } });
