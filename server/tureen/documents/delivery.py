@@ -7,7 +7,7 @@ from django.utils.translation import gettext as _
 
 from tureen.accounts.selectors import list_management_users
 from tureen.documents.content import unfreeze_document
-from tureen.documents.drafts import lock_document
+from tureen.documents.drafts import lock_document, open_document
 from tureen.documents.models import DeliveryState, Document
 from tureen.documents.types import DOCUMENT_TYPES
 from tureen.events.models import Event
@@ -49,6 +49,8 @@ def mark_sent(document: Document, email: OutgoingEmail) -> None:
     document.save(update_fields=["sent_at", "status"])
     if document.kind in Document.QUOTE_KINDS:
         advance_status(event=document.event, status=Event.Status.QUOTED, user=document.sent_by)
+    if document.kind == Document.Kind.PROPOSAL:  # The app can queue an offline send only of an existing draft.
+        open_document(business=document.business, event_id=document.event_id, kind=Document.Kind.CONTRACT)
 
 
 def describe_delivery_error(email: OutgoingEmail | None) -> str:

@@ -6,5 +6,7 @@ export { DocumentThumbnail } from './components/DocumentThumbnail';
 export { EventDocumentList } from './components/EventDocumentList';
 export { RecipientsCard } from './components/RecipientsCard';
 export { ShareDocumentButton } from './components/ShareDocumentButton';
+export { prefetchDocuments } from './documentPrefetch';
 export { useDocument } from './hooks/useDocument';
+export { useLatestDocument } from './hooks/useLatestDocument';
 export { useOpenDocument } from './hooks/useOpenDocument';

@@ -1,4 +1,5 @@
 import { api, type EventBriefing, type EventSummary, prefetchFirstPage } from '@/api';
+import { prefetchDocuments } from '@/features/documents';
 import { prefetchAllergens } from '@/features/guests';
 import { getMonthStart } from '@/i18n';
 import { PREFETCH_OPTIONS, selectEntry, storeEntry } from '@/offline/prefetch';
@@ -48,7 +49,7 @@ export function prefetchEvent({ event: { id }, alerts }: EventBriefing): AppThun
       dispatch(endpoints.getGuestSummary.initiate({ id }, PREFETCH_OPTIONS)),
       dispatch(prefetchFirstPage('listGuests', { eventId: id })),
       dispatch(endpoints.getEventRoster.initiate({ id }, PREFETCH_OPTIONS)),
-      dispatch(endpoints.listEventDocuments.initiate({ id }, PREFETCH_OPTIONS)),
+      dispatch(prefetchDocuments(id)),
       dispatch(endpoints.getEventBilling.initiate({ id }, PREFETCH_OPTIONS)),
     ]);
     if (results.every(({ isSuccess }) => isSuccess) && getState().session.tokens) {

@@ -2,6 +2,7 @@ import { createFakeApi } from '@dev/fakeApi';
 import { buildEvent } from '@dev/fakeApi/routes/events';
 import { buildKitchenDish, buildPrepTask, buildRunSheetItem } from '@dev/fakeApi/routes/kitchen';
 import { buildRecipe } from '@dev/fakeApi/routes/library';
+import { restartOffline, setConnected, waitUntilSynced } from '@dev/testing/connection';
 import { renderApp } from '@dev/testing/renderApp';
 import { setTestClock } from '@dev/testing/setTestClock';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -16,13 +17,6 @@ const RECIPES_ROUTE = 'GET /prep-tasks/recipes';
 
 setTestClock('2027-01-12T08:00:00Z');
 
-async function waitUntilSynced({ store }) {
-  await waitFor(() => {
-    const { actionQueue } = store.getState();
-    expect([actionQueue.actions, store.dispatch(api.util.getRunningQueriesThunk())]).toEqual([[], []]);
-  });
-}
-
 async function startOnline(role = 'crew') {
   const prepTasks = DISH_NAMES.map((name) => buildPrepTask({ dish: buildKitchenDish({ name }) }));
   const recipes = [buildRecipe({ id: 'recipe-1', name: 'Soda bread' })];
@@ -32,18 +26,6 @@ async function startOnline(role = 'crew') {
   await waitFor(() => expect(fakeApi.getCalls(RECIPES_ROUTE)).toHaveLength(1));
   await waitUntilSynced(context);
   return context;
-}
-
-async function setConnected({ fakeApi, deviceServices }, isConnected) {
-  fakeApi.state.isReachable = isConnected;
-  await act(async () => deviceServices.setConnected(isConnected));
-}
-
-async function restartOffline(context) {
-  await setConnected(context, false);
-  await context.persistor.flush();
-  await screen.unmountAsync();
-  return renderApp({ fakeApi: context.fakeApi, deviceServices: context.deviceServices, isSignedIn: false });
 }
 
 const tickTask = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));

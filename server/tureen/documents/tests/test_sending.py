@@ -24,6 +24,11 @@ def test_delivery_marks_the_document_sent_and_the_event_quoted(owner_api, propos
     assert (deliver_document(owner_api, proposal).status, Event.objects.get().status) == ("sent", "quoted")
 
 
+def test_delivery_of_the_proposal_drafts_the_contract(owner_api, event, proposal):
+    deliver_document(owner_api, proposal)
+    assert event.documents.get(kind="contract").status == "draft"
+
+
 def test_delivery_does_not_move_a_confirmed_event_backwards(owner_api, proposal):
     Event.objects.update(status="confirmed")
     deliver_document(owner_api, proposal)

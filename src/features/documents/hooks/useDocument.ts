@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef } from 'react';
 
 import { api, useGetDocumentQuery } from '@/api';
@@ -7,9 +8,10 @@ import { useAppDispatch } from '@/state/hooks';
 const POLLING_INTERVAL_MS = 1500;
 
 /** Polls while the email is being sent. The outcome can change the event's status, so everything is then refetched. */
-export function useDocument(documentId: string) {
+export function useDocument(documentId: string | undefined) {
   const dispatch = useAppDispatch();
-  const { currentData } = api.endpoints.getDocument.useQueryState({ id: documentId });
+  const queryArgument = documentId ? { id: documentId } : skipToken;
+  const { currentData } = api.endpoints.getDocument.useQueryState(queryArgument);
   const isSending = currentData?.deliveryState === 'sending';
   const wasSendingRef = useRef(isSending);
 
@@ -20,5 +22,5 @@ export function useDocument(documentId: string) {
     wasSendingRef.current = isSending;
   }, [dispatch, isSending]);
 
-  return useGetDocumentQuery({ id: documentId }, { pollingInterval: isSending ? POLLING_INTERVAL_MS : 0 });
+  return useGetDocumentQuery(queryArgument, { pollingInterval: isSending ? POLLING_INTERVAL_MS : 0 });
 }

@@ -4,7 +4,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import type { EventDetail } from '@/api';
 import { Badge, Button, Card, Column, Row, Text } from '@/components';
 import { useOpenInvoice } from '@/features/billing';
-import { useOpenDocument } from '@/features/documents';
+import { DeliveryNotice, useLatestDocument, useOpenDocument } from '@/features/documents';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -33,6 +33,12 @@ function useStepActions(event: EventDetail): Record<NextStep, () => unknown> {
   };
 }
 
+/** Reports a send that is queued, in progress or failed, and so has not moved the event to its next step. */
+function QuoteDeliveryNotice({ eventId, kind }: { eventId: string; kind: 'proposal' | 'contract' }) {
+  const document = useLatestDocument(eventId, kind);
+  return document && <DeliveryNotice document={document} />;
+}
+
 export function NextStepCard({ event, step }: { event: EventDetail; step: NextStep }) {
   const { t } = useTranslation();
   const { formatMoney } = useLocale();
@@ -54,6 +60,8 @@ export function NextStepCard({ event, step }: { event: EventDetail; step: NextSt
           />
         </Text>
       </Column>
+      {step === 'send_proposal' && <QuoteDeliveryNotice eventId={event.id} kind="proposal" />}
+      {step === 'send_contract' && <QuoteDeliveryNotice eventId={event.id} kind="contract" />}
       <Button label={t(`events.steps.${step}.action`)} onPress={actions[step]} />
     </Card>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetEventQuery } from '@/api';
 import { Header, Screen, TabStrip } from '@/components';
+import { useLatestDocument } from '@/features/documents';
 import type { ScreenProps } from '@/navigation';
 
 import { EventHeader, EventHeaderSkeleton } from '../components/EventHeader';
@@ -12,6 +13,9 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   const { t } = useTranslation();
   const { eventId, tab = 'overview' } = route.params;
   const { currentData: event, isFetching } = useGetEventQuery({ id: eventId });
+  // Loaded with the event, whatever the tab, so that both can be sent wherever the event opens offline.
+  useLatestDocument(eventId, 'proposal');
+  useLatestDocument(eventId, 'contract');
   const isOverview = tab === 'overview';
   const TabBody = EVENT_TABS[tab];
   const allergyWarning = event?.hasAllergyAlert && { icon: TriangleAlert, description: t('status.flag.allergy') };
