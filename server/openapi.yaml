@@ -3108,7 +3108,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
   /invoices/{id}/buyer:
-    put:
+    patch:
       operationId: updateInvoiceBuyer
       parameters:
       - in: path
@@ -3123,8 +3123,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/InvoiceBuyerUpdateRequest'
-        required: true
+              $ref: '#/components/schemas/PatchedInvoiceBuyerUpdateRequest'
       security:
       - bearerToken: []
       responses:
@@ -5283,7 +5282,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
-    put:
+    patch:
       operationId: updateQuoteRequest
       parameters:
       - in: path
@@ -5298,8 +5297,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/QuestionnaireRequest'
-        required: true
+              $ref: '#/components/schemas/PatchedAnswerChangesRequest'
       security:
       - bearerToken: []
       responses:
@@ -10042,58 +10040,6 @@ components:
       - reference
       - region
       - taxRegNo
-    InvoiceBuyerUpdateRequest:
-      type: object
-      properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 200
-        contactName:
-          type: string
-          default: ''
-          maxLength: 200
-        addressLine1:
-          type: string
-          default: ''
-          maxLength: 200
-        addressLine2:
-          type: string
-          default: ''
-          maxLength: 200
-        city:
-          type: string
-          default: ''
-          maxLength: 100
-        region:
-          type: string
-          default: ''
-          maxLength: 100
-        postalCode:
-          type: string
-          default: ''
-          maxLength: 20
-        country:
-          type: string
-          default: ''
-        taxRegNo:
-          type: string
-          default: ''
-          maxLength: 40
-        reference:
-          type: string
-          default: ''
-          maxLength: 100
-        placeOfSupply:
-          type: string
-          default: ''
-          description: 'India: the venue''s state, if it is not the seller''s.'
-          maxLength: 100
-        shouldUpdateClient:
-          type: boolean
-          default: false
-      required:
-      - name
     InvoiceCorrections:
       type: object
       properties:
@@ -11637,6 +11583,98 @@ components:
             * `tr` - Türkçe
             * `zh-Hans` - 简体中文
           x-spec-enum-id: 24ac4d4b16c63906
+    PatchedAnswerChangesRequest:
+      type: object
+      description: Formats decimals, scopes related IDs and creates rows in the caller's
+        business.
+      properties:
+        packageId:
+          type: string
+          format: uuid
+        pricePerHead:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          description: The price that the client saw.
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseChoiceRequest'
+          description: Defaults to the first dishes of each of the package's courses.
+          maxItems: 200
+        date:
+          type: string
+          format: date
+        serviceTime:
+          type: string
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
+        headcount:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        dietary:
+          type: string
+          maxLength: 500
+        endClient:
+          type: string
+          minLength: 1
+          maxLength: 200
+        venue:
+          type: string
+          maxLength: 300
+        contactName:
+          type: string
+          maxLength: 200
+        contactEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        contactPhone:
+          type: string
+          maxLength: 40
+        language:
+          enum:
+          - en
+          - ar
+          - da
+          - de
+          - es
+          - fr
+          - hi
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt
+          - ru
+          - sv
+          - tr
+          - zh-Hans
+          type: string
+          description: |-
+            * `en` - English
+            * `ar` - العربية
+            * `da` - Dansk
+            * `de` - Deutsch
+            * `es` - Español
+            * `fr` - Français
+            * `hi` - हिन्दी
+            * `it` - Italiano
+            * `ja` - 日本語
+            * `ko` - 한국어
+            * `nl` - Nederlands
+            * `pl` - Polski
+            * `pt` - Português
+            * `ru` - Русский
+            * `sv` - Svenska
+            * `tr` - Türkçe
+            * `zh-Hans` - 简体中文
+          x-spec-enum-id: 24ac4d4b16c63906
     PatchedBankDetailsRequest:
       type: object
       properties:
@@ -12103,6 +12141,56 @@ components:
           type: boolean
         isArchived:
           type: boolean
+    PatchedInvoiceBuyerUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contactName:
+          type: string
+          default: ''
+          maxLength: 200
+        addressLine1:
+          type: string
+          default: ''
+          maxLength: 200
+        addressLine2:
+          type: string
+          default: ''
+          maxLength: 200
+        city:
+          type: string
+          default: ''
+          maxLength: 100
+        region:
+          type: string
+          default: ''
+          maxLength: 100
+        postalCode:
+          type: string
+          default: ''
+          maxLength: 20
+        country:
+          type: string
+          default: ''
+        taxRegNo:
+          type: string
+          default: ''
+          maxLength: 40
+        reference:
+          type: string
+          default: ''
+          maxLength: 100
+        placeOfSupply:
+          type: string
+          default: ''
+          description: 'India: the venue''s state, if it is not the seller''s.'
+          maxLength: 100
+        shouldUpdateClient:
+          type: boolean
+          default: false
     PatchedLeadRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -13252,104 +13340,6 @@ components:
           default: false
       required:
       - recipient
-    QuestionnaireRequest:
-      type: object
-      description: Formats decimals, scopes related IDs and creates rows in the caller's
-        business.
-      properties:
-        packageId:
-          type: string
-          format: uuid
-        pricePerHead:
-          type: string
-          format: decimal
-          pattern: ^-?\d+(\.\d+)?$
-          description: The price that the client saw.
-        courses:
-          type: array
-          items:
-            $ref: '#/components/schemas/CourseChoiceRequest'
-          description: Defaults to the first dishes of each of the package's courses.
-          maxItems: 200
-        date:
-          type: string
-          format: date
-        serviceTime:
-          type: string
-          format: time-local
-          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
-        headcount:
-          type: integer
-          maximum: 5000
-          minimum: 1
-        dietary:
-          type: string
-          maxLength: 500
-        endClient:
-          type: string
-          minLength: 1
-          maxLength: 200
-        venue:
-          type: string
-          maxLength: 300
-        contactName:
-          type: string
-          maxLength: 200
-        contactEmail:
-          oneOf:
-          - type: string
-            format: email
-            maxLength: 254
-          - type: string
-            maxLength: 0
-        contactPhone:
-          type: string
-          maxLength: 40
-        language:
-          enum:
-          - en
-          - ar
-          - da
-          - de
-          - es
-          - fr
-          - hi
-          - it
-          - ja
-          - ko
-          - nl
-          - pl
-          - pt
-          - ru
-          - sv
-          - tr
-          - zh-Hans
-          type: string
-          description: |-
-            * `en` - English
-            * `ar` - العربية
-            * `da` - Dansk
-            * `de` - Deutsch
-            * `es` - Español
-            * `fr` - Français
-            * `hi` - हिन्दी
-            * `it` - Italiano
-            * `ja` - 日本語
-            * `ko` - 한국어
-            * `nl` - Nederlands
-            * `pl` - Polski
-            * `pt` - Português
-            * `ru` - Русский
-            * `sv` - Svenska
-            * `tr` - Türkçe
-            * `zh-Hans` - 简体中文
-          x-spec-enum-id: 24ac4d4b16c63906
-      required:
-      - date
-      - endClient
-      - headcount
-      - packageId
-      - serviceTime
     QuestionnaireSubmissionRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's

@@ -1013,8 +1013,8 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/invoices/${queryArg.id}/buyer`,
-          method: "PUT",
-          body: queryArg.invoiceBuyerUpdateRequest,
+          method: "PATCH",
+          body: queryArg.patchedInvoiceBuyerUpdateRequest,
         }),
         invalidatesTags: ["invoices"],
       }),
@@ -1717,8 +1717,8 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/requests/${queryArg.id}`,
-          method: "PUT",
-          body: queryArg.questionnaireRequest,
+          method: "PATCH",
+          body: queryArg.patchedAnswerChangesRequest,
         }),
         invalidatesTags: ["requests"],
       }),
@@ -2588,7 +2588,7 @@ export type ListInvoiceSyncsApiArg = {
 export type UpdateInvoiceBuyerApiResponse = /** status 200  */ InvoiceDetail;
 export type UpdateInvoiceBuyerApiArg = {
   id: string;
-  invoiceBuyerUpdateRequest: InvoiceBuyerUpdateRequest;
+  patchedInvoiceBuyerUpdateRequest: PatchedInvoiceBuyerUpdateRequest;
 };
 export type CreateCreditNoteApiResponse = /** status 201  */ InvoiceDetail;
 export type CreateCreditNoteApiArg = {
@@ -2951,7 +2951,7 @@ export type GetQuoteRequestApiArg = {
 export type UpdateQuoteRequestApiResponse = /** status 200  */ RequestReceipt;
 export type UpdateQuoteRequestApiArg = {
   id: string;
-  questionnaireRequest: QuestionnaireRequest;
+  patchedAnswerChangesRequest: PatchedAnswerChangesRequest;
 };
 export type ApproveRequestApiResponse = /** status 200  */ ApprovalResult;
 export type ApproveRequestApiArg = {
@@ -4969,8 +4969,8 @@ export type PaginatedInvoiceSummaryList = {
   nextCursor: string | null;
   results: InvoiceSummary[];
 };
-export type InvoiceBuyerUpdateRequest = {
-  name: string;
+export type PatchedInvoiceBuyerUpdateRequest = {
+  name?: string;
   contactName?: string;
   addressLine1?: string;
   addressLine2?: string;
@@ -6159,17 +6159,17 @@ export type QuoteRequestDetail = {
   eventId: string | null;
   suggestedClient: SuggestedClient | null;
 };
-export type QuestionnaireRequest = {
-  packageId: string;
+export type PatchedAnswerChangesRequest = {
+  packageId?: string;
   /** The price that the client saw. */
   pricePerHead?: string;
   /** Defaults to the first dishes of each of the package's courses. */
   courses?: CourseChoiceRequest[];
-  date: string;
-  serviceTime: string;
-  headcount: number;
+  date?: string;
+  serviceTime?: string;
+  headcount?: number;
   dietary?: string;
-  endClient: string;
+  endClient?: string;
   venue?: string;
   contactName?: string;
   contactEmail?: string;

@@ -3,10 +3,10 @@ import type {
   CreditNoteRequest,
   EventBilling,
   Invoice,
-  InvoiceBuyerUpdateRequest,
   InvoiceDetail,
   InvoiceOpeningRequest,
   PaginatedInvoiceSummaryList,
+  PatchedInvoiceBuyerUpdateRequest,
   Payment,
   PaymentKindRequest,
   PaymentReceiptRequest,
@@ -155,9 +155,10 @@ export const billingRoutes: FakeRoutes = {
   'DELETE /invoices/:id': ({ state, id }): void => {
     state.invoices = state.invoices.filter((invoice) => invoice.id !== id);
   },
-  'PUT /invoices/:id/buyer': ({ state, id, body }: FakeRequest<InvoiceBuyerUpdateRequest>) => {
+  'PATCH /invoices/:id/buyer': ({ state, id, body }: FakeRequest<PatchedInvoiceBuyerUpdateRequest>) => {
     const invoice = findRow(state.invoices, id);
-    return buildDetail(Object.assign(invoice, { buyer: { ...invoice.buyer, ...body }, buyerName: body.name }));
+    const buyer = { ...invoice.buyer, ...body };
+    return buildDetail(Object.assign(invoice, { buyer, buyerName: buyer.name }));
   },
   'POST /invoices/:id/credit-notes': ({ state, body }: FakeRequest<CreditNoteRequest>) =>
     createDraft(state, { kind: 'credit_note', creditReason: body.reason, amountDue: '0.00' }),

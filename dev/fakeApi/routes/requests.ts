@@ -142,7 +142,7 @@ export const requestsRoutes: FakeRoutes = {
   'GET /requests/setup-progress': ({ state }) => state.setupProgress,
   'GET /requests/:id': ({ state, id }) => findRow(state.quoteRequests, id),
   'POST /requests': (): RequestReceipt => ({ id: 'request-2', number: 'R-1043', status: 'pending' }),
-  'PUT /requests/:id': ({ state, id }): RequestReceipt => findRow(state.quoteRequests, id),
+  'PATCH /requests/:id': ({ state, id }): RequestReceipt => findRow(state.quoteRequests, id),
   'POST /requests/:id/approve': ({ state, id }): ApprovalResult =>
     Object.assign(findRow(state.quoteRequests, id), { status: 'approved', eventId: 'event-1' }),
   'POST /requests/:id/decline': ({ state, id, body }: FakeRequest<DeclineRequest>): RequestReceipt =>

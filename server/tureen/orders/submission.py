@@ -1,7 +1,8 @@
-"""Creates and edits pending requests from answers that have passed the questionnaire's rules."""
+"""Creates and edits pending requests."""
 
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 
 from tureen.accounts.models import MANAGEMENT_ROLES, Business, Role, User
@@ -13,7 +14,8 @@ from tureen.orders.approval import lock_pending_request
 from tureen.orders.emails import build_pending_content, email_contact, notify_management
 from tureen.orders.leads import link_lead, update_lead_value
 from tureen.orders.models import QuoteRequest, RequestDish
-from tureen.orders.questionnaire import Answers, CourseChoice
+from tureen.orders.offers import build_package_offer
+from tureen.orders.questionnaire import Answers, CourseChoice, find_answer_errors
 
 REQUEST_AUTHOR_ROLES = MANAGEMENT_ROLES | {Role.BOOKER}
 REQUEST_NUMBER_OFFSET = 1000
@@ -46,14 +48,32 @@ def submit_request(
 
 
 @transaction.atomic
-def update_request(*, business: Business, request_id: UUID, answers: Answers) -> QuoteRequest:
+def update_request(*, business: Business, request_id: UUID, changes: Answers) -> QuoteRequest:
+    """Apply `changes` to the saved answers, which must then pass the questionnaire's rules together."""
     quote_request = lock_pending_request(business=business, request_id=request_id)
+    offer = build_package_offer(changes.get("package", quote_request.package))
+    answers = read_checked_answers(quote_request) | changes
+    if errors := find_answer_errors(answers, business=business, offer=offer, is_bespoke=True):
+        raise ValidationError(errors)
     assign_answers(quote_request, answers)
     quote_request.save()
     quote_request.dishes.all().delete()
     create_dishes(quote_request, answers["courses"])
     update_lead_value(quote_request)
     return quote_request
+
+
+def read_checked_answers(quote_request: QuoteRequest) -> Answers:
+    """Return the saved answers that `find_answer_errors` checks."""
+    return {
+        "date": quote_request.date,
+        "service_time": quote_request.service_time,
+        "headcount": quote_request.headcount,
+        "courses": [
+            {"name": dish.course_name, "is_meal_choice": dish.is_meal_choice, "recipe_ids": [dish.recipe_id]}
+            for dish in quote_request.dishes.all()
+        ],
+    }
 
 
 def assign_answers(quote_request: QuoteRequest, answers: Answers) -> None:

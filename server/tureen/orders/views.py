@@ -13,7 +13,7 @@ from tureen.orders import approval, selectors, submission
 from tureen.orders.models import QuoteRequest
 from tureen.orders.reviews import review_requests
 from tureen.orders.serializers.answers import (
-    QuestionnaireSerializer,
+    AnswerChangesSerializer,
     QuestionnaireSubmissionSerializer,
 )
 from tureen.orders.serializers.decisions import (
@@ -83,10 +83,10 @@ class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
         )
         return self.build_response(RequestReceiptSerializer, quote_request, status_code=status.HTTP_201_CREATED)
 
-    @extend_schema(request=QuestionnaireSerializer, responses=RequestReceiptSerializer)
-    def update(self, request: Request, pk: UUID) -> Response:
+    @extend_schema(request=AnswerChangesSerializer, responses=RequestReceiptSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
         quote_request = submission.update_request(
-            business=self.business, request_id=self.get_object().id, answers=self.validate_body(QuestionnaireSerializer)
+            business=self.business, request_id=self.get_object().id, changes=self.validate_body(AnswerChangesSerializer)
         )
         return self.build_response(RequestReceiptSerializer, quote_request)
 

@@ -1,3 +1,4 @@
 export { NoteCard } from './components/NoteCard';
 export { OrderDetails } from './components/OrderDetails';
+export type { AnswersBody } from './questionnaire/answers';
 export { Questionnaire } from './questionnaire/Questionnaire';

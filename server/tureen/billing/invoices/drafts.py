@@ -1,4 +1,5 @@
-from dataclasses import asdict
+from collections.abc import Mapping
+from dataclasses import asdict, replace
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -8,10 +9,11 @@ from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import Business
 from tureen.billing.amounts import prorate_totals
+from tureen.billing.invoices.content import build_default_buyer
 from tureen.billing.invoices.issuing import require_issuable
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.models import Invoice
-from tureen.billing.snapshots import Buyer, Party
+from tureen.billing.snapshots import Party
 from tureen.billing.validation import validate_amount
 from tureen.core.errors import DomainError
 from tureen.core.local_time import get_local_today
@@ -97,10 +99,14 @@ def create_credit_note(
 
 
 @transaction.atomic
-def update_buyer(*, business: Business, invoice_id: UUID, buyer: Buyer, should_update_client: bool = False) -> Invoice:
+def update_buyer(
+    *, business: Business, invoice_id: UUID, changes: Mapping[str, str], should_update_client: bool = False
+) -> Invoice:
     invoice = lock_draft(business=business, invoice_id=invoice_id)
     if invoice.is_credit_note:
         raise InvoiceIssuedError(f"invoice_id={invoice_id} is a credit note, which keeps the buyer of its invoice")
+    current_buyer = invoice.buyer if invoice.buyer_data else build_default_buyer(invoice.event.client, business)
+    buyer = replace(current_buyer, **changes)
     invoice.buyer_data = asdict(buyer)
     invoice.save(update_fields=["buyer_data"])
     if should_update_client:

@@ -17,7 +17,6 @@ from tureen.billing.invoices.e_invoice import generate_invoice_xml
 from tureen.billing.invoices.emails import send_reminder
 from tureen.billing.invoices.selectors import InvoiceStatus, build_status_filters, get_invoice_detail, sum_receivables
 from tureen.billing.models import Invoice
-from tureen.billing.snapshots import Buyer
 from tureen.core.api.downloads import build_download_response
 
 XML_CONTENT_TYPE = "application/xml"
@@ -78,15 +77,15 @@ class InvoiceViewSet(mixins.ListModelMixin, BusinessViewSet[Invoice]):
         return self.build_response(serializers.ReceivablesSerializer, sum_receivables(self.business))
 
     @extend_schema(request=serializers.InvoiceBuyerUpdateSerializer, responses=serializers.InvoiceDetailSerializer)
-    @action(detail=True, methods=["put"], url_path="buyer")
+    @action(detail=True, methods=["patch"], url_path="buyer")
     def update_invoice_buyer(self, request: Request, pk: UUID) -> Response:
         invoice_id = self.get_object().id
-        values = self.validate_body(serializers.InvoiceBuyerUpdateSerializer)
+        values = self.validate_body(serializers.InvoiceBuyerUpdateSerializer, partial=True)
         invoice = drafts.update_buyer(
             business=self.business,
             invoice_id=invoice_id,
-            should_update_client=values.pop("should_update_client"),
-            buyer=Buyer(**values),
+            should_update_client=values.pop("should_update_client", False),
+            changes=values,
         )
         return self.build_detail_response(invoice)
 

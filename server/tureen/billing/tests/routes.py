@@ -31,7 +31,7 @@ ROUTES = {
     "getReceivables": Route(MANAGEMENT_ROLES, 200),
     "getInvoice": Route(MANAGEMENT_ROLES, 200, create_draft),
     "deleteInvoice": Route(MANAGEMENT_ROLES, 204, create_draft),
-    "updateInvoiceBuyer": Route(MANAGEMENT_ROLES, 422, create_draft),
+    "updateInvoiceBuyer": Route(MANAGEMENT_ROLES, 200, create_draft),
     "createCreditNote": Route(MANAGEMENT_ROLES, 422, create_invoice),
     "sendInvoiceReminder": Route(MANAGEMENT_ROLES, 409, create_draft),
     "downloadInvoiceUbl": Route(MANAGEMENT_ROLES, 200, create_invoice),

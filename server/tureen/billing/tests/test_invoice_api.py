@@ -21,8 +21,8 @@ def get_detail(api, invoice):
     return api.get(f"/api/v1/invoices/{invoice.id}").json()
 
 
-def put_buyer(api, invoice, **body):
-    return api.put(f"/api/v1/invoices/{invoice.id}/buyer", {"name": "Halden Labs Ltd", **body})
+def patch_buyer(api, invoice, **body):
+    return api.patch(f"/api/v1/invoices/{invoice.id}/buyer", {"name": "Halden Labs Ltd", **body})
 
 
 def list_numbers(api, **query):
@@ -72,8 +72,15 @@ def test_issued_invoice_cannot_be_deleted(event, owner_api):
     assert owner_api.delete(f"/api/v1/invoices/{create_issued_invoice(event).id}").json()["code"] == "invoice_issued"
 
 
+def test_buyer_edit_keeps_an_earlier_edit_of_another_field(event, owner_api):
+    draft = create_draft_invoice(event)
+    patch_buyer(owner_api, draft, reference="PO 77")
+    buyer = patch_buyer(owner_api, draft, city="Galway").json()["invoice"]["buyer"]
+    assert (buyer["reference"], buyer["city"]) == ("PO 77", "Galway")
+
+
 def test_issued_invoice_keeps_its_buyer(event, owner_api):
-    assert put_buyer(owner_api, create_issued_invoice(event)).json()["code"] == "invoice_issued"
+    assert patch_buyer(owner_api, create_issued_invoice(event)).json()["code"] == "invoice_issued"
 
 
 def test_buyer_defaults_to_the_end_client(event, owner_api):
@@ -84,7 +91,7 @@ def test_buyer_defaults_to_the_end_client(event, owner_api):
 
 def test_reissued_invoice_keeps_the_edited_buyer(event, owner_api):
     draft = create_draft_invoice(event)
-    put_buyer(owner_api, draft, reference="PO 77")
+    patch_buyer(owner_api, draft, reference="PO 77")
     draft.refresh_from_db()
     create_issued_credit_note(issue_draft(draft))
     assert create_issued_invoice(event).buyer.reference == "PO 77"
@@ -92,7 +99,7 @@ def test_reissued_invoice_keeps_the_edited_buyer(event, owner_api):
 
 @pytest.mark.parametrize(("should_update_client", "expected_city"), [(True, "Cork"), (False, "")])
 def test_buyer_is_saved_to_the_client_on_request(event, owner_api, should_update_client, expected_city):
-    put_buyer(owner_api, create_draft_invoice(event), city="Cork", shouldUpdateClient=should_update_client)
+    patch_buyer(owner_api, create_draft_invoice(event), city="Cork", shouldUpdateClient=should_update_client)
     event.client.refresh_from_db()
     assert event.client.city == expected_city
 

@@ -86,6 +86,14 @@ class QuestionnaireSerializer(BusinessModelSerializer[QuoteRequest]):
             "headcount": {"error_messages": {"null": gettext_lazy("Enter the number of guests.")}},
         }
 
+
+class QuestionnaireSubmissionSerializer(QuestionnaireSerializer):
+    lead_id = ManagementRelatedField(source="lead", queryset=Lead.objects.all(), required=False)
+    source_event_id = SourceEventField(source="source_event", required=False)
+
+    class Meta(QuestionnaireSerializer.Meta):
+        fields = [*QuestionnaireSerializer.Meta.fields, "lead_id", "source_event_id"]
+
     def validate(self, attrs: Answers) -> Answers:
         offer = build_package_offer(attrs["package"])
         attrs.setdefault("price_per_head", offer.package.price_per_head)
@@ -96,12 +104,13 @@ class QuestionnaireSerializer(BusinessModelSerializer[QuoteRequest]):
         return attrs
 
 
-class QuestionnaireSubmissionSerializer(QuestionnaireSerializer):
-    lead_id = ManagementRelatedField(source="lead", queryset=Lead.objects.all(), required=False)
-    source_event_id = SourceEventField(source="source_event", required=False)
-
-    class Meta(QuestionnaireSerializer.Meta):
-        fields = [*QuestionnaireSerializer.Meta.fields, "lead_id", "source_event_id"]
+class AnswerChangesSerializer(QuestionnaireSerializer):
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        # `partial=True` would also make the fields of each course optional.
+        fields = super().get_fields()
+        for field in fields.values():
+            field.required = False
+        return fields
 
 
 class PriceQuerySerializer(BusinessModelSerializer[QuoteRequest]):

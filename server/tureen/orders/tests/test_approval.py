@@ -88,7 +88,7 @@ def test_concurrent_approvals_create_one_event(concurrent_db, approve_pending_re
 def test_submitting_editing_and_declining_create_no_event(
     owner_api, pending_request, request_body, decline_pending_request
 ):
-    owner_api.put(f"/api/v1/requests/{pending_request.id}", request_body)
+    owner_api.patch(f"/api/v1/requests/{pending_request.id}", request_body)
     decline_pending_request()
     assert not Event.objects.exists()
 

@@ -1,8 +1,10 @@
 from decimal import Decimal
 
 from tests.support.mail import read_emails_to
+from tests.support.responses import get_field_errors
 from tureen.crm.models import Lead
 from tureen.crm.tests.factories import LeadFactory
+from tureen.library.tests.factories import PackageFactory
 from tureen.notifications.models import Notification
 from tureen.orders.approval import approve_request
 from tureen.orders.models import QuoteRequest
@@ -74,18 +76,40 @@ def test_second_request_of_a_client_has_its_own_lead(create_request, owner_api, 
     assert create_request(owner_api).lead != pending_request.lead
 
 
-def test_edit_replaces_the_dishes(owner_api, pending_request, request_body, recipes):
-    body = request_body | {"courses": [build_course("Main", recipes.tart)]}
-    owner_api.put(f"/api/v1/requests/{pending_request.id}", body)
+def patch_request(api, quote_request, **changes):
+    response = api.patch(f"/api/v1/requests/{quote_request.id}", changes)
+    quote_request.refresh_from_db()
+    return response
+
+
+def test_edit_replaces_the_dishes(owner_api, pending_request, recipes):
+    patch_request(owner_api, pending_request, courses=[build_course("Main", recipes.tart)])
     assert list_dish_names(pending_request) == ["Squash tart"]
 
 
-def test_edit_updates_the_lead_value(owner_api, pending_request, request_body):
-    owner_api.put(f"/api/v1/requests/{pending_request.id}", request_body | {"pricePerHead": "60.00"})
+def test_edit_keeps_an_earlier_edit_of_other_fields(owner_api, pending_request, recipes):
+    patch_request(owner_api, pending_request, pricePerHead="60.00", courses=[build_course("Main", recipes.tart)])
+    patch_request(owner_api, pending_request, venue="The Boathouse")
+    saved_answers = (pending_request.venue, pending_request.price_per_head, list_dish_names(pending_request))
+    assert saved_answers == ("The Boathouse", 60, ["Squash tart"])
+
+
+def test_edit_checks_the_saved_headcount_against_another_package(business, owner_api, pending_request):
+    response = patch_request(owner_api, pending_request, packageId=PackageFactory(business=business, min_guests=51).id)
+    assert "headcount" in get_field_errors(response)
+
+
+def test_edit_refuses_a_course_without_its_dishes(owner_api, pending_request):
+    response = patch_request(owner_api, pending_request, courses=[{"name": "Main"}])
+    assert list(get_field_errors(response)) == ["courses[0].recipeIds"]
+
+
+def test_edit_updates_the_lead_value(owner_api, pending_request):
+    patch_request(owner_api, pending_request, pricePerHead="60.00")
     assert Lead.objects.get().value == Decimal(3000)
 
 
-def test_approved_request_cannot_be_edited(owner, owner_api, pending_request, request_body):
+def test_approved_request_cannot_be_edited(owner, owner_api, pending_request):
     approve_request(user=owner, request_id=pending_request.id)
-    response = owner_api.put(f"/api/v1/requests/{pending_request.id}", request_body)
+    response = patch_request(owner_api, pending_request, headcount=60)
     assert response.json()["code"] == "request_not_pending"

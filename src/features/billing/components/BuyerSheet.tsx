@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Invoice, useUpdateInvoiceBuyerMutation } from '@/api';
-import { FormSheet, useApiForm } from '@/components';
+import { FormSheet, pickChanges, useApiForm } from '@/components';
 import { AddressFields } from '@/features/settings';
 import { useAccount } from '@/state/hooks';
 
@@ -11,8 +11,11 @@ export function BuyerSheet({ invoice, onClose }: { invoice: Invoice; onClose: ()
   const [updateBuyer] = useUpdateInvoiceBuyerMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm({
     defaultValues: { ...invoice.buyer, shouldUpdateClient: false },
-    async onSubmit(invoiceBuyerUpdateRequest) {
-      await updateBuyer({ id: invoice.id, invoiceBuyerUpdateRequest }).unwrap();
+    async onSubmit(values, savedValues) {
+      await updateBuyer({
+        id: invoice.id,
+        patchedInvoiceBuyerUpdateRequest: pickChanges(values, savedValues),
+      }).unwrap();
       onClose();
     },
   });

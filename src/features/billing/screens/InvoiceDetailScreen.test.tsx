@@ -69,6 +69,14 @@ it('saves the place of supply of an Indian business', async () => {
   expect(await screen.findByText(/Rajasthan/)).toBeOnTheScreen();
 });
 
+it('sends only the edited field of the buyer', async () => {
+  const { fakeApi } = await renderInvoice();
+  await pressButton(/Bill to/);
+  await userEvent.paste(await screen.findByLabelText('Reference'), 'PO 77');
+  await pressButton('Save');
+  await waitFor(() => expect(fakeApi.getCalls('PATCH /invoices/:id/buyer')[0]?.body).toEqual({ reference: 'PO 77' }));
+});
+
 it('opens the draft of a partial credit note', async () => {
   const { fakeApi, onNavigate } = await renderInvoice(ISSUED_FIELDS, SENT_DOCUMENT_FIELDS);
   await pressButton('Create a credit note');

@@ -2,9 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type QuestionnaireRequest, useCreateQuoteRequestMutation } from '@/api';
+import { useCreateQuoteRequestMutation } from '@/api';
 import { Button, Header, Screen, useConfirmDiscard, useOverlays } from '@/components';
-import { Questionnaire } from '@/features/requests';
+import { type AnswersBody, Questionnaire } from '@/features/requests';
 import { type TabParamList, useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
 
@@ -47,7 +47,7 @@ export function NewRequestScreen({ navigation, route }: BottomTabScreenProps<Tab
     }
   }
 
-  async function sendRequest(body: QuestionnaireRequest): Promise<void> {
+  async function sendRequest(body: AnswersBody): Promise<void> {
     const { id } = await createRequest({
       questionnaireSubmissionRequest: { ...body, sourceEventId: eventId },
     }).unwrap();

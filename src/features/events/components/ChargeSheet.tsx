@@ -7,11 +7,12 @@ import {
   useDeleteEventChargeMutation,
   useUpdateEventChargeMutation,
 } from '@/api';
-import { FieldRow, FormSheet, useApiForm, useOverlays } from '@/components';
+import { FieldRow, FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 import { RemoveButton } from '@/features/profit';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
+import { buildChargeBody, buildChargeValues } from '../chargeValues';
 import { RecipeField } from './RecipeField';
 
 type ChargeSheetProps = { eventId: string; pricing: EventPricing; charge?: EventCharge; onClose: () => void };
@@ -25,23 +26,12 @@ export function ChargeSheet({ eventId, pricing, charge, onClose }: ChargeSheetPr
   const [updateCharge] = useUpdateEventChargeMutation();
   const [deleteCharge] = useDeleteEventChargeMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm({
-    defaultValues: {
-      // A phone's decimal keypad has no minus key, so the sign of `unitPrice` is a separate choice.
-      isDiscount: Number(charge?.unitPrice) < 0,
-      label: charge?.label ?? '',
-      quantity: charge?.quantity ?? '1',
-      unitPrice: charge?.unitPrice.replace(/^-/, '') ?? '',
-      taxCategory: charge?.taxCategory ?? 'standard',
-      recipeId: charge?.recipeId ?? '',
-    },
-    async onSubmit({ isDiscount, unitPrice, recipeId, ...values }) {
-      const body = {
-        ...values,
-        unitPrice: isDiscount ? unitPrice.replace(/^(?=\d)/, '-') : unitPrice,
-        recipeId: isDiscount || !recipeId ? null : recipeId,
-      };
+    defaultValues: buildChargeValues(charge),
+    async onSubmit(values, savedValues) {
+      const body = buildChargeBody(values);
+      const changes = pickChanges(body, buildChargeBody(savedValues));
       await (charge
-        ? updateCharge({ id: charge.id, patchedEventChargeRequest: body }).unwrap()
+        ? updateCharge({ id: charge.id, patchedEventChargeRequest: changes }).unwrap()
         : createCharge({ newEventChargeRequest: { ...body, eventId } }).unwrap());
       onClose();
       showToast(t('common.saved'));

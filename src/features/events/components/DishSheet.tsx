@@ -6,7 +6,7 @@ import {
   useDeleteEventDishMutation,
   useUpdateEventDishMutation,
 } from '@/api';
-import { Chip, FormSheet, Row, useApiForm, useOverlays } from '@/components';
+import { Chip, FormSheet, pickChanges, Row, useApiForm, useOverlays } from '@/components';
 import { RemoveButton } from '@/features/profit';
 
 import { listCourseNames, listMenuDishes, type MenuDish } from '../menuDishes';
@@ -28,9 +28,9 @@ export function DishSheet({ event, dish, onClose }: DishSheetProps) {
       isMealChoice: dish?.isMealChoice ?? false,
       portionsOverride: dish?.portionsOverride ?? Number.NaN,
     },
-    async onSubmit(values) {
+    async onSubmit(values, savedValues) {
       await (dish
-        ? updateDish({ id: dish.dishId, patchedEventDishRequest: values }).unwrap()
+        ? updateDish({ id: dish.dishId, patchedEventDishRequest: pickChanges(values, savedValues) }).unwrap()
         : createDish({ newEventDishRequest: { ...values, eventId: event.id } }).unwrap());
       onClose();
       showToast(t('common.saved'));

@@ -7,7 +7,7 @@ import {
   useListLocationsQuery,
   useUpdateEventMutation,
 } from '@/api';
-import { type ApiForm, FormSheet, useApiForm, useOverlays } from '@/components';
+import { type ApiForm, FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 import { useLocale } from '@/i18n';
 
 export type EventSection =
@@ -95,10 +95,8 @@ export function EventEditSheet({ event, section, onClose }: EventEditSheetProps)
   const [updateEvent] = useUpdateEventMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm<EventValues>({
     defaultValues: { ...event, serviceDate: toLocalDate(event.serviceAt), serviceTime: toLocalTime(event.serviceAt) },
-    async onSubmit(values): Promise<void> {
-      // Only the section's fields are sent, so a colleague's change to another field is kept.
-      const changes = Object.entries(values).filter(([name]) => name in form.state.fieldMeta);
-      await updateEvent({ id: event.id, patchedEventChangesRequest: Object.fromEntries(changes) }).unwrap();
+    async onSubmit(values, savedValues) {
+      await updateEvent({ id: event.id, patchedEventChangesRequest: pickChanges(values, savedValues) }).unwrap();
       onClose();
       showToast(t('common.saved'));
     },

@@ -74,11 +74,21 @@ describe('menu', () => {
     expect(await screen.findByText('12 chosen + 108 undecided')).toBeOnTheScreen();
   });
 
-  it('sends empty portions as null', async () => {
-    const { fakeApi } = await renderEvent({ tab: 'menu' });
+  it('sends cleared portions as null', async () => {
+    const dishes = buildEvent().dishes.map((dish) => ({ ...dish, portionsOverride: 90 }));
+    const { fakeApi } = await renderEvent({ tab: 'menu', event: { dishes } });
     await pressButton(/^Short rib/);
+    await userEvent.clear(await screen.findByDisplayValue('90'));
     await saveSheet();
     expect(fakeApi.getCalls('PATCH /event-dishes/:id')[0].body.portionsOverride).toBeNull();
+  });
+
+  it('sends only the edited field of a dish', async () => {
+    const { fakeApi } = await renderEvent({ tab: 'menu' });
+    await pressButton(/^Short rib/);
+    await userEvent.paste(await screen.findByLabelText('Course'), 'Supper');
+    await saveSheet();
+    expect(fakeApi.getCalls('PATCH /event-dishes/:id')[0].body).toEqual({ courseName: 'Supper' });
   });
 
   it('sends a discount as a negative price at the reduced rate', async () => {
@@ -93,12 +103,13 @@ describe('menu', () => {
     });
   });
 
-  it('keeps the sign and rate of a discount that is saved again', async () => {
+  it('sends only the edited price of a discount, with its sign', async () => {
     const values = { label: 'Loyalty', quantity: '1', unitPrice: '-50.00', taxCategory: 'standard', recipeId: null };
     const eventCharges = [{ charge: { id: 'charge-1', ...values }, taxRate: '23', net: '-50.00' }];
     const { fakeApi } = await renderEvent({ tab: 'menu', eventCharges });
     await pressButton(/^Loyalty/);
+    await userEvent.paste(await screen.findByLabelText('Unit price'), '75');
     await saveSheet();
-    expect(fakeApi.getCalls('PATCH /event-charges/:id')[0].body).toEqual(values);
+    expect(fakeApi.getCalls('PATCH /event-charges/:id')[0].body).toEqual({ unitPrice: '-75' });
   });
 });

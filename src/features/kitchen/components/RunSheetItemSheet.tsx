@@ -8,12 +8,25 @@ import {
   useDeleteRunSheetItemMutation,
   useUpdateRunSheetItemMutation,
 } from '@/api';
-import { Button, FormSheet, useApiForm, useDestructiveConfirmations, useFormValue, useOverlays } from '@/components';
+import {
+  Button,
+  FormSheet,
+  pickChanges,
+  useApiForm,
+  useDestructiveConfirmations,
+  useFormValue,
+  useOverlays,
+} from '@/components';
 import { addMinutes, useLocale } from '@/i18n';
 
 const DEFAULT_OFFSET_MIN = -30;
 
 type RunSheetItemSheetProps = { event: EventReference; item?: RunSheetItem; onClose: () => void };
+type ItemBody = Pick<RunSheetItem, 'title' | 'offsetMin'>;
+
+function buildItemBody({ title, sign, offsetMin }: ItemBody & { sign: number }): ItemBody {
+  return { title, offsetMin: sign * offsetMin };
+}
 
 export function RunSheetItemSheet({ event, item, onClose }: RunSheetItemSheetProps) {
   const { t } = useTranslation();
@@ -26,10 +39,11 @@ export function RunSheetItemSheet({ event, item, onClose }: RunSheetItemSheetPro
   const initialOffset = item?.offsetMin ?? DEFAULT_OFFSET_MIN;
   const { form, submit, hasUnsavedChanges } = useApiForm({
     defaultValues: { title: item?.title ?? '', sign: initialOffset < 0 ? -1 : 1, offsetMin: Math.abs(initialOffset) },
-    async onSubmit({ title, sign, offsetMin }) {
-      const body = { title, offsetMin: sign * offsetMin };
+    async onSubmit(values, savedValues) {
+      const body = buildItemBody(values);
+      const changes = pickChanges(body, buildItemBody(savedValues));
       await (item
-        ? updateItem({ id: item.id, patchedRunSheetItemRequest: body }).unwrap()
+        ? updateItem({ id: item.id, patchedRunSheetItemRequest: changes }).unwrap()
         : createItem({ newRunSheetItemRequest: { ...body, eventId: event.id } }).unwrap());
       showToast(t('common.saved'));
       onClose();

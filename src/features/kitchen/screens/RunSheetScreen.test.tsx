@@ -39,6 +39,15 @@ it('moves a step to after the service', async () => {
   expect(fakeApi.state.runSheetItems[0].offsetMin).toBe(55);
 });
 
+it('sends only the edited field of a step', async () => {
+  const { fakeApi } = await renderRunSheet([buildRunSheetItem()]);
+  await userEvent.press(await screen.findByText('Load the van'));
+  await userEvent.paste(await screen.findByLabelText('What happens'), 'Load both vans');
+  await pressButton('Save');
+  await screen.findByText('Saved');
+  expect(fakeApi.getCalls('PATCH /run-sheet-items/:id')[0].body).toEqual({ title: 'Load both vans' });
+});
+
 it('keeps the input and asks for a connection when the server is unreachable', async () => {
   const { fakeApi } = await renderRunSheet();
   fakeApi.failNextCall('POST /run-sheet-items', 'timeout');

@@ -6,7 +6,7 @@ import {
   useDeleteSupplyCostMutation,
   useUpdateSupplyCostMutation,
 } from '@/api';
-import { FormSheet, useApiForm, useOverlays } from '@/components';
+import { FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 
 import { RemoveButton } from './RemoveButton';
 
@@ -20,9 +20,9 @@ export function SupplyCostSheet({ eventId, supplyCost, onClose }: SupplyCostShee
   const [deleteSupplyCost] = useDeleteSupplyCostMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm({
     defaultValues: { label: supplyCost?.label ?? '', amount: supplyCost?.amount ?? '' },
-    async onSubmit(values) {
+    async onSubmit(values, savedValues) {
       await (supplyCost
-        ? updateSupplyCost({ id: supplyCost.id, patchedSupplyCostRequest: values }).unwrap()
+        ? updateSupplyCost({ id: supplyCost.id, patchedSupplyCostRequest: pickChanges(values, savedValues) }).unwrap()
         : createSupplyCost({ newSupplyCostRequest: { ...values, eventId } }).unwrap());
       onClose();
       showToast(t('common.saved'));

@@ -52,6 +52,16 @@ it('lists a supply cost after it is added', async () => {
   expect(await screen.findByText('Linen, Ice')).toBeOnTheScreen();
 });
 
+it('sends only the edited field of a supply cost', async () => {
+  const { fakeApi } = await renderProfit();
+  await pressButton(/^Supplies/);
+  await pressButton(/^Linen/);
+  await userEvent.paste(await screen.findByLabelText('Amount'), '40');
+  await pressButton('Save');
+  await screen.findByText('Saved');
+  expect(fakeApi.getCalls('PATCH /supply-costs/:id')[0].body).toEqual({ amount: '40' });
+});
+
 it('shows "Not available" when the server refuses the role', async () => {
   const fakeApi = createFakeApi();
   fakeApi.failNextCall('GET /events/:id/profit', 403);

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRefusal, type PackageOffer, type Prefill, type QuestionnaireRequest } from '@/api';
+import { isRefusal, type PackageOffer, type Prefill } from '@/api';
 import { Button, FieldRow, ScrollBody, StickyBar, useApiForm, useDiscardGuard, useFormValue } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
-import { type Answers, buildAnswers, buildCourses, buildRequestBody } from './answers';
+import { type Answers, type AnswersBody, buildAnswers, buildAnswersBody, buildCourses } from './answers';
 import { ClientFields } from './ClientFields';
 import { CourseField } from './CourseField';
 import { FieldErrorNotice } from './FieldErrorNotice';
@@ -21,7 +21,7 @@ export type QuestionnaireFormProps = {
   initialAnswers?: Partial<Prefill>;
   onDirtyChange?: (hasUnsavedChanges: boolean) => void;
   reloadOffers: () => Promise<PackageOffer[]>;
-  onSubmit: (body: QuestionnaireRequest) => Promise<void>;
+  onSubmit: (body: AnswersBody, savedBody: AnswersBody) => Promise<void>;
 };
 
 export function QuestionnaireForm({
@@ -50,9 +50,9 @@ export function QuestionnaireForm({
     form.setFieldValue('courses', buildCourses(offer, previousAnswers?.courses ?? []));
   }
 
-  async function submitAnswers(answers: Answers): Promise<void> {
+  async function submitAnswers(answers: Answers, savedAnswers: Answers): Promise<void> {
     try {
-      await onSubmit(buildRequestBody(answers));
+      await onSubmit(buildAnswersBody(answers), buildAnswersBody(savedAnswers));
     } catch (error) {
       // A booker cannot edit the price or the courses, so a refusal brings in the package's current ones.
       const currentOffers = isBooker && isRefusal(error) ? await reloadOffers() : [];

@@ -1,8 +1,9 @@
-import type { PackageOffer, Prefill, PrefilledCourse, QuestionnaireRequest } from '@/api';
+import type { PackageOffer, Prefill, PrefilledCourse, QuestionnaireSubmissionRequest } from '@/api';
 import type { Language } from '@/i18n';
 
+export type AnswersBody = Omit<QuestionnaireSubmissionRequest, 'leadId' | 'sourceEventId'>;
 /** The request body, in which each course also lists the dishes to choose from. */
-export type Answers = Required<Omit<QuestionnaireRequest, 'courses'>> & { courses: PrefilledCourse[] };
+export type Answers = Required<Omit<AnswersBody, 'courses'>> & { courses: PrefilledCourse[] };
 
 const UNNAMED_COURSE = { name: '', isMealChoice: false, selectionCount: null, dishes: [], recipeIds: [] };
 
@@ -35,7 +36,7 @@ export function buildCourses(offer: PackageOffer, previousCourses: PrefilledCour
   return courses.length > 0 ? courses : [UNNAMED_COURSE];
 }
 
-export function buildRequestBody(answers: Answers): QuestionnaireRequest {
+export function buildAnswersBody(answers: Answers): AnswersBody {
   const courses = answers.courses.map(({ name, isMealChoice, recipeIds }) => ({ name, isMealChoice, recipeIds }));
   return { ...answers, courses, pricePerHead: answers.packageId ? answers.pricePerHead : undefined };
 }

@@ -9,16 +9,16 @@ import { RequestEditorScreen } from './RequestEditorScreen';
 
 const renderEditor = (params, state) => renderScreen(RequestEditorScreen, { params, fakeApi: createFakeApi(state) });
 
-async function saveRequest(fakeApi, route = 'PUT /requests/:id') {
+async function saveRequest(fakeApi, route = 'PATCH /requests/:id') {
   await pressButton('Save');
   await screen.findByText('Saved');
   return fakeApi.getCalls(route)[0].body;
 }
 
-it('saves a bespoke price', async () => {
+it('sends only the edited answer', async () => {
   const { fakeApi } = await renderEditor({ requestId: 'request-1' });
   await userEvent.paste(await screen.findByLabelText('Price per head'), '49.50');
-  expect(await saveRequest(fakeApi)).toMatchObject({ pricePerHead: '49.50' });
+  expect(await saveRequest(fakeApi)).toEqual({ pricePerHead: '49.50' });
 });
 
 it('adds a recipe from outside the package', async () => {

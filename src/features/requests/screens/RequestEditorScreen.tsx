@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { type QuestionnaireRequest, useCreateQuoteRequestMutation, useUpdateQuoteRequestMutation } from '@/api';
-import { Header, Screen, useOverlays } from '@/components';
+import { useCreateQuoteRequestMutation, useUpdateQuoteRequestMutation } from '@/api';
+import { Header, pickChanges, Screen, useOverlays } from '@/components';
 import type { ScreenProps } from '@/navigation';
 
+import type { AnswersBody } from '../questionnaire/answers';
 import { Questionnaire } from '../questionnaire/Questionnaire';
 
 export function RequestEditorScreen({ navigation, route }: ScreenProps<'RequestEditor'>) {
@@ -13,9 +14,9 @@ export function RequestEditorScreen({ navigation, route }: ScreenProps<'RequestE
   const [updateRequest] = useUpdateQuoteRequestMutation();
   const { eventId, leadId, requestId, initialAnswers } = route.params ?? {};
 
-  async function saveRequest(body: QuestionnaireRequest): Promise<void> {
+  async function saveRequest(body: AnswersBody, savedBody: AnswersBody): Promise<void> {
     if (requestId) {
-      await updateRequest({ id: requestId, questionnaireRequest: body }).unwrap();
+      await updateRequest({ id: requestId, patchedAnswerChangesRequest: pickChanges(body, savedBody) }).unwrap();
       navigation.goBack();
     } else {
       const questionnaireSubmissionRequest = { ...body, leadId, sourceEventId: eventId };
