@@ -57,7 +57,9 @@ def seed_business() -> Demo:
     )
     business.logo = create_media_file(business=business, purpose=MediaFile.Purpose.LOGO, content=draw_logo())
     business.save(update_fields=["logo"])
-    Location.objects.create(business=business, name="Main kitchen", is_default=True)
+    Location.objects.create(
+        business=business, name="Main kitchen", address="Unit 4, Tanner’s Yard\nDublin 8", is_default=True
+    )
     accounts = json.loads(ACCOUNTS_PATH.read_text(encoding="utf-8"))
     password_hash = make_password(accounts["password"])
     users = User.objects.bulk_create(

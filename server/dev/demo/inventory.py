@@ -80,7 +80,9 @@ def seed_received_order(demo: Demo, kitchen: Location) -> None:
 
 def seed_second_location(demo: Demo, kitchen: Location) -> None:
     user = demo.get_user(Role.OWNER)
-    store = save_location(business=demo.business, name="Docklands store", is_default=False)
+    store = save_location(
+        business=demo.business, name="Docklands store", address="Unit 6, Cooper’s Yard\nDublin 1", is_default=False
+    )
     for name, qty in {"Flour, plain": 25, "Olive oil": 10, "Red wine": 9, "Caster sugar": 8}.items():
         record_count(user=user, location=store, quantity=build_line(demo, name, qty))
     record_transfer(user=user, location=kitchen, target_location=store, quantity=build_line(demo, "Carrots", 5))

@@ -73,6 +73,9 @@ class BusinessOwnedModel(UuidModel):
 
 class Location(BusinessOwnedModel):
     name = models.CharField(max_length=100)
+    address = models.TextField(
+        max_length=300, blank=True, db_default="", default="", help_text="Where suppliers deliver."
+    )
     is_default = models.BooleanField(default=False)
 
     class Meta:

@@ -25,7 +25,9 @@ def lock_locations(business: Business) -> QuerySet[Location]:
 
 
 @transaction.atomic
-def save_location(*, business: Business, name: str, is_default: bool, location_id: UUID | None = None) -> Location:
+def save_location(
+    *, business: Business, name: str, is_default: bool, address: str = "", location_id: UUID | None = None
+) -> Location:
     """Create or update a location. The default location stays so until another one replaces it."""
     locations = lock_locations(business)
     location = locations.get(id=location_id) if location_id else Location(business=business)
@@ -37,7 +39,7 @@ def save_location(*, business: Business, name: str, is_default: bool, location_i
     if is_default:
         other_locations.update(is_default=False)
         location.is_default = True
-    location.name = name
+    location.name, location.address = name, address
     location.save()
     return location
 

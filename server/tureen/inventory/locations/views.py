@@ -14,7 +14,7 @@ from tureen.inventory.locations.services import delete_location, save_location
 class LocationSerializer(BusinessModelSerializer[Location]):
     class Meta:
         model = Location
-        fields = ["id", "name", "is_default"]
+        fields = ["id", "name", "address", "is_default"]
         extra_kwargs = {"is_default": {"default": False}}
 
 

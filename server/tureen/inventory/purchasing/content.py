@@ -65,6 +65,8 @@ def build_order_email(order: PurchaseOrder) -> EmailContent:
         subject=heading,
         heading=heading,
         paragraphs=[introduction, order.note] if order.note else [introduction],
-        details=[(_("Deliver to"), order.location.name)],
+        details=[
+            (_("Deliver to"), ", ".join(filter(None, [order.location.name, *order.location.address.splitlines()])))
+        ],
         attachments=[EmailAttachment(order.file_name, PDF_CONTENT_TYPE, str(order.pdf.name))],
     )

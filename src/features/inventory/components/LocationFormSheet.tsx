@@ -12,7 +12,7 @@ export function LocationFormSheet({ location, onClose }: { location?: Location; 
   const [updateLocation] = useUpdateLocationMutation();
   const [deleteLocation] = useDeleteLocationMutation();
   const { form, submit, hasUnsavedChanges } = useApiForm({
-    defaultValues: { name: location?.name ?? '', isDefault: false },
+    defaultValues: { name: location?.name ?? '', address: location?.address ?? '', isDefault: false },
     async onSubmit(locationRequest) {
       const request = location
         ? updateLocation({ id: location.id, locationRequest })
@@ -43,6 +43,11 @@ export function LocationFormSheet({ location, onClose }: { location?: Location; 
       }
     >
       <form.AppField name="name">{(field) => <field.TextField label={t('common.name')} />}</form.AppField>
+      <form.AppField name="address">
+        {(field) => (
+          <field.TextField label={t('settings.address.title')} help={t('inventory.location.addressHelp')} multiline />
+        )}
+      </form.AppField>
       {!location?.isDefault && (
         <form.AppField name="isDefault">
           {(field) => <field.SwitchField label={t('inventory.location.default')} />}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Location } from '@/api';
 import { Button, Column, IconButton, OptionRow, Row, Sheet } from '@/components';
+import { joinDetails } from '@/i18n';
 
 import { LocationFormSheet } from './LocationFormSheet';
 
@@ -32,7 +33,10 @@ export function LocationSheet({ locations, selectedId, onSelect, onClose }: Loca
             <Column fill>
               <OptionRow
                 title={location.name}
-                subtitle={location.isDefault ? t('inventory.location.default') : undefined}
+                subtitle={joinDetails(
+                  location.address.split('\n')[0],
+                  location.isDefault && t('inventory.location.default'),
+                )}
                 isChecked={location.id === selectedId}
                 onPress={() => {
                   onClose();
