@@ -10,11 +10,13 @@ class Notification(BusinessOwnedModel):
         CONTRACT_SIGNED = "contract_signed"
         PAYMENT_RECEIVED = "payment_received"
         SEND_FAILED = "send_failed"
+        ORDER_SEND_FAILED = "order_send_failed"
         ALLERGY_ALERT = "allergy_alert"
         EVENT_CANCELLED = "event_cancelled"
         SHIFT_ASSIGNED = "shift_assigned"
         SHIFT_CHANGED = "shift_changed"
         SHIFT_CANCELLED = "shift_cancelled"
+        SHIFT_OVERLAP = "shift_overlap"
 
     # The other kinds can name an amount or a client's contact.
     CREW_KINDS = (
@@ -29,7 +31,7 @@ class Notification(BusinessOwnedModel):
     kind = models.CharField(max_length=30, choices=Kind)
     title = models.TextField()
     body = models.TextField()
-    target_id = models.UUIDField(help_text="The request's ID for the `request_*` kinds, otherwise the event's ID.")
+    target_id = models.UUIDField(help_text="The ID of the request (`request_*`), purchase order (`order_*`) or event.")
     read_at = models.DateTimeField(null=True)
 
     class Meta:

@@ -15,6 +15,7 @@ const EVENT_TAB_BY_KIND = {
   shift_assigned: 'staff',
   shift_changed: 'staff',
   shift_cancelled: 'staff',
+  shift_overlap: 'staff',
   shift_reminder: 'staff',
 } as const;
 
@@ -23,6 +24,8 @@ export function openNotificationTarget({ kind, targetId }: NotificationTarget, r
     navigationRef.navigate(role === 'booker' ? 'BookingDetail' : 'RequestDetail', { requestId: targetId });
   } else if (kind === 'prep_reminder') {
     navigationRef.navigate('PrepTaskDetail', { taskId: targetId });
+  } else if (kind === 'order_send_failed') {
+    navigationRef.navigate('PurchaseOrder', { orderId: targetId });
   } else if (role === 'booker') {
     navigationRef.navigate('Tabs', { screen: 'Events' }, { pop: true });
   } else if (role !== 'crew') {

@@ -52,6 +52,21 @@ def test_unsuccessful_send_leaves_a_draft_with_the_error(deliver_order, monkeypa
     assert "mail server" in body["deliveryError"]
 
 
+@pytest.mark.parametrize(
+    ("error", "prefix"), [(None, "Not sent"), (smtplib.SMTPServerDisconnected(), "May have been sent")]
+)
+def test_unsuccessful_send_notifies_management(deliver_order, monkeypatch, owner, order, error, prefix):
+    fail_smtp(monkeypatch, error)
+    deliver_order()
+    assert owner.notifications.get(target_id=order.id).title == f"{prefix}: PO-0001, Liffey Provisions"
+
+
+def test_email_gives_the_delivery_address(deliver_order, owner_api, location, mailoutbox):
+    owner_api.put(f"/api/v1/locations/{location.id}", {"name": "Bakery", "address": "4 Mill Lane\nDublin 8"})
+    deliver_order()
+    assert "Bakery, 4 Mill Lane, Dublin 8" in mailoutbox[0].body
+
+
 def test_failed_send_can_be_retried(deliver_order, monkeypatch):
     with monkeypatch.context() as patch:
         fail_smtp(patch)

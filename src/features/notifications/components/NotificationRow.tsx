@@ -19,11 +19,13 @@ const APPEARANCE_BY_KIND: Record<Notification['kind'], { icon: LucideIcon; tone:
   contract_signed: { icon: Signature, tone: 'notice' },
   payment_received: { icon: Banknote, tone: 'success' },
   send_failed: { icon: MailX, tone: 'danger' },
+  order_send_failed: { icon: MailX, tone: 'danger' },
   allergy_alert: { icon: TriangleAlert, tone: 'danger' },
   event_cancelled: { icon: CalendarX, tone: 'danger' },
   shift_assigned: { icon: CalendarPlus, tone: 'success' },
   shift_changed: { icon: CalendarClock, tone: 'info' },
   shift_cancelled: { icon: CalendarX, tone: 'danger' },
+  shift_overlap: { icon: CalendarClock, tone: 'warning' },
 };
 
 export function NotificationRow({ notification, onPress }: { notification: Notification; onPress: () => void }) {
