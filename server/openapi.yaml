@@ -2448,6 +2448,19 @@ paths:
       operationId: listEventBriefings
       description: The events that are served, prepared for or worked by the caller
         in the next seven days.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       tags:
       - events
       security:
@@ -2457,9 +2470,7 @@ paths:
           content:
             application/json:
               schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/EventBriefing'
+                $ref: '#/components/schemas/PaginatedEventBriefingList'
           description: ''
         4XX:
           description: The request was refused.
@@ -4110,6 +4121,19 @@ paths:
       operationId: listPrepTasks
       description: The tasks of the next seven days and the overdue ones, by start
         time.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       tags:
       - prep-tasks
       security:
@@ -4119,9 +4143,7 @@ paths:
           content:
             application/json:
               schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/PrepTask'
+                $ref: '#/components/schemas/PaginatedPrepTaskList'
           description: ''
         4XX:
           description: The request was refused.
@@ -4227,6 +4249,19 @@ paths:
     get:
       operationId: listPlannedRecipes
       description: The costed library recipes of the listed tasks, for offline use.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       tags:
       - prep-tasks
       security:
@@ -4236,9 +4271,7 @@ paths:
           content:
             application/json:
               schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/Recipe'
+                $ref: '#/components/schemas/PaginatedRecipeList'
           description: ''
         4XX:
           description: The request was refused.
@@ -4249,8 +4282,20 @@ paths:
   /prep-tasks/recipes:
     get:
       operationId: listScaledRecipes
-      description: The recipe of every listed task, so that the app can store the
-        week for offline use in one request.
+      description: The recipe of every listed task, by service time, for offline use.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       tags:
       - prep-tasks
       security:
@@ -4260,9 +4305,7 @@ paths:
           content:
             application/json:
               schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/ScaledRecipe'
+                $ref: '#/components/schemas/PaginatedScaledRecipeList'
           description: ''
         4XX:
           description: The request was refused.
@@ -4538,7 +4581,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedPurchaseOrderList'
+                $ref: '#/components/schemas/PaginatedPurchaseOrderSummaryList'
           description: ''
         4XX:
           description: The request was refused.
@@ -4776,6 +4819,19 @@ paths:
   /questionnaire/packages:
     get:
       operationId: listPackageOffers
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       tags:
       - questionnaire
       security:
@@ -4785,9 +4841,7 @@ paths:
           content:
             application/json:
               schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/PackageOffer'
+                $ref: '#/components/schemas/PaginatedPackageOfferList'
           description: ''
         4XX:
           description: The request was refused.
@@ -5624,7 +5678,46 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
   /shifts/roster:
     get:
-      operationId: getWeekRoster
+      operationId: listRosterShifts
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: The first of seven days. Defaults to today.
+      tags:
+      - shifts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRosterShiftList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /shifts/roster-totals:
+    get:
+      operationId: getRosterTotals
       parameters:
       - in: query
         name: startDate
@@ -5641,7 +5734,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Roster'
+                $ref: '#/components/schemas/RosterTotals'
           description: ''
         4XX:
           description: The request was refused.
@@ -9230,10 +9323,10 @@ components:
     EventRoster:
       type: object
       properties:
-        shifts:
-          type: array
-          items:
-            $ref: '#/components/schemas/CostedShift'
+        shiftCount:
+          type: integer
+        unassignedCount:
+          type: integer
         totalHours:
           type: string
           format: decimal
@@ -9242,13 +9335,19 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d+(\.\d+)?$
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterShift'
         event:
           $ref: '#/components/schemas/EventReference'
       required:
       - event
+      - shiftCount
       - shifts
       - totalCost
       - totalHours
+      - unassignedCount
     EventSelectionRequest:
       type: object
       properties:
@@ -10399,10 +10498,15 @@ components:
         name:
           type: string
           maxLength: 100
+        address:
+          type: string
+          description: Where suppliers deliver.
+          maxLength: 300
         isDefault:
           type: boolean
           default: false
       required:
+      - address
       - id
       - isDefault
       - name
@@ -10415,6 +10519,10 @@ components:
           type: string
           minLength: 1
           maxLength: 100
+        address:
+          type: string
+          description: Where suppliers deliver.
+          maxLength: 300
         isDefault:
           type: boolean
           default: false
@@ -10838,11 +10946,13 @@ components:
           - contract_signed
           - payment_received
           - send_failed
+          - order_send_failed
           - allergy_alert
           - event_cancelled
           - shift_assigned
           - shift_changed
           - shift_cancelled
+          - shift_overlap
           type: string
           description: |-
             * `request_received` - Request Received
@@ -10850,12 +10960,14 @@ components:
             * `contract_signed` - Contract Signed
             * `payment_received` - Payment Received
             * `send_failed` - Send Failed
+            * `order_send_failed` - Order Send Failed
             * `allergy_alert` - Allergy Alert
             * `event_cancelled` - Event Cancelled
             * `shift_assigned` - Shift Assigned
             * `shift_changed` - Shift Changed
             * `shift_cancelled` - Shift Cancelled
-          x-spec-enum-id: 24704dff193c9526
+            * `shift_overlap` - Shift Overlap
+          x-spec-enum-id: 77bac759c6ded7c8
         title:
           type: string
         body:
@@ -10863,8 +10975,8 @@ components:
         targetId:
           type: string
           format: uuid
-          description: The request's ID for the `request_*` kinds, otherwise the event's
-            ID.
+          description: The ID of the request (`request_*`), purchase order (`order_*`)
+            or event.
         createdAt:
           type: string
           format: date-time
@@ -11335,6 +11447,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedEventBriefingList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventBriefing'
+      required:
+      - nextCursor
+      - results
     PaginatedEventSummaryList:
       type: object
       properties:
@@ -11426,6 +11551,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedPackageOfferList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PackageOffer'
+      required:
+      - nextCursor
+      - results
     PaginatedPackageSummaryList:
       type: object
       properties:
@@ -11439,7 +11577,7 @@ components:
       required:
       - nextCursor
       - results
-    PaginatedPurchaseOrderList:
+    PaginatedPrepTaskList:
       type: object
       properties:
         nextCursor:
@@ -11448,7 +11586,20 @@ components:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/PurchaseOrder'
+            $ref: '#/components/schemas/PrepTask'
+      required:
+      - nextCursor
+      - results
+    PaginatedPurchaseOrderSummaryList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PurchaseOrderSummary'
       required:
       - nextCursor
       - results
@@ -11465,6 +11616,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedRecipeList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipe'
+      required:
+      - nextCursor
+      - results
     PaginatedRecipeSummaryList:
       type: object
       properties:
@@ -11475,6 +11639,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RecipeSummary'
+      required:
+      - nextCursor
+      - results
+    PaginatedRosterShiftList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterShift'
+      required:
+      - nextCursor
+      - results
+    PaginatedScaledRecipeList:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScaledRecipe'
       required:
       - nextCursor
       - results
@@ -13340,6 +13530,69 @@ components:
           default: false
       required:
       - recipient
+    PurchaseOrderSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        status:
+          enum:
+          - draft
+          - sent
+          - received
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `sent` - Sent
+            * `received` - Received
+          x-spec-enum-id: 3d440a9c84ec2248
+        supplier:
+          type: string
+        deliveryState:
+          enum:
+          - sending
+          - failed
+          - unknown
+          - null
+          type: string
+          description: |-
+            * `sending` - sending
+            * `failed` - failed
+            * `unknown` - unknown
+          x-spec-enum-id: 536c520195d056fe
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        receivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        hasBuiltLines:
+          type: boolean
+          description: Some lines were built from shortfalls and not edited.
+      required:
+      - createdAt
+      - deliveryState
+      - hasBuiltLines
+      - id
+      - number
+      - receivedAt
+      - sentAt
+      - status
+      - supplier
+      - total
     QuestionnaireSubmissionRequest:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -14591,10 +14844,85 @@ components:
     Roster:
       type: object
       properties:
+        shiftCount:
+          type: integer
+        unassignedCount:
+          type: integer
+        totalHours:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        totalCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
         shifts:
           type: array
           items:
             $ref: '#/components/schemas/CostedShift'
+      required:
+      - shiftCount
+      - shifts
+      - totalCost
+      - totalHours
+      - unassignedCount
+    RosterShift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        event:
+          $ref: '#/components/schemas/EventReference'
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        userName:
+          type: string
+          nullable: true
+        duty:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        hours:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        hasOverlap:
+          type: boolean
+          description: The user has another shift at the same time.
+      required:
+      - cost
+      - duty
+      - end
+      - event
+      - hasOverlap
+      - hourlyRate
+      - hours
+      - id
+      - start
+      - userId
+      - userName
+    RosterTotals:
+      type: object
+      properties:
+        shiftCount:
+          type: integer
+        unassignedCount:
+          type: integer
         totalHours:
           type: string
           format: decimal
@@ -14604,9 +14932,10 @@ components:
           format: decimal
           pattern: ^-?\d+(\.\d+)?$
       required:
-      - shifts
+      - shiftCount
       - totalCost
       - totalHours
+      - unassignedCount
     RsvpLink:
       type: object
       properties:

@@ -48,6 +48,7 @@ export function createFakeApi(overrides: Partial<FakeState> = {}) {
   const state: FakeState = { ...createInitialState(), ...overrides };
   const calls: RecordedCall[] = [];
   const failuresByRoute = new Map<string, Failure[]>();
+  const holdsByRoute = new Map<string, Promise<void>[]>();
   const resultsByIdempotencyKey = new Map<string | null, unknown>();
 
   function executeCall(call: RecordedCall, authorization: string | null): unknown {
@@ -83,7 +84,9 @@ export function createFakeApi(overrides: Partial<FakeState> = {}) {
     if (failure === 'lostResponse') {
       throw new TypeError(`The response to ${call.route} was lost`);
     }
-    return buildResponse(200, result);
+    const response = buildResponse(200, result);
+    const hold = holdsByRoute.get(call.route)?.shift();
+    return hold ? hold.then(() => response) : response;
   }
 
   return {
@@ -91,6 +94,13 @@ export function createFakeApi(overrides: Partial<FakeState> = {}) {
     fetch: ((request: Request) => handleRequest(request).catch(buildErrorResponse)) as typeof fetch,
     failNextCall(route: string, failure: Failure): void {
       failuresByRoute.set(route, [...(failuresByRoute.get(route) ?? []), failure]);
+    },
+    /** Handles the next call as usual, but delivers its response only when the returned function is called. */
+    holdNextResponse(route: string): () => void {
+      let releaseResponse = () => {};
+      const hold = new Promise<void>((resolve) => (releaseResponse = resolve));
+      holdsByRoute.set(route, [...(holdsByRoute.get(route) ?? []), hold]);
+      return releaseResponse;
     },
     getCalls: (route: string): RecordedCall[] => calls.filter((call) => call.route === route),
   };

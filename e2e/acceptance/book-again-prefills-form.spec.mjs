@@ -4,7 +4,7 @@ import { publishOrderPage } from '../support/orderPage.mjs';
 
 async function createCompletedBooking({ owner, booker }) {
   await publishOrderPage(owner.api);
-  const [offer] = await booker.api.get('/questionnaire/packages');
+  const [offer] = (await booker.api.get('/questionnaire/packages')).results;
   const answers = { packageId: offer.package.id, date: getLocalDate(0), dietary: 'No kiwi' };
   const request = await createRequest(booker.api, answers);
   const { eventId } = await owner.api.post(`/requests/${request.id}/approve`, {});

@@ -14,10 +14,10 @@ test('a tick made offline is pending until it syncs on reconnection', async ({ a
   await context.setOffline(true);
   await checkbox.click();
   await expect(taskRow).toContainText('Pending');
-  expect(await api.get('/prep-tasks')).toMatchObject([{ done: false }]);
+  expect((await api.get('/prep-tasks')).results).toMatchObject([{ done: false }]);
 
   await context.setOffline(false);
   await expect(taskRow).not.toContainText('Pending');
   await expect(checkbox).toBeChecked();
-  expect(await api.get('/prep-tasks')).toMatchObject([{ done: true }]);
+  expect((await api.get('/prep-tasks')).results).toMatchObject([{ done: true }]);
 });

@@ -4,7 +4,7 @@ import { findId, scrollToTop } from './steps.mjs';
 const openKitchen = (app) => app.navigate('Tabs', { screen: 'Kitchen' });
 
 async function findShortRibTask({ api }) {
-  return (await api.get('/prep-tasks')).find(({ dish }) => dish.name === 'Short rib');
+  return (await api.get('/prep-tasks')).results.find(({ dish }) => dish.name === 'Short rib');
 }
 
 async function openTask(app, session) {

@@ -822,7 +822,13 @@ const injectedRtkApi = api
         ListEventBriefingsApiResponse,
         ListEventBriefingsApiArg
       >({
-        query: () => ({ url: `/events/briefings` }),
+        query: (queryArg) => ({
+          url: `/events/briefings`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+          },
+        }),
         providesTags: ["events"],
       }),
       listCalendarDays: build.query<
@@ -1341,7 +1347,13 @@ const injectedRtkApi = api
       }),
       listPrepTasks: build.query<ListPrepTasksApiResponse, ListPrepTasksApiArg>(
         {
-          query: () => ({ url: `/prep-tasks` }),
+          query: (queryArg) => ({
+            url: `/prep-tasks`,
+            params: {
+              cursor: queryArg.cursor,
+              pageSize: queryArg.pageSize,
+            },
+          }),
           providesTags: ["prep-tasks"],
         },
       ),
@@ -1378,14 +1390,26 @@ const injectedRtkApi = api
         ListPlannedRecipesApiResponse,
         ListPlannedRecipesApiArg
       >({
-        query: () => ({ url: `/prep-tasks/library-recipes` }),
+        query: (queryArg) => ({
+          url: `/prep-tasks/library-recipes`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+          },
+        }),
         providesTags: ["prep-tasks"],
       }),
       listScaledRecipes: build.query<
         ListScaledRecipesApiResponse,
         ListScaledRecipesApiArg
       >({
-        query: () => ({ url: `/prep-tasks/recipes` }),
+        query: (queryArg) => ({
+          url: `/prep-tasks/recipes`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+          },
+        }),
         providesTags: ["prep-tasks"],
       }),
       applyPriceList: build.mutation<
@@ -1540,7 +1564,13 @@ const injectedRtkApi = api
         ListPackageOffersApiResponse,
         ListPackageOffersApiArg
       >({
-        query: () => ({ url: `/questionnaire/packages` }),
+        query: (queryArg) => ({
+          url: `/questionnaire/packages`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+          },
+        }),
         providesTags: ["questionnaire"],
       }),
       previewRequestTotal: build.query<
@@ -1825,17 +1855,32 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["shifts"],
       }),
-      getWeekRoster: build.query<GetWeekRosterApiResponse, GetWeekRosterApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/shifts/roster`,
-            params: {
-              startDate: queryArg.startDate,
-            },
-          }),
-          providesTags: ["shifts"],
-        },
-      ),
+      listRosterShifts: build.query<
+        ListRosterShiftsApiResponse,
+        ListRosterShiftsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/roster`,
+          params: {
+            cursor: queryArg.cursor,
+            pageSize: queryArg.pageSize,
+            startDate: queryArg.startDate,
+          },
+        }),
+        providesTags: ["shifts"],
+      }),
+      getRosterTotals: build.query<
+        GetRosterTotalsApiResponse,
+        GetRosterTotalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/roster-totals`,
+          params: {
+            startDate: queryArg.startDate,
+          },
+        }),
+        providesTags: ["shifts"],
+      }),
       listStockItems: build.query<
         ListStockItemsApiResponse,
         ListStockItemsApiArg
@@ -2442,8 +2487,14 @@ export type PreviewSettlementApiArg = {
   id: string;
   settlementTermsRequest: SettlementTermsRequest;
 };
-export type ListEventBriefingsApiResponse = /** status 200  */ EventBriefing[];
-export type ListEventBriefingsApiArg = void;
+export type ListEventBriefingsApiResponse =
+  /** status 200  */ PaginatedEventBriefingList;
+export type ListEventBriefingsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
 export type ListCalendarDaysApiResponse = /** status 200  */ CalendarDay[];
 export type ListCalendarDaysApiArg = {
   dateFrom: string;
@@ -2751,8 +2802,13 @@ export type EmailPrepSheetApiArg = {
 };
 export type DownloadPrepSheetApiResponse = /** status 200  */ Blob;
 export type DownloadPrepSheetApiArg = void;
-export type ListPrepTasksApiResponse = /** status 200  */ PrepTask[];
-export type ListPrepTasksApiArg = void;
+export type ListPrepTasksApiResponse = /** status 200  */ PaginatedPrepTaskList;
+export type ListPrepTasksApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
 export type UpdatePrepTaskApiResponse = /** status 200  */ PrepTask;
 export type UpdatePrepTaskApiArg = {
   id: string;
@@ -2767,10 +2823,22 @@ export type GetScaledRecipeApiResponse = /** status 200  */ ScaledRecipe;
 export type GetScaledRecipeApiArg = {
   id: string;
 };
-export type ListPlannedRecipesApiResponse = /** status 200  */ Recipe[];
-export type ListPlannedRecipesApiArg = void;
-export type ListScaledRecipesApiResponse = /** status 200  */ ScaledRecipe[];
-export type ListScaledRecipesApiArg = void;
+export type ListPlannedRecipesApiResponse =
+  /** status 200  */ PaginatedRecipeList;
+export type ListPlannedRecipesApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
+export type ListScaledRecipesApiResponse =
+  /** status 200  */ PaginatedScaledRecipeList;
+export type ListScaledRecipesApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
 export type ApplyPriceListApiResponse = /** status 200  */ PriceListCounts;
 export type ApplyPriceListApiArg = {
   /** * `.` - .
@@ -2808,7 +2876,7 @@ export type ReviewPriceListApiArg = {
   priceListFileRequest: PriceListFileRequest;
 };
 export type ListPurchaseOrdersApiResponse =
-  /** status 200  */ PaginatedPurchaseOrderList;
+  /** status 200  */ PaginatedPurchaseOrderSummaryList;
 export type ListPurchaseOrdersApiArg = {
   /** The pagination cursor value. */
   cursor?: string;
@@ -2855,8 +2923,14 @@ export type PreviewAnswersApiResponse = /** status 200  */ Prefill;
 export type PreviewAnswersApiArg = {
   prefillSourceRequest: PrefillSourceRequest;
 };
-export type ListPackageOffersApiResponse = /** status 200  */ PackageOffer[];
-export type ListPackageOffersApiArg = void;
+export type ListPackageOffersApiResponse =
+  /** status 200  */ PaginatedPackageOfferList;
+export type ListPackageOffersApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+};
 export type PreviewRequestTotalApiResponse = /** status 200  */ PriceTotals;
 export type PreviewRequestTotalApiArg = {
   priceQueryRequest: PriceQueryRequest;
@@ -3002,8 +3076,18 @@ export type DeleteShiftApiResponse = unknown;
 export type DeleteShiftApiArg = {
   id: string;
 };
-export type GetWeekRosterApiResponse = /** status 200  */ Roster;
-export type GetWeekRosterApiArg = {
+export type ListRosterShiftsApiResponse =
+  /** status 200  */ PaginatedRosterShiftList;
+export type ListRosterShiftsApiArg = {
+  /** The pagination cursor value. */
+  cursor?: string;
+  /** Number of results to return per page. */
+  pageSize?: number;
+  /** The first of seven days. Defaults to today. */
+  startDate?: string;
+};
+export type GetRosterTotalsApiResponse = /** status 200  */ RosterTotals;
+export type GetRosterTotalsApiArg = {
   /** The first of seven days. Defaults to today. */
   startDate?: string;
 };
@@ -4760,7 +4844,7 @@ export type EventProfit = {
   shiftHours: string;
   supplyCosts: SupplyCost[];
 };
-export type CostedShift = {
+export type RosterShift = {
   id: string;
   event: EventReference;
   userId: string | null;
@@ -4771,11 +4855,15 @@ export type CostedShift = {
   hours: string;
   hourlyRate: string;
   cost: string;
+  /** The user has another shift at the same time. */
+  hasOverlap: boolean;
 };
 export type EventRoster = {
-  shifts: CostedShift[];
+  shiftCount: number;
+  unassignedCount: number;
   totalHours: string;
   totalCost: string;
+  shifts: RosterShift[];
   event: EventReference;
 };
 export type RsvpLink = {
@@ -4799,6 +4887,10 @@ export type SettlementOrderRequest = {
 export type SettlementTermsRequest = {
   /** What the caterer keeps or charges, with tax. */
   keptAmount: string;
+};
+export type PaginatedEventBriefingList = {
+  nextCursor: string | null;
+  results: EventBriefing[];
 };
 export type CalendarDay = {
   date: string;
@@ -5072,10 +5164,14 @@ export type LibrarySummary = {
 export type Location = {
   id: string;
   name: string;
+  /** Where suppliers deliver. */
+  address: string;
   isDefault: boolean;
 };
 export type LocationRequest = {
   name: string;
+  /** Where suppliers deliver. */
+  address?: string;
   isDefault?: boolean;
 };
 export type EventSelectionRequest = {
@@ -5159,25 +5255,29 @@ export type Notification = {
    * `contract_signed` - Contract Signed
    * `payment_received` - Payment Received
    * `send_failed` - Send Failed
+   * `order_send_failed` - Order Send Failed
    * `allergy_alert` - Allergy Alert
    * `event_cancelled` - Event Cancelled
    * `shift_assigned` - Shift Assigned
    * `shift_changed` - Shift Changed
-   * `shift_cancelled` - Shift Cancelled */
+   * `shift_cancelled` - Shift Cancelled
+   * `shift_overlap` - Shift Overlap */
   kind:
     | "request_received"
     | "request_decided"
     | "contract_signed"
     | "payment_received"
     | "send_failed"
+    | "order_send_failed"
     | "allergy_alert"
     | "event_cancelled"
     | "shift_assigned"
     | "shift_changed"
-    | "shift_cancelled";
+    | "shift_cancelled"
+    | "shift_overlap";
   title: string;
   body: string;
-  /** The request's ID for the `request_*` kinds, otherwise the event's ID. */
+  /** The ID of the request (`request_*`), purchase order (`order_*`) or event. */
   targetId: string;
   createdAt: string;
   readAt: string | null;
@@ -5382,6 +5482,10 @@ export type PrepTask = {
   /** Portions that were added after the task was done. */
   missingPortions: number;
 };
+export type PaginatedPrepTaskList = {
+  nextCursor: string | null;
+  results: PrepTask[];
+};
 export type PrepTaskTickRequest = {
   done: boolean;
   /** The portions made. Defaults to all of them. */
@@ -5488,6 +5592,14 @@ export type Recipe = {
   sourceUrl: string;
   photo: MediaFile | null;
 };
+export type PaginatedRecipeList = {
+  nextCursor: string | null;
+  results: Recipe[];
+};
+export type PaginatedScaledRecipeList = {
+  nextCursor: string | null;
+  results: ScaledRecipe[];
+};
 export type PriceListCounts = {
   new: number;
   changed: number;
@@ -5549,6 +5661,29 @@ export type PriceListReview = {
   rows: PriceListRow[];
   dishesOverTarget: DishOverTarget[];
 };
+export type PurchaseOrderSummary = {
+  id: string;
+  number: string;
+  /** * `draft` - Draft
+   * `sent` - Sent
+   * `received` - Received */
+  status: "draft" | "sent" | "received";
+  supplier: string;
+  /** * `sending` - sending
+   * `failed` - failed
+   * `unknown` - unknown */
+  deliveryState: ("sending" | "failed" | "unknown" | null) | null;
+  createdAt: string;
+  sentAt: string | null;
+  receivedAt: string | null;
+  total: string;
+  /** Some lines were built from shortfalls and not edited. */
+  hasBuiltLines: boolean;
+};
+export type PaginatedPurchaseOrderSummaryList = {
+  nextCursor: string | null;
+  results: PurchaseOrderSummary[];
+};
 export type StockIngredient = {
   id: string;
   name: string;
@@ -5593,10 +5728,6 @@ export type PurchaseOrder = {
   receivedAt: string | null;
   lines: PurchaseOrderLine[];
   total: string;
-};
-export type PaginatedPurchaseOrderList = {
-  nextCursor: string | null;
-  results: PurchaseOrder[];
 };
 export type OrderedLineRequest = {
   ingredientId: string;
@@ -5758,6 +5889,10 @@ export type CourseOffer = {
 export type PackageOffer = {
   package: OfferedPackage;
   courses: CourseOffer[];
+};
+export type PaginatedPackageOfferList = {
+  nextCursor: string | null;
+  results: PackageOffer[];
 };
 export type PriceQueryRequest = {
   /** The price that the client saw. */
@@ -6258,10 +6393,24 @@ export type PaginatedShiftList = {
   nextCursor: string | null;
   results: Shift[];
 };
+export type CostedShift = {
+  id: string;
+  event: EventReference;
+  userId: string | null;
+  userName: string | null;
+  duty: string;
+  start: string;
+  end: string;
+  hours: string;
+  hourlyRate: string;
+  cost: string;
+};
 export type Roster = {
-  shifts: CostedShift[];
+  shiftCount: number;
+  unassignedCount: number;
   totalHours: string;
   totalCost: string;
+  shifts: CostedShift[];
 };
 export type ShiftCreationRequest = {
   userId?: string | null;
@@ -6288,6 +6437,16 @@ export type ShiftDetailsRequest = {
   hourlyRate?: string | null;
   /** Confirms a `shift_overlap` refusal. */
   allowOverlap?: boolean;
+};
+export type PaginatedRosterShiftList = {
+  nextCursor: string | null;
+  results: RosterShift[];
+};
+export type RosterTotals = {
+  shiftCount: number;
+  unassignedCount: number;
+  totalHours: string;
+  totalCost: string;
 };
 export type StockItem = {
   id: string;
@@ -6730,7 +6889,8 @@ export const {
   useCreateShiftMutation,
   useUpdateShiftMutation,
   useDeleteShiftMutation,
-  useGetWeekRosterQuery,
+  useListRosterShiftsQuery,
+  useGetRosterTotalsQuery,
   useListStockItemsQuery,
   useGetStockItemQuery,
   useRecordStockCountMutation,

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { PagedEndpointName } from '@/api';
 import { clearUserData } from '@/state/sessionSlice';
 
 export type QueuedRequest = {
@@ -8,6 +9,8 @@ export type QueuedRequest = {
   url: string;
   method: 'POST' | 'PUT';
   body: object;
+  /** Set when the request changes only its row of this list. The response replaces the row, and nothing is refetched. */
+  listName?: PagedEndpointName;
 };
 
 export type QueuedAction = QueuedRequest & {
@@ -44,6 +47,9 @@ export const actionQueueSlice = createSlice({
     removeAcceptedActions(state) {
       state.actions = state.actions.filter((action) => !action.isAccepted);
     },
+    removeAcceptedActionsOfTarget(state, { payload: targetId }: PayloadAction<string>) {
+      state.actions = state.actions.filter((action) => !action.isAccepted || action.targetId !== targetId);
+    },
     dismissRefusal(state) {
       state.refusalMessages.shift();
     },
@@ -61,6 +67,13 @@ export const actionQueueSlice = createSlice({
   },
 });
 
-export const { appendAction, acceptAction, refuseAction, removeAcceptedActions, dismissRefusal, setReplaying } =
-  actionQueueSlice.actions;
+export const {
+  appendAction,
+  acceptAction,
+  refuseAction,
+  removeAcceptedActions,
+  removeAcceptedActionsOfTarget,
+  dismissRefusal,
+  setReplaying,
+} = actionQueueSlice.actions;
 export const { selectNextAction, selectPendingCount, selectQueuedAction } = actionQueueSlice.selectors;

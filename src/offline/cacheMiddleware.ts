@@ -10,8 +10,6 @@ type RequestAction = Action & { meta: { arg: RequestDetails } };
 
 /** Mutations that change no row, or that refetch by themselves. */
 const NON_INVALIDATING_ENDPOINTS = ['replayAction', 'shareDownload', 'signOut', 'uploadMedia'];
-/** Lists that only fill the cache of a detail endpoint, through `storeDetails`. */
-const UNSTORED_ENDPOINTS = ['listPlannedRecipes', 'listScaledRecipes'];
 
 /** Refetches every query on screen. Costs, portions and statuses derive from one another, so any write can change them. */
 export function invalidateAllQueries() {
@@ -20,8 +18,7 @@ export function invalidateAllQueries() {
 
 function isStorable({ endpointName, originalArgs }: RequestDetails): boolean {
   const isPageOfPagedQuery = originalArgs !== undefined && 'cursor' in originalArgs;
-  const isTransient = endpointName.startsWith('preview') || UNSTORED_ENDPOINTS.includes(endpointName);
-  return !isTransient && !originalArgs?.search && !isPageOfPagedQuery;
+  return !endpointName.startsWith('preview') && !originalArgs?.search && !isPageOfPagedQuery;
 }
 
 /** Copies each response to the persisted cache, and shows the copy while a query without data is loading or failing. */

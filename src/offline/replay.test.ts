@@ -1,8 +1,9 @@
 import { createFakeApi, FakeApiError } from '@dev/fakeApi';
 import { buildPrepTask } from '@dev/fakeApi/routes/kitchen';
 import { createTestStore } from '@dev/testing/createTestStore';
+import { waitFor } from '@testing-library/react-native';
 
-import { api } from '@/api';
+import { paginationApi } from '@/api';
 import { setTokens } from '@/state/sessionSlice';
 import { endSession, startSession } from '@/state/sessionThunks';
 
@@ -11,13 +12,22 @@ import { setHasNetwork } from './connectionSlice';
 import { enqueueAction, syncWithServer } from './replay';
 
 const TICK_ROUTE = 'PUT /prep-tasks/:id';
+const PLAN_ARGS = { endpointName: 'listPrepTasks' };
+const ROW_TICK = {
+  targetId: 'salad',
+  url: '/prep-tasks/salad',
+  method: 'PUT',
+  body: { done: true },
+  listName: 'listPrepTasks',
+};
+const { listPages } = paginationApi.endpoints;
 
 /** Returns a store that cached the plan, then queued each `[taskId, done]` of `ticks` without a network. */
 async function queueTicks(...ticks) {
   const fakeApi = createFakeApi({ prepTasks: [buildPrepTask({ id: 'salad' }), buildPrepTask({ id: 'soup' })] });
   const context = await createTestStore({ fakeApi });
   const { dispatch } = context.store;
-  await dispatch(api.endpoints.listPrepTasks.initiate());
+  await dispatch(listPages.initiate(PLAN_ARGS));
   dispatch(setHasNetwork(false));
   for (const [targetId, done] of ticks) {
     await dispatch(enqueueAction({ targetId, url: `/prep-tasks/${targetId}`, method: 'PUT', body: { done } }));
@@ -74,6 +84,36 @@ it('keeps an accepted tick over the cached plan while the plan fails to reload',
   fakeApi.failNextCall('GET /prep-tasks', 500);
   await store.dispatch(syncWithServer());
   expect(selectQueuedAction(store.getState(), 'salad')).toMatchObject({ isAccepted: true, body: { done: true } });
+});
+
+it('does not let a response in flight overwrite the row of an accepted action', async () => {
+  const { store, fakeApi } = await queueTicks();
+  const releaseResponse = fakeApi.holdNextResponse('GET /prep-tasks');
+  const refetch = store.dispatch(listPages.initiate(PLAN_ARGS, { forceRefetch: true }));
+  await waitFor(() => expect(fakeApi.getCalls('GET /prep-tasks')).toHaveLength(2));
+  const replay = store.dispatch(enqueueAction(ROW_TICK));
+  await waitFor(() => expect(selectPendingCount(store.getState())).toBe(0));
+  releaseResponse();
+  await Promise.all([refetch, replay]);
+  expect(listPages.select(PLAN_ARGS)(store.getState()).data.pages[0].results[0].done).toBe(true);
+});
+
+it('refetches the list after the refusal of an action on its row', async () => {
+  const { store, fakeApi } = await queueTicks();
+  fakeApi.failNextCall(TICK_ROUTE, 422);
+  await store.dispatch(enqueueAction(ROW_TICK));
+  expect(fakeApi.getCalls('GET /prep-tasks')).toHaveLength(2);
+});
+
+it('discards the cache of storage version 1 and keeps its queue', async () => {
+  const { persistor, fakeApi, deviceServices } = await queueTicks(['salad', true]);
+  await persistor.flush();
+  for (const key of ['persist:offlineCache', 'persist:actionQueue']) {
+    const slice = JSON.parse(await deviceServices.storage.getItem(key));
+    await deviceServices.storage.setItem(key, JSON.stringify({ ...slice, _persist: '{"version":1}' }));
+  }
+  const { store } = await createTestStore({ fakeApi, deviceServices, isSignedIn: false });
+  expect(countUserData(store)).toEqual({ actionCount: 1, entryCount: 0 });
 });
 
 it.each([

@@ -10,10 +10,13 @@ import {
   type QueuedRequest,
   refuseAction,
   removeAcceptedActions,
+  removeAcceptedActionsOfTarget,
   selectNextAction,
   setReplaying,
 } from './actionQueueSlice';
 import { invalidateAllQueries } from './cacheMiddleware';
+import { selectIsOffline } from './connectionSlice';
+import { replaceListedRow } from './replaceListedRow';
 
 const { replayAction } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -30,15 +33,15 @@ const { replayAction } = api.injectEndpoints({
 
 /** Persists `request`, then sends it as soon as the server can be reached. */
 export function enqueueAction(request: QueuedRequest): AppThunk {
-  return async (dispatch, _getState, { flushStorage }) => {
+  return async (dispatch, getState, { flushStorage }) => {
     dispatch(appendAction({ ...request, idempotencyKey: nanoid(), isAccepted: false }));
     await flushStorage();
-    await dispatch(syncWithServer());
+    await dispatch(syncWithServer({ isCacheStale: selectIsOffline(getState()) }));
   };
 }
 
-/** Replays the queue in order, then refetches the queries on screen. */
-export function syncWithServer(): AppThunk {
+/** Replays the queue in order, then refetches the queries on screen if `isCacheStale` or the replay outdated them. */
+export function syncWithServer({ isCacheStale = true } = {}): AppThunk {
   return async (dispatch, getState) => {
     const { actionQueue, connection, session } = getState();
     if (actionQueue.isReplaying || !connection.hasNetwork || !session.tokens) {
@@ -46,12 +49,15 @@ export function syncWithServer(): AppThunk {
     }
     dispatch(setReplaying(true));
     const isQueueDrained = await dispatch(sendQueuedActions());
-    if (isQueueDrained && (await dispatch(refetchQueries()))) {
+    const { actions, refusalMessages } = getState().actionQueue;
+    const shouldRefetch =
+      isCacheStale || actions.some((action) => action.isAccepted) || refusalMessages !== actionQueue.refusalMessages;
+    if (isQueueDrained && shouldRefetch && (await dispatch(refetchQueries()))) {
       dispatch(removeAcceptedActions());
     }
     dispatch(setReplaying(false));
     if (isQueueDrained && selectNextAction(getState())) {
-      await dispatch(syncWithServer()); // An action was queued during the refetch.
+      await dispatch(syncWithServer({ isCacheStale: false })); // An action was queued during the refetch.
     }
   };
 }
@@ -60,9 +66,12 @@ export function syncWithServer(): AppThunk {
 function sendQueuedActions(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     for (let action = selectNextAction(getState()); action; action = selectNextAction(getState())) {
-      const { error } = await dispatch(replayAction.initiate(action, { track: false }));
+      const { data, error } = await dispatch(replayAction.initiate(action, { track: false }));
       if (!error) {
         dispatch(acceptAction(action.idempotencyKey));
+        if (action.listName && (await dispatch(replaceListedRow(action.listName, action.targetId, data)))) {
+          dispatch(removeAcceptedActionsOfTarget(action.targetId));
+        }
       } else if (isRefusal(error)) {
         dispatch(refuseAction({ idempotencyKey: action.idempotencyKey, message: error.message }));
       } else {

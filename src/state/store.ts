@@ -6,7 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { type PersistConfig, persistReducer, persistStore } from 'redux-persist';
+import { createMigrate, type PersistConfig, persistReducer, persistStore } from 'redux-persist';
 
 import { api } from '@/api';
 import type { DeviceServices } from '@/device/DeviceServices';
@@ -34,7 +34,9 @@ export type ThunkDependencies = StoreOptions & {
 };
 
 /** Raise it, and add a `migrate` function, when the shape of a persisted slice changes. */
-const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 2;
+/** Version 2 changed the shape of cached responses, so older ones are discarded. */
+const migrateOfflineCache = createMigrate({ 2: () => undefined });
 const CACHE_WRITE_INTERVAL_MS = 1000;
 
 function createRootReducer({
@@ -57,7 +59,7 @@ function createRootReducer({
     preferences: persistSlice(preferencesSlice),
     session: persistSlice(sessionSlice, { whitelist: ['account'] }),
     actionQueue: persistSlice(actionQueueSlice, { blacklist: ['isReplaying'] }),
-    offlineCache: persistSlice(offlineCacheSlice, { throttle: cacheWriteIntervalMs }),
+    offlineCache: persistSlice(offlineCacheSlice, { throttle: cacheWriteIntervalMs, migrate: migrateOfflineCache }),
   });
 }
 

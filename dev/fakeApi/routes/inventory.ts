@@ -1,7 +1,7 @@
 import type {
   Location,
   LocationRequest,
-  PaginatedPurchaseOrderList,
+  PaginatedPurchaseOrderSummaryList,
   PaginatedStockItemList,
   PaginatedStockMovementList,
   PurchaseOrder,
@@ -73,11 +73,12 @@ export function buildShortfallReport(overrides: Partial<ShortfallReport> = {}): 
 
 export function createInventoryState() {
   return {
-    locations: [{ id: 'location-1', name: 'Main kitchen', isDefault: true }] as Location[],
+    locations: [{ id: 'location-1', name: 'Main kitchen', address: '', isDefault: true }] as Location[],
     stockItems: [{ ...LOCATION_FIELDS, id: 'item-1', ingredient: FLOUR, qty: '10', value: '20.00' }] as StockItem[],
     stockMovements: [] as StockMovement[],
     shortfallReport: buildShortfallReport(),
     purchaseOrders: [] as PurchaseOrder[],
+    builtOrderIds: [] as string[],
   };
 }
 
@@ -87,7 +88,7 @@ const findFlourItem = ({ state }: FakeRequest): StockItem => findRow(state.stock
 export const inventoryRoutes: FakeRoutes = {
   'GET /locations': ({ state }): Location[] => state.locations,
   'POST /locations': ({ state, body }: FakeRequest<LocationRequest>): Location => {
-    const location = { id: createId(), isDefault: false, ...body };
+    const location = { id: createId(), address: '', isDefault: false, ...body };
     state.locations.push(location);
     return location;
   },
@@ -95,6 +96,7 @@ export const inventoryRoutes: FakeRoutes = {
   'GET /locations/:id/stock-summary': (): StockSummary => ({ value: '20.00', itemCount: 1, unpricedCount: 0 }),
   'POST /locations/:id/build-orders': ({ state }) => {
     state.purchaseOrders = [buildPurchaseOrder()];
+    state.builtOrderIds = state.purchaseOrders.map(({ id }) => id);
     state.shortfallReport.isCoveredByDrafts = true;
   },
   'GET /stock-items': ({ state, query }): PaginatedStockItemList => buildPage(state.stockItems, query),
@@ -103,9 +105,11 @@ export const inventoryRoutes: FakeRoutes = {
     Object.assign(findFlourItem(request), { qty: request.body.qty }),
   'POST /stock-items/waste': findFlourItem,
   'GET /stock-movements': ({ state, query }): PaginatedStockMovementList => buildPage(state.stockMovements, query),
-  'GET /purchase-orders': ({ state, query }): PaginatedPurchaseOrderList =>
+  'GET /purchase-orders': ({ state, query }): PaginatedPurchaseOrderSummaryList =>
     buildPage(
-      state.purchaseOrders.filter(({ status }) => status === (query.status ?? status)),
+      state.purchaseOrders
+        .filter(({ status }) => status === (query.status ?? status))
+        .map(({ lines, ...order }) => ({ ...order, hasBuiltLines: state.builtOrderIds.includes(order.id) })),
       query,
     ),
   'GET /purchase-orders/:id': findOrder,

@@ -2,6 +2,10 @@ import type {
   EventBriefing,
   KitchenDish,
   NewRunSheetItemRequest,
+  PaginatedEventBriefingList,
+  PaginatedPrepTaskList,
+  PaginatedRecipeList,
+  PaginatedScaledRecipeList,
   PatchedRunSheetItemRequest,
   PrepTask,
   PrepTaskDurationRequest,
@@ -10,7 +14,7 @@ import type {
   ScaledRecipe,
 } from '@/api';
 
-import { createId, type FakeRequest, type FakeRoutes, findRow } from '../routing';
+import { buildPage, createId, type FakeRequest, type FakeRoutes, findRow } from '../routing';
 import type { FakeState } from '../state';
 import { buildEventReference } from './staffing';
 
@@ -99,7 +103,7 @@ function addRunSheetItem(state: FakeState, overrides?: Partial<RunSheetItem>): R
 }
 
 export const kitchenRoutes: FakeRoutes = {
-  'GET /prep-tasks': ({ state }): PrepTask[] => state.prepTasks,
+  'GET /prep-tasks': ({ state, query }): PaginatedPrepTaskList => buildPage(state.prepTasks, query),
   'PUT /prep-tasks/:id': ({ state, id, body: { done } }: FakeRequest<PrepTaskTickRequest>): PrepTask =>
     Object.assign(findRow(state.prepTasks, id), {
       done,
@@ -108,13 +112,19 @@ export const kitchenRoutes: FakeRoutes = {
     }),
   'PUT /prep-tasks/:id/duration': ({ state, id, body }: FakeRequest<PrepTaskDurationRequest>): PrepTask =>
     Object.assign(findRow(state.prepTasks, id), body),
-  'GET /prep-tasks/library-recipes': ({ state }) => state.recipes,
-  'GET /prep-tasks/recipes': ({ state }): ScaledRecipe[] =>
-    state.prepTasks.map((task) => readScaledRecipe(state, task)),
+  'GET /prep-tasks/library-recipes': ({ state, query }): PaginatedRecipeList => buildPage(state.recipes, query),
+  'GET /prep-tasks/recipes': ({ state, query }): PaginatedScaledRecipeList =>
+    buildPage(
+      state.prepTasks.map((task) => readScaledRecipe(state, task)),
+      query,
+    ),
   'GET /prep-tasks/:id/recipe': ({ state, id }): ScaledRecipe => readScaledRecipe(state, findRow(state.prepTasks, id)),
   'POST /prep-sheet/email': () => null,
-  'GET /events/briefings': ({ state }): EventBriefing[] =>
-    [...new Set(state.prepTasks.map(({ event }) => event.id))].map((eventId) => readBriefing(state, eventId)),
+  'GET /events/briefings': ({ state, query }): PaginatedEventBriefingList =>
+    buildPage(
+      [...new Set(state.prepTasks.map(({ event }) => event.id))].map((eventId) => readBriefing(state, eventId)),
+      query,
+    ),
   'GET /events/:id/briefing': ({ state, id }): EventBriefing => readBriefing(state, id),
   'POST /events/:id/run-sheet/starter-items': ({ state }) => void addRunSheetItem(state),
   'POST /run-sheet-items': ({ state, body }: FakeRequest<NewRunSheetItemRequest>): RunSheetItem =>

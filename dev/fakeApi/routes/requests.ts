@@ -147,7 +147,7 @@ export const requestsRoutes: FakeRoutes = {
     Object.assign(findRow(state.quoteRequests, id), { status: 'approved', eventId: 'event-1' }),
   'POST /requests/:id/decline': ({ state, id, body }: FakeRequest<DeclineRequest>): RequestReceipt =>
     Object.assign(findRow(state.quoteRequests, id), { status: 'declined', declineReason: body.reason }),
-  'GET /questionnaire/packages': ({ state }) => state.packageOffers,
+  'GET /questionnaire/packages': ({ state, query }) => buildPage(state.packageOffers, query),
   'POST /questionnaire/answers-preview': ({ state }) => state.prefill,
   'POST /questionnaire/total-preview': () => PRICE_TOTALS,
 };

@@ -2,8 +2,11 @@ import type {
   CostedShift,
   EventReference,
   EventRoster,
+  PaginatedRosterShiftList,
   PaginatedShiftList,
   Roster,
+  RosterShift,
+  RosterTotals,
   ShiftCreationRequest,
   ShiftDetailsRequest,
 } from '@/api';
@@ -21,7 +24,7 @@ export function buildEventReference(overrides: Partial<EventReference> = {}): Ev
   };
 }
 
-export function buildShift(overrides: Partial<CostedShift> = {}): CostedShift {
+export function buildShift(overrides: Partial<RosterShift> = {}): RosterShift {
   return {
     id: createId(),
     event: buildEventReference(),
@@ -33,16 +36,22 @@ export function buildShift(overrides: Partial<CostedShift> = {}): CostedShift {
     hours: '7',
     hourlyRate: '20.00',
     cost: '140.00',
+    hasOverlap: false,
     ...overrides,
   };
 }
 
 export function createStaffingState() {
-  return { shifts: [] as CostedShift[] };
+  return { shifts: [] as RosterShift[] };
 }
 
-function buildRoster(shifts: CostedShift[]): Roster {
-  return { shifts, totalHours: '7', totalCost: '140.00' };
+function buildTotals(shifts: RosterShift[]): RosterTotals {
+  const unassignedCount = shifts.filter(({ userId }) => !userId).length;
+  return { shiftCount: shifts.length, unassignedCount, totalHours: '7', totalCost: '140.00' };
+}
+
+function buildRoster(shifts: RosterShift[]): Omit<EventRoster, 'event'> {
+  return { ...buildTotals(shifts), shifts };
 }
 
 function readShiftDetails({ state, body }: FakeRequest<ShiftDetailsRequest>): Partial<CostedShift> {
@@ -56,7 +65,8 @@ export const staffingRoutes: FakeRoutes = {
       state.shifts.filter(({ userId }) => userId === query.userId).map(({ hourlyRate, cost, ...shift }) => shift),
       query,
     ),
-  'GET /shifts/roster': ({ state }): Roster => buildRoster(state.shifts),
+  'GET /shifts/roster': ({ state, query }): PaginatedRosterShiftList => buildPage(state.shifts, query),
+  'GET /shifts/roster-totals': ({ state }): RosterTotals => buildTotals(state.shifts),
   'GET /events/:id/roster': ({ state, id }): EventRoster => ({
     ...buildRoster(state.shifts.filter(({ event }) => event.id === id)),
     event: buildEventReference({ id }),

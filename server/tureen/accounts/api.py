@@ -98,6 +98,11 @@ class BusinessViewSet(GenericViewSet[ModelT]):
     ) -> Response:
         return Response(serializer_class(instance, many=many, context=self.get_serializer_context()).data, status_code)
 
+    def build_page_response(self, serializer_class: type[serializers.BaseSerializer[Any]], rows: object) -> Response:
+        """Serialize `rows`, which were built from the result of `paginate_queryset`, with the next cursor."""
+        serializer = serializer_class(rows, many=True, context=self.get_serializer_context())
+        return self.get_paginated_response(serializer.data)
+
 
 class PartialUpdateMixin:
     """Adds PATCH without PUT."""

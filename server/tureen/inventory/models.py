@@ -13,6 +13,10 @@ from tureen.mail.models import OutgoingEmail
 MAX_NOTE_LENGTH = 500
 
 
+def calculate_line_amount(qty: Decimal, unit_price: Decimal | None, currency: str) -> Decimal | None:
+    return None if unit_price is None else round_money(qty * unit_price, currency)
+
+
 class StockItem(BusinessOwnedModel):
     """One ingredient at one location. Every quantity and unit price in this app is in the ingredient's unit."""
 
@@ -82,9 +86,7 @@ class PurchaseOrderLine(BusinessOwnedModel):
 
     @property
     def amount(self) -> Decimal | None:
-        if self.unit_price is None:
-            return None
-        return round_money(self.qty * self.unit_price, self.order.business.currency)
+        return calculate_line_amount(self.qty, self.unit_price, self.order.business.currency)
 
 
 class SupplierContact(BusinessOwnedModel):

@@ -4,6 +4,8 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from tureen.accounts.models import Business
 from tureen.library.allergens import format_allergens
 from tureen.library.models import Course, CourseDish, Package
@@ -40,11 +42,13 @@ class PackageOffer:
     courses: list[CourseOffer]
 
 
-def list_package_offers(*, business: Business, include_unpublished: bool = False) -> list[PackageOffer]:
+def select_offered_packages(*, business: Business, include_unpublished: bool = False) -> QuerySet[Package]:
     packages = Package.objects.filter(business=business, is_archived=False).select_related("photo")
-    if not include_unpublished:
-        packages = packages.filter(published=True)
-    return build_package_offers(list(packages.order_by("created_at")))
+    return packages if include_unpublished else packages.filter(published=True)
+
+
+def list_package_offers(*, business: Business) -> list[PackageOffer]:
+    return build_package_offers(list(select_offered_packages(business=business).order_by("created_at")))
 
 
 def build_package_offer(package: Package) -> PackageOffer:

@@ -5,6 +5,7 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES
+from tureen.core.api.pagination import CursorPagination
 from tureen.orders import offers, prefill
 from tureen.orders.models import QuoteRequest
 from tureen.orders.pricing import calculate_package_totals
@@ -13,19 +14,25 @@ from tureen.orders.serializers.offers import PackageOfferSerializer, PrefillSeri
 from tureen.orders.submission import REQUEST_AUTHOR_ROLES
 
 
+class PackageOfferPagination(CursorPagination):
+    page_size = 10
+
+
 class QuestionnaireViewSet(BusinessViewSet[QuoteRequest]):
     queryset = QuoteRequest.objects.all()
     allowed_roles = REQUEST_AUTHOR_ROLES
+    ordering = ("created_at", "id")
 
     @property
     def is_management(self) -> bool:
         return self.user.role in MANAGEMENT_ROLES
 
     @extend_schema(responses=PackageOfferSerializer(many=True))
-    @action(detail=False, url_path="packages", pagination_class=None, filter_backends=[])
+    @action(detail=False, url_path="packages", pagination_class=PackageOfferPagination, filter_backends=[])
     def list_package_offers(self, request: Request) -> Response:
-        package_offers = offers.list_package_offers(business=self.business, include_unpublished=self.is_management)
-        return self.build_response(PackageOfferSerializer, package_offers, many=True)
+        packages = offers.select_offered_packages(business=self.business, include_unpublished=self.is_management)
+        package_offers = offers.build_package_offers(self.paginate_queryset(packages) or [])
+        return self.build_page_response(PackageOfferSerializer, package_offers)
 
     @extend_schema(request=PrefillSourceSerializer, responses=PrefillSerializer)
     @action(detail=False, methods=["post"], url_path="answers-preview")

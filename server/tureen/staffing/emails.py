@@ -7,7 +7,8 @@ from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy, pgettext
 
 from tureen.accounts.models import Business
-from tureen.core.formats import format_date_time, format_time
+from tureen.accounts.selectors import list_management_users
+from tureen.core.formats import format_date_time, format_list, format_time
 from tureen.core.text import omit_empty_values
 from tureen.events.models import Event
 from tureen.mail.content import EmailContent
@@ -69,4 +70,21 @@ def notify_event_cancelled(event: Event, shifts: Sequence[Shift]) -> None:
         kind=Notification.Kind.EVENT_CANCELLED,
         target_id=event.id,
         build_content=lambda: build_cancellation_email(event),
+    )
+
+
+def build_overlap_email(event: Event, names: list[str]) -> EmailContent:
+    heading = _("Shifts overlap: %(event)s") % {"event": event.title}
+    message = _("The event moved, and its shifts moved with it. Now on two shifts at once: %(names)s.")
+    return EmailContent(subject=heading, heading=heading, paragraphs=[message % {"names": format_list(names)}])
+
+
+def notify_overlaps(event: Event, names: list[str]) -> None:
+    """Tell owners and managers that moving `event` gave the users called `names` overlapping shifts."""
+    notify_users(
+        business=event.business,
+        users=list_management_users(business=event.business),
+        kind=Notification.Kind.SHIFT_OVERLAP,
+        target_id=event.id,
+        build_content=lambda: build_overlap_email(event, names),
     )

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
 
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 
 from tureen.accounts.models import Business, User
 from tureen.core.local_time import get_day_start
@@ -11,6 +11,7 @@ from tureen.events.models import Event
 from tureen.staffing.labour import calculate_shift_cost, count_minutes
 from tureen.staffing.models import Shift
 
+MAX_SHIFT_LENGTH = timedelta(hours=26)  # Under 24 hours on the clock, which can go back by two.
 ROSTER_ORDERING = ("start", "user__name", "duty", "id")
 LISTED_SHIFT_FIELDS = (
     "duty",
@@ -31,6 +32,14 @@ class Roster:
     currency: str
 
     @property
+    def shift_count(self) -> int:
+        return len(self.shifts)
+
+    @property
+    def unassigned_count(self) -> int:
+        return sum(shift.user_id is None for shift in self.shifts)
+
+    @property
     def total_hours(self) -> Decimal:
         return Decimal(sum(count_minutes(shift.start, shift.end) for shift in self.shifts)) / 60
 
@@ -48,19 +57,29 @@ def get_shift_cost(shift: Shift, currency: str) -> Decimal:
     return calculate_shift_cost(start=shift.start, end=shift.end, hourly_rate=shift.hourly_rate, currency=currency)
 
 
+def annotate_overlaps(shifts: QuerySet[Shift]) -> QuerySet[Shift]:
+    """Add `has_overlap`: whether the shift's user has another shift at the same time."""
+    overlapping_shifts = Shift.objects.filter(
+        business=OuterRef("business"),
+        user=OuterRef("user"),
+        start__gt=OuterRef("start") - MAX_SHIFT_LENGTH,  # Bounds the index scan.
+        start__lt=OuterRef("end"),
+        end__gt=OuterRef("start"),
+    )
+    return shifts.annotate(has_overlap=Exists(overlapping_shifts.exclude(id=OuterRef("id"))))
+
+
 def list_event_shifts(event: Event) -> list[Shift]:
-    return list(event.shifts.select_related("user").order_by(*ROSTER_ORDERING))
+    return list(annotate_overlaps(event.shifts.select_related("user")).order_by(*ROSTER_ORDERING))
 
 
-def get_week_roster(*, business: Business, start_date: date) -> Roster:
+def select_week_shifts(*, business: Business, start_date: date) -> QuerySet[Shift]:
     """Return the shifts that start in the seven days from `start_date`."""
-    shifts = Shift.objects.filter(
+    return Shift.objects.filter(
         business=business,
         start__gte=get_day_start(start_date, business.time_zone),
         start__lt=get_day_start(start_date + timedelta(weeks=1), business.time_zone),
     )
-    shifts = shifts.select_related("event", "user").only(*LISTED_SHIFT_FIELDS)
-    return Roster(list(shifts.order_by(*ROSTER_ORDERING)), business.currency)
 
 
 def list_event_crew(event: Event) -> QuerySet[User]:

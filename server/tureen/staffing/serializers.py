@@ -55,13 +55,23 @@ class CostedShiftSerializer(ShiftSerializer):
     cost = ShiftCostField()
 
 
-class RosterSerializer(serializers.Serializer[Any]):
-    shifts = CostedShiftSerializer(many=True)
+class RosterShiftSerializer(CostedShiftSerializer):
+    has_overlap = serializers.BooleanField(help_text="The user has another shift at the same time.")
+
+
+class RosterTotalsSerializer(serializers.Serializer[Any]):
+    shift_count = serializers.IntegerField()
+    unassigned_count = serializers.IntegerField()
     total_hours = QuantityField(decimal_places=2)
     total_cost = MoneyField()
 
 
-class EventRosterSerializer(RosterSerializer):
+class RosterSerializer(RosterTotalsSerializer):
+    shifts = CostedShiftSerializer(many=True)
+
+
+class EventRosterSerializer(RosterTotalsSerializer):
+    shifts = RosterShiftSerializer(many=True)
     event = EventReferenceSerializer()
 
 

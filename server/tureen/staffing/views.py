@@ -11,6 +11,7 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES, Role
+from tureen.core.api.pagination import CursorPagination
 from tureen.core.local_time import get_local_today, get_today_start
 from tureen.events.models import Event
 from tureen.staffing import selectors, serializers, services
@@ -20,6 +21,10 @@ from tureen.staffing.models import Shift
 class ShiftFilterSet(filters.FilterSet):  # type: ignore[misc]
     user_id = filters.UUIDFilter()
     event_id = filters.UUIDFilter()
+
+
+class RosterPagination(CursorPagination):
+    page_size = 30
 
 
 class ShiftViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, BusinessViewSet[Shift]):
@@ -58,13 +63,25 @@ class ShiftViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, BusinessView
     def perform_destroy(self, instance: Shift) -> None:
         services.delete_shift(business=self.business, shift_id=instance.id)
 
-    @extend_schema(parameters=[serializers.RosterQuerySerializer], responses=serializers.RosterSerializer)
-    @action(detail=False, url_path="roster")
-    def get_week_roster(self, request: Request) -> Response:
+    @extend_schema(
+        parameters=[serializers.RosterQuerySerializer], responses=serializers.RosterShiftSerializer(many=True)
+    )
+    @action(detail=False, url_path="roster", pagination_class=RosterPagination, filter_backends=[])
+    def list_roster_shifts(self, request: Request) -> Response:
+        shifts = self.select_week_shifts().select_related("event", "user").only(*selectors.LISTED_SHIFT_FIELDS)
+        page = self.paginate_queryset(selectors.annotate_overlaps(shifts))
+        return self.build_page_response(serializers.RosterShiftSerializer, page)
+
+    @extend_schema(parameters=[serializers.RosterQuerySerializer], responses=serializers.RosterTotalsSerializer)
+    @action(detail=False, url_path="roster-totals")
+    def get_roster_totals(self, request: Request) -> Response:
+        shifts = list(self.select_week_shifts().only("user", "start", "end", "hourly_rate"))
+        return self.build_response(serializers.RosterTotalsSerializer, selectors.Roster(shifts, self.business.currency))
+
+    def select_week_shifts(self) -> QuerySet[Shift]:
         query = self.validate_query(serializers.RosterQuerySerializer)
         start_date = query.get("start_date", get_local_today(self.business.time_zone))
-        roster = selectors.get_week_roster(business=self.business, start_date=start_date)
-        return self.build_response(serializers.RosterSerializer, roster)
+        return selectors.select_week_shifts(business=self.business, start_date=start_date)
 
 
 class EventRosterViewSet(BusinessViewSet[Event]):

@@ -7,7 +7,7 @@ import { renderApp } from '@dev/testing/renderApp';
 import { setTestClock } from '@dev/testing/setTestClock';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { api } from '@/api';
+import { api, prefetchFirstPage } from '@/api';
 import { navigationRef } from '@/navigation';
 
 import { prefetchWeek } from './prefetchWeek';
@@ -38,7 +38,7 @@ it('keeps three ticks when an older list arrives before the replay', async () =>
   }
   context.fakeApi.state.isReachable = true;
   context.fakeApi.state.prepTasks.forEach((task) => (task.durationMin = 45));
-  await act(() => context.store.dispatch(api.endpoints.listPrepTasks.initiate(undefined, { forceRefetch: true })));
+  await act(() => context.store.dispatch(prefetchFirstPage('listPrepTasks', {})));
   await screen.findAllByText('45 min');
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
 });
@@ -67,6 +67,28 @@ it('draws the first screen from the cache with the time of the last sync', async
   await restartOffline(await startOnline());
   expect(await screen.findByText('Leek soup')).toBeOnTheScreen();
   expect(screen.getByText(/Last synced Tue,? 12 Jan, 0?8:00/)).toBeOnTheScreen();
+});
+
+it('shows an accepted tick after an offline restart', async () => {
+  const context = await startOnline();
+  await tickTask('Barley salad');
+  await waitUntilSynced(context);
+  await restartOffline(context);
+  expect(await screen.findByRole('checkbox', { name: 'Barley salad' })).toBeChecked();
+});
+
+it('opens the task and recipe of a later page offline', async () => {
+  const lastTask = buildPrepTask({ durationMin: 95 });
+  const prepTasks = [...Array.from({ length: 50 }, () => buildPrepTask()), lastTask];
+  prepTasks.forEach((task) => Object.assign(task, { startAt: '2027-01-15T09:00:00Z', firstListedDate: '2027-01-15' }));
+  const context = await renderApp({ role: 'crew', fakeApi: createFakeApi({ prepTasks }) });
+  await waitFor(() => expect(context.fakeApi.getCalls(RECIPES_ROUTE)).toHaveLength(2));
+  await waitUntilSynced(context);
+  await restartOffline(context);
+  await screen.findAllByRole('tab');
+  await act(async () => navigationRef.navigate('PrepTaskDetail', { taskId: lastTask.id }));
+  expect(await screen.findByText('95 min')).toBeOnTheScreen();
+  expect(screen.getByText('1.8 kg')).toBeOnTheScreen();
 });
 
 it('opens a scaled recipe that was never opened online', async () => {
@@ -98,9 +120,9 @@ it.each([RECIPES_ROUTE, 'GET /events', 'GET /recipes'])('does not repeat %s afte
 });
 
 it('prefetches again when the portions of a task change', async () => {
-  const { fakeApi } = await startOnline();
+  const { fakeApi, store } = await startOnline();
   fakeApi.state.prepTasks[1].dish.portions = 45;
-  await tickTask('Barley salad');
+  await act(() => store.dispatch(prefetchFirstPage('listPrepTasks', {})));
   await waitFor(() => expect(fakeApi.getCalls(RECIPES_ROUTE)).toHaveLength(2));
 });
 

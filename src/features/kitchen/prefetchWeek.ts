@@ -1,21 +1,16 @@
 import { type Account, api, type EventBriefing, prefetchFirstPage } from '@/api';
 import { prefetchEvent, prefetchEventsTab } from '@/features/events';
 import { prefetchAllergens } from '@/features/guests';
-import { PREFETCH_OPTIONS, storeDetails } from '@/offline/prefetch';
+import { PREFETCH_OPTIONS, prefetchDetails } from '@/offline/prefetch';
 import type { AppThunk } from '@/state/store';
 
-const { getLibrarySummary, listEventBriefings, listPlannedRecipes, listScaledRecipes } = api.endpoints;
-
 function prefetchLibrary(): AppThunk {
-  return async (dispatch, getState) => {
-    dispatch(getLibrarySummary.initiate(undefined, PREFETCH_OPTIONS));
+  return async (dispatch) => {
+    dispatch(api.endpoints.getLibrarySummary.initiate(undefined, PREFETCH_OPTIONS));
     dispatch(prefetchFirstPage('listIngredients', {}));
     dispatch(prefetchFirstPage('listRecipes', {}));
     dispatch(prefetchFirstPage('listPackages', { isArchived: false }));
-    const recipes = await dispatch(listPlannedRecipes.initiate(undefined, PREFETCH_OPTIONS));
-    if (recipes.isSuccess && getState().session.tokens) {
-      dispatch(storeDetails('getRecipe', recipes.data, ({ id }) => id));
-    }
+    await dispatch(prefetchDetails('listPlannedRecipes', 'getRecipe', ({ id }) => id));
   };
 }
 
@@ -32,23 +27,24 @@ function prefetchManagementTabs(briefings: EventBriefing[], today: string): AppT
 
 /** Stores the coming week's events, run sheets and scaled recipes. Resolves to false if any of them failed to load. */
 export function prefetchWeek(role: Account['role'], today: string): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const accountId = getState().session.account?.id;
+  return async (dispatch) => {
+    if (role === 'crew') {
+      // Reloads the list on Today. Its page requests are shared with the identical ones below.
+      dispatch(prefetchFirstPage('listEventBriefings', {}));
+    }
     const [briefings, recipes] = await Promise.all([
-      dispatch(listEventBriefings.initiate(undefined, PREFETCH_OPTIONS)),
-      dispatch(listScaledRecipes.initiate(undefined, PREFETCH_OPTIONS)),
+      dispatch(prefetchDetails('listEventBriefings', 'getEventBriefing', ({ event }) => event.id)),
+      dispatch(prefetchDetails('listScaledRecipes', 'getScaledRecipe', ({ taskId }) => taskId)),
     ]);
-    if (!briefings.isSuccess || !recipes.isSuccess || getState().session.account?.id !== accountId) {
+    if (!briefings || !recipes) {
       return false;
     }
-    dispatch(storeDetails('getEventBriefing', briefings.data, ({ event }) => event.id));
-    dispatch(storeDetails('getScaledRecipe', recipes.data, ({ taskId }) => taskId));
     // A briefing holds only the first dietary notes of a large event.
-    briefings.data
+    briefings
       .filter(({ alerts, noteCount }) => noteCount > alerts.length)
       .forEach(({ event }) => dispatch(prefetchAllergens(event.id)));
     if (role !== 'crew') {
-      dispatch(prefetchManagementTabs(briefings.data, today));
+      dispatch(prefetchManagementTabs(briefings, today));
     }
     return true;
   };

@@ -7,11 +7,12 @@ from rest_framework.response import Response
 
 
 class CursorPagination(pagination.CursorPagination):
-    """Pages by the view's `get_ordering()`. Its first field must be nearly unique: over 1,000 ties never advance."""
+    """Pages by the view's `get_ordering()`. Rows that tie on its first field are skipped with an OFFSET."""
 
     page_size = 50
     page_size_query_param = "page_size"
     max_page_size = 200
+    offset_cutoff = 100_000  # The cursor stops advancing after this many ties.
 
     def get_ordering(self, request: Any, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.get_ordering())

@@ -1,9 +1,29 @@
 from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
 
 from django.db.models import OuterRef, Prefetch, QuerySet, Subquery, TextField, Value
 from django.db.models.functions import Coalesce, NullIf
 
-from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine, SupplierContact
+from tureen.core.money import ZERO
+from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine, SupplierContact, calculate_line_amount
+
+
+@dataclass
+class OrderSummary:
+    order: PurchaseOrder
+    total: Decimal = ZERO
+    has_built_lines: bool = False
+
+
+def build_order_summaries(orders: Sequence[PurchaseOrder], currency: str) -> list[OrderSummary]:
+    summaries = {order.id: OrderSummary(order) for order in orders}
+    lines = PurchaseOrderLine.objects.filter(order__in=summaries)
+    for order_id, qty, unit_price, is_manual in lines.values_list("order_id", "qty", "unit_price", "is_manual"):
+        summary = summaries[order_id]
+        summary.total += calculate_line_amount(qty, unit_price, currency) or ZERO
+        summary.has_built_lines |= not is_manual
+    return list(summaries.values())
 
 
 def select_orders(*, line_fields: Sequence[str] = ()) -> QuerySet[PurchaseOrder]:

@@ -13,9 +13,23 @@ from tureen.documents.delivery import describe_delivery_error
 from tureen.documents.models import DeliveryState
 from tureen.inventory.models import MAX_NOTE_LENGTH, PurchaseOrder, PurchaseOrderLine
 from tureen.inventory.purchasing.drafts import MAX_LINE_COUNT, PricedQuantity
+from tureen.inventory.purchasing.selectors import OrderSummary
 from tureen.inventory.quantities import MAX_QUANTITY
 from tureen.inventory.serializers import IngredientQuantitySerializer, StockIngredientSerializer
 from tureen.library.ingredients.pricing import MAX_UNIT_COST
+
+
+class PurchaseOrderSummarySerializer(RowSerializer[OrderSummary]):
+    id = serializers.UUIDField(source="order.id")
+    number = serializers.CharField(source="order.number")
+    status = serializers.ChoiceField(PurchaseOrder.Status.choices, source="order.status")
+    supplier = serializers.CharField(source="order.supplier")
+    delivery_state = serializers.ChoiceField(DeliveryState.values, source="order.delivery_state", allow_null=True)
+    created_at = serializers.DateTimeField(source="order.created_at")
+    sent_at = serializers.DateTimeField(source="order.sent_at", allow_null=True)
+    received_at = serializers.DateTimeField(source="order.received_at", allow_null=True)
+    total = MoneyField()
+    has_built_lines = serializers.BooleanField(help_text="Some lines were built from shortfalls and not edited.")
 
 
 class PurchaseOrderLineSerializer(RowSerializer[PurchaseOrderLine], BusinessModelSerializer[PurchaseOrderLine]):

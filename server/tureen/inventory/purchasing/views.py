@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -16,7 +15,7 @@ from tureen.inventory.models import PurchaseOrder
 from tureen.inventory.purchasing.content import get_order_pdf
 from tureen.inventory.purchasing.drafts import create_order, delete_order, update_order
 from tureen.inventory.purchasing.receiving import receive_order
-from tureen.inventory.purchasing.selectors import select_orders
+from tureen.inventory.purchasing.selectors import build_order_summaries, select_orders
 from tureen.inventory.purchasing.sending import send_order
 from tureen.inventory.purchasing.serializers import (
     PurchaseOrderChangesSerializer,
@@ -24,10 +23,12 @@ from tureen.inventory.purchasing.serializers import (
     PurchaseOrderReceiptSerializer,
     PurchaseOrderSendSerializer,
     PurchaseOrderSerializer,
+    PurchaseOrderSummarySerializer,
 )
 from tureen.inventory.serializers import StockIngredientSerializer
 
 INGREDIENT_FIELDS = [f"ingredient__{name}" for name in StockIngredientSerializer.Meta.fields]
+SUMMARY_FIELDS = ["number", "status", "supplier", "created_at", "sent_at", "received_at", "email__status"]
 
 
 class PurchaseOrderFilterSet(filters.FilterSet):  # type: ignore[misc]
@@ -35,18 +36,18 @@ class PurchaseOrderFilterSet(filters.FilterSet):  # type: ignore[misc]
     status = filters.ChoiceFilter(choices=PurchaseOrder.Status.choices)
 
 
-class PurchaseOrderViewSet(
-    mixins.ListModelMixin, mixins.RetrieveModelMixin, mixins.DestroyModelMixin, BusinessViewSet[PurchaseOrder]
-):
+class PurchaseOrderViewSet(mixins.RetrieveModelMixin, mixins.DestroyModelMixin, BusinessViewSet[PurchaseOrder]):
     queryset = select_orders(line_fields=["qty", "ordered_qty", "unit_price", *INGREDIENT_FIELDS])
     serializer_class = PurchaseOrderSerializer
     allowed_roles = MANAGEMENT_ROLES
     filterset_class = PurchaseOrderFilterSet
 
-    def paginate_queryset(self, queryset: Any) -> list[Any]:
-        page = super().paginate_queryset(queryset) or []
-        self.attach_business(page)
-        return page
+    @extend_schema(responses=PurchaseOrderSummarySerializer)
+    def list(self, request: Request) -> Response:
+        orders = PurchaseOrder.objects.filter(business=self.business).select_related("email").only(*SUMMARY_FIELDS)
+        page = self.paginate_queryset(self.filter_queryset(orders)) or []
+        summaries = build_order_summaries(page, self.business.currency)
+        return self.build_page_response(PurchaseOrderSummarySerializer, summaries)
 
     @extend_schema(request=PurchaseOrderCreationSerializer, responses={201: PurchaseOrderSerializer})
     def create(self, request: Request) -> Response:

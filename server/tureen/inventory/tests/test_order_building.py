@@ -7,11 +7,15 @@ from tureen.inventory.tests.factories import build_line, create_demand, create_p
 from tureen.library.tests.factories import IngredientFactory
 
 
+def list_drafts(api):
+    return api.get("/api/v1/purchase-orders", {"status": "draft"}).json()["results"][::-1]
+
+
 @pytest.fixture
 def build_orders(owner_api, location):
     def build_and_list_drafts():
         assert owner_api.post(f"/api/v1/locations/{location.id}/build-orders", {}).status_code == 204
-        return owner_api.get("/api/v1/purchase-orders", {"status": "draft"}).json()["results"][::-1]
+        return [owner_api.get(f"/api/v1/purchase-orders/{draft['id']}").json() for draft in list_drafts(owner_api)]
 
     return build_and_list_drafts
 
@@ -44,6 +48,20 @@ def test_one_numbered_draft_is_built_per_supplier(business, build_orders):
 def test_quantity_is_rounded_up_to_packs(business, build_orders, unit, pack_size, required_qty, expected_qty):
     create_demand(IngredientFactory(business=business, unit=unit, pack_size=pack_size), required_qty)
     assert build_orders()[0]["lines"][0]["qty"] == expected_qty
+
+
+def test_list_distinguishes_built_drafts_from_manual_ones(business, owner_api, flour, build_orders):
+    create_purchase_order(flour, 1)
+    create_demand(IngredientFactory(business=business, supplier="Howth"), 4)
+    build_orders()
+    assert [draft["hasBuiltLines"] for draft in list_drafts(owner_api)] == [False, True]
+
+
+def test_listed_total_is_the_sum_of_the_rounded_priced_lines(business, owner_api, build_orders):
+    for unit_cost in ("0.335", "0.335", None):
+        create_demand(IngredientFactory(business=business, unit_cost=unit_cost), 1)
+    build_orders()
+    assert list_drafts(owner_api)[0]["total"] == "0.68"
 
 
 def test_rebuild_updates_the_same_draft(flour, build_orders):

@@ -3,18 +3,18 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from django.db.models import prefetch_related_objects
+from django.db.models import QuerySet, prefetch_related_objects
 
 from tureen.accounts.models import User
 from tureen.events.models import Event
 from tureen.guests.alerts import DietaryAlert
-from tureen.kitchen.models import PrepTask, RunSheetItem
+from tureen.kitchen.models import RunSheetItem
 from tureen.kitchen.prep.selectors import (
     KitchenDish,
-    build_plan_filter,
     get_kitchen_dishes_by_event,
     get_plan_period,
     match_menu_notes,
+    select_plan,
 )
 from tureen.library.allergens import ALLERGEN_CODES
 
@@ -59,13 +59,13 @@ def build_briefings(events: Sequence[Event]) -> list[EventBriefing]:
     ]
 
 
-def list_week_briefings(*, user: User) -> list[EventBriefing]:
+def select_week_events(user: User) -> QuerySet[Event]:
     """Return the events that are served, prepared for or worked by `user` in the next seven days."""
     period_start, period_end = get_plan_period(user.business)
     events = Event.objects.filter(business=user.business).exclude(status=Event.Status.CANCELLED)
     served_event_ids = events.filter(service_at__gte=period_start, service_at__lt=period_end).values("id")
     event_ids = served_event_ids.union(
-        PrepTask.objects.filter(build_plan_filter(user.business)).values("event_id"),
+        select_plan(user.business).values("event_id"),
         user.shifts.filter(end__gt=period_start, start__lt=period_end).values("event_id"),
     )
-    return build_briefings(list(events.filter(id__in=event_ids).select_related("location").order_by("service_at")))
+    return events.filter(id__in=event_ids)

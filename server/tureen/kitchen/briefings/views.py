@@ -10,26 +10,33 @@ from rest_framework.response import Response
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
 from tureen.core.api.downloads import PDF_RESPONSES, build_pdf_response
+from tureen.core.api.pagination import CursorPagination
 from tureen.events.models import Event
 from tureen.kitchen.briefings.documents import BEO_TYPE, RUN_SHEET_TYPE, CrewDocumentType
-from tureen.kitchen.briefings.selectors import build_briefing, list_week_briefings
+from tureen.kitchen.briefings.selectors import build_briefing, build_briefings, select_week_events
 from tureen.kitchen.briefings.serializers import EventBriefingSerializer
 from tureen.kitchen.run_sheets.services import add_starter_items
 from tureen.pdf.rendering import render_pdf
+
+
+class BriefingPagination(CursorPagination):
+    page_size = 5
 
 
 class EventBriefingViewSet(BusinessViewSet[Event]):
     queryset = Event.objects.select_related("location")
     allowed_roles = STAFF_ROLES
     allowed_roles_by_action = {"add_run_sheet_starter_items": MANAGEMENT_ROLES}
-    pagination_class = None
+    pagination_class = BriefingPagination
+    ordering = ("service_at", "id")
     filter_backends = []
 
     @extend_schema(responses=EventBriefingSerializer(many=True))
     @action(detail=False, url_path="briefings")
     def list_event_briefings(self, request: Request) -> Response:
         """The events that are served, prepared for or worked by the caller in the next seven days."""
-        return self.build_response(EventBriefingSerializer, list_week_briefings(user=self.user), many=True)
+        events = self.paginate_queryset(select_week_events(self.user).select_related("location"))
+        return self.build_page_response(EventBriefingSerializer, build_briefings(events or []))
 
     @extend_schema(responses=EventBriefingSerializer)
     @action(detail=True, url_path="briefing")

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from tureen.accounts.models import Business
 from tureen.core.local_time import convert_to_local, get_day_start, get_local_today
@@ -12,7 +12,6 @@ from tureen.guests.alerts import DietaryAlert, DishAllergens, load_guest_notes, 
 from tureen.guests.menus import ServedDish, get_served_dishes_by_event
 from tureen.kitchen.models import PrepTask
 from tureen.library.models import Recipe
-from tureen.library.recipes.selectors import RecipeDetail, build_recipe_details
 from tureen.library.selectors import get_recipe_allergens
 
 PLAN_LENGTH = timedelta(days=7)
@@ -53,10 +52,10 @@ def get_plan_period(business: Business) -> tuple[datetime, datetime]:
     return get_day_start(today, business.time_zone), get_day_start(today + PLAN_LENGTH, business.time_zone)
 
 
-def build_plan_filter(business: Business) -> Q:
+def select_plan(business: Business) -> QuerySet[PrepTask]:
     """Select the tasks of the next seven days, and earlier ones that are overdue or were done today."""
     period_start, period_end = get_plan_period(business)
-    return (
+    return PrepTask.objects.filter(
         Q(business=business, event__business=business, event__service_at__gte=period_start)
         & ~Q(event__status=Event.Status.CANCELLED)
         & (Q(start_at__gte=period_start) | Q(done=False) | Q(done_at__gte=period_start))
@@ -65,13 +64,12 @@ def build_plan_filter(business: Business) -> Q:
 
 
 def list_planned_tasks(*, business: Business) -> list[PlannedTask]:
-    tasks = PrepTask.objects.filter(build_plan_filter(business)).prefetch_related("event").order_by("start_at", "id")
+    tasks = select_plan(business).prefetch_related("event").order_by("start_at", "id")
     return build_planned_tasks(list(tasks), business)
 
 
-def list_planned_recipes(*, business: Business) -> list[RecipeDetail]:
-    recipe_ids = PrepTask.objects.filter(build_plan_filter(business)).values("recipe_id")
-    return build_recipe_details(Recipe.objects.filter(id__in=recipe_ids))
+def select_planned_recipes(business: Business) -> QuerySet[Recipe]:
+    return Recipe.objects.filter(business=business, id__in=select_plan(business).values("recipe_id"))
 
 
 def build_planned_tasks(tasks: Sequence[PrepTask], business: Business) -> list[PlannedTask]:

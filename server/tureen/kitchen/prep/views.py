@@ -1,5 +1,7 @@
+from collections.abc import Sequence
 from uuid import UUID
 
+from django.db.models import F, QuerySet
 from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -8,10 +10,26 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES, STAFF_ROLES
+from tureen.core.api.pagination import CursorPagination
 from tureen.kitchen.models import PrepTask
 from tureen.kitchen.prep import selectors, serializers, services
 from tureen.kitchen.prep.recipes import build_scaled_recipes
+from tureen.library.recipes.selectors import build_recipe_details
 from tureen.library.recipes.serializers import RecipeSerializer
+
+LISTED_TASK_FIELDS = [
+    *("recipe", "station", "start_at", "duration_min", "overnight", "done", "done_at", "done_portions"),
+    *("event__title", "event__status", "event__service_at", "event__venue", "event__headcount", "event__dietary_notes"),
+]
+ORDERING_BY_ACTION = {
+    "list": ("start_at", "id"),
+    "list_scaled_recipes": ("service_at", "event_id", "id"),  # A page then loads the menus and notes of few events.
+    "list_planned_recipes": ("name", "id"),
+}
+
+
+class RecipePagination(CursorPagination):
+    page_size = 20
 
 
 class PrepTaskViewSet(BusinessViewSet[PrepTask]):
@@ -19,8 +37,14 @@ class PrepTaskViewSet(BusinessViewSet[PrepTask]):
     serializer_class = serializers.PrepTaskSerializer
     allowed_roles = STAFF_ROLES
     allowed_roles_by_action = {"set_prep_task_duration": MANAGEMENT_ROLES, "list_planned_recipes": MANAGEMENT_ROLES}
-    pagination_class = None
     filter_backends = []
+
+    def get_ordering(self) -> tuple[str, ...]:
+        return ORDERING_BY_ACTION[self.action]
+
+    def paginate_tasks(self, tasks: QuerySet[PrepTask]) -> Sequence[selectors.PlannedTask]:
+        page = self.paginate_queryset(tasks.select_related("event").only(*LISTED_TASK_FIELDS))
+        return selectors.build_planned_tasks(page or [], self.business)
 
     def get_object(self) -> PrepTask:
         # A queued tick can arrive after its task was withdrawn, and the app shows this error's message.
@@ -31,8 +55,8 @@ class PrepTaskViewSet(BusinessViewSet[PrepTask]):
 
     def list(self, request: Request) -> Response:
         """The tasks of the next seven days and the overdue ones, by start time."""
-        tasks = selectors.list_planned_tasks(business=self.business)
-        return self.build_response(serializers.PrepTaskSerializer, tasks, many=True)
+        tasks = self.paginate_tasks(selectors.select_plan(self.business))
+        return self.build_page_response(serializers.PrepTaskSerializer, tasks)
 
     @extend_schema(request=serializers.PrepTaskTickSerializer)
     def update(self, request: Request, pk: UUID) -> Response:
@@ -57,14 +81,16 @@ class PrepTaskViewSet(BusinessViewSet[PrepTask]):
         return self.build_response(serializers.ScaledRecipeSerializer, recipe)
 
     @extend_schema(responses=serializers.ScaledRecipeSerializer(many=True))
-    @action(detail=False, url_path="recipes")
+    @action(detail=False, url_path="recipes", pagination_class=RecipePagination)
     def list_scaled_recipes(self, request: Request) -> Response:
-        """The recipe of every listed task, so that the app can store the week for offline use in one request."""
-        recipes = build_scaled_recipes(selectors.list_planned_tasks(business=self.business))
-        return self.build_response(serializers.ScaledRecipeSerializer, recipes, many=True)
+        """The recipe of every listed task, by service time, for offline use."""
+        tasks = selectors.select_plan(self.business).annotate(service_at=F("event__service_at"))
+        recipes = build_scaled_recipes(self.paginate_tasks(tasks))
+        return self.build_page_response(serializers.ScaledRecipeSerializer, recipes)
 
     @extend_schema(responses=RecipeSerializer(many=True))
-    @action(detail=False, url_path="library-recipes")
+    @action(detail=False, url_path="library-recipes", pagination_class=RecipePagination)
     def list_planned_recipes(self, request: Request) -> Response:
         """The costed library recipes of the listed tasks, for offline use."""
-        return self.build_response(RecipeSerializer, selectors.list_planned_recipes(business=self.business), many=True)
+        recipes = self.paginate_queryset(selectors.select_planned_recipes(self.business).select_related("photo"))
+        return self.build_page_response(RecipeSerializer, build_recipe_details(recipes or []))

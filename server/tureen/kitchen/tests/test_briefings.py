@@ -78,7 +78,7 @@ def test_later_event_is_listed_once_its_prep_is_in_the_week(business, event, cre
     event.service_at += timedelta(days=10)
     event.save()
     create_prep_task(event, lead_hours=lead_hours)
-    assert len(crew_api.get("/api/v1/events/briefings").json()) == expected_count
+    assert len(crew_api.get("/api/v1/events/briefings").json()["results"]) == expected_count
 
 
 @pytest.mark.parametrize("url", ["/api/v1/events/briefings", "/api/v1/prep-tasks/recipes"])

@@ -44,13 +44,13 @@ def test_recipe_lists_the_guests_whose_note_matches_it(event, crew_api):
 
 def test_week_list_holds_the_same_recipe_as_the_detail(event, crew_api):
     task = create_prep_task(event)
-    assert crew_api.get("/api/v1/prep-tasks/recipes").json() == [get_recipe(crew_api, task)]
+    assert crew_api.get("/api/v1/prep-tasks/recipes").json()["results"] == [get_recipe(crew_api, task)]
 
 
 def test_planned_library_recipe_equals_its_library_detail(event, owner_api):
     recipe_id = create_prep_task(event).recipe_id
     expected_recipe = owner_api.get(f"/api/v1/recipes/{recipe_id}").json()
-    assert owner_api.get("/api/v1/prep-tasks/library-recipes").json() == [expected_recipe]
+    assert owner_api.get("/api/v1/prep-tasks/library-recipes").json()["results"] == [expected_recipe]
 
 
 def test_planned_library_recipe_query_count_does_not_grow(event, owner_api):

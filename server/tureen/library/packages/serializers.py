@@ -8,6 +8,7 @@ from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
 from tureen.core.api.fields import MoneyField
+from tureen.core.api.rows import RowSerializer
 from tureen.library.models import Course, Package, Recipe
 from tureen.library.packages.costing import CostedCourse, PackageCost
 from tureen.library.packages.selectors import CourseRecipes, PackageDetail, PackageSummary
@@ -123,7 +124,7 @@ class CostedCourseSerializer(serializers.Serializer[CostedCourse]):
     dishes = RecipeSummarySerializer(many=True)
 
 
-class PackageSummarySerializer(serializers.Serializer[PackageSummary]):
+class PackageSummarySerializer(RowSerializer[PackageSummary]):
     id = serializers.UUIDField(source="package.id")
     name = serializers.CharField(source="package.name")
     icon = serializers.ChoiceField(Package.Icon.choices, source="package.icon")

@@ -64,16 +64,13 @@ def get_recipe_lines(recipe: Recipe) -> list[IngredientLine]:
     return [IngredientLine(line.qty, line.unit, line.ingredient) for line in recipe.lines.select_related("ingredient")]
 
 
-def build_recipe_details(recipes: models.QuerySet[Recipe]) -> list[RecipeDetail]:
-    recipes_by_id = recipes.select_related("photo").in_bulk()
-    rows = RecipeLine.objects.filter(recipe_id__in=recipes_by_id).values_list(
-        "recipe_id", "ingredient_id", "qty", "unit"
-    )
+def build_recipe_details(recipes: Sequence[Recipe]) -> list[RecipeDetail]:
+    rows = RecipeLine.objects.filter(recipe__in=recipes).values_list("recipe_id", "ingredient_id", "qty", "unit")
     ingredients = Ingredient.objects.in_bulk({ingredient_id for _, ingredient_id, _, _ in rows})
     lines_by_recipe_id: defaultdict[UUID, list[IngredientLine]] = defaultdict(list)
     for recipe_id, ingredient_id, qty, unit in rows:
         lines_by_recipe_id[recipe_id].append(IngredientLine(qty, unit, ingredients[ingredient_id]))
-    return [build_recipe_detail(recipe, lines_by_recipe_id[recipe.id]) for recipe in recipes_by_id.values()]
+    return [build_recipe_detail(recipe, lines_by_recipe_id[recipe.id]) for recipe in recipes]
 
 
 def build_recipe_detail(recipe: Recipe, lines: Sequence[IngredientLine]) -> RecipeDetail:

@@ -78,7 +78,7 @@ def test_past_clients_are_listed_once(booker_api, event, create_request):
 
 def test_booker_is_offered_published_packages_only(booker_api, business, recipes):
     PackageFactory(business=business, name="Spring Buffet", published=False)
-    offers = booker_api.get("/api/v1/questionnaire/packages").json()
+    offers = booker_api.get("/api/v1/questionnaire/packages").json()["results"]
     assert [offer["package"]["name"] for offer in offers] == ["Winter Table"]
 
 

@@ -8,6 +8,7 @@ ROUTES = {
     "createShift": Route(MANAGEMENT_ROLES, 422),
     "updateShift": Route(MANAGEMENT_ROLES, 422, use_factory(ShiftFactory)),
     "deleteShift": Route(MANAGEMENT_ROLES, 204, use_factory(ShiftFactory)),
-    "getWeekRoster": Route(MANAGEMENT_ROLES, 200),
+    "listRosterShifts": Route(MANAGEMENT_ROLES, 200),
+    "getRosterTotals": Route(MANAGEMENT_ROLES, 200),
     "getEventRoster": Route(MANAGEMENT_ROLES, 200, use_factory(EventFactory)),
 }

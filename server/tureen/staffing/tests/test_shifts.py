@@ -132,10 +132,28 @@ def test_crew_list_only_their_own_shifts(crew_api, crew, manager, event):
 @pytest.mark.parametrize(("start_date", "expected_count"), [("2027-10-23", 0), ("2027-10-24", 1), ("2027-10-31", 0)])
 def test_roster_covers_seven_days(owner_api, event, start_date, expected_count):
     post_shift(owner_api, event)
-    assert len(owner_api.get(f"{URL}/roster?startDate={start_date}").json()["shifts"]) == expected_count
+    assert len(owner_api.get(f"{URL}/roster?startDate={start_date}").json()["results"]) == expected_count
 
 
-@pytest.mark.parametrize("path", ["shifts", "shifts/roster", "events/{id}/roster"])
+def test_roster_totals_cover_more_than_one_page(owner_api, event):
+    post_shift(owner_api, event, count=40)
+    expected_totals = {"shiftCount": 40, "unassignedCount": 40, "totalHours": "280", "totalCost": "5600.00"}
+    assert owner_api.get(f"{URL}/roster-totals").json() == expected_totals
+
+
+@pytest.mark.parametrize(("start_time", "has_overlap"), [("21:00", True), ("22:00", False)])
+def test_roster_flags_the_overlapping_shifts_of_one_user(owner_api, crew, event, start_time, has_overlap):
+    post_shift(owner_api, event, userId=crew.id)
+    post_shift(owner_api, event, userId=crew.id, startTime=start_time, endTime="23:00", allowOverlap=True)
+    assert [shift["hasOverlap"] for shift in owner_api.get(f"{URL}/roster").json()["results"]] == [has_overlap] * 2
+
+
+def test_unassigned_shifts_do_not_overlap(owner_api, event):
+    post_shift(owner_api, event, count=2)
+    assert [shift["hasOverlap"] for shift in owner_api.get(f"{URL}/roster").json()["results"]] == [False, False]
+
+
+@pytest.mark.parametrize("path", ["shifts", "shifts/roster", "shifts/roster-totals", "events/{id}/roster"])
 def test_query_count_does_not_grow(owner_api, crew, event, path):
     url = f"/api/v1/{path.format(id=event.id)}"
     query_count = count_queries(lambda: owner_api.get(url))
@@ -160,3 +178,18 @@ def test_moved_event_moves_its_future_shifts(event):
     shift = ShiftFactory(event=event)
     move_event_shifts(event=event, offset=timedelta(days=1))
     assert event.shifts.get().end == shift.end + timedelta(days=1)
+
+
+@pytest.mark.parametrize(("offset_hours", "expected_kinds"), [(19, []), (20, ["shift_overlap"])])
+def test_move_notifies_management_only_of_an_overlap(business, owner, crew, event, offset_hours, expected_kinds):
+    shift = ShiftFactory(event=event, user=crew)
+    ShiftFactory(business=business, user=crew, start=shift.start + timedelta(days=1))
+    move_event_shifts(event=event, offset=timedelta(hours=offset_hours))
+    assert list_notification_kinds(owner) == expected_kinds
+
+
+def test_overlap_notification_names_the_user(business, owner, crew, event):
+    shift = ShiftFactory(event=event, user=crew)
+    ShiftFactory(business=business, user=crew, start=shift.end)
+    move_event_shifts(event=event, offset=timedelta(hours=1))
+    assert crew.name in owner.notifications.get().body

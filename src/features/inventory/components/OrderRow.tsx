@@ -1,14 +1,14 @@
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 
-import type { PurchaseOrder } from '@/api';
+import type { PurchaseOrder, PurchaseOrderSummary } from '@/api';
 import { Badge, IconTile, ListRow, StatusBadge, Text } from '@/components';
 import { displayStatusAppearances } from '@/features/documents';
 import { joinDetails, useLocale } from '@/i18n';
 
 import { useDeliveryPolling } from '../hooks/useDeliveryPolling';
 
-function OrderStatusBadge({ order }: { order: PurchaseOrder }) {
+function OrderStatusBadge({ order }: { order: PurchaseOrder | PurchaseOrderSummary }) {
   const { t } = useTranslation();
   useDeliveryPolling(order);
   if (order.status !== 'draft' || !order.deliveryState) {
@@ -18,7 +18,12 @@ function OrderStatusBadge({ order }: { order: PurchaseOrder }) {
   return <Badge label={t(labelKey)} {...appearance} />;
 }
 
-type OrderRowProps = { order: PurchaseOrder; detail: string; hasTotal?: boolean; onPress?: () => void };
+type OrderRowProps = {
+  order: PurchaseOrder | PurchaseOrderSummary;
+  detail: string;
+  hasTotal?: boolean;
+  onPress?: () => void;
+};
 
 export function OrderRow({ order, detail, hasTotal, onPress }: OrderRowProps) {
   const { t } = useTranslation();

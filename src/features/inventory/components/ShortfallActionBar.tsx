@@ -7,7 +7,8 @@ import { useAppNavigation } from '@/navigation';
 import { OrderActionBar } from './OrderActionBar';
 
 type ShortfallActionBarProps = {
-  drafts: PurchaseOrder[];
+  draftCount: number;
+  onlyDraft: PurchaseOrder | undefined;
   isCoveredByDrafts: boolean;
   buildAction: ButtonProps;
   onReviewOrders: () => void;
@@ -15,14 +16,15 @@ type ShortfallActionBarProps = {
 
 /** Offers to build orders until drafts cover every shortfall, then to send or review them. */
 export function ShortfallActionBar({
-  drafts,
+  draftCount,
+  onlyDraft,
   isCoveredByDrafts,
   buildAction,
   onReviewOrders,
 }: ShortfallActionBarProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (!isCoveredByDrafts || drafts.length > 1) {
+  if (!isCoveredByDrafts || draftCount > 1) {
     const reviewAction = { label: t('inventory.shortfalls.review'), onPress: onReviewOrders };
     return (
       <StickyBar>
@@ -30,10 +32,12 @@ export function ShortfallActionBar({
       </StickyBar>
     );
   }
-  const [draft] = drafts;
   return (
-    draft && (
-      <OrderActionBar order={draft} onQueued={() => navigation.navigate('PurchaseOrder', { orderId: draft.id })} />
+    onlyDraft && (
+      <OrderActionBar
+        order={onlyDraft}
+        onQueued={() => navigation.navigate('PurchaseOrder', { orderId: onlyDraft.id })}
+      />
     )
   );
 }

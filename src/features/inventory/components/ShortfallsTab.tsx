@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -5,7 +6,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Shortfall, useBuildPurchaseOrdersMutation, useGetShortfallsQuery, usePagedQuery } from '@/api';
+import {
+  type Shortfall,
+  useAllPagesQuery,
+  useBuildPurchaseOrdersMutation,
+  useGetPurchaseOrderQuery,
+  useGetShortfallsQuery,
+} from '@/api';
 import { Button, QueryList, SectionHeader, useOverlays } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { spacing } from '@/theme';
@@ -30,13 +37,15 @@ export function ShortfallsTab({ locationId, eventIds, onChangeEventIds, onReview
   const { formatDate } = useLocale();
   const { showToast } = useOverlays();
   const reportQuery = useGetShortfallsQuery({ id: locationId, eventIds });
-  const draftsQuery = usePagedQuery('listPurchaseOrders', { locationId, status: 'draft' });
+  const draftsQuery = useAllPagesQuery('listPurchaseOrders', { locationId, status: 'draft' });
+  const drafts = draftsQuery.currentData ?? [];
+  const onlyDraftId = drafts.length === 1 && drafts[0]?.id;
+  const onlyDraftQuery = useGetPurchaseOrderQuery(onlyDraftId ? { id: onlyDraftId } : skipToken);
   const [buildOrders] = useBuildPurchaseOrdersMutation();
   const [isSelectingEvents, setIsSelectingEvents] = useState(false);
   const [openShortfall, setOpenShortfall] = useState<Shortfall | null>(null);
   const report = reportQuery.currentData;
   const events = report?.events ?? [];
-  const drafts = draftsQuery.currentData ?? [];
   const onlyEvent = events.length === 1 ? events[0] : undefined;
   const selectionLabel = onlyEvent
     ? joinDetails(onlyEvent.title, formatDate(onlyEvent.serviceAt))
@@ -70,8 +79,9 @@ export function ShortfallsTab({ locationId, eventIds, onChangeEventIds, onReview
         query={{
           ...reportQuery,
           currentData: report?.items,
-          error: reportQuery.error ?? draftsQuery.error,
-          refetch: () => Promise.all([reportQuery.refetch(), draftsQuery.refetch()]),
+          error: reportQuery.error ?? draftsQuery.error ?? onlyDraftQuery.error,
+          refetch: () =>
+            Promise.all([reportQuery.refetch(), draftsQuery.refetch(), onlyDraftId && onlyDraftQuery.refetch()]),
         }}
         variant="rows"
         header={
@@ -91,7 +101,7 @@ export function ShortfallsTab({ locationId, eventIds, onChangeEventIds, onReview
           report && (
             <>
               <UnconvertedLines report={report} />
-              {drafts.length > 0 && <DraftOrders drafts={drafts} />}
+              {drafts.length > 0 && <DraftOrders drafts={drafts} onlyDraft={onlyDraftQuery.currentData} />}
               {drafts.length > 0 && report.isCoveredByDrafts && (
                 <Button {...buildAction} icon={RefreshCw} variant="plain" />
               )}
@@ -101,7 +111,8 @@ export function ShortfallsTab({ locationId, eventIds, onChangeEventIds, onReview
       />
       {report && (
         <ShortfallActionBar
-          drafts={drafts}
+          draftCount={drafts.length}
+          onlyDraft={onlyDraftQuery.currentData}
           isCoveredByDrafts={report.isCoveredByDrafts}
           buildAction={buildAction}
           onReviewOrders={onReviewOrders}

@@ -1,5 +1,5 @@
 import { createFakeApi } from '@dev/fakeApi';
-import { buildShortfallReport } from '@dev/fakeApi/routes/inventory';
+import { buildPurchaseOrder, buildShortfallReport } from '@dev/fakeApi/routes/inventory';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -13,6 +13,12 @@ it('builds a draft and sends it to the remembered address', async () => {
   await pressButton('Send');
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('PurchaseOrder', { orderId: 'order-1' }));
   expect(fakeApi.getCalls('POST /purchase-orders/:id/send')[0].body.recipient).toBe('orders@liffey.example');
+});
+
+it('does not describe a manual draft as built from shortfalls', async () => {
+  await renderScreen(StockScreen, { fakeApi: createFakeApi({ purchaseOrders: [buildPurchaseOrder()] }) });
+  expect(await screen.findByText('Entered by hand')).toBeOnTheScreen();
+  expect(screen.queryByText('Built from shortfalls')).toBeNull();
 });
 
 it('shows the quantity that each event needs', async () => {

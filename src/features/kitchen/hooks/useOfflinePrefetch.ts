@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { useListPrepTasksQuery } from '@/api';
+import { useAllPagesQuery } from '@/api';
 import { useLocale } from '@/i18n';
 import { selectIsOffline } from '@/offline/connectionSlice';
 import { useAccount, useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -15,7 +15,8 @@ export function useOfflinePrefetch(): void {
   const dispatch = useAppDispatch();
   const { role } = useAccount();
   const isOffline = useAppSelector(selectIsOffline);
-  const { data: tasks } = useListPrepTasksQuery(undefined, { skip: role === 'booker' });
+  const tasksQuery = useAllPagesQuery('listPrepTasks', {}, { skip: role === 'booker' });
+  const tasks = tasksQuery.isComplete && tasksQuery.currentData;
   const now = useNow();
   const today = useLocale().toLocalDate(now);
   const intervalIndex = Math.floor(Date.parse(now) / REFRESH_INTERVAL_MS);

@@ -21,7 +21,8 @@ export function useTick(task: PrepTask): Tick {
     missingPortions: queuedAction ? 0 : task.missingPortions,
     setDone(done) {
       const body: PrepTaskTickRequest = { done, portions: task.dish.portions };
-      dispatch(enqueueAction({ targetId: task.id, url: `/prep-tasks/${task.id}`, method: 'PUT', body }));
+      const url = `/prep-tasks/${task.id}`;
+      dispatch(enqueueAction({ targetId: task.id, url, method: 'PUT', body, listName: 'listPrepTasks' }));
     },
   };
 }

@@ -52,6 +52,28 @@ it('re-renders only the ticked row', async () => {
   expect(screen.getByRole('checkbox', { name: 'Leek soup' }).props === initialProps).toBe(true);
 });
 
+it('does not reload the plan after a tick', async () => {
+  const { fakeApi, store } = await renderKitchen([buildPrepTask()]);
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Barley salad' }));
+  await screen.findByText('Done');
+  await waitFor(() => expect(store.getState().actionQueue).toMatchObject({ actions: [], isReplaying: false }));
+  expect(fakeApi.getCalls('GET /prep-tasks')).toHaveLength(1);
+});
+
+it('shows today from the first page and counts a later day only when all its tasks have arrived', async () => {
+  const fridayTasks = Array.from({ length: 60 }, () =>
+    buildPrepTask({ startAt: '2027-01-15T09:00:00Z', firstListedDate: '2027-01-15' }),
+  );
+  const fakeApi = createFakeApi({ prepTasks: [buildPrepTask(), ...fridayTasks] });
+  const [releaseFirstPage, releaseSecondPage] = [1, 2].map(() => fakeApi.holdNextResponse('GET /prep-tasks'));
+  releaseFirstPage();
+  await renderScreen(KitchenScreen, { fakeApi });
+  await screen.findByText('Today · 0 of 1 task done');
+  expect(screen.queryByRole('tab', { name: /Friday.*tasks/ })).toBeNull();
+  releaseSecondPage();
+  expect(await screen.findByRole('tab', { name: /Friday.*60 tasks/ })).toBeOnTheScreen();
+});
+
 it('mounts only the first rows of a long station', async () => {
   await renderKitchen(Array.from({ length: 200 }, () => buildPrepTask()));
   expect((await screen.findAllByText('Barley salad')).length).toBeLessThan(50);

@@ -56,12 +56,12 @@ export function KitchenScreen() {
   const { query, today, getDayPlan, isPastDue } = usePrepPlan();
   const [selectedDate, setSelectedDate] = useState(today);
   const date = selectedDate < today ? today : selectedDate;
-  const { tasks, dueTasks } = getDayPlan(date);
-  const isLoaded = query.currentData !== undefined;
+  const { isLoaded, tasks, dueTasks } = getDayPlan(date);
   const days = Array.from({ length: PLAN_DAY_COUNT }, (_, index) => {
     const plan = getDayPlan(addDays(today, index));
     const dueCount = plan.dueTasks.length;
-    return { date: addDays(today, index), isLoaded, dueCount, hasAdvanceNotice: plan.tasks.length > dueCount };
+    const hasAdvanceNotice = plan.tasks.length > dueCount;
+    return { date: addDays(today, index), isLoaded: plan.isLoaded, dueCount, hasAdvanceNotice };
   });
 
   function buildStationSection(station: Station): ListSection {
@@ -89,7 +89,9 @@ export function KitchenScreen() {
       return { label, variant: 'secondary', onPress: () => setSelectedDate(nextDay.date) };
     }
     const openRequests = () => navigation.navigate('Tabs', { screen: 'Requests' });
-    return role === 'crew' ? undefined : { label: t('kitchen.reviewRequests'), onPress: openRequests };
+    return role === 'crew' || !query.isComplete
+      ? undefined
+      : { label: t('kitchen.reviewRequests'), onPress: openRequests };
   }
 
   return (
@@ -106,7 +108,7 @@ export function KitchenScreen() {
     >
       <QuerySectionList
         key={date}
-        query={query}
+        query={{ ...query, currentData: isLoaded ? tasks : undefined, fetchNextPage: undefined }}
         buildSections={() =>
           STATIONS.filter((station) => tasks.some((task) => task.station === station)).map(buildStationSection)
         }

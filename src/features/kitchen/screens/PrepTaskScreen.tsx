@@ -32,7 +32,7 @@ export function PrepTaskScreen({ route }: ScreenProps<'PrepTaskDetail'>) {
   const { taskId } = route.params;
   const recipeQuery = useGetScaledRecipeQuery({ id: taskId });
   // The plan is the only cached copy of a tick, so this screen and the lists cannot disagree offline.
-  const plan = usePrepPlan();
+  const plan = usePrepPlan({ refetchOnMountOrArgChange: false });
   const task = plan.query.currentData?.find(({ id }) => id === taskId);
   const dish = recipeQuery.currentData?.dish ?? task?.dish;
   const subtitle =
@@ -40,7 +40,7 @@ export function PrepTaskScreen({ route }: ScreenProps<'PrepTaskDetail'>) {
   return (
     <Screen
       header={<Header title={dish?.name ?? t('kitchen.prep')} subtitle={subtitle} />}
-      footer={task && <TickBar task={task} />}
+      footer={task && dish && <TickBar task={{ ...task, dish }} />}
     >
       <QueryView query={recipeQuery}>
         {(recipe) => (

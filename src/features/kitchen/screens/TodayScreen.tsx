@@ -3,7 +3,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type EventReference, useListEventBriefingsQuery } from '@/api';
+import { type EventReference, useAllPagesQuery } from '@/api';
 import { Button, type ListSection, QuerySectionList, Screen, SectionHeader, Touchable } from '@/components';
 import { useOwnShifts } from '@/features/staffing';
 import { joinDetails, useLocale } from '@/i18n';
@@ -40,10 +40,10 @@ export function TodayScreen() {
   const navigation = useAppNavigation();
   const { formatDate, toLocalDate } = useLocale();
   const { query: tasksQuery, now, today, getDayPlan, isPastDue } = usePrepPlan();
-  const briefingsQuery = useListEventBriefingsQuery();
+  const briefingsQuery = useAllPagesQuery('listEventBriefings', {});
   const shiftsQuery = useOwnShifts();
   const briefings = briefingsQuery.currentData ?? [];
-  const { tasks, dueTasks } = getDayPlan(today);
+  const { isLoaded: areTasksLoaded, tasks, dueTasks } = getDayPlan(today);
   const doneTasks = useDoneTasks(tasks);
   const openTasks = tasks.filter((task) => !doneTasks.includes(task));
   const nextTask = openTasks.find((task) => dueTasks.includes(task));
@@ -52,9 +52,14 @@ export function TodayScreen() {
     ...tasks.map((task) => task.event),
     ...briefings.map((briefing) => briefing.event).filter(isServedToday),
   ]);
+  const findBriefing = ({ id }: EventReference) => briefings.find(({ event }) => event.id === id);
+  // Pages arrive by service time.
+  const areBriefingsLoaded =
+    briefingsQuery.isComplete ||
+    (events.every(findBriefing) && briefings.some(({ event }) => toLocalDate(event.serviceAt) > today));
 
   function buildEventSections(event: EventReference): ListSection[] {
-    const briefing = briefings.find((candidate) => candidate.event.id === event.id);
+    const briefing = findBriefing(event);
     const serviceDay = !isServedToday(event) && formatDate(event.serviceAt, 'weekday');
     const prepSection: ListSection = {
       id: `prep/${event.id}`,
@@ -95,7 +100,7 @@ export function TodayScreen() {
       <QuerySectionList
         query={{
           // Tasks are never shown without the dietary alerts that go with them.
-          currentData: tasksQuery.currentData && briefingsQuery.currentData,
+          currentData: areTasksLoaded && areBriefingsLoaded ? events : undefined,
           error: tasksQuery.error ?? briefingsQuery.error,
           isFetching: tasksQuery.isFetching || briefingsQuery.isFetching,
           refetch: () => Promise.all([tasksQuery, briefingsQuery, shiftsQuery].map((query) => query.refetch())),

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListPrepTasksQuery, usePagedQuery } from '@/api';
+import { useAllPagesQuery, usePagedQuery } from '@/api';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
@@ -20,7 +20,8 @@ export function useReminders(isPermitted: boolean): void {
   const { id: userId, role } = useAccount();
   const skip = !isPermitted || role === 'booker';
   const shifts = usePagedQuery('listShifts', { userId }, { skip }).currentData;
-  const prepTasks = useListPrepTasksQuery(undefined, { skip }).currentData;
+  const tasksQuery = useAllPagesQuery('listPrepTasks', {}, { skip });
+  const prepTasks = tasksQuery.isComplete && tasksQuery.currentData;
 
   useEffect(() => {
     if (!shifts || !prepTasks) {

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 
-import { type PackageOffer, type PrefillSourceRequest, useListPackageOffersQuery, usePreviewAnswersQuery } from '@/api';
+import { type PackageOffer, type PrefillSourceRequest, useAllPagesQuery, usePreviewAnswersQuery } from '@/api';
 import { EmptyState, QueryBoundary, ScrollBody } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
@@ -26,11 +26,11 @@ function NoPackagesState() {
 
 /** The order page's questions as the body of a `Screen`, prefilled from `source` if there is one. */
 export function Questionnaire({ source, ...props }: QuestionnaireProps) {
-  const offersQuery = useListPackageOffersQuery();
+  const offersQuery = useAllPagesQuery('listPackageOffers', {});
   const prefillQuery = usePreviewAnswersQuery(source ? { prefillSourceRequest: source } : skipToken);
 
   function renderForm(offers: PackageOffer[]) {
-    const formProps = { ...props, offers, reloadOffers: () => offersQuery.refetch().unwrap() };
+    const formProps = { ...props, offers, reloadOffers: offersQuery.refetchRows };
     if (offers.length === 0 && !source?.requestId) {
       return (
         <ScrollBody onRefresh={offersQuery.refetch}>

@@ -1,10 +1,11 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CostedShift, QueryState, Roster } from '@/api';
+import type { CostedShift, QueryState, RosterShift, RosterTotals } from '@/api';
 import {
   Avatar,
   Badge,
@@ -22,10 +23,9 @@ import { joinDetails, useLocale } from '@/i18n';
 
 import { useFormatShiftTimes } from '../hooks/useFormatShiftTimes';
 
-function LabourCard({ roster }: { roster: Roster }) {
+function LabourCard({ totals: { shiftCount, totalCost, totalHours, unassignedCount } }: { totals: RosterTotals }) {
   const { t } = useTranslation();
   const { formatMoney } = useLocale();
-  const unassignedCount = roster.shifts.filter((shift) => !shift.userId).length;
   return (
     <Card>
       <Row justify="space-between" wrap>
@@ -34,12 +34,12 @@ function LabourCard({ roster }: { roster: Roster }) {
             {t('staffing.labourCost')}
           </Text>
           <Text variant="heading1" isNumeric>
-            {formatMoney(roster.totalCost)}
+            {formatMoney(totalCost)}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
             {joinDetails(
-              t('staffing.shiftCount', { count: roster.shifts.length }),
-              t('common.hours', { hours: Number(roster.totalHours) }),
+              t('staffing.shiftCount', { count: shiftCount }),
+              t('common.hours', { hours: Number(totalHours) }),
             )}
           </Text>
         </Column>
@@ -51,7 +51,7 @@ function LabourCard({ roster }: { roster: Roster }) {
   );
 }
 
-function ShiftRow({ shift, onPress }: { shift: CostedShift; onPress: () => void }) {
+function ShiftRow({ shift, onPress }: { shift: RosterShift; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatMoney } = useLocale();
   const formatShiftTimes = useFormatShiftTimes();
@@ -72,12 +72,19 @@ function ShiftRow({ shift, onPress }: { shift: CostedShift; onPress: () => void 
         </>
       }
       onPress={onPress}
-    />
+    >
+      {shift.hasOverlap && (
+        <Row>
+          <Badge tone="warning" icon={TriangleAlert} label={t('staffing.hasOverlap')} />
+        </Row>
+      )}
+    </ListRow>
   );
 }
 
 type RosterListProps = {
-  query: QueryState<Roster>;
+  query: QueryState<RosterShift[]>;
+  totals: RosterTotals | undefined;
   /** The Staff tab leaves the titles out, because all its shifts have the same event. */
   hasEventTitles?: boolean;
   onAdd?: () => void;
@@ -86,12 +93,11 @@ type RosterListProps = {
 };
 
 /** One card of shifts per day and event, below their total. */
-export function RosterList({ query, hasEventTitles, onAdd, onEdit, header }: RosterListProps) {
+export function RosterList({ query, totals, hasEventTitles, onAdd, onEdit, header }: RosterListProps) {
   const { t } = useTranslation();
   const { formatDate, toLocalDate } = useLocale();
-  const roster = query.currentData;
 
-  function buildSections({ shifts }: Roster): ListSection[] {
+  function buildSections(shifts: RosterShift[]): ListSection[] {
     const sections = new Map<string, ListSection>();
     for (const shift of shifts) {
       const id = `${toLocalDate(shift.start)}/${shift.event.id}`;
@@ -112,7 +118,7 @@ export function RosterList({ query, hasEventTitles, onAdd, onEdit, header }: Ros
       buildSections={buildSections}
       header={
         <>
-          {roster && roster.shifts.length > 0 && <LabourCard roster={roster} />}
+          {totals && totals.shiftCount > 0 && <LabourCard totals={totals} />}
           {header}
         </>
       }

@@ -21,7 +21,8 @@ export function StaffTab({ eventId }: { eventId: string }) {
   return (
     <>
       <RosterList
-        query={query}
+        query={{ ...query, currentData: query.currentData?.shifts }}
+        totals={query.currentData}
         onAdd={addShift}
         onEdit={(shift) => setSheetTarget({ shift })}
         header={

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetWeekRosterQuery } from '@/api';
+import { extendRefetch, useAllPagesQuery, useGetRosterTotalsQuery } from '@/api';
 import { Header, HeaderButton, IconButton, Row, Screen, Text, useAnnouncement } from '@/components';
 import { addDays, useLocale } from '@/i18n';
 
@@ -19,7 +19,8 @@ export function RosterScreen() {
   const { formatDate, getToday } = useLocale();
   const [startDate, setStartDate] = useState(getToday);
   const [sheetTarget, setSheetTarget] = useState<ShiftTarget | null>(null);
-  const query = useGetWeekRosterQuery({ startDate });
+  const shiftsQuery = useAllPagesQuery('listRosterShifts', { startDate });
+  const totalsQuery = useGetRosterTotalsQuery({ startDate });
   const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
   const addShift = () => setSheetTarget({});
   const weekTitle = t('staffing.times', { start: formatDate(startDate), end: formatDate(endDate) });
@@ -51,7 +52,13 @@ export function RosterScreen() {
         </Header>
       }
     >
-      <RosterList query={query} hasEventTitles onAdd={addShift} onEdit={(shift) => setSheetTarget({ shift })} />
+      <RosterList
+        query={{ ...extendRefetch(shiftsQuery, totalsQuery.refetch), error: shiftsQuery.error ?? totalsQuery.error }}
+        totals={totalsQuery.currentData}
+        hasEventTitles
+        onAdd={addShift}
+        onEdit={(shift) => setSheetTarget({ shift })}
+      />
       {sheetTarget && <ShiftSheet {...sheetTarget} onClose={() => setSheetTarget(null)} />}
     </Screen>
   );
