@@ -5,7 +5,7 @@ from tureen.imports.ocr.layout import arrange_lines
 from tureen.imports.ocr.preprocessing import prepare_page
 from tureen.imports.ocr.recognition import has_confident_ratio, recognize_rows
 from tureen.imports.recipe_text import parse_recipe_text
-from tureen.media.uploads import decode_image
+from tureen.media.images.decoding import decode_image
 
 MAX_PAGE_SIDE = 2600
 LEGIBLE_CONFIDENT_RATIO = 0.8

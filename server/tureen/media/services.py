@@ -5,8 +5,9 @@ from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business
 from tureen.core.files import PDF_CONTENT_TYPE, encode_data_uri
+from tureen.media.images.decoding import decode_image
 from tureen.media.models import MediaFile
-from tureen.media.uploads import UnsupportedFileError, decode_image
+from tureen.media.uploads import UnsupportedFileError
 
 MAX_LOGO_SIDE = 384
 MAX_PHOTO_SIDE = 1280

@@ -6,7 +6,7 @@ from PIL import Image, ImageOps
 
 from tureen.core.errors import DomainError
 from tureen.core.files import encode_data_uri
-from tureen.media.uploads import decode_image
+from tureen.media.images.decoding import decode_image
 
 PNG_URI_PREFIX = "data:image/png;base64,"
 MAX_DRAWING_URI_LENGTH = 700_000

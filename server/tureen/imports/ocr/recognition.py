@@ -1,8 +1,10 @@
 """Runs Tesseract, and returns the words of each row with their positions."""
 
 import os
+import subprocess
 from dataclasses import dataclass
 from itertools import groupby, pairwise
+from tempfile import NamedTemporaryFile
 
 from django.utils.translation import gettext_lazy
 from PIL import Image
@@ -70,17 +72,16 @@ def count_confident_characters(rows: list[list[Word]]) -> int:
 
 
 def run_tesseract(page: Image.Image, models: str, segmentation_mode: int) -> list[list[Word]]:
-    import pytesseract  # Loaded on first use to keep idle processes small.
-
-    os.environ["OMP_THREAD_LIMIT"] = "1"  # Tesseract's threads spin, which starves other requests of CPU time.
-    try:
-        table: str = pytesseract.image_to_data(page, models, f"--psm {segmentation_mode}", timeout=TIMEOUT_SECONDS)
-    except pytesseract.TesseractError:
-        raise
-    except RuntimeError as error:  # pytesseract has no subclass for a timeout.
-        raise RecognitionTimeoutError(f"tesseract with {models=} exceeded {TIMEOUT_SECONDS=}") from error
+    environment = os.environ | {"OMP_THREAD_LIMIT": "1"}  # Its threads spin, which starves other requests of CPU time.
+    with NamedTemporaryFile(suffix=".pgm") as page_file:
+        page.save(page_file.name)
+        command = ["tesseract", page_file.name, "stdout", "-l", models, "--psm", str(segmentation_mode), "tsv"]
+        try:
+            result = subprocess.run(command, capture_output=True, check=True, env=environment, timeout=TIMEOUT_SECONDS)
+        except subprocess.TimeoutExpired as error:
+            raise RecognitionTimeoutError(f"tesseract with {models=} exceeded {TIMEOUT_SECONDS=}") from error
     # Columns: level, page, block, paragraph, line, word, left, top, width, height, confidence, text.
-    records = [line.split("\t") for line in table.splitlines()[1:]]
+    records = [line.split("\t") for line in result.stdout.decode().splitlines()[1:]]
     word_records = [record for record in records if len(record) == 12 and record[11].strip()]
     return [list(map(build_word, row)) for _, row in groupby(word_records, key=lambda record: record[2:5])]
 

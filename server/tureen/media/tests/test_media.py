@@ -3,18 +3,11 @@ import io
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import ExifTags, Image
-from pillow_heif import register_heif_opener
 
 from tureen.media.models import MediaFile
 from tureen.media.tests.factories import MediaFileFactory
+from tureen.media.tests.images import encode_image
 from tureen.media.uploads import MAX_UPLOAD_BYTES
-
-
-def encode_image(image_format, size=(80, 40), mode="RGB", **options):
-    register_heif_opener()
-    output = io.BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
 
 
 def post_upload(api, content, purpose="recipe_photo"):
