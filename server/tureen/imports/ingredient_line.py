@@ -4,6 +4,7 @@ from dataclasses import replace
 from tureen.core.text import collapse_whitespace
 from tureen.imports.drafts import DraftLine, ReviewReason
 from tureen.imports.parsing.amounts import Amount, prepare_line
+from tureen.imports.parsing.english_tagger import tag_english_line
 from tureen.imports.parsing.line_amount import find_line_amount, follows_connector
 from tureen.imports.parsing.normalization import fold_text
 from tureen.imports.parsing.vocabulary import get_words_pattern
@@ -19,7 +20,7 @@ def parse_ingredient_line(text: str, language: str) -> DraftLine:
     amount = find_line_amount(line, language)
     name = extract_name(line, amount, language)
     if language == "en" and name:
-        tagged_name, has_tagged_unit = tag_english_line(line, amount)
+        tagged_name, has_tagged_unit = tag_english_line(simplify_amount(line, amount))
         name = tagged_name or name
         if amount and has_tagged_unit and not amount.has_unit_term:
             amount = replace(amount, unit=None)  # 2 garlic cloves
@@ -52,15 +53,6 @@ def remove_remarks(text: str, language: str) -> str:
     return collapse_whitespace(re.split(r", |; | - ", text.strip(NAME_PUNCTUATION))[0]).strip(NAME_PUNCTUATION)
 
 
-def tag_english_line(line: str, amount: Amount | None) -> tuple[str, bool]:
-    """Return the name without size and preparation, and whether any word is a unit."""
-    from ingredient_parser import parse_ingredient  # Loaded on first use to keep idle processes small.
-
-    if amount and amount.start == 0 and amount.is_measure:
-        line = f"2 {amount.unit} {line[amount.end :]}"  # The tagger knows fewer spellings of numbers and units.
-    try:
-        parsed = parse_ingredient(line, separate_names=False, string_units=True)
-    except (ArithmeticError, LookupError, ValueError):  # Raised for malformed numbers such as "1/0".
-        return "", False
-    has_unit = any(getattr(tagged_amount, "unit", "") for tagged_amount in parsed.amount[:1])
-    return " ".join(name.text for name in parsed.name), has_unit
+def simplify_amount(line: str, amount: Amount | None) -> str:
+    """Replace a leading measure with a plain one, because the tagger knows fewer spellings of numbers and units."""
+    return f"2 {amount.unit} {line[amount.end :]}" if amount and amount.start == 0 and amount.is_measure else line
