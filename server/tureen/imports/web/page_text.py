@@ -7,7 +7,14 @@ from typing import NamedTuple
 from bs4 import BeautifulSoup, Tag
 
 from tureen.imports.parsing.line_amount import is_only_amount
-from tureen.imports.parsing.line_kinds import SECTION_KINDS, LineKind, classify_heading, classify_line, count_quantified
+from tureen.imports.parsing.line_kinds import (
+    MAX_PHRASE_LENGTH,
+    SECTION_KINDS,
+    LineKind,
+    classify_heading,
+    classify_line,
+    count_quantified,
+)
 from tureen.imports.parsing.normalization import clean_text, normalize_text
 from tureen.imports.parsing.yields import mentions_servings, parse_yield
 from tureen.imports.web.text_blocks import MAX_ITEM_LENGTH, TextBlock, extract_blocks
@@ -27,7 +34,10 @@ class PageRecipe(NamedTuple):
 
 def find_page_recipe(soup: BeautifulSoup, language: str) -> PageRecipe:
     blocks = extract_blocks(soup)
-    headings = [classify_heading(normalize_text(block.text[:MAX_ITEM_LENGTH]), language) for block in blocks]
+    headings = [
+        classify_heading(normalize_text(text), language) if len(text) <= MAX_PHRASE_LENGTH else None
+        for text, _ in blocks
+    ]
 
     def list_sections(kind: LineKind, offset: int = 1) -> list[list[TextBlock]]:
         indexes = [index for index, heading in enumerate(headings) if heading is kind][:MAX_CANDIDATE_COUNT]

@@ -6,12 +6,15 @@ from recipe_scrapers import AbstractScraper, scrape_html
 ValueT = TypeVar("ValueT")
 
 
-class PlainPageScraper(AbstractScraper):
-    """Holds the parsed tree of a page from an unknown site that has no structured recipe."""
+class GenericScraper(AbstractScraper):
+    """Reads a page of any site. Unlike `scrape_html`, it keeps the parsed tree if there is no schema.org recipe."""
 
     @classmethod
     def host(cls) -> str:
         return ""
+
+    def title(self) -> str | None:
+        return self.schema.title()
 
 
 def call_scraper(read_value: Callable[[], ValueT | None]) -> ValueT | None:
@@ -23,4 +26,5 @@ def call_scraper(read_value: Callable[[], ValueT | None]) -> ValueT | None:
 
 
 def create_scraper(html: str, url: str) -> AbstractScraper:
-    return call_scraper(lambda: scrape_html(html, url, supported_only=False)) or PlainPageScraper(html, url)
+    """Return the site's own scraper. `scrape_html` raises for an unknown site before it parses `html`."""
+    return call_scraper(lambda: scrape_html(html, url)) or GenericScraper(html, url)
