@@ -4,25 +4,22 @@ from typing import IO, Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from django.core.files.storage import default_storage
-from django.core.serializers.json import DjangoJSONEncoder
-from django.core.serializers.python import Serializer as PythonSerializer
 from django.db import models
 
 from tureen.accounts.models import Business
+from tureen.operations.export.records import build_record_expression
 from tureen.operations.export.tables import list_business_querysets, list_exported_fields
 
-JSON_ENCODER = DjangoJSONEncoder(ensure_ascii=False)
+COMPRESSION_LEVEL = 1  # The default level takes longer than the queries do.
 
 
 def write_table(archive: ZipFile, queryset: models.QuerySet[Any]) -> None:
-    field_names = [field.name for field in list_exported_fields(queryset.model)]
+    records = queryset.values_list(build_record_expression(queryset.model), flat=True)
     entry = archive.open(f"data/{queryset.model._meta.label_lower}.json", "w", force_zip64=True)
     with io.TextIOWrapper(entry, encoding="utf-8") as stream:
-        # Django's JSON serializer cannot use the C encoder, so each row is encoded here.
         stream.write("[")
-        for index, row in enumerate(queryset.iterator()):
-            [record] = PythonSerializer().serialize([row], fields=field_names)
-            stream.write((",\n" if index else "\n") + JSON_ENCODER.encode(record))
+        for index, record in enumerate(records.iterator()):
+            stream.write((",\n" if index else "\n") + record)
         stream.write("\n]\n")
 
 
@@ -34,7 +31,7 @@ def list_storage_names(queryset: models.QuerySet[Any]) -> list[str]:
 def write_archive(*, business: Business, output: IO[bytes]) -> None:
     """Write a ZIP to `output` with one JSON file per model under `data/` and the stored files under `files/`."""
     storage_names: set[str] = set()
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive:
         for queryset in list_business_querysets(business):
             write_table(archive, queryset)
             storage_names.update(list_storage_names(queryset))

@@ -29,7 +29,7 @@ def find_business_lookup(model: type[models.Model]) -> str | None:
 
 def list_business_querysets(business: Business) -> list[models.QuerySet[Any]]:
     return [
-        model._base_manager.filter(**{lookup: business.id}).order_by("pk")
+        model._base_manager.filter(**{lookup: business.id}).order_by()
         for model in apps.get_models(include_auto_created=True)
         if model not in OMITTED_MODELS and (lookup := find_business_lookup(model))
     ]

@@ -1,5 +1,6 @@
 import io
 import json
+from decimal import Decimal
 from zipfile import ZipFile
 
 from django.apps import apps
@@ -9,6 +10,7 @@ from encrypted_fields.fields import EncryptedTextField
 
 from tureen.accounts.tests.factories import UserFactory
 from tureen.guests.tests.factories import GuestFactory
+from tureen.library.tests.factories import IngredientFactory
 from tureen.media.tests.factories import MediaFileFactory
 from tureen.operations.export.tables import list_business_querysets, list_exported_fields
 
@@ -24,6 +26,13 @@ def test_export_has_the_rows_of_the_callers_business_only(business, other_busine
     entries = download_entries(owner_api)
     assert [row["fields"]["name"] for row in json.loads(entries["data/guests.guest.json"])] == ["ليلى"]
     assert str(other_business.id).encode() not in b"".join(entries.values())
+
+
+def test_export_encodes_decimals_as_strings_and_arrays_as_lists(business, owner_api):
+    ingredient = IngredientFactory(business=business, unit_cost=Decimal("0.1"), allergens=["egg", "milk"])
+    [row] = json.loads(download_entries(owner_api)["data/library.ingredient.json"])
+    assert (row["model"], row["pk"]) == ("library.ingredient", str(ingredient.id))
+    assert (row["fields"]["unit_cost"], row["fields"]["allergens"]) == ("0.100000", ["egg", "milk"])
 
 
 def test_export_has_the_stored_files_of_the_callers_business_only(business, owner_api):
