@@ -13,6 +13,7 @@ PIXEL_LAYOUTS_BY_HEIF_MODE = {
     "I;16": (1, "ushort", "grey16"),
     "RGB": (3, "uchar", "srgb"),
     "RGBA": (4, "uchar", "srgb"),
+    "RGBa": (4, "uchar", "srgb"),
 }
 
 
@@ -33,8 +34,12 @@ def scale_heif(content: bytes, max_side: int) -> pyvips.Image:
     heif = pillow_heif.open_heif(content)
     require_pixel_limit(*heif.size)
     band_count, band_format, interpretation = PIXEL_LAYOUTS_BY_HEIF_MODE[heif.mode]
-    image = pyvips.Image.new_from_memory(heif.data, *heif.size, band_count, band_format)
-    return image.copy(interpretation=interpretation).thumbnail_image(max_side, size="down")
+    image = pyvips.Image.new_from_memory(heif.data, *heif.size, band_count, band_format).copy(
+        interpretation=interpretation
+    )
+    if heif.premultiplied_alpha:
+        image = image.unpremultiply().cast(band_format)
+    return image.thumbnail_image(max_side, size="down")
 
 
 def scale_image(content: bytes, max_side: int) -> pyvips.Image:
@@ -51,7 +56,7 @@ def main() -> None:
     output = pyvips.Target.new_to_descriptor(sys.stdout.fileno())
     try:
         scale_image(content, max_side).pngsave_target(output, compression=0, bitdepth=8, keep="icc")
-    except (pyvips.Error, EOFError, KeyError, RuntimeError, SyntaxError, ValueError):  # `scale_heif` raises built-ins.
+    except (pyvips.Error, EOFError, RuntimeError, SyntaxError, ValueError):  # pillow-heif raises the built-in types.
         sys.exit(EXIT_UNSUPPORTED)
 
 
