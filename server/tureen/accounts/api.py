@@ -4,7 +4,7 @@ from collections.abc import Iterable, Mapping, Set
 from functools import partial
 from typing import Any, ClassVar, TypeVar, cast
 
-from django.db import models
+from django.db import models, transaction
 from rest_framework import mixins, serializers, status
 from rest_framework.exceptions import PermissionDenied
 from rest_framework.request import Request
@@ -104,10 +104,19 @@ class BusinessViewSet(GenericViewSet[ModelT]):
         return self.get_paginated_response(serializer.data)
 
 
+@transaction.atomic(savepoint=False)
+def save_to_current_row(serializer: Any) -> None:
+    """Lock and reload the instance first, because `save` writes every column and would undo a concurrent change."""
+    row = serializer.instance
+    row.refresh_from_db(from_queryset=type(row).objects.select_for_update(no_key=True))
+    serializer.save()
+
+
 class PartialUpdateMixin:
     """Adds PATCH without PUT."""
 
-    perform_update = mixins.UpdateModelMixin.perform_update
+    def perform_update(self, serializer: Any) -> None:
+        save_to_current_row(serializer)
 
     def partial_update(self: Any, request: Request, *args: Any, **kwargs: Any) -> Response:
         return mixins.UpdateModelMixin.update(self, request, *args, partial=True, **kwargs)

@@ -7,7 +7,7 @@ from rest_framework import mixins, status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from tureen.accounts.api import BusinessViewSet
+from tureen.accounts.api import BusinessViewSet, save_to_current_row
 from tureen.accounts.models import ALL_ROLES, DeviceSession, User
 from tureen.accounts.serializers import AccountSerializer, DeviceSessionSerializer
 from tureen.accounts.sign_in.tokens import REFRESH_TOKEN_LIFETIME
@@ -23,7 +23,7 @@ class AccountViewSet(BusinessViewSet[User]):
     def update_account(self, request: Request) -> Response:
         serializer = self.get_serializer(self.user, data=request.data, partial=True)
         serializer.is_valid(raise_exception=True)
-        serializer.save()
+        save_to_current_row(serializer)
         return Response(serializer.data)
 
     @extend_schema(request=None, responses={204: None})
