@@ -49,13 +49,23 @@ def build_invoice_point(invoice: Invoice) -> TaxPoint:
 
 
 def build_advance_points(ledger: Ledger) -> Iterator[TaxPoint]:
-    """Yield each deposit, each other payment that precedes the first closing invoice, and their refunds."""
-    closing_dates = [invoice.issue_date for invoice in ledger.issued_invoices if invoice.kind in Invoice.CLOSING_KINDS]
+    """Yield each deposit, each other payment made while the event had no closing invoice, and their refunds."""
     for payment in ledger.received_payments:
-        if payment.kind == Payment.Kind.DEPOSIT or payment.date < min(closing_dates, default=date.max):
+        if payment.kind == Payment.Kind.DEPOSIT or not has_closing_invoice_on(payment.date, ledger):
             yield TaxPoint(Kind.ADVANCE, payment.date, payment.totals)
             for refund in payment.refunds.all():
                 yield TaxPoint(Kind.ADVANCE_REFUND, refund.date, negate_totals(refund.totals))
+
+
+def has_closing_invoice_on(payment_date: date, ledger: Ledger) -> bool:
+    def get_last_active_date(invoice: Invoice) -> date:
+        return ledger.get_credit_notes(invoice)[-1].issue_date if invoice.is_fully_credited else date.max
+
+    return any(
+        invoice.issue_date <= payment_date <= get_last_active_date(invoice)
+        for invoice in ledger.issued_invoices
+        if invoice.kind in Invoice.CLOSING_KINDS
+    )
 
 
 def count_advances_once(timeline: list[TaxPoint], ledger: Ledger) -> Iterator[TaxPoint]:

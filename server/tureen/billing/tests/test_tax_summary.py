@@ -92,6 +92,16 @@ def test_credit_note_counts_on_its_date_and_leaves_the_deposit_tax(clock):
     assert list_monthly_tax(event, (12, 1, 2)) == [DEPOSIT_TAX, FINAL_TAX, -FINAL_TAX]
 
 
+def test_payment_after_a_full_credit_is_an_advance(clock):
+    event = create_two_rate_event()
+    create_issued_credit_note(create_issued_invoice(event))
+    clock.move_to(datetime(2027, 2, 2, tzinfo=UTC))
+    record_transfer(event, 1308)
+    clock.move_to(datetime(2027, 3, 2, tzinfo=UTC))
+    create_issued_invoice(event)
+    assert list_monthly_tax(event, (1, 2, 3)) == [0, EVENT_TAX, 0]
+
+
 def test_refunded_deposit_reverses_its_tax():
     event = create_two_rate_event()
     payment = pay_deposit(event, DECEMBER_DATE)
