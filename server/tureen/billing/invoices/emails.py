@@ -8,7 +8,9 @@ from django.utils.translation import gettext_lazy
 from tureen.accounts.models import Business
 from tureen.billing.invoices.drafts import lock_invoice
 from tureen.billing.invoices.titles import get_numbered_title, get_pdf_file_name
+from tureen.billing.ledger import load_ledger
 from tureen.billing.models import Invoice
+from tureen.billing.selectors import can_settle_cancellation
 from tureen.core.errors import DomainError
 from tureen.core.files import PDF_CONTENT_TYPE
 from tureen.core.formats import format_date, format_money
@@ -71,6 +73,11 @@ def send_reminder(*, business: Business, invoice_id: UUID) -> Invoice:
     invoice = lock_invoice(business=business, invoice_id=invoice_id)
     if not invoice.amount_due:
         raise NothingDueError(f"invoice_id={invoice_id} is a draft or has amount_due=0")
+    if can_settle_cancellation(load_ledger(invoice.event)):
+        raise NothingDueError(
+            f"invoice_id={invoice_id} belongs to an unsettled cancellation",
+            user_message=_("This event is cancelled. Settle the cancellation instead."),
+        )
     with translation.override(invoice.language):
         content = build_reminder_email(invoice)
         enqueue_email(recipients=invoice.document.recipients, content=content, sender=business.email_sender)

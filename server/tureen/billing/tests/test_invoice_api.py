@@ -120,6 +120,12 @@ def test_reminder_states_what_remains_due(event, owner_api, mailoutbox):
     assert "€3,000.00" in mailoutbox[-1].body
 
 
+def test_reminder_is_refused_until_a_cancellation_is_settled(event, owner_api):
+    invoice = create_issued_invoice(event)
+    update_row(event, status="cancelled")
+    assert owner_api.post(f"/api/v1/invoices/{invoice.id}/reminders").json()["code"] == "nothing_due"
+
+
 @pytest.mark.parametrize(
     ("query", "expected_numbers"),
     [
