@@ -115,7 +115,7 @@ class DocumentViewSet(mixins.RetrieveModelMixin, mixins.DestroyModelMixin, Busin
         document = sign_contract(
             business=self.business,
             document_id=self.get_object().id,
-            ip_address=get_client_address(request._request),
+            ip_address=get_client_address(request),
             witness=self.user,
             **self.validate_body(InPersonSignatureSerializer),
         )

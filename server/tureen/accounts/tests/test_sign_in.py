@@ -9,8 +9,10 @@ from tests.support.concurrency import run_concurrently
 from tests.support.mail import read_newest_email
 from tureen.accounts.models import LoginChallenge
 from tureen.accounts.sign_in.services import PASSWORD_LIMIT
+from tureen.accounts.sign_in.views import ADDRESS_LIMIT
 from tureen.accounts.tests.factories import DeviceSessionFactory, UserFactory
 from tureen.accounts.tests.flows import PASSWORD, post_credentials
+from tureen.core.rate_limits import enforce_rate_limit
 from tureen.mail.models import OutgoingEmail
 
 DEVICE = {"deviceName": "Pixel 10", "operatingSystem": "Android 17", "appVersion": "1.0.0"}
@@ -108,6 +110,12 @@ def test_resend_replaces_the_code(user, anonymous_api):
 def test_password_attempts_are_rate_limited_per_account(user):
     for _ in range(PASSWORD_LIMIT.max_count):
         post_credentials(user.email, "incorrect")
+    assert post_credentials(user.email).status_code == 429
+
+
+def test_sign_in_is_rate_limited_per_address(user):
+    for _ in range(ADDRESS_LIMIT.max_count):
+        enforce_rate_limit(ADDRESS_LIMIT, "127.0.0.1")
     assert post_credentials(user.email).status_code == 429
 
 

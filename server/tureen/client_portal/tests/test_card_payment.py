@@ -1,7 +1,9 @@
 from functools import partial
 
 import pytest
+from django.db import connection
 from django.test import Client
+from django.test.utils import CaptureQueriesContext
 
 from config import settings as production_settings
 from dev.payment_gateway import APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER, FakeCardGateway
@@ -137,6 +139,15 @@ def test_expiry_is_accepted_in_common_formats(deposit, expiry):
 
 def test_card_number_is_not_sent_back(deposit):
     assert APPROVED_CARD_NUMBER not in submit_card(deposit, security_code="").text
+
+
+@pytest.mark.parametrize("card_number", [APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER])
+def test_card_number_never_reaches_the_database(deposit, card_number):
+    with CaptureQueriesContext(connection) as queries:
+        submit_card(deposit, card_number=card_number)
+    statements = " ".join(query["sql"] for query in queries)
+    assert 'UPDATE "billing_payment"' in statements
+    assert card_number not in statements
 
 
 def test_card_attempts_are_rate_limited(deposit):

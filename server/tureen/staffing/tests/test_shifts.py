@@ -72,6 +72,10 @@ def test_cancelled_event_takes_no_new_shift(business, owner_api):
     assert post_shift(owner_api, EventFactory(business=business, status="cancelled")).json()["code"] == "event_closed"
 
 
+def test_completed_event_takes_a_new_shift(business, owner_api):
+    assert post_shift(owner_api, EventFactory(business=business, status="completed")).status_code == 201
+
+
 def test_overlap_is_refused_with_the_other_shift(owner_api, crew, event):
     post_shift(owner_api, event, userId=crew.id)
     error = post_shift(owner_api, event, userId=crew.id, startTime="21:00", endTime="23:00").json()
