@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from django.db.models import Model
+from django.utils import timezone
 from django.utils.translation import gettext_lazy
 
 from tureen.accounts.models import Business, User
@@ -66,7 +67,7 @@ def advance_status(*, event: Event, status: Event.Status, user: User | None) -> 
     event.status = status
     event.save(update_fields=["status"])
     if event.lead_id:
-        Lead.objects.filter(id=event.lead_id).update(stage=LEAD_STAGE_BY_STATUS[status])
+        Lead.objects.filter(id=event.lead_id).update(stage=LEAD_STAGE_BY_STATUS[status], updated_at=timezone.now())
     return True
 
 

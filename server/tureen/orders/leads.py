@@ -1,5 +1,7 @@
 """Keeps a request's lead in the sales pipeline. After approval, the lead moves with its event."""
 
+from django.utils import timezone
+
 from tureen.crm.models import Lead
 from tureen.orders.models import QuoteRequest
 
@@ -34,4 +36,4 @@ def mark_lead_lost(declined_request: QuoteRequest) -> None:
     """A lead that has another pending or approved request keeps its stage."""
     active_statuses = [QuoteRequest.Status.PENDING, QuoteRequest.Status.APPROVED]
     leads = Lead.objects.filter(quote_requests=declined_request).exclude(quote_requests__status__in=active_statuses)
-    leads.update(stage=Lead.Stage.LOST)
+    leads.update(stage=Lead.Stage.LOST, updated_at=timezone.now())

@@ -43,6 +43,13 @@ def test_transition_moves_the_lead(business, status, expected_stage):
     assert lead.stage == expected_stage
 
 
+def test_transition_lists_the_lead_first_in_its_stage(business, owner_api):
+    moved_lead, won_lead = LeadFactory(business=business), LeadFactory(business=business, stage="won")
+    advance_status(event=EventFactory(business=business, lead=moved_lead), status="confirmed", user=None)
+    leads = owner_api.get("/api/v1/leads?stage=won").json()["results"]
+    assert [lead["id"] for lead in leads] == [str(moved_lead.id), str(won_lead.id)]
+
+
 def test_activity_lists_the_newest_transition_first(owner, owner_api):
     event = EventFactory(business=owner.business)
     advance_status(event=event, status=Event.Status.CONTRACTED, user=None)
