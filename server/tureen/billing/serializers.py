@@ -7,6 +7,7 @@ from tureen.billing.overview import BillingAction
 from tureen.billing.payments.serializers import PaymentSerializer
 from tureen.core.api.fields import MoneyField, QuantityField
 from tureen.core.money import ZERO
+from tureen.mail.models import MAX_EMAIL_LENGTH
 
 
 class BillingMilestonesSerializer(serializers.Serializer[Any]):
@@ -38,7 +39,9 @@ class SettlementTermsSerializer(serializers.Serializer[Any]):
 
 
 class SettlementOrderSerializer(SettlementTermsSerializer):
-    recipient = serializers.EmailField(max_length=254, help_text="Receives the credit notes and the invoice.")
+    recipient = serializers.EmailField(
+        max_length=MAX_EMAIL_LENGTH, help_text="Receives the credit notes and the invoice."
+    )
 
 
 class SettlementSerializer(serializers.Serializer[Any]):

@@ -16,9 +16,9 @@ from tureen.documents.selectors import is_latest_version, list_recipients
 from tureen.documents.signing.drawings import MAX_DRAWING_URI_LENGTH
 from tureen.events.models import Event
 from tureen.events.pricing import is_reduced_rate
+from tureen.mail.models import MAX_EMAIL_LENGTH
 
 MAX_RECIPIENT_COUNT = 20
-MAX_EMAIL_LENGTH = 254
 
 
 class DocumentSummarySerializer(serializers.Serializer[Any]):

@@ -3,6 +3,8 @@ from django.db import models
 
 from tureen.core.models import UuidModel
 
+MAX_EMAIL_LENGTH = 254  # The column length of every EmailField.
+
 
 class OutgoingEmail(UuidModel):
     """One message and its delivery state. The bodies are erased after delivery, because they can hold codes."""

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from django.db.models import Sum
 
-from tureen.billing.selectors import get_credited_net_by_event
+from tureen.billing.revenue import get_credited_net_by_event
 from tureen.core.money import ZERO
 from tureen.events.models import Event, EventCharge, SupplyCost
 from tureen.events.pricing import get_price_lines

@@ -8,6 +8,7 @@ from django_stubs_ext import StrOrPromise
 from tureen.accounts import regions
 from tureen.accounts.models import Business
 from tureen.accounts.onboarding.proposals import propose_regional_settings
+from tureen.mail.models import MAX_EMAIL_LENGTH
 
 
 class PercentField(forms.DecimalField):
@@ -27,7 +28,7 @@ class CountryForm(forms.Form):
 
 class EmailForm(forms.Form):
     email = forms.EmailField(
-        label=_("Email"), max_length=254, widget=forms.EmailInput({"autocomplete": "email", "dir": "ltr"})
+        label=_("Email"), max_length=MAX_EMAIL_LENGTH, widget=forms.EmailInput({"autocomplete": "email", "dir": "ltr"})
     )
 
     def clean_email(self) -> str:

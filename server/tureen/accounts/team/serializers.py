@@ -6,10 +6,11 @@ from tureen.accounts.api import BusinessModelSerializer
 from tureen.accounts.models import User
 from tureen.accounts.team.services import can_manage_role
 from tureen.core.api.fields import MoneyField
+from tureen.mail.models import MAX_EMAIL_LENGTH
 
 
 class InvitationSerializer(BusinessModelSerializer[User]):
-    email = serializers.EmailField(max_length=254)
+    email = serializers.EmailField(max_length=MAX_EMAIL_LENGTH)
     hourly_rate = MoneyField(min_value=Decimal(0), allow_null=True, required=False)
 
     class Meta:

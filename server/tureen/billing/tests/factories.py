@@ -4,10 +4,12 @@ from tureen.accounts.models import User
 from tureen.accounts.tests.factories import BusinessFactory, UserFactory
 from tureen.billing.invoices.drafts import create_credit_note, open_invoice
 from tureen.billing.invoices.issuing import issue_invoice
+from tureen.billing.ledger import load_ledger
 from tureen.billing.models import Invoice, Payment
 from tureen.billing.payments.receipts import record_payment
 from tureen.billing.payments.refunds import refund_payment
 from tureen.billing.payments.requests import request_payment
+from tureen.billing.selectors import summarize_ledger
 from tureen.core.local_time import get_local_today
 from tureen.documents.tests.factories import SignedContractFactory
 from tureen.events.models import Event
@@ -85,3 +87,7 @@ def list_taxes(invoice):
 
 def record_refund(payment, amount):
     return refund_payment(business=payment.business, payment_id=payment.id, amount=Decimal(amount))
+
+
+def get_billing_summary(event):
+    return summarize_ledger(load_ledger(event))

@@ -7,13 +7,13 @@ import pytest
 from tests.support.pdf_text import extract_pdf_text
 from tests.support.rows import update_row
 from tureen.billing.models import Invoice, Refund
-from tureen.billing.selectors import get_billing_summary
 from tureen.billing.tax_summary.selectors import sum_tax_entries
 from tureen.billing.tests.factories import (
     create_contracted_event,
     create_draft_invoice,
     create_issued_credit_note,
     create_issued_invoice,
+    get_billing_summary,
     pay_deposit,
     request_deposit,
 )

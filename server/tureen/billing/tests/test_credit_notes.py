@@ -9,7 +9,7 @@ from tureen.billing.invoices.drafts import create_credit_note
 from tureen.billing.invoices.issuing import InvoiceNotAllowedError
 from tureen.billing.invoices.selectors import get_invoice_detail
 from tureen.billing.models import Invoice
-from tureen.billing.selectors import get_credited_net_by_event
+from tureen.billing.revenue import get_credited_net_by_event
 from tureen.billing.tests.factories import (
     create_draft_invoice,
     create_issued_credit_note,

@@ -7,13 +7,13 @@ from tests.support.rows import update_row
 from tureen.accounts.tests.factories import BusinessFactory
 from tureen.billing.invoices.issuing import InvoiceNotAllowedError
 from tureen.billing.models import Invoice
-from tureen.billing.selectors import get_billing_summary
 from tureen.billing.tests.factories import (
     create_contracted_event,
     create_draft_invoice,
     create_issued_credit_note,
     create_issued_invoice,
     create_two_rate_event,
+    get_billing_summary,
     issue_draft,
     list_taxes,
     pay_deposit,

@@ -17,6 +17,7 @@ from tureen.inventory.purchasing.selectors import OrderSummary
 from tureen.inventory.quantities import MAX_QUANTITY
 from tureen.inventory.serializers import IngredientQuantitySerializer, StockIngredientSerializer
 from tureen.library.ingredients.pricing import MAX_UNIT_COST
+from tureen.mail.models import MAX_EMAIL_LENGTH
 
 
 class PurchaseOrderSummarySerializer(RowSerializer[OrderSummary]):
@@ -106,6 +107,6 @@ class PurchaseOrderReceiptSerializer(OrderLinesSerializer):
 
 
 class PurchaseOrderSendSerializer(serializers.Serializer[Any]):
-    recipient = serializers.EmailField(max_length=254)
+    recipient = serializers.EmailField(max_length=MAX_EMAIL_LENGTH)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
     is_resend = serializers.BooleanField(default=False)

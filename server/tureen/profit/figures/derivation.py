@@ -8,7 +8,7 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import F, OuterRef, QuerySet
 
 from tureen.accounts.models import Business
-from tureen.billing.selectors import get_cancellation_net_by_event, get_credited_net_by_event
+from tureen.billing.revenue import get_cancellation_net_by_event, get_credited_net_by_event
 from tureen.core.local_time import convert_to_local
 from tureen.events.models import CompletedDish, Event, EventCharge, SupplyCost
 from tureen.guests.menus import collect_recipe_ids, get_portions_by_event

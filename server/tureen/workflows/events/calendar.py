@@ -10,7 +10,7 @@ from django.db.models import Count, Q, Sum
 from django.db.models.functions import TruncDate
 
 from tureen.accounts.models import Business
-from tureen.billing.selectors import get_credited_net_by_event
+from tureen.billing.revenue import get_credited_net_by_event
 from tureen.core.local_time import get_day_start, get_today_start
 from tureen.events.models import Event, EventCharge
 from tureen.profit.expressions import build_charge_net, build_package_net

@@ -3,7 +3,8 @@
 from functools import cached_property
 
 from tureen.billing.ledger import Ledger, load_ledger
-from tureen.billing.selectors import BillingSummary, get_credited_net, summarize_ledger
+from tureen.billing.revenue import get_credited_net
+from tureen.billing.selectors import BillingSummary, summarize_ledger
 from tureen.core.formats import get_local_date
 from tureen.core.local_time import get_local_today
 from tureen.documents.models import Document

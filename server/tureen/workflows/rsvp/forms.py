@@ -11,10 +11,10 @@ from tureen.core.text import collapse_whitespace
 from tureen.events.models import MAX_DIETARY_LENGTH
 from tureen.guests.alerts import DishAllergens
 from tureen.guests.models import MAX_NAME_LENGTH, Guest
+from tureen.mail.models import MAX_EMAIL_LENGTH
 from tureen.workflows.rsvp.answers import Answer
 
 UNDECIDED_MEAL = "undecided"
-MAX_EMAIL_LENGTH = 254
 
 
 class AnswerForm(forms.Form):
