@@ -18,6 +18,7 @@ from tureen.events.status import lock_event, lock_open_event
 from tureen.kitchen.planning import sync_prep_tasks
 from tureen.library.models import Recipe
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches
+from tureen.workflows.events.leads import sync_lead_value
 from tureen.workflows.events.rules import require_billable_totals, require_open_or_completed_event
 
 
@@ -45,6 +46,7 @@ def edit_charges(business: Business, event_id: UUID) -> Iterator[Event]:
         with propagate_menu_change(event):
             yield event
         require_billable_totals(event)
+        sync_lead_value(event)
 
 
 def require_new_recipe(event: Event, recipe: Recipe) -> None:

@@ -16,6 +16,7 @@ from tureen.events.status import lock_event, record_activity, require_open_event
 from tureen.kitchen.planning import sync_prep_tasks
 from tureen.staffing.cascades import move_event_shifts, notify_venue_change
 from tureen.workflows.allergy_alerts import notify_new_allergy_matches
+from tureen.workflows.events.leads import sync_lead_value
 from tureen.workflows.events.rules import require_billable_totals, require_open_or_completed_event
 
 OPEN_EVENT_FIELDS = {"service_at", "venue", "price_per_head", "dietary_notes", "location"}
@@ -40,6 +41,7 @@ def update_event(*, user: User, event_id: UUID, changes: Mapping[str, Any]) -> E
         save_new_values(event, new_values, user=user)
     if BILLED_FIELDS & new_values.keys():
         require_billable_totals(event)
+        sync_lead_value(event)
     if service_offset > MAX_DELAY_OF_PREPARED_FOOD:
         event.prep_tasks.update(done=False, done_at=None, done_portions=None)
     if service_offset:
