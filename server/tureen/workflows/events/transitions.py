@@ -15,6 +15,7 @@ from tureen.inventory.stock.services import deduct_event_stock
 from tureen.profit.calculation import sum_dish_costs
 from tureen.profit.selectors import MenuCosts
 from tureen.staffing.cascades import cancel_event_shifts
+from tureen.workflows.events.booker_notifications import notify_booker_of_cancellation
 from tureen.workflows.events.rules import require_total_within_limit
 
 
@@ -68,4 +69,5 @@ def cancel_event(*, user: User, event_id: UUID, reason: str) -> Event:
     event.prep_tasks.all().delete()
     cancel_event_shifts(event=event)
     withdraw_pending_payments(event=event)
+    notify_booker_of_cancellation(event)
     return event

@@ -94,6 +94,12 @@ def test_cancellation_notifies_each_crew_member_once(crew, event, post_action):
     assert crew.notifications.get().kind == "event_cancelled"
 
 
+def test_cancellation_notifies_the_booker(booker, event, post_action):
+    update_row(event, booker=booker)
+    post_action(event, "cancel")
+    assert booker.notifications.get().kind == "event_cancelled"
+
+
 def test_concurrent_completions_freeze_once(concurrent_db, owner, event):
     create_costed_dish(event, "10")
     results = run_concurrently([partial(complete_event, user=owner, event_id=event.id)] * 3)
