@@ -96,6 +96,10 @@ export default defineConfig(
           selector: `JSXAttribute[name.name=/^(${USER_TEXT_ATTRIBUTES.join('|')})$/] > Literal[value=/./]`,
           message: 'User text must come from the catalogue.',
         },
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A native view cannot draw a text node.',
+        },
       ],
     },
   },

@@ -19,7 +19,6 @@ export function Screen({ header, children, footer }: ScreenProps) {
     <View style={{ flex: 1, backgroundColor: useTheme().color.background }}>
       <FontScaleLimit area="header">{header}</FontScaleLimit>
       <FontScaleLimit area="actionBar">
-        {' '}
         <SyncBanner />
       </FontScaleLimit>
       <View style={{ flex: 1 }}>{children}</View>
