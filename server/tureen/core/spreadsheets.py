@@ -2,6 +2,8 @@
 
 import csv
 import io
+import re
+import string
 import unicodedata
 import zipfile
 import zlib
@@ -23,6 +25,11 @@ MAX_XLSX_ROW_NUMBER = 1_048_576
 HEADER_SEARCH_ROW_COUNT = 20
 DELIMITERS = "\t;,|"
 ZIP_SIGNATURE = b"PK\x03\x04"
+TOTAL_ROW_PATTERN = re.compile(
+    r"(?:(?:grand )?total|totale|totaal|totalt|summe|gesamt|summa|i alt|razem|toplam"
+    r"|итого|всего|المجموع|الإجمالي|कुल|合計|합계|合计|总计)\W*\d[\W\d]*",
+    re.IGNORECASE,
+)
 
 
 class UnreadableSpreadsheetError(DomainError):
@@ -70,7 +77,10 @@ class Table:
         return [(heading, value) for name, heading, value in cells if name == column and value]
 
     def get_value(self, row: TableRow, column: str) -> str:
-        return next((collapse_whitespace(value) for _, value in self.get_cells(row, column)), "")
+        for name, value in zip(self.columns, row.cells, strict=False):
+            if name == column and value:
+                return collapse_whitespace(value)
+        return ""
 
 
 def read_tables(content: bytes, schema: TableSchema) -> list[Table]:
@@ -105,7 +115,8 @@ def parse_table(text: str, schema: TableSchema) -> Table:
 
 
 def split_records(text: str, delimiter: str) -> Iterator[list[str]]:
-    return csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    lines = io.TextIOWrapper(io.BytesIO(text.encode()), "utf-8", newline="")  # StringIO takes 4 bytes per character.
+    return csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
 
 
 def read_sheets(content: bytes) -> list[list[TableRow]]:
@@ -154,8 +165,16 @@ def require_row_limit(tables: list[Table]) -> list[Table]:
     return tables
 
 
+def remove_non_data_rows(rows: list[TableRow]) -> list[TableRow]:
+    """Drop rows of punctuation, such as "-----" or a Markdown fence, and a last row of "Total" and numbers."""
+    rows = [row for row in rows if "".join(row.cells).strip(string.punctuation)]
+    has_total = rows and TOTAL_ROW_PATTERN.fullmatch(" ".join(rows[-1].cells).strip())
+    return rows[:-1] if has_total else rows
+
+
 def split_header(rows: list[TableRow], schema: TableSchema) -> Table:
     """Take the widest row with the most known headings as the header, and drop the title rows above it."""
+    rows = remove_non_data_rows(rows)
     scores = [(schema.count_known_headings(row.cells), len(row.cells)) for row in rows[:HEADER_SEARCH_ROW_COUNT]]
     heading_count, header_width = max(scores, default=(0, 0))
     if heading_count == 0:

@@ -24,10 +24,22 @@ def read_values(content):
         "note\tname\rnuts, eggs\tZoë\r\tBen",
         "sep=;\nDinner, final list;;\n;;\n;Name;Note\n;Zoë;nuts, eggs\n;;\n;Name;Note\n;Ben\n\n",
         ' Name , Note \n Zoë\u00a0, "nuts,  eggs"\nBen',
+        '```csv\nName,Note\nZoë,"nuts, eggs"\nBen\n```',
+        "| Name | Note |\n| --- | :-- |\n| Zoë | nuts, eggs |\n| Ben | |",
     ],
 )
 def test_csv_variants_give_the_same_values(text):
     assert read_values(text.encode()) == EXPECTED_VALUES
+
+
+@pytest.mark.parametrize("total_row", ["Total,2", "TOTAL: 2", ",Итого,2"])
+def test_total_in_the_last_row_is_dropped(total_row):
+    assert read_values(f'Name,Note\nZoë,"nuts, eggs"\nBen\n{total_row}'.encode()) == EXPECTED_VALUES
+
+
+@pytest.mark.parametrize("row", [("Total 0% yoghurt", ""), ("Summa", "no nuts"), ("Summa", "")])
+def test_name_that_resembles_a_total_is_kept(row):
+    assert read_values(f"Name,Note\n{','.join(row)}".encode()) == [row]
 
 
 def test_every_sheet_with_a_header_is_read():
