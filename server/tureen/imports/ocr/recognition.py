@@ -57,8 +57,8 @@ def recognize_rows(page: Image.Image, language: str) -> list[list[Word]]:
     return max(rows, layout_rows, key=count_confident_characters)
 
 
-def has_confident_ratio(rows: list[list[Word]], min_share: float) -> bool:
-    return count_confident_characters(rows) >= min_share * sum(len(word.text) for row in rows for word in row)
+def has_confident_ratio(rows: list[list[Word]], min_ratio: float) -> bool:
+    return count_confident_characters(rows) >= min_ratio * sum(len(word.text) for row in rows for word in row)
 
 
 def count_numbered_words(rows: list[list[Word]]) -> int:

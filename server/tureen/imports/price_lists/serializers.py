@@ -7,8 +7,9 @@ from tureen.core.api.fields import MoneyField, QuantityField
 from tureen.core.spreadsheets import MAX_COLUMNS
 from tureen.imports.price_lists.changes import ChangeStatus, IngredientPrice, PriceChange
 from tureen.imports.price_lists.columns import COLUMNS
+from tureen.imports.price_lists.food_costs import DishOverTarget
 from tureen.imports.price_lists.reading import MAX_CELL_LENGTH, PriceListOptions
-from tureen.imports.price_lists.selectors import DishOverTarget, FileColumn, PriceListReview
+from tureen.imports.price_lists.selectors import FileColumn, PriceListReview
 from tureen.library.units import Unit
 
 

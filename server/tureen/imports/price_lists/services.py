@@ -9,10 +9,10 @@ from django.utils.translation import gettext_lazy
 from tureen.accounts.business.services import lock_business
 from tureen.accounts.models import Business
 from tureen.core.errors import DomainError
+from tureen.imports.allergens import suggest_allergens
 from tureen.imports.price_lists.changes import ChangeStatus, PriceChange
 from tureen.imports.price_lists.reading import PriceListOptions, is_mapping_complete, read_price_list
 from tureen.imports.price_lists.selectors import plan_price_changes
-from tureen.imports.recipes.matching import suggest_allergens
 from tureen.library.models import Ingredient
 
 UPSERT_SQL = """

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from tureen.guests.allergens import detect_allergens
+from tureen.imports.allergens import suggest_allergens
 from tureen.imports.parsing.normalization import fold_text
 from tureen.library.allergens import normalize_allergens
 
@@ -22,10 +22,6 @@ class PriceBookEntry(NamedTuple):
 class Match(NamedTuple):
     entry: PriceBookEntry
     is_exact: bool
-
-
-def suggest_allergens(name: str) -> list[str]:
-    return normalize_allergens(detect_allergens(name))
 
 
 def build_match_key(name: str) -> str:

@@ -4,9 +4,10 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from tureen.accounts.models import Business
+from tureen.imports.allergens import suggest_allergens
 from tureen.imports.drafts import DraftLine, RecipeDraft, ReviewReason
 from tureen.imports.parsing.measures import convert_to_metric
-from tureen.imports.recipes.matching import Match, PriceBookEntry, match_names, suggest_allergens
+from tureen.imports.recipes.matching import Match, PriceBookEntry, match_names
 from tureen.library.models import Ingredient
 
 

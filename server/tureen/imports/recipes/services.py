@@ -5,8 +5,8 @@ from typing import Any, NamedTuple
 from django.db import transaction
 
 from tureen.accounts.models import Business
+from tureen.imports.allergens import suggest_allergens
 from tureen.imports.parsing.measures import PURCHASE_UNITS
-from tureen.imports.recipes.matching import suggest_allergens
 from tureen.library.models import Ingredient, Recipe
 from tureen.library.recipes.selectors import IngredientLine
 from tureen.library.recipes.services import save_recipe
