@@ -41,12 +41,13 @@ class BankTransfer:
         rows = [(_("Account name"), self.account_name), *account_rows, (_("Reference"), self.reference)]
         return omit_empty_values(rows)
 
-    def render_qr_code(self) -> str:
+    def render_qr_code(self, scale: int = 8) -> str:
         """Return the EPC QR code as a data URI, or an empty string if this is not a SEPA transfer."""
         if self.seller.currency != "EUR" or not self.has_iban:
             return ""
         try:
             return render_epc_qr_code(
+                scale,
                 name=self.account_name[:MAX_EPC_NAME_LENGTH],
                 iban=iban.compact(self.seller.bank_account_number),
                 amount=self.amount,
@@ -57,9 +58,9 @@ class BankTransfer:
             return ""
 
 
-@lru_cache(maxsize=64)  # Sending an invoice renders its HTML several times.
-def render_epc_qr_code(**fields: Any) -> str:
-    return make_epc_qr(**fields).png_data_uri(scale=8, border=2, dark=QR_CODE_COLOR)
+@lru_cache(maxsize=64)  # Each page of a preview renders the invoice's HTML.
+def render_epc_qr_code(scale: int, **fields: Any) -> str:
+    return make_epc_qr(**fields).png_data_uri(scale=scale, border=2, dark=QR_CODE_COLOR)
 
 
 def get_bank_transfer(seller: Seller, *, amount: Decimal, reference: str) -> BankTransfer | None:

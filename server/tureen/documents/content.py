@@ -1,6 +1,5 @@
 """The PDF of a document: rendered from current data for a draft, read from storage once it is frozen."""
 
-import copy
 import hashlib
 from dataclasses import dataclass
 
@@ -10,8 +9,9 @@ from django.utils.translation import gettext_lazy
 from tureen.accounts.business.services import lock_currency
 from tureen.core.errors import DomainError
 from tureen.core.files import delete_file_on_commit, read_stored_file
+from tureen.documents.content_versions import hash_content
 from tureen.documents.models import Document, DraftPdf, Signature
-from tureen.documents.types import use_document_type
+from tureen.documents.types import DOCUMENT_TYPES, use_document_type
 from tureen.pdf.rendering import count_pages
 
 
@@ -30,20 +30,9 @@ class DocumentPdf:
         return hashlib.sha256(self.content).hexdigest()
 
 
-def render_html(document: Document) -> str:
-    with use_document_type(document) as document_type:
-        return document_type.render_html(document)
-
-
-def hash_html(html: str) -> str:
-    return hashlib.sha256(html.encode()).hexdigest()
-
-
 def calculate_content_version(document: Document) -> str:
-    """Hash the document's current data. The note is left out, because a queued send carries its own."""
-    document_without_note = copy.copy(document)
-    document_without_note.note = ""
-    return hash_html(render_html(document_without_note))
+    document_type = DOCUMENT_TYPES[document.kind]
+    return hash_content({"language": document_type.get_language(document), **document_type.load_content(document)})
 
 
 def get_content_version(document: Document) -> str:
@@ -81,14 +70,20 @@ def get_pdf(document: Document) -> DocumentPdf:
 
 def render_draft_pdf(document: Document) -> DocumentPdf:
     """Render `document`, unless its HTML is the same as at the last rendering."""
-    html = render_html(document)
-    html_sha256 = hash_html(html)
+    with use_document_type(document) as document_type:
+        html = document_type.render_html(document)
+    html_sha256 = hashlib.sha256(html.encode()).hexdigest()
     draft_pdf = DraftPdf.objects.filter(document=document, html_sha256=html_sha256).first()
     if draft_pdf is None:
         with use_document_type(document) as document_type:
             content = document_type.render_pdf(document, html)
         values = {"html_sha256": html_sha256, "content": content, "page_count": count_pages(content)}
-        draft_pdf, _ = DraftPdf.objects.update_or_create(document=document, defaults=values)
+        [draft_pdf] = DraftPdf.objects.bulk_create(
+            [DraftPdf(document=document, **values)],
+            update_conflicts=True,
+            unique_fields=["document"],
+            update_fields=list(values),
+        )
     return DocumentPdf(bytes(draft_pdf.content), draft_pdf.page_count)
 
 

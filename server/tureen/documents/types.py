@@ -3,6 +3,7 @@
 from abc import ABC, abstractmethod
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from django.utils import translation
 
@@ -29,8 +30,15 @@ class DocumentType(ABC):
     def get_file_name(self, document: Document) -> str: ...
 
     @abstractmethod
+    def load_content(self, document: Document) -> dict[str, Any]:
+        """Return the current values that the document prints, untranslated. Their hash is its content version.
+
+        The personal note is left out, because a queued send carries its own.
+        """
+
+    @abstractmethod
     def render_html(self, document: Document) -> str:
-        """Render from current data. Equal data must give equal HTML, because its hash is the content version."""
+        """Render from current data. Equal data must give equal HTML, because its hash identifies a draft's PDF."""
 
     def render_pdf(self, document: Document, html: str) -> bytes:
         """Convert `html`, the result of `render_html(document)`."""

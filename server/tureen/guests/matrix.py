@@ -1,6 +1,6 @@
 """The allergen matrix of an event, and its printable form."""
 
-from collections import Counter, defaultdict
+from collections import Counter
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -11,8 +11,9 @@ from django.utils.translation import gettext as _
 from tureen.events.models import Event
 from tureen.guests.alerts import DietaryAlert, DishAllergens, load_dish_allergens, load_guest_notes, match_event_notes
 from tureen.guests.menus import get_served_dishes
+from tureen.guests.note_groups import group_alerts
 from tureen.library.allergens import ALLERGEN_CODES, FDA_ALLERGEN_CODES
-from tureen.media.services import build_data_uri
+from tureen.media.logos import build_logo_uri
 from tureen.pdf.rendering import render_pdf
 
 
@@ -73,17 +74,14 @@ def get_allergen_matrix(event: Event) -> AllergenMatrix:
 
 def render_matrix_pdf(event: Event) -> bytes:
     matrix = get_allergen_matrix(event)
-    matches_by_allergens: defaultdict[tuple[str, ...], list[DietaryAlert]] = defaultdict(list)
-    for alert in matrix.matches:
-        matches_by_allergens[tuple(alert.allergens)].append(alert)
     context = {
         "title": _("Allergen matrix"),
         "reference": "",
         "business": event.business,
-        "logo_uri": build_data_uri(event.business.logo),
+        "logo_uri": build_logo_uri(event.business),
         "event": event,
         "matrix": matrix,
-        "match_groups": list(matches_by_allergens.values()),
+        "note_groups": group_alerts(matrix.matches + matrix.notes_to_review),
         "printed_at": timezone.now(),
     }
     return render_pdf(render_to_string("guests/matrix_pdf.html", context))

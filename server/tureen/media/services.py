@@ -4,7 +4,7 @@ from django.core.files.base import ContentFile
 from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business
-from tureen.core.files import PDF_CONTENT_TYPE, encode_data_uri
+from tureen.core.files import PDF_CONTENT_TYPE
 from tureen.media.images.decoding import decode_image
 from tureen.media.models import MediaFile
 from tureen.media.uploads import UnsupportedFileError
@@ -32,10 +32,3 @@ def create_media_file(*, business: Business, purpose: str, content: bytes) -> Me
     media_file = MediaFile(business=business, purpose=purpose, content_type=content_type)
     media_file.file.save(f"{media_file.id}.{content_type.partition('/')[2]}", ContentFile(stored_content))
     return media_file
-
-
-def build_data_uri(media_file: MediaFile | None) -> str:
-    """Return `media_file` as a data URI for a PDF, or an empty string for None."""
-    if media_file is None:
-        return ""
-    return encode_data_uri(media_file.read_content(), media_file.content_type)

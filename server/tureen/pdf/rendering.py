@@ -4,31 +4,26 @@ import atexit
 import gc
 import io
 import threading
-from collections.abc import Callable, Sequence
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import cache
 from pathlib import Path
 from typing import Any
 
-import fontpkg_figtree
+from tureen.pdf.fonts import build_font_faces
+from tureen.pdf.parts import split_html
 
-from tureen.core.files import encode_data_uri
-
-STYLESHEET_PATH = Path(__file__).parent / "document.css"
-FONT_PATH = fontpkg_figtree.ROOT / "files" / "Figtree[wght].ttf"
+STYLESHEET_PATHS = sorted(Path(__file__).parent.glob("stylesheets/*.css"))  # base.css is first.
 PAGE_IMAGE_SCALE = 2  # 144 dots per inch.
+
+# A part continues the page numbers, but does not know their total.
+PART_STYLE = """<style>
+@page :first { counter-reset: page %d }
+@page { @bottom-right { content: string(footer-reference) counter(page) } }
+</style>"""
 
 # PDFium and the shared Pango font map are not thread-safe.
 RENDER_LOCK = threading.Lock()
-
-
-def build_font_uri(weight: int) -> str:
-    """Return one weight of the variable font as a data URI. WeasyPrint would instantiate it again for every PDF."""
-    from fontTools.ttLib import TTFont
-    from fontTools.varLib.instancer import instantiateVariableFont
-
-    output = io.BytesIO()
-    instantiateVariableFont(TTFont(FONT_PATH), {"wght": weight}, inplace=True, updateFontNames=True).save(output)
-    return encode_data_uri(output.getvalue(), "font/ttf")
 
 
 @cache
@@ -38,46 +33,58 @@ def load_stylesheet() -> tuple[Any, Any]:
     from weasyprint.text.fonts import FontConfiguration
 
     font_config = FontConfiguration()
-    font_faces = "".join(
-        f'@font-face {{ font-family: Figtree; font-weight: {weight}; src: url("{build_font_uri(weight)}") }}'
-        for weight in (400, 600, 700)
-    )
-    return CSS(string=font_faces + STYLESHEET_PATH.read_text(encoding="utf-8"), font_config=font_config), font_config
+    rules = "".join(path.read_text(encoding="utf-8") for path in STYLESHEET_PATHS)
+    return CSS(string=build_font_faces() + rules, font_config=font_config), font_config
 
 
 # FontConfiguration deletes its temporary files in __del__, which fails once the interpreter has unloaded its module.
 atexit.register(load_stylesheet.cache_clear)
 
 
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """WeasyPrint's boxes live until the PDF is written, so one collection at the end frees them with the least work."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
 def render_pdf(html: str, **options: Any) -> bytes:
-    """Render `html`, which extends `pdf/base.html` and can load only `data:` URLs. `options` go to `write_pdf`."""
+    """Render `html`, which extends `pdf/base.html` and can load only `data:` URLs.
+
+    `options` go to `write_pdf`. A PDF/A document must have no split points of its own.
+    """
+    parts = split_html(html)
+    if len(parts) == 1:
+        return render_part(html, options)
+    pdfs, first_page_number = [], 1
+    for part in parts:
+        pdfs.append(render_part(part + PART_STYLE % first_page_number, options))
+        first_page_number += count_pages(pdfs[-1])
+    return join_pdfs(*pdfs)
+
+
+def render_part(html: str, options: dict[str, Any]) -> bytes:
     from weasyprint import HTML
     from weasyprint.urls import URLFetcher
 
     with RENDER_LOCK:
         stylesheet, font_config = load_stylesheet()
-        document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
-        return bytes(document.write_pdf(stylesheets=[stylesheet], font_config=font_config, **options))
+        with pause_garbage_collection():
+            document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
+            return bytes(document.write_pdf(stylesheets=[stylesheet], font_config=font_config, **options))
 
 
-def render_pdf_parts(parts: Sequence[Callable[[int], str]]) -> bytes:
-    """Render and join `parts`, each of which returns its HTML for the number of its first page.
-
-    WeasyPrint holds several megabytes per page until a document is written, so parts bound the memory of a long one.
-    """
-    pdf = render_pdf(parts[0](1))
-    for render_html in parts[1:]:
-        gc.collect()  # The previous part's boxes form reference cycles.
-        pdf = join_pdfs(pdf, render_pdf(render_html(count_pages(pdf) + 1)))
-    return pdf
-
-
-def join_pdfs(first_pdf: bytes, second_pdf: bytes) -> bytes:
+def join_pdfs(first_pdf: bytes, *other_pdfs: bytes) -> bytes:
     import pypdfium2
 
     output = io.BytesIO()
-    with RENDER_LOCK, pypdfium2.PdfDocument(first_pdf) as document, pypdfium2.PdfDocument(second_pdf) as appendix:
-        document.import_pages(appendix)
+    with RENDER_LOCK, pypdfium2.PdfDocument(first_pdf) as document:
+        for pdf in other_pdfs:
+            with pypdfium2.PdfDocument(pdf) as appendix:
+                document.import_pages(appendix)
         document.save(output)
     return output.getvalue()
 

@@ -1,16 +1,22 @@
+from typing import Any
+
 from tureen.billing.invoices.content import populate_draft
-from tureen.billing.invoices.e_invoice import embed_factur_x
 from tureen.billing.invoices.emails import build_invoice_email
+from tureen.billing.invoices.factur_x import render_factur_x_pdf
 from tureen.billing.invoices.issuing import issue_invoice
 from tureen.billing.invoices.rendering import render_invoice_html
 from tureen.billing.invoices.titles import get_numbered_title, get_pdf_file_name
 from tureen.billing.ledger import load_ledger
 from tureen.billing.models import Invoice
 from tureen.core.tax_profiles import EU_COUNTRIES
+from tureen.documents.content_versions import EVENT_FIELDS, copy_attributes
 from tureen.documents.models import Document
 from tureen.documents.types import DocumentType
 from tureen.mail.content import EmailContent
 from tureen.pdf.rendering import render_pdf
+
+SNAPSHOT_FIELDS = ("seller_data", "buyer_data", "lines_data", "prepayments_data")
+DATE_FIELDS = ("issue_date", "supply_date", "due_date")
 
 
 def load_invoice(document: Document) -> Invoice:
@@ -29,13 +35,21 @@ class InvoiceDocumentType(DocumentType):
     def get_file_name(self, document: Document) -> str:
         return get_pdf_file_name(document.invoice)
 
+    def load_content(self, document: Document) -> dict[str, Any]:
+        """Its line labels are translated, as issuing stores them. Only a draft's version is ever compared."""
+        return {
+            "invoice": copy_attributes(load_invoice(document), *SNAPSHOT_FIELDS, *DATE_FIELDS, "credit_reason"),
+            "event": copy_attributes(document.event, *EVENT_FIELDS),
+            "logo_id": document.event.business.logo_id,
+        }
+
     def render_html(self, document: Document) -> str:
         return render_invoice_html(load_invoice(document))
 
     def render_pdf(self, document: Document, html: str) -> bytes:
         invoice = document.invoice
         if invoice.is_issued and invoice.seller.country in EU_COUNTRIES:
-            return embed_factur_x(render_pdf(html, pdf_variant="pdf/a-3b"), invoice)
+            return render_factur_x_pdf(html, invoice)
         return render_pdf(html)
 
     def prepare_send(self, document: Document) -> None:

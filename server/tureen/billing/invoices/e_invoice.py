@@ -7,7 +7,6 @@ from typing import Any, Literal
 from stdnum import iban
 from stdnum.eu import vat
 
-from tureen.billing.invoices.titles import get_numbered_title
 from tureen.billing.models import Invoice
 from tureen.billing.snapshots import InvoiceLine, Party, Seller
 from tureen.core.money import round_money
@@ -29,27 +28,6 @@ def generate_invoice_xml(invoice: Invoice, flavor: Literal["factur-x", "ubl-2.1"
     # The library's Schematron check posts the invoice to a server, so the tests run those rules instead.
     data = replace_non_xml_characters(build_invoice_data(invoice))
     return bytes(facturx.generate_xml(data, flavor=flavor, level="en16931", check_xsd=False, check_schematron=False))
-
-
-def embed_factur_x(pdf: bytes, invoice: Invoice) -> bytes:
-    """Return the PDF/A-3 document `pdf` with the invoice's XML and Factur-X metadata."""
-    import facturx
-
-    title = get_numbered_title(invoice)
-    metadata = {"author": invoice.seller.name, "title": title, "subject": title, "keywords": "Factur-X"}
-    return bytes(
-        facturx.generate_from_binary(
-            pdf,
-            generate_invoice_xml(invoice, "factur-x"),
-            flavor="factur-x",
-            level="en16931",
-            check_xsd=False,
-            check_schematron=False,
-            pdf_metadata=replace_non_xml_characters(metadata),
-            lang=invoice.language,
-            afrelationship="alternative",
-        )
-    )
 
 
 def replace_non_xml_characters(value: Any) -> Any:

@@ -1,3 +1,4 @@
+import io
 from decimal import Decimal
 from importlib.resources import files
 from xml.etree import ElementTree
@@ -5,6 +6,7 @@ from xml.etree import ElementTree
 import facturx
 import pytest
 import requests
+from pypdf import PdfReader
 from saxonche import PySaxonProcessor
 
 from tests.support.rows import update_row
@@ -82,6 +84,29 @@ def test_pdf_of_an_eu_seller_embeds_the_xml(event):
     invoice = create_issued_invoice(event)
     attachment = facturx.get_xml_from_pdf(get_pdf(invoice.document).content, check_schematron=False)
     assert attachment == ("factur-x.xml", generate_invoice_xml(invoice, "factur-x"))
+
+
+def read_pdf_catalog(invoice):
+    return PdfReader(io.BytesIO(get_pdf(invoice.document).content)).root_object
+
+
+def test_pdf_declares_its_xml_as_an_alternative(event):
+    [file_specification] = read_pdf_catalog(create_issued_invoice(event))["/AF"]
+    assert file_specification["/AFRelationship"] == "/Alternative"
+    assert file_specification["/EF"]["/F"]["/Subtype"] == "/text/xml"
+
+
+def test_pdf_metadata_declares_factur_x_and_its_schema(business, event):
+    update_row(business, name="Juniper\x0b& Rye")
+    metadata = ElementTree.fromstring(read_pdf_catalog(create_issued_invoice(event))["/Metadata"].get_data())
+    namespace = metadata.findtext(".//{*}namespaceURI")
+    assert namespace == "urn:factur-x:pdfa:CrossIndustryDocument:invoice:1p0#"
+    values = [element.text for element in metadata.findall(f".//{{{namespace}}}*")]
+    assert values == ["INVOICE", "factur-x.xml", "1.0", "EN 16931"]
+
+
+def test_pdf_metadata_uses_the_prefix_that_its_schema_declares(event):
+    assert b"<fx:DocumentType>" in read_pdf_catalog(create_issued_invoice(event))["/Metadata"].get_data()
 
 
 def test_ubl_download_has_the_amount_due(event, owner_api):

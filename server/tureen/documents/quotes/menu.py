@@ -5,14 +5,13 @@ from dataclasses import dataclass, field
 from django.db.models import prefetch_related_objects
 
 from tureen.events.models import Event
-from tureen.library.allergens import get_allergen_labels
 from tureen.library.selectors import get_recipe_allergens
 
 
 @dataclass(frozen=True)
 class QuotedDish:
     name: str
-    allergen_labels: list[str]
+    allergens: list[str]
     allergens_verified: bool
 
 
@@ -36,5 +35,5 @@ def list_quoted_courses(event: Event) -> list[QuotedCourse]:
     for course_name, is_meal_choice, recipe_id, recipe_name in entries:
         allergens, is_verified = declarations[recipe_id]
         course = courses.setdefault((course_name, is_meal_choice), QuotedCourse(course_name, is_meal_choice))
-        course.dishes.append(QuotedDish(recipe_name, get_allergen_labels(allergens), is_verified))
+        course.dishes.append(QuotedDish(recipe_name, allergens, is_verified))
     return list(courses.values())

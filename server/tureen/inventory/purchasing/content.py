@@ -9,11 +9,14 @@ from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business
 from tureen.core.files import PDF_CONTENT_TYPE, read_stored_file
-from tureen.core.formats import get_locale
+from tureen.core.formats import format_money, format_number, get_locale
+from tureen.documents.price_tables import PriceRow, PriceTable, TotalRow
 from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine
 from tureen.mail.content import EmailAttachment, EmailContent
-from tureen.media.services import build_data_uri
+from tureen.media.logos import build_logo_uri
 from tureen.pdf.rendering import render_pdf
+
+MISSING_PRICE = "\N{EN DASH}"
 
 
 def format_unit_price(unit_price: Decimal, business: Business) -> str:
@@ -21,31 +24,39 @@ def format_unit_price(unit_price: Decimal, business: Business) -> str:
     return format_currency(unit_price, business.currency, locale=get_locale(business), decimal_quantization=False)
 
 
-def count_whole_packs(line: PurchaseOrderLine) -> int | None:
-    pack_size = line.ingredient.pack_size
-    return int(line.qty / pack_size) if pack_size and line.qty % pack_size == 0 else None
+def format_order_line(line: PurchaseOrderLine, business: Business) -> PriceRow:
+    unit, pack_size = line.ingredient.get_unit_display(), line.ingredient.pack_size
+    description = ""
+    if pack_size and line.qty % pack_size == 0:
+        description = f"{format_number(line.qty // pack_size, business)} × {format_number(pack_size, business)} {unit}"
+    prices = [MISSING_PRICE, MISSING_PRICE]
+    if line.unit_price is not None and line.amount is not None:
+        prices = [format_unit_price(line.unit_price, business), format_money(line.amount, business)]
+    return PriceRow(line.ingredient.name, description, [f"{format_number(line.qty, business)} {unit}", *prices])
+
+
+def build_price_table(order: PurchaseOrder) -> PriceTable:
+    lines = order.lines.all()
+    total_row = TotalRow(_("Order total"), format_money(order.total, order.business), "grand-total")
+    return PriceTable(
+        description_heading=_("Description"),
+        figure_headings=[_("Qty"), _("Unit price"), _("Net amount")],
+        rows=[format_order_line(line, order.business) for line in lines],
+        total_rows=[total_row] if all(line.unit_price is not None for line in lines) else [],
+    )
 
 
 def render_order_pdf(order: PurchaseOrder) -> bytes:
     business = order.business
     with translation.override(business.locale):
-        rows = [
-            {
-                "line": line,
-                "pack_count": count_whole_packs(line),
-                "unit_price": "" if line.unit_price is None else format_unit_price(line.unit_price, business),
-            }
-            for line in order.lines.all()
-        ]
         context = {
             "title": _("Purchase order"),
             "reference": order.number,
             "business": business,
-            "logo_uri": build_data_uri(business.logo),
+            "logo_uri": build_logo_uri(business),
             "order": order,
             "order_date": order.received_at or timezone.now(),
-            "rows": rows,
-            "is_fully_priced": all(row["unit_price"] for row in rows),
+            "price_table": build_price_table(order),
         }
         return render_pdf(render_to_string("inventory/purchase_order.html", context))
 

@@ -1,23 +1,28 @@
 """The banquet event order and the run sheet."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
+from types import SimpleNamespace
+from typing import Any, NamedTuple
 
 from django.template.loader import render_to_string
 from django.utils.text import slugify
 from django.utils.translation import gettext as _
-from django.utils.translation import gettext_lazy, pgettext
+from django.utils.translation import gettext_lazy
 from django_stubs_ext import StrPromise
 
 from tureen.core.formats import format_date, format_date_time, format_number
 from tureen.core.text import omit_empty_values
+from tureen.documents.content_versions import EVENT_FIELDS, LETTERHEAD_FIELDS, copy_attributes
 from tureen.documents.models import Document
 from tureen.documents.types import DocumentType
 from tureen.events.models import Event
+from tureen.events.status import UNCONFIRMED_STATUSES
+from tureen.guests.note_groups import group_alerts
 from tureen.kitchen.briefings.selectors import EventBriefing, build_briefing
 from tureen.mail.content import EmailContent
-from tureen.media.services import build_data_uri
+from tureen.media.logos import build_logo_uri
 from tureen.staffing.selectors import list_event_crew, list_event_shifts
 
 
@@ -28,15 +33,61 @@ class TimelineStep(NamedTuple):
 
 
 def build_timeline(briefing: EventBriefing) -> list[TimelineStep]:
-    service = TimelineStep(briefing.event.service_at, pgettext("food is served", "Service"), is_service=True)
+    service = TimelineStep(briefing.event.service_at, "", is_service=True)
     steps = [TimelineStep(item.start_at, item.title) for item in briefing.run_sheet_items]
     return sorted([service, *steps], key=lambda step: step.start_at)
+
+
+def copy_event_panel(event: Event) -> SimpleNamespace:
+    """Return the values of `kitchen/parts/event_panel.html`."""
+    is_unconfirmed, is_cancelled = event.status in UNCONFIRMED_STATUSES, event.status == Event.Status.CANCELLED
+    return copy_attributes(event, *EVENT_FIELDS, is_unconfirmed=is_unconfirmed, is_cancelled=is_cancelled)
+
+
+def build_common_content(briefing: EventBriefing) -> dict[str, Any]:
+    event = briefing.event
+    return {
+        "business": copy_attributes(event.business, *LETTERHEAD_FIELDS),
+        "event": copy_event_panel(event),
+        "note_groups": group_alerts(briefing.alerts),
+        "timeline": build_timeline(briefing),
+        "shifts": [
+            copy_attributes(shift, "duty", "start", "end", user_name=shift.user.name if shift.user else None)
+            for shift in list_event_shifts(event)
+        ],
+    }
+
+
+def build_beo_content(briefing: EventBriefing) -> dict[str, Any]:
+    return {
+        **build_common_content(briefing),
+        "client_name": briefing.event.client.name,
+        "location_name": briefing.event.location.name,
+        "package_name": briefing.event.package_name,
+        "dishes": [
+            copy_attributes(
+                dish,
+                "course_name",
+                "allergens",
+                "allergens_verified",
+                name=dish.recipe.name,
+                portions=copy_attributes(dish.portions, "projected", "chosen_count", "undecided_count"),
+            )
+            for dish in briefing.dishes
+        ],
+    }
+
+
+def build_run_sheet_content(briefing: EventBriefing) -> dict[str, Any]:
+    unverified_dish_names = [dish.recipe.name for dish in briefing.dishes if not dish.allergens_verified]
+    return {**build_common_content(briefing), "unverified_dish_names": unverified_dish_names}
 
 
 @dataclass(frozen=True)
 class CrewDocumentType(DocumentType):
     title: StrPromise
     template_name: str
+    build_content: Callable[[EventBriefing], dict[str, Any]]
 
     def get_language(self, document: Document) -> str:
         return document.event.business.locale
@@ -50,20 +101,18 @@ class CrewDocumentType(DocumentType):
     def get_event_file_name(self, event: Event) -> str:
         return slugify(f"{self.title} {event.title}", allow_unicode=True)[:60] + ".pdf"
 
+    def load_content(self, document: Document) -> dict[str, Any]:
+        return self.build_content(build_briefing(document.event))
+
     def render_html(self, document: Document) -> str:
         return self.render_event_html(document.event)
 
     def render_event_html(self, event: Event) -> str:
-        briefing = build_briefing(event)
         context = {
             "title": self.title,
             "reference": format_date(event.service_at, event.business),
-            "business": event.business,
-            "logo_uri": build_data_uri(event.business.logo),
-            "event": event,
-            "briefing": briefing,
-            "timeline": build_timeline(briefing),
-            "shifts": list_event_shifts(event),
+            "logo_uri": build_logo_uri(event.business),
+            **self.build_content(build_briefing(event)),
         }
         return render_to_string(self.template_name, context)
 
@@ -83,5 +132,5 @@ class CrewDocumentType(DocumentType):
         )
 
 
-BEO_TYPE = CrewDocumentType(gettext_lazy("Banquet event order"), "kitchen/beo.html")
-RUN_SHEET_TYPE = CrewDocumentType(gettext_lazy("Run sheet"), "kitchen/run_sheet.html")
+BEO_TYPE = CrewDocumentType(gettext_lazy("Banquet event order"), "kitchen/beo.html", build_beo_content)
+RUN_SHEET_TYPE = CrewDocumentType(gettext_lazy("Run sheet"), "kitchen/run_sheet.html", build_run_sheet_content)

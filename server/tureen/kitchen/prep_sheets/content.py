@@ -1,6 +1,5 @@
 from dataclasses import dataclass
 from datetime import date
-from functools import partial
 from itertools import groupby
 
 from django.template.loader import render_to_string
@@ -9,15 +8,14 @@ from django.utils.translation import gettext as _
 
 from tureen.accounts.models import Business
 from tureen.core.formats import format_date_time, get_local_date
+from tureen.guests.note_groups import group_alerts
+from tureen.kitchen.briefings.documents import copy_event_panel
 from tureen.kitchen.briefings.selectors import EventBriefing, build_briefings
 from tureen.kitchen.prep.recipes import ScaledRecipe, build_scaled_recipes
 from tureen.kitchen.prep.selectors import list_planned_tasks
 from tureen.library.models import Station
-from tureen.media.services import build_data_uri
-from tureen.pdf.rendering import render_pdf_parts
-
-MAX_TASKS_PER_PART = 30
-MAX_EVENTS_PER_PART = 5
+from tureen.media.logos import build_logo_uri
+from tureen.pdf.rendering import render_pdf
 
 
 @dataclass(frozen=True)
@@ -47,27 +45,10 @@ def render_prep_sheet(sheet: PrepSheet) -> bytes:
         "title": _("Prep sheet"),
         "reference": format_date_time(timezone.now(), business),
         "business": business,
-        "logo_uri": build_data_uri(business.logo),
+        "logo_uri": build_logo_uri(business),
+        "days": [(start_date, list(day_recipes)) for start_date, day_recipes in groupby(recipes, get_start_date)],
+        "event_notes": [
+            (copy_event_panel(briefing.event), group_alerts(briefing.alerts)) for briefing in sheet.briefings
+        ],
     }
-    parts = split_sheet(recipes, sheet.briefings)
-
-    def render_html(recipes: list[ScaledRecipe], briefings: list[EventBriefing], first_page_number: int) -> str:
-        part_context = {
-            "days": [(start_date, list(day_recipes)) for start_date, day_recipes in groupby(recipes, get_start_date)],
-            "briefings": briefings,
-            "is_split": len(parts) > 1,
-            "first_page_number": first_page_number,
-        }
-        return render_to_string("kitchen/prep_sheet.html", context | part_context)
-
-    return render_pdf_parts([partial(render_html, *part) for part in parts])
-
-
-def split_sheet(
-    recipes: list[ScaledRecipe], briefings: list[EventBriefing]
-) -> list[tuple[list[ScaledRecipe], list[EventBriefing]]]:
-    if len(recipes) > MAX_TASKS_PER_PART:
-        return [(recipes[:MAX_TASKS_PER_PART], []), *split_sheet(recipes[MAX_TASKS_PER_PART:], briefings)]
-    if len(briefings) > MAX_EVENTS_PER_PART:
-        return [(recipes, briefings[:MAX_EVENTS_PER_PART]), *split_sheet([], briefings[MAX_EVENTS_PER_PART:])]
-    return [(recipes, briefings)]
+    return render_pdf(render_to_string("kitchen/prep_sheet.html", context))

@@ -4,6 +4,8 @@ import pytest
 
 from tests.support.pdf_text import extract_pdf_text
 from tests.support.queries import count_queries
+from tests.support.rows import update_row
+from tureen.documents.content import calculate_content_version, get_pdf
 from tureen.documents.tests.factories import DocumentFactory
 from tureen.documents.types import DOCUMENT_TYPES
 from tureen.events.models import Event
@@ -45,7 +47,7 @@ def test_client_note_is_listed_before_many_urgent_notes(business, crew_api):
 @pytest.mark.parametrize("path", ["events/{id}/beo/pdf", "events/{id}/run-sheet/pdf", "prep-sheet/pdf"])
 class TestCrewPdf:
     def test_shows_the_matched_note(self, satay_lunch, crew_api, path):
-        assert "one peanut allergy Peanuts Chicken satay" in get_pdf_text(crew_api, path, satay_lunch)
+        assert "Peanuts · Chicken satay Client’s note · one peanut allergy" in get_pdf_text(crew_api, path, satay_lunch)
 
     def test_marks_unverified_allergens(self, satay_lunch, crew_api, path):
         Ingredient.objects.update(allergens_verified=False)
@@ -67,6 +69,24 @@ class TestCrewDocumentType:
     def test_defaults_to_the_rostered_crew(self, event, crew, kind):
         ShiftFactory.create_batch(2, event=event, user=crew)
         assert DOCUMENT_TYPES[kind].get_default_recipients(DocumentFactory(event=event, kind=kind)) == [crew.email]
+
+    def test_content_version_changes_with_a_dietary_note(self, event, kind):
+        document = DocumentFactory(event=event, kind=kind)
+        version = calculate_content_version(document)
+        GuestFactory(event=event, dietary="no kiwi")
+        assert calculate_content_version(document) != version
+
+    def test_content_version_ignores_the_price(self, event, kind):
+        document = DocumentFactory(event=event, kind=kind)
+        version = calculate_content_version(document)
+        update_row(event, price_per_head=99)
+        assert calculate_content_version(document) == version
+
+    def test_prints_the_timeline_and_the_staff(self, event, crew, kind):
+        RunSheetItemFactory(event=event, title="Light the grill")
+        ShiftFactory(event=event, user=crew, duty="Pastry")
+        text = extract_pdf_text(get_pdf(DocumentFactory(event=event, kind=kind)).content)
+        assert [part for part in ["Light the grill", "Service", f"{crew.name} Pastry"] if part not in text] == []
 
     def test_uses_the_language_of_the_business(self, db, kind):
         event = EventFactory(business__locale="ar", client__language="de")

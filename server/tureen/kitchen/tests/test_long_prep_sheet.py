@@ -1,24 +1,29 @@
+import re
+
 import pypdfium2
+import pytest
 
 from tureen.events.tests.factories import EventFactory
-from tureen.kitchen.prep_sheets import content
+from tureen.kitchen.prep_sheets.content import build_prep_sheet, render_prep_sheet
 from tureen.kitchen.tests.factories import create_prep_task
+from tureen.pdf import parts
 
 
-def test_split_sheet_keeps_every_task_and_continues_its_page_numbers(db, monkeypatch):
-    monkeypatch.setattr(content, "MAX_TASKS_PER_PART", 1)
-    monkeypatch.setattr(content, "MAX_EVENTS_PER_PART", 1)
-    event = EventFactory()
-    create_prep_task(event, name="Soup", lead_hours=2)
-    create_prep_task(EventFactory(business=event.business), name="Tart", lead_hours=1)
+@pytest.fixture
+def page_texts(db, monkeypatch):
+    monkeypatch.setattr(parts, "MAX_PART_LENGTH", 1)
+    event = EventFactory(dietary_notes="no kiwi")
+    create_prep_task(event, name="Soup", lead_hours=24)
+    create_prep_task(event, name="Tart", lead_hours=1)
+    pdf = render_prep_sheet(build_prep_sheet(event.business))
+    return [page.get_textpage().get_text_bounded() for page in pypdfium2.PdfDocument(pdf)]
 
-    pdf = content.render_prep_sheet(content.build_prep_sheet(event.business))
 
-    pages = [page.get_textpage().get_text_bounded() for page in pypdfium2.PdfDocument(pdf)]
-    assert [("Soup" in text, "Tart" in text, "Dietary alerts" in text) for text in pages] == [
-        (True, False, False),
-        (False, True, True),
-        (False, False, True),
-    ]
-    assert [text.split()[-1] for text in pages] == ["1", "2", "3"]
-    assert "There is no prep" not in pages[2]
+def test_split_sheet_prints_everything_once(page_texts):
+    phrases = ["Prep sheet", "Soup", "Tart", "no kiwi"]
+    phrases_by_page = [[phrase for phrase in phrases if phrase in text] for text in page_texts]
+    assert phrases_by_page == [["Prep sheet", "Soup"], ["Tart"], ["no kiwi"]]
+
+
+def test_split_sheet_continues_its_page_numbers(page_texts):
+    assert [re.findall(r"\d:\d\d · (\d+)", text) for text in page_texts] == [["1"], ["2"], ["3"]]

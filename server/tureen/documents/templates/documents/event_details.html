@@ -1,1 +1,1 @@
-{% load i18n tureen %}{{ event.service_at|date_time:business|isolate }}{% if event.venue %} · {{ event.venue|isolate }}{% endif %} · {% blocktranslate count count=event.headcount %}{{ count }} guest{% plural %}{{ count }} guests{% endblocktranslate %}
+{% load i18n pdf tureen %}{{ event.service_at|date_time:business|pdf_text }}{% if event.venue %} · {{ event.venue|pdf_text }}{% endif %} · {% blocktranslate count counter=event.headcount with count=event.headcount|number:business %}{{ count }} guest{% plural %}{{ count }} guests{% endblocktranslate %}

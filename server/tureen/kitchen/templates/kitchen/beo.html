@@ -1,18 +1,15 @@
-{% extends "kitchen/base.html" %}
-{% load i18n tureen %}
-{% block footer %} · {{ event.title|isolate }}{% endblock %}
-{% block sheet %}
-<table style="table-layout: fixed">
-  <tr>
-    <td><div class="label">{% translate "Client" %}</div><strong>{{ event.client.name|isolate }}</strong></td>
-    <td><div class="label">{% translate "Venue" %}</div><strong>{{ event.venue|default:"–"|isolate }}</strong></td>
-    <td><div class="label">{% translate "Kitchen" %}</div><strong>{{ event.location.name|isolate }}</strong></td>
-  </tr>
-</table>
+{% extends "pdf/base.html" %}{% load i18n pdf %}
+{% block footer %} · &#x2068;{{ event.title }}&#x2069;{% endblock %}
+{% block content %}
+<div class="columns">
+  <div class="column party"><p class="label">{% translate "Client" %}</p><p class="party-name">{{ client_name|pdf_text }}</p></div>
+  <div class="column party"><p class="label">{% translate "Venue" %}</p><p class="party-name">{{ event.venue|default:"–"|pdf_text }}</p></div>
+  <div class="column party"><p class="label">{% translate "Kitchen" %}</p><p class="party-name">{{ location_name|pdf_text }}</p></div>
+</div>
 {% include "kitchen/parts/event_panel.html" %}
 {% include "kitchen/parts/menu.html" %}
 <h2>{% translate "Dietary alerts" %}</h2>
-{% include "kitchen/parts/dietary_notes.html" %}
+{% include "guests/note_groups.html" %}
 {% include "kitchen/parts/timeline.html" %}
 {% include "kitchen/parts/staff.html" %}
 {% endblock %}

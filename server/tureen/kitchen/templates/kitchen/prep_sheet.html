@@ -1,17 +1,8 @@
-{% extends "kitchen/base.html" %}
-{% load i18n tureen %}
-{% block sheet %}
-{% if is_split %}
-<style>
-  /* A part does not know the total number of pages. */
-  .page-number::after { content: counter(page); }
-  @page :first { counter-reset: page {{ first_page_number|stringformat:"d" }}; }
-  {% if first_page_number > 1 %}.letterhead { display: none; }{% endif %}
-</style>
-{% endif %}
-{% for start_date, recipes in days %}
+{% extends "pdf/base.html" %}{% load i18n pdf tureen %}
+{% block content %}
+{% for start_date, day_recipes in days %}{% for recipes in day_recipes|batches:50 %}
 <table class="rows">
-  <col class="tick-column"><col style="width: 52pt"><col><col style="width: 96pt"><col class="narrow-column">
+  <col class="tick-column"><col class="start-column"><col><col class="allergen-column"><col class="narrow-column">
   <thead>
     {# The day is in the table's header, which repeats on every page. #}
     <tr><td colspan="5" class="day panel-title">{{ start_date|weekday_date:business }}</td></tr>
@@ -31,12 +22,13 @@
   {% endfor %}
   {% endfor %}
 </table>
-{% empty %}
-{% if not is_split %}<p class="muted">{% translate "There is no prep in the next seven days." %}</p>{% endif %}
+{% split_point %}
+{% endfor %}{% empty %}
+<p class="muted">{% translate "There is no prep in the next seven days." %}</p>
 {% endfor %}
-{% if briefings %}<h2>{% translate "Dietary alerts" %}</h2>{% endif %}
-{% for briefing in briefings %}
-{% include "kitchen/parts/event_panel.html" with event=briefing.event %}
-{% include "kitchen/parts/dietary_notes.html" %}
+{% if event_notes %}<h2>{% translate "Dietary alerts" %}</h2>{% endif %}
+{% for event, note_groups in event_notes %}
+{% include "kitchen/parts/event_panel.html" %}
+{% include "guests/note_groups.html" %}
 {% endfor %}
 {% endblock %}

@@ -1,2 +1,2 @@
 {% extends "documents/pdf/quote.html" %}
-{% block introduction %}{% include "documents/pdf/paragraphs.html" with text=note %}{% endblock %}
+{% block introduction %}{% include "documents/pdf/paragraphs.html" with text=note %}{{ block.super }}{% endblock %}

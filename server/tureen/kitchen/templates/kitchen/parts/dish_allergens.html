@@ -1,3 +1,4 @@
-{% load allergen_labels i18n %}
-{% if dish.allergens %}{{ dish.allergens|allergen_list }}{% elif dish.allergens_verified %}<span class="muted">{% translate "None listed" context "allergens" %}</span>{% endif %}
-{% if not dish.allergens_verified %}<span class="badge">{% translate "Not verified" context "allergens" %}</span>{% endif %}
+{% load allergen_labels i18n %}{% spaceless %}
+{% if dish.allergens %}<p>{{ dish.allergens|allergen_list }}</p>{% elif dish.allergens_verified %}<p class="muted">{% translate "None listed" context "allergens" %}</p>{% endif %}
+{% if not dish.allergens_verified %}<p class="unverified">{% translate "Not verified" context "allergens" %}</p>{% endif %}
+{% endspaceless %}

@@ -1,19 +1,15 @@
-{% load i18n kitchen tureen %}
-<div class="panel" style="margin-bottom: 6pt; break-after: avoid">
-  <table>
-    <tr>
-      <td>
-        <div class="panel-title">
-          {{ event.title|isolate }}
-          {% if event|is_unconfirmed %}<span class="badge">{% translate "Not confirmed" %}</span>{% endif %}
-          {% if event.status == "cancelled" %}<span class="badge risk">{% translate "Cancelled" %}</span>{% endif %}
-        </div>
-        <div class="muted">{{ event.service_at|date_time:business }}{% if event.venue %} · {{ event.venue|isolate }}{% endif %}</div>
-      </td>
-      <td class="end narrow-column">
-        <div class="figure">{{ event.headcount|number:business }}</div>
-        <div class="muted small">{% translate "Guests" %}</div>
-      </td>
-    </tr>
-  </table>
+{% load i18n pdf tureen %}
+<div class="columns panel event-panel">
+  <div class="column subject">
+    <p class="panel-title">
+      {{ event.title|pdf_text }}
+      {% if event.is_unconfirmed %}<span class="badge">{% translate "Not confirmed" %}</span>{% endif %}
+      {% if event.is_cancelled %}<span class="badge risk">{% translate "Cancelled" %}</span>{% endif %}
+    </p>
+    <p>{{ event.service_at|date_time:business }}{% if event.venue %} · {{ event.venue|pdf_text }}{% endif %}</p>
+  </div>
+  <div class="column headline">
+    <p class="figure">{{ event.headcount|number:business }}</p>
+    <p>{% translate "Guests" %}</p>
+  </div>
 </div>

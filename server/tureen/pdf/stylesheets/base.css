@@ -1,15 +1,18 @@
 @page {
   size: A4;
   margin: 45pt 45pt 60pt;
+  color: #566d65;
+  font-size: 8.5pt;
 
   @bottom-left {
-    content: element(footer-text);
-    width: 65%;
+    content: string(footer-text);
+    width: 62%;
+    direction: ltr;
   }
-
   @bottom-right {
-    content: element(footer-page);
-    width: 35%;
+    content: string(footer-reference) counter(page) ' / ' counter(pages);
+    width: 38%;
+    direction: ltr;
   }
 }
 
@@ -18,11 +21,18 @@ html {
   font-family: Figtree, 'Noto Sans', 'Noto Sans Arabic', 'Noto Sans Devanagari', sans-serif;
   font-size: 10pt;
   line-height: 1.5;
+  overflow-wrap: break-word;
 }
 
 /* Fontconfig does not know the tag zh-Hans, and would fall back to the Japanese forms of the characters. */
 html:lang(zh) {
   font-family: Figtree, 'Noto Sans', 'Noto Sans CJK SC', sans-serif;
+}
+
+body {
+  string-set:
+    footer-text attr(data-footer),
+    footer-reference attr(data-reference);
 }
 
 /* WeasyPrint does not clip a gradient to its background-size, so the band at the top of each page is a box. */
@@ -40,16 +50,24 @@ body,
 p {
   margin: 0;
 }
+
+/* The automatic layout would shape the text of every cell three times. */
 table {
   width: 100%;
   border-spacing: 0;
+  table-layout: fixed;
 }
 td,
 th {
   padding: 0;
   text-align: start;
   vertical-align: top;
-  overflow-wrap: anywhere;
+}
+
+/* PDF/A forbids image interpolation. */
+img {
+  display: block;
+  image-rendering: crisp-edges;
 }
 h1 {
   margin: 0;
@@ -57,42 +75,49 @@ h1 {
   font-size: 23pt;
   line-height: 1.2;
 }
+h1.long-title {
+  margin-top: 6pt;
+  font-size: 16pt;
+}
 h2 {
   margin: 20pt 0 6pt;
   font-size: 12pt;
   break-after: avoid;
 }
-strong {
+strong,
+.strong {
   font-weight: 600;
 }
+.party > .strong {
+  color: #0d1e19;
+}
 
-.footer-text {
-  position: running(footer-text);
-  color: #566d65;
-  font-size: 8.5pt;
-  text-align: left;
+/*
+ * Floats need half the boxes of a layout table. In WeasyPrint, their container has no height without padding, and
+ * stays on one page only with `overflow: auto`. Widths total less than 100%, because rounding would wrap the last float.
+ */
+.columns {
+  padding-bottom: 1pt;
+  overflow: auto;
 }
-.footer-page {
-  position: running(footer-page);
-  color: #566d65;
-  font-size: 8.5pt;
-  text-align: right;
+.column,
+.term {
+  float: inline-start;
+  box-sizing: border-box;
 }
-.page-number::after {
-  content: counter(page) ' / ' counter(pages);
+.term {
+  clear: both;
+}
+
+/* Floats are painted before other text. Positioning each section keeps the PDF's text in reading order. */
+body > * {
+  position: relative;
 }
 
 .letterhead {
   margin-bottom: 28pt;
 }
-.letterhead td {
-  vertical-align: middle;
-}
-.logo-cell {
-  width: 60pt;
-}
 .logo {
-  display: block;
   width: 48pt;
   height: 48pt;
   object-fit: contain;
@@ -107,22 +132,28 @@ strong {
   line-height: 48pt;
   text-align: center;
 }
+.sender {
+  width: 267pt;
+  padding: 6pt 12pt 0;
+  color: #475d56;
+}
 .business-name {
+  color: #0d1e19;
   font-size: 17pt;
   font-weight: 700;
   line-height: 1.25;
 }
-.reference {
+.heading {
+  width: 190pt;
+  padding-top: 2pt;
   color: #475d56;
   font-size: 11pt;
   font-weight: 600;
+  text-align: end;
 }
 
 .end {
   text-align: end;
-}
-.nowrap {
-  white-space: nowrap;
 }
 .muted {
   color: #475d56;
@@ -138,14 +169,32 @@ strong {
 }
 .multiline {
   white-space: pre-line;
-  overflow-wrap: anywhere;
+}
+.remark {
+  margin-top: 6pt;
+}
+.unverified {
+  color: #7a5200;
+  font-weight: 600;
 }
 .figure {
   color: #0c4a38;
   font-size: 17pt;
   font-weight: 700;
   line-height: 1.25;
-  white-space: nowrap;
+}
+.party {
+  width: 32%;
+  padding-inline-end: 12pt;
+  color: #475d56;
+}
+.party.half {
+  width: 49.99%;
+}
+.party-name {
+  color: #0d1e19;
+  font-size: 10.5pt;
+  font-weight: 700;
 }
 
 .panel {
@@ -155,18 +204,24 @@ strong {
   background: #f3f8f8;
   break-inside: avoid;
 }
+.subject {
+  width: 65.99%;
+  color: #475d56;
+}
+.headline {
+  width: 34%;
+  color: #475d56;
+  font-size: 9pt;
+  text-align: end;
+}
 .panel-title {
+  color: #0d1e19;
   font-size: 12pt;
   font-weight: 700;
 }
 .panel.outlined {
   border: 0.75pt solid #dce6e7;
   background: none;
-}
-.panel.danger {
-  background: #fdeeec;
-  color: #b42318;
-  break-inside: auto;
 }
 
 .rows th {
@@ -175,10 +230,10 @@ strong {
   color: #475d56;
   font-size: 9pt;
   font-weight: 600;
-  overflow-wrap: normal;
+  vertical-align: bottom;
 }
 .rows td {
-  padding: 9pt 3pt;
+  padding: 6pt 3pt;
   border-bottom: 0.75pt solid #dce6e7;
 }
 .rows tr {

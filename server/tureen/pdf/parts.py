@@ -1,0 +1,15 @@
+"""Splits a long document. WeasyPrint holds every box until it writes the PDF, so parts bound its memory."""
+
+SPLIT_POINT = "<!-- split point -->"
+MAX_PART_LENGTH = 90_000  # Characters of HTML, which take about 30 MB to lay out.
+
+
+def split_html(html: str) -> list[str]:
+    """Return HTML documents that each start with the text before the first SPLIT_POINT. End tags are implied."""
+    head, *sections = html.partition("</body>")[0].split(SPLIT_POINT)
+    bodies = [""]
+    for section in filter(str.strip, sections):
+        if bodies[-1] and len(bodies[-1]) + len(section) > MAX_PART_LENGTH:
+            bodies.append("")
+        bodies[-1] += section
+    return [head + body for body in bodies]
