@@ -9,6 +9,7 @@ from django.db.models.functions import Lower
 
 from tureen.core.change_triggers import build_business_trigger
 from tureen.core.languages import LANGUAGE_CHOICES
+from tureen.core.links import build_public_url
 from tureen.core.models import AddressModel, MoneyField, UuidModel
 from tureen.mail.content import EmailSender
 
@@ -61,7 +62,8 @@ class Business(UuidModel, AddressModel):
 
     @property
     def email_sender(self) -> EmailSender:
-        return EmailSender(name=self.name, reply_to=self.contact_email)
+        logo_url = build_public_url("public_media", self.logo_id) if self.logo_id else ""
+        return EmailSender(name=self.name, reply_to=self.contact_email, phone=self.contact_phone, logo_url=logo_url)
 
 
 class BusinessOwnedModel(UuidModel):

@@ -1,6 +1,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from django.conf import settings
+
 
 @dataclass(frozen=True)
 class EmailLink:
@@ -33,6 +35,9 @@ class EmailContent:
 class EmailSender:
     name: str
     reply_to: str = ""
+    phone: str = ""
+    logo_url: str = ""  # Without one, the layout shows the initials of `name`.
 
 
-TUREEN_SENDER = EmailSender(name="Tureen")
+# The file name has no content hash, so that the URL in a sent email outlives the release.
+TUREEN_SENDER = EmailSender(name="Tureen", logo_url=f"{settings.PUBLIC_URL}{settings.STATIC_URL}web/logo.png")

@@ -56,13 +56,14 @@ def build_receipt_email(payment: Payment) -> EmailContent:
             (_("Date"), format_date(payment.date, payment.event.business)),
             (_("Reference"), payment.provider_ref),
         ],
+        link=EmailLink(label=_("View your event"), url=build_client_page_url(payment.event)),
     )
 
 
 def build_notification(payment: Payment, *, is_event_confirmed: bool) -> EmailContent:
     heading = _("Deposit paid, event confirmed") if is_event_confirmed else _("Payment received")
     paragraph = _("%(amount)s was paid for %(event)s.") % get_placeholders(payment)
-    return EmailContent(subject=heading, heading=heading, paragraphs=[paragraph])
+    return EmailContent(subject=f"{heading} · {payment.event.title}", heading=heading, paragraphs=[paragraph])
 
 
 def notify_payment_received(payment: Payment, *, is_event_confirmed: bool) -> None:

@@ -64,7 +64,7 @@ def test_card_pays_the_deposit_and_confirms_the_event(deposit):
 def test_card_payment_emails_the_owner_and_a_receipt(deposit, owner, mailoutbox):
     submit_card(deposit)
     run_queued_jobs()
-    expected_subjects = ["Deposit paid, event confirmed", "Your payment to Harbour Kitchen"]
+    expected_subjects = ["Deposit paid, event confirmed · Awards dinner", "Your payment to Harbour Kitchen"]
     assert [email.subject for email in mailoutbox[1:]] == expected_subjects
 
 
