@@ -8,8 +8,9 @@ from django.utils.translation import ngettext
 
 from tureen.accounts.models import User
 from tureen.core.formats import format_date_time, format_list, format_money, format_number
+from tureen.core.links import build_public_url
 from tureen.core.text import omit_empty_values
-from tureen.mail.content import EmailContent
+from tureen.mail.content import EmailContent, EmailLink
 from tureen.mail.services import enqueue_email
 from tureen.notifications.models import Notification
 from tureen.notifications.services import notify_users
@@ -98,6 +99,7 @@ def build_declined_content(quote_request: QuoteRequest) -> EmailContent:
         subject=heading,
         heading=heading,
         paragraphs=[apology, quote_request.decline_reason, _("Nothing has been booked or charged.")],
+        link=EmailLink(_("Send another request"), build_public_url("order_page", quote_request.business.order_slug)),
     )
 
 

@@ -30,7 +30,8 @@ def handle_callback(request: HttpRequest, provider: str) -> HttpResponse:
     return render_outcome(
         request,
         HTTPStatus.OK,
-        icon="circle-check",
+        icon="check",
+        tone="success",
         title=_("%(provider)s is connected") % {"provider": connection.provider_name},
         message=_("Go back to the app to continue."),
         business=connection.business,
@@ -39,7 +40,9 @@ def handle_callback(request: HttpRequest, provider: str) -> HttpResponse:
 
 def render_failure(request: HttpRequest, message: str) -> HttpResponse:
     title = _("We couldn’t connect your books")
-    return render_outcome(request, HTTPStatus.BAD_REQUEST, icon="circle-alert", title=title, message=message)
+    return render_outcome(
+        request, HTTPStatus.BAD_REQUEST, icon="circle-alert", tone="danger", title=title, message=message
+    )
 
 
 def render_outcome(request: HttpRequest, status: HTTPStatus, **context: object) -> HttpResponse:

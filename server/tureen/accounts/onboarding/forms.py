@@ -51,7 +51,7 @@ class BusinessForm(forms.ModelForm[Business]):
         labels = {
             "name": _("Business name"),
             "tax_label": _("Name of the tax"),
-            "registration_label": _("Name of the number"),
+            "registration_label": _("Tax number label"),
             "tax_reg_no": _("Tax number (optional)"),
         }
         help_texts = {"tax_reg_no": _("You’ll need it before you send your first invoice.")}

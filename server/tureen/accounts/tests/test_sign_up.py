@@ -30,6 +30,10 @@ def sign_up(**overrides):
     return User.objects.get(email=EMAIL)
 
 
+def test_root_url_redirects_to_sign_up(client):
+    assert client.get("/").url == "/signup"
+
+
 @pytest.mark.parametrize(
     ("country", "expected_values"),
     [

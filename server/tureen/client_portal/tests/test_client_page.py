@@ -6,6 +6,7 @@ from tureen.documents.tests.factories import DocumentFactory, SentDocumentFactor
 from tureen.events.models import Event
 from tureen.events.tests.factories import EventFactory
 
+RATE_TOTALS = [{"tax_rate": "9", "net": "2900.00", "tax": "261.00"}]
 TYPED_SIGNATURE = {"signer_name": "Ciara Vale", "method": "typed"}
 
 
@@ -16,8 +17,7 @@ def event(business):
 
 @pytest.fixture
 def contract(event):
-    rate_totals = [{"tax_rate": "9", "net": "2900.00", "tax": "261.00"}]
-    return SentDocumentFactory(event=event, kind="contract", pdf__data=build_blank_pdf(), rate_totals=rate_totals)
+    return SentDocumentFactory(event=event, kind="contract", pdf__data=build_blank_pdf(), rate_totals=RATE_TOTALS)
 
 
 def get_page(client, event):
@@ -35,6 +35,11 @@ def post_signature(client, event, contract, **fields):
 def test_page_shows_the_total_of_the_sent_contract(client, event, contract):
     Event.objects.update(headcount=152)
     assert "Total €3,161.00 with" in get_page(client, event).text
+
+
+def test_page_with_only_a_proposal_says_how_to_accept_it(client, event):
+    SentDocumentFactory(event=event, kind="proposal", rate_totals=RATE_TOTALS)
+    assert "Tell us, and we’ll send the contract to sign." in get_page(client, event).text
 
 
 def test_page_alone_does_not_mark_a_document_viewed(client, event, contract):

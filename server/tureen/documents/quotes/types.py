@@ -103,7 +103,7 @@ class ProposalType(QuoteType):
         return self.build_quote_email(
             document,
             heading=_("Your proposal"),
-            paragraph=_("The menu and price are attached. Reply to this email if you’d like any changes."),
+            paragraph=_("The menu and price are attached. Reply to this email to go ahead, or to ask for changes."),
             link_label=_("Open your event page"),
         )
 

@@ -129,6 +129,11 @@ def test_decline_emails_the_reason(decline_pending_request):
     assert "Fully booked." in read_emails_to("ciara@corrib.example")[-1].body
 
 
+def test_decline_email_links_to_the_order_page(business, decline_pending_request):
+    decline_pending_request()
+    assert f"/order/{business.order_slug}" in read_emails_to("ciara@corrib.example")[-1].body
+
+
 def test_decline_marks_the_lead_lost(decline_pending_request):
     decline_pending_request()
     assert Lead.objects.get().stage == Lead.Stage.LOST

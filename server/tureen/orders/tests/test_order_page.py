@@ -94,6 +94,12 @@ def test_submission_shows_the_confirmation(post_form):
     assertContains(post_form(), "Sent and pending approval")
 
 
+def test_confirmation_of_a_declined_request_offers_another_request(client, post_form):
+    confirmation_path = post_form().request["PATH_INFO"]
+    QuoteRequest.objects.update(status="declined", decline_reason="Fully booked.")
+    assertContains(client.get(confirmation_path), "Send another request")
+
+
 def test_submission_stores_the_chosen_and_included_dishes(post_form):
     post_form()
     assert list_dish_names(QuoteRequest.objects.get()) == ["Celeriac soup", "Short rib", "Squash tart", "Soda bread"]

@@ -86,8 +86,11 @@ def serve_guest_rsvp_page(request: HttpRequest, token: str) -> HttpResponse:
             status = add_form_error(form, error)
         else:
             return redirect("guest_rsvp_page", guest.token)
-    meal_alert = match_note(guest.dietary, menu.meals, guest.meal_recipe_id)
-    return render_answer_page(request, guest.event, status, form=form, menu=menu, guest=guest, meal_alert=meal_alert)
+    alerts = {
+        "meal_alert": match_note(guest.dietary, menu.meals, guest.meal_recipe_id),
+        "other_dishes_alert": match_note(guest.dietary, menu.other_dishes),
+    }
+    return render_answer_page(request, guest.event, status, form=form, menu=menu, guest=guest, **alerts)
 
 
 def add_form_error(form: AnswerForm, error: DomainError) -> int:

@@ -90,6 +90,12 @@ def test_guest_is_warned_about_their_own_meal(client, shared_url, fill_form):
     assert "Please check your choice" in client.post(shared_url, fill_form(dietary="tahini"), follow=True).text
 
 
+def test_guest_is_warned_about_a_dish_that_is_served_to_everyone(client, event, shared_url, fill_form):
+    add_dish(event, "Almond tart", ["tree_nut"])
+    html = client.post(shared_url, fill_form(dietary="no nuts"), follow=True).text
+    assert 'served to everyone: <bdi dir="ltr">Almond tart</bdi>' in html
+
+
 def test_invalid_meal_keeps_the_escaped_input(client, event, shared_url, fill_form):
     response = client.post(shared_url, fill_form(meal=add_dish(event, "Bread").id, dietary="<b>nuts</b>"))
     assert list(response.context["form"].errors) == ["meal"]

@@ -2,7 +2,7 @@
 {% block title %}{% translate "Check your email" %}{% endblock %}
 {% block content %}
   <section class="outcome">
-    <span class="outcome-icon">{% icon "mail" 28 %}</span>
+    <span class="outcome-icon accent">{% icon "mail" 28 %}</span>
     <h1>{% translate "Check your email" %}</h1>
     <p class="muted">{{ message }}</p>
     <strong>{{ email|isolate }}</strong>

@@ -1,7 +1,7 @@
 {% extends "accounts/base.html" %}{% load i18n tureen %}
 {% block content %}
   <section class="outcome">
-    <span class="outcome-icon">{% icon "clock" 28 %}</span>
+    <span class="outcome-icon neutral">{% icon "clock" 28 %}</span>
     <h1>{{ title }}</h1>
     <p class="muted">{% translate "It has expired or was already used. If you’ve chosen your password, sign in with it in the app." %}</p>
     {% if view.purpose == "invitation" %}

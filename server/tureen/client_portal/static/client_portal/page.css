@@ -86,6 +86,13 @@
 #signature-input:has([value='typed']:checked) .typed {
   display: grid;
 }
+.signature-box::after {
+  content: '';
+  position: absolute;
+  inset: auto 20px 28px;
+  border-bottom: 1px dashed var(--border-control);
+  pointer-events: none;
+}
 .signature-box canvas {
   width: 100%;
   height: 8.5rem;
@@ -106,13 +113,4 @@
     Georgia,
     serif;
   overflow-wrap: anywhere;
-}
-
-.contact {
-  padding-top: 8px;
-}
-.contact a {
-  display: inline-block;
-  padding: 13px 6px;
-  text-decoration: none;
 }

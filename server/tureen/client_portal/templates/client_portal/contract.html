@@ -15,6 +15,17 @@
     </div>
     {% include "client_portal/quote_link.html" %}
     {% include "client_portal/signature_form.html" with form=signature_form %}
+  {% elif quote and not contract %}
+    <div class="step-header">
+      <span class="step-number current">1</span>
+      <h2>{% translate "Your proposal" %}</h2>
+      <span class="badge accent mirrored">{% icon "arrow-right" 13 %} {% translate "Next step" %}</span>
+    </div>
+    {% include "client_portal/quote_link.html" %}
+    <p class="muted">{% translate "Happy with it? Tell us, and we’ll send the contract to sign." %} {% translate "Nothing is booked or charged yet." %}</p>
+    {% if business.contact_email %}
+      <a class="button" href="mailto:{{ business.contact_email|urlencode:'@' }}?subject={{ event.title|urlencode:'' }}">{% icon "mail" %} {% translate "Reply by email" %}</a>
+    {% endif %}
   {% else %}
     <div class="step-header">
       <span class="step-number">1</span>
@@ -24,7 +35,6 @@
       <p class="notice warning">{% icon "history" 18 %} {% translate "The contract is being updated. We’ll email you when the new version is ready to sign." %}</p>
     {% else %}
       <p class="muted">{% translate "We’ll email you when the contract is ready. Nothing is booked or charged yet." %}</p>
-      {% if quote %}{% include "client_portal/quote_link.html" %}{% endif %}
     {% endif %}
   {% endif %}
 </section>

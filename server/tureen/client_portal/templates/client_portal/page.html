@@ -22,11 +22,5 @@
   {% endif %}
   {% include "client_portal/payment_section.html" %}
   {% if documents %}{% include "client_portal/documents.html" %}{% endif %}
-  {% if business.contact_email or business.contact_phone %}
-    <div class="contact small muted centered">
-      <p>{% translate "Questions or changes? Get in touch." %}</p>
-      {% if business.contact_email %}<a href="mailto:{{ business.contact_email }}">{{ business.contact_email|isolate }}</a>{% endif %}
-      {% if business.contact_phone %}<a href="tel:{{ business.contact_phone|cut:' ' }}">{{ business.contact_phone|isolate }}</a>{% endif %}
-    </div>
-  {% endif %}
+  {% include "web/contact.html" %}
 {% endblock %}

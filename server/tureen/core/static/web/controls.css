@@ -53,6 +53,9 @@ legend {
   color: var(--text-tertiary);
   font-size: 0.8125rem;
 }
+.field-help:has(+ .errorlist) {
+  display: none;
+}
 .errorlist {
   margin: 0;
   padding: 0;

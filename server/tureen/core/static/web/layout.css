@@ -25,6 +25,7 @@ h2,
 h3,
 p {
   margin: 0;
+  text-wrap: pretty;
 }
 h1 {
   font-size: 1.5rem;
@@ -192,7 +193,8 @@ main.container {
   font-weight: 600;
 }
 .badge,
-.notice {
+.notice,
+.neutral {
   background: var(--neutral-background);
   color: var(--neutral-text);
 }
@@ -224,6 +226,13 @@ main.container {
   padding-block: 20px 8px;
   text-align: center;
 }
+.outcome :is(h1, h2, p) {
+  text-wrap: balance;
+}
+.outcome .button:not(.plain) {
+  margin-top: 8px;
+}
+/* Takes its colours from a tone class: accent while waiting, success, danger or neutral. */
 .outcome-icon {
   display: grid;
   place-items: center;
@@ -231,9 +240,24 @@ main.container {
   height: 56px;
   margin-bottom: 10px;
   border-radius: 50%;
-  background: var(--accent);
-  color: #0d1e19;
+  box-shadow: 0 0 0 8px var(--surface);
+}
+.outcome-icon.accent {
   box-shadow: 0 0 0 8px var(--warning-background);
+}
+.outcome-icon.success {
+  background: var(--primary);
+  color: #fff;
+  box-shadow: 0 0 0 8px var(--success-background);
+}
+
+.contact {
+  padding-top: 8px;
+}
+.contact a {
+  display: inline-block;
+  padding: 13px 6px;
+  text-decoration: none;
 }
 
 .page-footer {

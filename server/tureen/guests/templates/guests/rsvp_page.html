@@ -14,6 +14,11 @@
       <summary class="button secondary">{% icon "pencil" 16 %} {% translate "Change your answer" %}</summary>
       {% include "guests/rsvp_form.html" %}
     </details>
+    <section class="card stack">
+      <h2>{% translate "Keep your personal link" %}</h2>
+      <a class="personal-link" href="{{ guest.rsvp_url }}" dir="ltr">{{ guest.rsvp_url }}</a>
+      <p class="small muted">{% translate "This link is personal. Anyone who has it can see and change your answer." %}</p>
+    </section>
   {% else %}
     {% include "guests/rsvp_form.html" %}
   {% endif %}

@@ -1,11 +1,14 @@
 {% load i18n tureen %}
 <section class="outcome">
-  <span class="outcome-icon">{% if guest.rsvp == "yes" %}{% icon "party-popper" 28 %}{% else %}{% icon "check" 28 %}{% endif %}</span>
+  <span class="outcome-icon success">{% if guest.rsvp == "yes" %}{% icon "party-popper" 28 %}{% else %}{% icon "check" 28 %}{% endif %}</span>
   <h2>{% if guest.rsvp == "yes" %}{% translate "You’re on the list" %}{% else %}{% translate "Sorry you can’t come" %}{% endif %}</h2>
   <p class="muted">{% translate "Thank you, we have your answer." %}</p>
 </section>
 {% if guest.rsvp == "yes" and meal_alert.severity == "own_meal" %}
   <p class="notice danger" role="alert">{% icon "triangle-alert" %} {% translate "Your meal contains something that your note mentions. Please check your choice." %}</p>
+{% endif %}
+{% if guest.rsvp == "yes" and other_dishes_alert.is_match %}
+  <p class="notice warning" role="alert">{% icon "triangle-alert" %} <span>{% blocktranslate with dishes=other_dishes_alert.dish_names|format_list|isolate %}Your note mentions an allergen in food that is served to everyone: {{ dishes }}.{% endblocktranslate %}</span></p>
 {% endif %}
 <dl class="card stack answer">
   <div><dt>{% translate "Guest" %}</dt><dd>{{ guest.name|isolate }}</dd></div>
@@ -16,8 +19,3 @@
     <div><dt>{{ form.dietary.label }}</dt><dd class="multiline">{% if guest.dietary %}{{ guest.dietary|isolate }}{% else %}{% translate "None given" %}{% endif %}</dd></div>
   {% endif %}
 </dl>
-<section class="card stack">
-  <h2>{% translate "Keep your personal link" %}</h2>
-  <a class="personal-link" href="{{ guest.rsvp_url }}" dir="ltr">{{ guest.rsvp_url }}</a>
-  <p class="small muted">{% translate "This link is personal. Anyone who has it can see and change your answer." %}</p>
-</section>

@@ -1,3 +1,6 @@
+h1 bdi {
+  white-space: nowrap;
+}
 .notice {
   justify-content: center;
 }

@@ -22,14 +22,27 @@ html {
 .progress .reached {
   background: var(--border-focus);
 }
+/* The form fills the screen, so that the bar of a short step rests at its foot. */
+main.container {
+  align-content: stretch;
+  padding-bottom: 0;
+}
+#order-form {
+  display: flex;
+  flex-direction: column;
+}
+.page-footer {
+  padding-bottom: 0;
+}
 .sticky-bar {
   order: 1;
+  margin-top: auto;
 }
 .sticky-bar .button {
   padding-inline: 16px;
 }
 .back-button {
-  justify-self: center;
+  align-self: center;
 }
 #running-total .amount {
   font-size: 1.0625rem;
@@ -163,7 +176,13 @@ html {
 }
 
 .schedule {
-  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  gap: 12px;
+}
+.schedule .field {
+  flex: 1 1 9.5rem;
 }
 .course-heading,
 .card .course-heading {
@@ -236,7 +255,17 @@ small.unverified {
   }
 }
 
+@media (width < 48rem) {
+  .page-footer {
+    position: relative;
+    background: var(--surface);
+  }
+}
+
 @media (min-width: 48rem) {
+  .sticky-bar {
+    margin-block: 0 16px;
+  }
   .package-tile {
     width: 150px;
     height: 112px;

@@ -4,28 +4,32 @@
 {% block content %}
   <section class="outcome">
     {% if quote_request.status == "pending" %}
-      <span class="outcome-icon">{% icon "hourglass" 28 %}</span>
+      <span class="outcome-icon accent">{% icon "hourglass" 28 %}</span>
       <h1>{% translate "Sent and pending approval" %}</h1>
       <p class="muted">{% blocktranslate with email=quote_request.contact_email|isolate %}We’ll reply to {{ email }}{% endblocktranslate %}</p>
     {% elif quote_request.status == "approved" %}
-      <span class="outcome-icon">{% icon "check" 28 %}</span>
-      <h1>{% blocktranslate with number=quote_request.number %}Your request {{ number }} was approved{% endblocktranslate %}</h1>
+      <span class="outcome-icon success">{% icon "check" 28 %}</span>
+      <h1>{% blocktranslate with number=quote_request.number|isolate %}Your request {{ number }} was approved{% endblocktranslate %}</h1>
       <p class="muted">{% blocktranslate with client=quote_request.end_client|isolate %}A proposal for {{ client }} will follow.{% endblocktranslate %}</p>
     {% else %}
-      <span class="outcome-icon">{% icon "x" 28 %}</span>
-      <h1>{% blocktranslate with number=quote_request.number %}Your request {{ number }} was declined{% endblocktranslate %}</h1>
+      <span class="outcome-icon neutral">{% icon "calendar-x" 28 %}</span>
+      <h1>{% blocktranslate with number=quote_request.number|isolate %}Your request {{ number }} was declined{% endblocktranslate %}</h1>
       <p class="muted multiline">{{ quote_request.decline_reason|isolate }}</p>
     {% endif %}
   </section>
   {% if quote_request.status == "pending" %}
     <p class="notice success">{% icon "shield-check" 18 %} {% translate "Nothing is booked or charged yet." %}</p>
-    <section class="card stack">
-      <div class="row">
-        <h2>{% blocktranslate with number=quote_request.number|isolate %}Request {{ number }}{% endblocktranslate %}</h2>
-        <span class="badge warning">{% icon "clock" 13 %} {% translate "Pending" context "request status" %}</span>
-      </div>
-      {% include "orders/request_summary.html" with answers=quote_request totals=quote_request.totals %}
-    </section>
+  {% elif quote_request.status == "declined" %}
+    <p class="notice">{% icon "shield-check" 18 %} {% translate "Nothing has been booked or charged." %}</p>
+  {% endif %}
+  <section class="card stack">
+    <div class="row">
+      <h2>{% blocktranslate with number=quote_request.number|isolate %}Request {{ number }}{% endblocktranslate %}</h2>
+      {% if quote_request.status == "pending" %}<span class="badge warning">{% icon "clock" 13 %} {% translate "Pending" context "request status" %}</span>{% endif %}
+    </div>
+    {% include "orders/request_summary.html" with answers=quote_request totals=quote_request.totals %}
+  </section>
+  {% if quote_request.status == "pending" %}
     <section class="card stack">
       <h2>{% translate "What happens next" %}</h2>
       <ol class="timeline">
@@ -35,5 +39,8 @@
         <li><span class="marker upcoming"></span> {% if business.deposit_percent %}{% translate "You sign, then pay a deposit" %}{% else %}{% translate "You sign to confirm the booking" %}{% endif %}</li>
       </ol>
     </section>
+  {% elif quote_request.status == "declined" %}
+    <a class="button" href="{% url 'order_page' business.order_slug %}">{% translate "Send another request" %}</a>
   {% endif %}
+  {% include "web/contact.html" %}
 {% endblock %}

@@ -2,7 +2,7 @@
 {% block title %}{% translate "Event details" %}{% endblock %}
 {% block heading %}<h1 class="step-heading">{% translate "Event details" %}</h1>{% endblock %}
 {% block fields %}
-  <div class="columns schedule">
+  <div class="schedule">
     {{ form.date.as_field_group }}
     {{ form.service_time.as_field_group }}
     {{ form.headcount.as_field_group }}
