@@ -10677,7 +10677,7 @@ components:
           format: date
           description: The first day of the month.
         figures:
-          $ref: '#/components/schemas/ReportFigures'
+          $ref: '#/components/schemas/ReportRowFigures'
       required:
       - figures
       - month
@@ -11326,7 +11326,7 @@ components:
         name:
           type: string
         figures:
-          $ref: '#/components/schemas/ReportFigures'
+          $ref: '#/components/schemas/ReportRowFigures'
       required:
       - figures
       - id
@@ -14640,6 +14640,30 @@ components:
       - revenue
       - supplies
       - suppliesPercent
+    ReportRowFigures:
+      type: object
+      properties:
+        eventCount:
+          type: integer
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        profit:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+        marginPercent:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d+)?$
+          nullable: true
+          description: Null without revenue.
+      required:
+      - eventCount
+      - marginPercent
+      - profit
+      - revenue
     RequestBooker:
       type: object
       properties:

@@ -6083,15 +6083,22 @@ export type ReportFigures = {
   suppliesPercent: string | null;
   eventCount: number;
 };
+export type ReportRowFigures = {
+  eventCount: number;
+  revenue: string;
+  profit: string;
+  /** Null without revenue. */
+  marginPercent: string | null;
+};
 export type MonthReport = {
   /** The first day of the month. */
   month: string;
-  figures: ReportFigures;
+  figures: ReportRowFigures;
 };
 export type PackageReport = {
   id: string;
   name: string;
-  figures: ReportFigures;
+  figures: ReportRowFigures;
 };
 export type ProfitReport = {
   total: ReportFigures;

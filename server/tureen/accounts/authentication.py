@@ -10,6 +10,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 from tureen.accounts.models import DeviceSession, User
 
 SESSION_CLAIM = "sid"
+ACTIVE_SESSIONS = DeviceSession.objects.select_related("user__business").filter(user__is_active=True)
 
 
 def create_access_token(device_session: DeviceSession) -> str:
@@ -27,7 +28,7 @@ class BearerTokenAuthentication(BaseAuthentication):
             return None
         try:
             session_id = AccessToken(encoded_token)[SESSION_CLAIM]  # type: ignore[arg-type]
-            session = DeviceSession.objects.select_related("user__business").get(id=session_id, user__is_active=True)
+            session = ACTIVE_SESSIONS.get(id=session_id)
         except (TokenError, DeviceSession.DoesNotExist) as error:
             raise AuthenticationFailed from error
         return session.user, session

@@ -2,6 +2,7 @@ from decimal import Decimal
 
 from django.core.validators import MinValueValidator
 from django.db import models
+from django.db.models.functions import Upper
 
 from tureen.accounts.models import BusinessOwnedModel, User
 from tureen.core.languages import LANGUAGE_CHOICES
@@ -24,7 +25,10 @@ class Client(BusinessOwnedModel, AddressModel):
     bookers = models.ManyToManyField(User, related_name="clients", blank=True)
 
     class Meta:
-        indexes = [models.Index(fields=["business", "name"])]
+        indexes = [
+            models.Index(fields=["business", "name"]),
+            models.Index("business", Upper("name"), name="client_name_iexact_index"),
+        ]
 
 
 class Lead(BusinessOwnedModel):

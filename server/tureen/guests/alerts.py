@@ -114,9 +114,14 @@ def match_event_notes(
     return [alert for severity in Severity for alert in alerts if alert.severity is severity]
 
 
+def select_guests_with_notes() -> models.QuerySet[Guest]:
+    """A guest who has not answered may still come, so only a refusal excludes one."""
+    return Guest.objects.exclude(dietary="").exclude(rsvp=Guest.Rsvp.NO)
+
+
 def load_guest_notes(events: Sequence[Event]) -> defaultdict[UUID, list[GuestNote]]:
-    """Return the notes by event ID. A guest who has not answered may still come, so only a refusal excludes one."""
-    guests = Guest.objects.filter(event__in=events).exclude(dietary="").exclude(rsvp=Guest.Rsvp.NO)
+    """Return the notes by event ID."""
+    guests = select_guests_with_notes().filter(event__in=events)
     notes_by_event_id = defaultdict(list)
     for event_id, *values in guests.order_by("sort_key").values_list("event_id", *GuestNote._fields):
         notes_by_event_id[event_id].append(GuestNote(*values))

@@ -38,6 +38,11 @@ class ServedDish:
         return self.event_dish is not None and self.event_dish.is_meal_choice
 
 
+RECIPE_FIELDS = [field.attname for field in Recipe._meta.concrete_fields]
+DISH_ROWS = EventDish.objects.values_list(
+    "event_id", *EventDishColumns._fields, *(f"recipe__{name}" for name in RECIPE_FIELDS)
+)
+
 Menu = dict[UUID, ServedDish]  # By recipe ID.
 MenuPortions = dict[UUID, Portions]  # By recipe ID.
 
@@ -86,13 +91,16 @@ def load_frozen_menus(events: Sequence[Event], live_menus: dict[UUID, Menu]) -> 
 def load_menus(events: Sequence[Event], charges: Iterable[EventCharge]) -> dict[UUID, Menu]:
     entries_by_event_id: dict[UUID, list[MenuEntry]] = {event.id: [] for event in events}
     event_dishes: dict[tuple[UUID, UUID], EventDishColumns] = {}
-    rows = EventDish.objects.filter(event__in=entries_by_event_id).values_list("event_id", *EventDishColumns._fields)
-    for event_id, *values in rows:
-        dish = EventDishColumns(*values)
+    recipes: dict[UUID, Recipe] = {}
+    dish_column_count = len(EventDishColumns._fields)
+    for event_id, *values in DISH_ROWS.filter(event__in=entries_by_event_id):
+        dish = EventDishColumns(*values[:dish_column_count])
+        if dish.recipe_id not in recipes:
+            recipes[dish.recipe_id] = Recipe.from_db(DISH_ROWS.db, RECIPE_FIELDS, values[dish_column_count:])
         event_dishes[event_id, dish.recipe_id] = dish
         entries_by_event_id[event_id].append(MenuEntry(dish.recipe_id, dish.is_meal_choice, dish.portions_override))
     portions_by_event_id = load_portions(events, entries_by_event_id, charges)
-    recipes = Recipe.objects.in_bulk(collect_recipe_ids(portions_by_event_id.values()))
+    recipes |= Recipe.objects.in_bulk(collect_recipe_ids(portions_by_event_id.values()) - recipes.keys())
     return {
         event_id: {
             recipe_id: ServedDish(recipes[recipe_id], portions, event_dishes.get((event_id, recipe_id)))

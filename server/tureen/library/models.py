@@ -91,6 +91,7 @@ class StoredCosting(models.Model):
     """A recipe's RecipeCosting. A row may be outdated, so read it through `get_recipe_costings`."""
 
     recipe_id = models.UUIDField(primary_key=True)
+    business_id = models.UUIDField()
     known_cost_per_portion = models.DecimalField(max_digits=100, decimal_places=60, help_text="Unrounded.")
     is_cost_complete = models.BooleanField()
     allergens = ArrayField(models.CharField(max_length=10, choices=Allergen))

@@ -5,12 +5,19 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Exists
+from django.db.models import Exists, OuterRef
 
 from tureen.core.models import PendingChange
 from tureen.library.allergens import AllergenDeclaration, combine_declarations
 from tureen.library.costing import CostLine, RecipeCosting, calculate_recipe_costing
 from tureen.library.models import Recipe, RecipeLine, StoredCosting
+
+LIBRARY_CHANGES = PendingChange.objects.filter(
+    business_id=OuterRef("business_id"), subject__in=[PendingChange.Subject.INGREDIENT, PendingChange.Subject.RECIPE]
+)
+CURRENT_COSTING_ROWS = StoredCosting.objects.filter(~Exists(LIBRARY_CHANGES)).values_list(
+    "recipe_id", *(field.name for field in fields(RecipeCosting))
+)
 
 
 class RecipeColumns(NamedTuple):
@@ -54,13 +61,8 @@ def get_recipe_costings(recipes: Iterable[Recipe | RecipeColumns]) -> dict[UUID,
 
 def load_stored_costings(recipes: Sequence[Recipe | RecipeColumns]) -> dict[UUID, RecipeCosting]:
     """Return nothing while a change to the business's ingredients or recipes is pending."""
-    library_changes = PendingChange.objects.filter(
-        business_id__in={recipe.business_id for recipe in recipes},
-        subject__in=[PendingChange.Subject.INGREDIENT, PendingChange.Subject.RECIPE],
-    )
-    rows = StoredCosting.objects.filter(~Exists(library_changes), recipe_id__in={recipe.id for recipe in recipes})
-    columns = ["recipe_id", *(field.name for field in fields(RecipeCosting))]
-    return {recipe_id: RecipeCosting(*values) for recipe_id, *values in rows.values_list(*columns)}
+    rows = CURRENT_COSTING_ROWS.filter(recipe_id__in=[recipe.id for recipe in recipes])
+    return {recipe_id: RecipeCosting(*values) for recipe_id, *values in rows}
 
 
 def derive_recipe_costings(recipes: Iterable[Recipe | RecipeColumns]) -> dict[UUID, RecipeCosting]:

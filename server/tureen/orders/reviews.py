@@ -4,10 +4,12 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.db.models import QuerySet
 from django.db.models.functions import TruncDate
 
 from tureen.accounts.models import Business
@@ -21,6 +23,10 @@ from tureen.library.selectors import RecipeColumns, get_recipe_costings
 from tureen.orders.models import QuoteRequest, RequestDish
 from tureen.profit.calculation import ProfitAndLoss, calculate_dish_cost, calculate_profit
 from tureen.profit.estimates import CostHistory, get_cost_histories
+
+DISH_ROWS = RequestDish.objects.values_list(
+    "quote_request_id", "is_meal_choice", *(f"recipe__{name}" for name in RecipeColumns._fields)
+)
 
 
 class RequestedDish(NamedTuple):
@@ -78,9 +84,7 @@ def review_requests(business: Business, quote_requests: Sequence[QuoteRequest]) 
 def load_dishes(quote_requests: Sequence[QuoteRequest]) -> dict[UUID, list[RequestedDish]]:
     menus: defaultdict[UUID, list[MenuEntry]] = defaultdict(list)
     recipes: dict[UUID, RecipeColumns] = {}
-    recipe_columns = [f"recipe__{name}" for name in RecipeColumns._fields]
-    rows = RequestDish.objects.filter(quote_request__in=[row.id for row in quote_requests])
-    for request_id, is_meal_choice, *values in rows.values_list("quote_request_id", "is_meal_choice", *recipe_columns):
+    for request_id, is_meal_choice, *values in DISH_ROWS.filter(quote_request__in=[row.id for row in quote_requests]):
         recipe = RecipeColumns(*values)
         recipes[recipe.id] = recipe
         menus[request_id].append(MenuEntry(recipe.id, is_meal_choice))
@@ -96,16 +100,21 @@ def load_dishes(quote_requests: Sequence[QuoteRequest]) -> dict[UUID, list[Reque
     return {row.id: build_dishes(menus[row.id], row.headcount) for row in quote_requests}
 
 
+@cache
+def select_event_dates(time_zone: str) -> QuerySet[Any, tuple[date, UUID, str]]:
+    events = Event.objects.exclude(status=Event.Status.CANCELLED).order_by("service_at")
+    return events.annotate(date=TruncDate("service_at", tzinfo=ZoneInfo(time_zone))).values_list("date", "id", "title")
+
+
 def load_events_by_date(business: Business, dates: set[date]) -> Mapping[date, list[SameDayEvent]]:
     time_zone = business.time_zone
-    events = Event.objects.annotate(date=TruncDate("service_at", tzinfo=ZoneInfo(time_zone))).filter(
+    rows = select_event_dates(time_zone).filter(
         business=business,
         date__in=dates,
         # No index covers `date`, so the range limits the scan.
         service_at__gte=get_day_start(min(dates), time_zone),
         service_at__lt=get_day_start(max(dates) + timedelta(days=1), time_zone),
     )
-    rows = events.exclude(status=Event.Status.CANCELLED).order_by("service_at").values_list("date", "id", "title")
     events_by_date = defaultdict(list)
     for service_date, event_id, title in rows:
         events_by_date[service_date].append(SameDayEvent(event_id, title))

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES
+from tureen.core.api.pagination import CursorPagination
 from tureen.orders import approval, selectors, submission
 from tureen.orders.models import QuoteRequest
 from tureen.orders.reviews import review_requests
@@ -49,10 +50,15 @@ SUMMARY_FIELDS = [
 ]
 
 
+class QuoteRequestPagination(CursorPagination):
+    page_size = 10  # Each pending request is costed, and its card fills a quarter of a phone's screen.
+
+
 class QuoteRequestViewSet(BusinessViewSet[QuoteRequest]):
     queryset = QuoteRequest.objects.select_related("booker").annotate(package_name=F("package__name"))
     allowed_roles = MANAGEMENT_ROLES
     allowed_roles_by_action = {"create": REQUEST_AUTHOR_ROLES}
+    pagination_class = QuoteRequestPagination
     filterset_fields = ["status"]
     search_fields = ["number", "end_client", "contact_name", "venue", "package__name", "booker__company"]
 

@@ -7,6 +7,8 @@ from django.db.models.functions import Cast, Coalesce, Extract, Round
 
 from tureen.core.models import MoneyField
 from tureen.core.money import ZERO
+from tureen.events.models import SupplyCost
+from tureen.staffing.models import Shift
 
 
 def build_rounded_amount(amount: Combinable, currency: str) -> Expression:
@@ -30,7 +32,11 @@ def build_charge_net(currency: str) -> Expression:
     return build_rounded_amount(F("unit_price") * F("quantity"), currency)
 
 
-def build_shift_cost(currency: str) -> Expression:
-    """Return the cost of a Shift."""
+def build_supplies_total() -> Expression:
+    return build_event_total(SupplyCost, F("amount"))
+
+
+def build_labour_total(currency: str) -> Expression:
+    """Return the cost of an Event's shifts."""
     minute_count = Cast(Extract(F("end") - F("start"), "epoch"), IntegerField()) / 60
-    return build_rounded_amount(F("hourly_rate") * minute_count / 60, currency)
+    return build_event_total(Shift, build_rounded_amount(F("hourly_rate") * minute_count / 60, currency))

@@ -1,5 +1,6 @@
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.db.models import Q
 
 from tureen.core.models import MoneyField
 from tureen.events.models import Event
@@ -30,4 +31,5 @@ class EventFigures(models.Model):
         indexes = [
             models.Index(fields=["business_id", "service_at"]),
             models.Index(fields=["business_id", "package_id", "status"]),
+            models.Index(fields=["business_id"], condition=~Q(uncosted_recipe_ids=[]), name="uncosted_figures_index"),
         ]

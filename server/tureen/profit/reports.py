@@ -11,7 +11,7 @@ from tureen.accounts.models import Business
 from tureen.core.local_time import get_day_start
 from tureen.events.models import Event
 from tureen.library.models import Package
-from tureen.profit.figures.selectors import EventTotals, add_totals, load_current_figures
+from tureen.profit.figures.selectors import EventTotals, load_current_figures
 
 
 @dataclass(frozen=True)
@@ -47,7 +47,7 @@ def get_profit_report(*, business: Business, start_date: date, is_completed_only
     figures = load_current_figures(business, condition)
     totals_by_month = figures.sum_by("month")
     return ProfitReport(
-        total=add_totals(totals_by_month.values()),
+        total=sum(totals_by_month.values(), EventTotals()),
         months=[MonthReport(month_start, totals_by_month[month_start]) for month_start in month_starts],
         packages=build_package_reports(figures.sum_by("package_id")),
         incomplete_dish_names=figures.list_uncosted_dish_names(),

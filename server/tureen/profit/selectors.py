@@ -5,19 +5,25 @@ from functools import cached_property
 from operator import attrgetter
 from uuid import UUID
 
-from django.db.models import Sum
+from django.db.models import Exists, OuterRef, Sum
 
+from tureen.accounts.models import Business
+from tureen.billing.models import Invoice
 from tureen.billing.revenue import get_credited_net_by_event
 from tureen.core.money import ZERO
 from tureen.events.models import Event, EventCharge, SupplyCost
-from tureen.events.pricing import get_price_lines
-from tureen.guests.menus import ServedDish
+from tureen.events.pricing import calculate_event_totals
+from tureen.guests.menus import ServedDish, get_served_dishes
 from tureen.guests.portions import Portions
 from tureen.library.costing import RecipeCosting
 from tureen.library.selectors import get_recipe_costings
 from tureen.profit.calculation import DishCost, ProfitAndLoss, calculate_dish_cost, calculate_profit
 from tureen.profit.expressions import build_charge_net
 from tureen.staffing.labour import calculate_shift_cost, count_minutes
+
+EVENTS_WITH_CREDIT_FLAG = Event.objects.prefetch_related("charges").annotate(
+    has_credit_note=Exists(Invoice.objects.filter(event=OuterRef("id"), kind=Invoice.Kind.CREDIT_NOTE))
+)
 
 
 @dataclass(frozen=True)
@@ -87,23 +93,23 @@ def get_revenue_by_event(events: Sequence[Event], currency: str) -> dict[UUID, D
     }
 
 
-def get_event_profit(event: Event, menu: list[ServedDish]) -> EventProfit:
-    """Return the P&L of `event`, whose served dishes are `menu`."""
-    return load_event_profit(MenuCosts(event, menu), credited_net=get_credited_net_by_event([event])[event.id])
+def calculate_revenue(event: Event, credited_net: Decimal) -> Decimal:
+    return calculate_event_totals(event).net - credited_net
 
 
-def load_event_profit(menu_costs: MenuCosts, *, credited_net: Decimal) -> EventProfit:
-    """Add the charges, shifts and supplies of `menu_costs.event` to the parts that the caller has loaded."""
-    event = menu_costs.event
-    currency = event.business.currency
-    price_lines = get_price_lines(event)
+def get_event_profit(*, business: Business, event_id: UUID) -> EventProfit:
+    event = EVENTS_WITH_CREDIT_FLAG.get(business=business, id=event_id)
+    event.business = business
+    credited_net = get_credited_net_by_event([event])[event.id] if event.has_credit_note else ZERO
+    menu_costs = MenuCosts(event, get_served_dishes(event))
     shifts = event.shifts.values_list("start", "end", "hourly_rate")
     shift_costs = [
-        calculate_shift_cost(start=start, end=end, hourly_rate=rate, currency=currency) for start, end, rate in shifts
+        calculate_shift_cost(start=start, end=end, hourly_rate=hourly_rate, currency=business.currency)
+        for start, end, hourly_rate in shifts
     ]
     supply_costs = list(event.supply_costs.all())
     amounts = {
-        "revenue": sum(line.calculate_net(currency) for line in price_lines) - credited_net,
+        "revenue": calculate_revenue(event, credited_net),
         "labour": sum(shift_costs, ZERO),
         "supplies": sum((supply_cost.amount for supply_cost in supply_costs), ZERO),
     }
@@ -112,7 +118,7 @@ def load_event_profit(menu_costs: MenuCosts, *, credited_net: Decimal) -> EventP
         actual=calculate_profit(dishes=menu_costs.actual, **amounts),
         projected=calculate_profit(dishes=menu_costs.projected, **amounts),
         chosen_count=sum(dish.portions.chosen_count for dish in menu_costs.menu),
-        charge_count=len(price_lines) - 1,
+        charge_count=len(event.charges.all()),
         credited_net=credited_net,
         shift_count=len(shifts),
         shift_hours=Decimal(sum(count_minutes(start, end) for start, end, _rate in shifts)) / 60,

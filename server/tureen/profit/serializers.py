@@ -33,7 +33,7 @@ class ProfitAndLossSerializer(ProfitFiguresSerializer):
     incomplete_dish_names = serializers.ListField(child=serializers.CharField())
 
 
-class EventProfitSerializer(serializers.Serializer[Any]):
+class EventProfitSerializer(RowSerializer[Any]):
     status = serializers.ChoiceField(Event.Status.choices, source="event.status")
     headcount = serializers.IntegerField(source="event.headcount")
     price_per_head = MoneyField(source="event.price_per_head")
@@ -57,18 +57,25 @@ class ReportFiguresSerializer(ProfitFiguresSerializer):
     event_count = serializers.IntegerField()
 
 
+class ReportRowFiguresSerializer(RowSerializer[Any]):
+    event_count = serializers.IntegerField()
+    revenue = MoneyField()
+    profit = MoneyField()
+    margin_percent = QuantityField(allow_null=True, help_text="Null without revenue.")
+
+
 class MonthReportSerializer(RowSerializer[Any]):
     month = serializers.DateField(help_text="The first day of the month.")
-    figures = ReportFiguresSerializer()
+    figures = ReportRowFiguresSerializer()
 
 
 class PackageReportSerializer(RowSerializer[Any]):
     id = serializers.UUIDField()
     name = serializers.CharField()
-    figures = ReportFiguresSerializer()
+    figures = ReportRowFiguresSerializer()
 
 
-class ProfitReportSerializer(serializers.Serializer[Any]):
+class ProfitReportSerializer(RowSerializer[Any]):
     total = ReportFiguresSerializer()
     months = MonthReportSerializer(many=True)
     packages = PackageReportSerializer(many=True)

@@ -13,6 +13,6 @@ def queue_figure_jobs(timestamp: int) -> None:
         store_business_figures.defer(business_id=str(business_id))
 
 
-@app.task(name="store_business_figures")
+@app.task(name="store_business_figures", priority=-1)  # After emails, which someone may be waiting for.
 def store_business_figures(business_id: str) -> None:
     store_figures(Business.objects.get(id=business_id))

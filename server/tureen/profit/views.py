@@ -8,20 +8,19 @@ from rest_framework.response import Response
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import MANAGEMENT_ROLES
 from tureen.events.models import Event
-from tureen.guests.menus import get_served_dishes
 from tureen.profit import reports, selectors
 from tureen.profit.serializers import EventProfitSerializer, ProfitReportQuerySerializer, ProfitReportSerializer
 
 
 class EventProfitViewSet(BusinessViewSet[Event]):
-    queryset = Event.objects.prefetch_related("charges")
+    queryset = Event.objects.all()
     allowed_roles = MANAGEMENT_ROLES
 
     @extend_schema(responses=EventProfitSerializer)
     @action(detail=True, url_path="profit")
     def get_event_profit(self, request: Request, pk: UUID) -> Response:
-        event = self.get_object()
-        return self.build_response(EventProfitSerializer, selectors.get_event_profit(event, get_served_dishes(event)))
+        event_profit = selectors.get_event_profit(business=self.business, event_id=pk)
+        return self.build_response(EventProfitSerializer, event_profit)
 
 
 class ReportViewSet(BusinessViewSet[Event]):

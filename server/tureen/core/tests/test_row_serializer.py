@@ -1,10 +1,12 @@
+from datetime import UTC, datetime
 from decimal import Decimal
 from types import SimpleNamespace
+from zoneinfo import ZoneInfo
 
 import pytest
 from rest_framework import serializers
 
-from tureen.core.api.fields import QuantityField
+from tureen.core.api.fields import MoneyField, QuantityField
 from tureen.core.api.rows import RowSerializer
 
 
@@ -25,3 +27,33 @@ def test_output_equals_that_of_the_default_serializer(qty, user):
     line = SimpleNamespace(qty=qty, user=user, ingredient=SimpleNamespace(name="Flour"), secret="hidden")
 
     assert LineSerializer(line).data == serializers.Serializer.to_representation(LineSerializer(), line)
+
+
+class InstantSerializer(RowSerializer):
+    instant = serializers.DateTimeField()
+
+
+@pytest.mark.parametrize(
+    "instant", [datetime(2027, 1, 12, 8, 0, 0, 120, UTC), datetime(2027, 7, 1, 0, 30, tzinfo=ZoneInfo("Asia/Tokyo"))]
+)
+def test_instant_has_the_default_format(instant):
+    expected = serializers.DateTimeField().to_representation(instant)
+    assert InstantSerializer(SimpleNamespace(instant=instant)).data == {"instant": expected}
+
+
+class PriceSerializer(RowSerializer):
+    amount = MoneyField()
+
+
+class QuoteSerializer(PriceSerializer):
+    amounts = serializers.ListField(child=MoneyField())
+    prices = PriceSerializer(many=True)
+
+
+def test_instances_of_one_class_use_their_own_context():
+    quote = SimpleNamespace(amount=5, amounts=[5], prices=[SimpleNamespace(amount=5)])
+    outputs = [
+        QuoteSerializer(quote, context={"business": SimpleNamespace(currency=currency)}).data
+        for currency in ("EUR", "JPY")
+    ]
+    assert outputs == [{"amount": text, "amounts": [text], "prices": [{"amount": text}]} for text in ("5.00", "5")]

@@ -6,6 +6,7 @@ from tests.support.responses import list_error_fields
 from tureen.library.models import Recipe
 from tureen.library.tests.factories import IngredientFactory, RecipeFactory, RecipeLineFactory
 from tureen.media.tests.factories import MediaFileFactory
+from tureen.profit.figures.storage import store_figures
 
 URL = "/api/v1/recipes"
 
@@ -116,6 +117,7 @@ def test_saving_ten_lines_takes_a_constant_query_count(owner_api, business, djan
 def test_listing_fifty_recipes_takes_a_constant_query_count(owner_api, business, flour, django_assert_max_num_queries):
     for recipe in RecipeFactory.create_batch(50, business=business):
         RecipeLineFactory(recipe=recipe, ingredient=flour)
+    store_figures(business)
     with django_assert_max_num_queries(3):
         assert [row["costPerPortion"] for row in owner_api.get(URL).json()["results"]] == ["0.10"] * 50
 

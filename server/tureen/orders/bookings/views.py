@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from tureen.accounts.api import BusinessViewSet
 from tureen.accounts.models import Role
+from tureen.core.api.pagination import CursorPagination
 from tureen.orders.bookings import selectors
 from tureen.orders.bookings.serializers import BookingDetailSerializer, BookingSummarySerializer
 from tureen.orders.models import QuoteRequest
@@ -33,9 +34,14 @@ SUMMARY_FIELDS = [
 ]
 
 
+class BookingPagination(CursorPagination):
+    page_size = 25
+
+
 class BookingViewSet(BusinessViewSet[QuoteRequest]):
     queryset = QuoteRequest.objects.select_related("event", "package")
     allowed_roles = frozenset({Role.BOOKER})
+    pagination_class = BookingPagination
     search_fields = ["number", "end_client", "event__title", "venue"]
 
     def filter_queryset(self, queryset: QuerySet[QuoteRequest, Any]) -> QuerySet[QuoteRequest, Any]:

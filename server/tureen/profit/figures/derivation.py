@@ -10,14 +10,19 @@ from django.db.models import F, OuterRef, QuerySet
 from tureen.accounts.models import Business
 from tureen.billing.revenue import get_cancellation_net_by_event, get_credited_net_by_event
 from tureen.core.local_time import convert_to_local
-from tureen.events.models import CompletedDish, Event, EventCharge, SupplyCost
+from tureen.events.models import CompletedDish, Event, EventCharge
 from tureen.guests.menus import collect_recipe_ids, get_portions_by_event
 from tureen.library.models import Recipe
 from tureen.library.selectors import RecipeColumns, get_recipe_costings
 from tureen.profit.calculation import DishCost, calculate_dish_cost, sum_dish_costs
-from tureen.profit.expressions import build_charge_net, build_event_total, build_package_net, build_shift_cost
+from tureen.profit.expressions import (
+    build_charge_net,
+    build_event_total,
+    build_labour_total,
+    build_package_net,
+    build_supplies_total,
+)
 from tureen.profit.models import EventFigures
-from tureen.staffing.models import Shift
 
 BOOKED_STATUSES = (Event.Status.CONTRACTED, Event.Status.CONFIRMED)
 COPIED_FIELDS = ["business_id", "package_id", "status", "service_at", "headcount"]
@@ -38,8 +43,8 @@ def derive_served_figures(business: Business, events: QuerySet[Event]) -> list[E
     rows = list(
         events.annotate(
             net=build_package_net(currency) + build_event_total(EventCharge, build_charge_net(currency)),
-            labour=build_event_total(Shift, build_shift_cost(currency)),
-            supplies=build_event_total(SupplyCost, F("amount")),
+            labour=build_labour_total(currency),
+            supplies=build_supplies_total(),
             frozen_food=build_event_total(CompletedDish, F("cost")),
             frozen_uncosted_ids=ArraySubquery(uncosted_dishes.values("recipe_id")),
         )

@@ -27,13 +27,16 @@ def store_figures(business: Business) -> None:
         return
     outdated_ids = find_outdated_ids(business)
     changes.filter(id__in=locked_ids).delete()
-    replace_recipe_costings(outdated_ids.recipe_ids)
+    replace_recipe_costings(business, outdated_ids.recipe_ids)
     replace_event_figures(business, outdated_ids.event_ids)
 
 
-def replace_recipe_costings(recipe_ids: set[UUID]) -> None:
+def replace_recipe_costings(business: Business, recipe_ids: set[UUID]) -> None:
     costings = derive_recipe_costings(Recipe.objects.filter(id__in=recipe_ids).only("business_id", "yield_portions"))
-    rows = [StoredCosting(recipe_id=recipe_id, **asdict(costing)) for recipe_id, costing in costings.items()]
+    rows = [
+        StoredCosting(recipe_id=recipe_id, business_id=business.id, **asdict(costing))
+        for recipe_id, costing in costings.items()
+    ]
     StoredCosting.objects.filter(recipe_id__in=recipe_ids).delete()
     StoredCosting.objects.bulk_create(rows, batch_size=BATCH_SIZE)
 

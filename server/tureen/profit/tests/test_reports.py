@@ -9,7 +9,6 @@ from tests.support.queries import count_queries
 from tureen.accounts.tests.factories import UserFactory
 from tureen.billing.tests.factories import create_issued_credit_note, create_issued_invoice
 from tureen.events.tests.factories import EventChargeFactory, EventFactory, SupplyCostFactory
-from tureen.guests.menus import get_served_dishes
 from tureen.guests.tests.factories import GuestFactory
 from tureen.library.tests.factories import PackageFactory
 from tureen.profit.reports import get_profit_report
@@ -114,7 +113,7 @@ def test_database_sums_equal_the_event_profit(currency, charges, shifts, is_comp
     if is_completed:
         event = complete_event(user=owner, event_id=event.id)
 
-    expected = get_event_profit(event, get_served_dishes(event)).projected
+    expected = get_event_profit(business=owner.business, event_id=event.id).projected
     total = get_profit_report(business=owner.business, start_date=date(2027, 1, 1)).total
     assert (total.revenue, total.food, total.labour) == (expected.revenue, expected.food, expected.labour)
     assert get_revenue_by_event([event], currency) == {event.id: expected.revenue}
@@ -127,5 +126,5 @@ def test_only_a_partial_credit_note_reduces_revenue(business, amount, expected_r
     assert (
         get_profit_report(business=business, start_date=date(2027, 1, 1)).months[2].figures.revenue == expected_revenue
     )
-    assert get_event_profit(event, []).actual.revenue == expected_revenue
+    assert get_event_profit(business=business, event_id=event.id).actual.revenue == expected_revenue
     assert get_revenue_by_event([event], "EUR") == {event.id: expected_revenue}

@@ -1,7 +1,13 @@
 """The event detail, gathered from the apps that are built on an event."""
 
-from functools import cached_property
+from functools import cache, cached_property
+from typing import Any
+from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, OuterRef, QuerySet
+
+from tureen.accounts.models import Business
 from tureen.billing.ledger import Ledger, load_ledger
 from tureen.billing.revenue import get_credited_net
 from tureen.billing.selectors import BillingSummary, summarize_ledger
@@ -9,19 +15,37 @@ from tureen.core.formats import get_local_date
 from tureen.core.local_time import get_local_today
 from tureen.documents.models import Document
 from tureen.events.models import Event
-from tureen.guests.alerts import build_dish_allergens, load_guest_notes, match_menu
+from tureen.guests.alerts import build_dish_allergens, match_menu, select_guests_with_notes
 from tureen.guests.allergens import detect_allergens
 from tureen.guests.menus import ServedDish, get_served_dishes
-from tureen.profit.calculation import ProfitAndLoss
-from tureen.profit.selectors import MenuCosts, load_event_profit
+from tureen.profit.calculation import ProfitAndLoss, calculate_profit
+from tureen.profit.expressions import build_labour_total, build_supplies_total
+from tureen.profit.selectors import MenuCosts, calculate_revenue
 from tureen.workflows.events.next_step import NextStep, select_next_step
 
 
-class EventDetails:
-    """Loads each part on first use, so that a crew response reads no invoice, payment or shift."""
+@cache
+def select_annotated_events(currency: str) -> QuerySet[Any]:
+    guest_notes = select_guests_with_notes().filter(event=OuterRef("id")).values("dietary").distinct()
+    return Event.objects.prefetch_related("charges").annotate(
+        client_name=F("client__name"),
+        location_name=F("location__name"),
+        guest_notes=ArraySubquery(guest_notes),
+        labour=build_labour_total(currency),
+        supplies=build_supplies_total(),
+    )
 
-    def __init__(self, event: Event) -> None:
-        self.event = event
+
+def has_sent_contract(event: Event) -> bool:
+    return event.documents.filter(kind=Document.Kind.CONTRACT).exclude(status=Document.Status.DRAFT).exists()
+
+
+class EventDetails:
+    """Loads each part on first use, so that a crew response reads no invoice or payment."""
+
+    def __init__(self, *, business: Business, event_id: UUID) -> None:
+        self.event = select_annotated_events(business.currency).get(business=business, id=event_id)
+        self.event.business = business
 
     @cached_property
     def dishes(self) -> list[ServedDish]:
@@ -37,7 +61,12 @@ class EventDetails:
 
     @cached_property
     def profit(self) -> ProfitAndLoss:
-        return load_event_profit(self.menu_costs, credited_net=get_credited_net(self.ledger)).projected
+        return calculate_profit(
+            revenue=calculate_revenue(self.event, get_credited_net(self.ledger)),
+            dishes=self.menu_costs.projected,
+            labour=self.event.labour,
+            supplies=self.event.supplies,
+        )
 
     @cached_property
     def billing(self) -> BillingSummary:
@@ -45,8 +74,7 @@ class EventDetails:
 
     @property
     def has_allergy_alert(self) -> bool:
-        guest_notes = load_guest_notes([self.event])[self.event.id]
-        notes = {self.event.dietary_notes, *(guest.dietary for guest in guest_notes)}
+        notes = [self.event.dietary_notes, *self.event.guest_notes]
         mentioned_codes = frozenset(code for note in notes for code in detect_allergens(note))
         if not mentioned_codes:
             return False
@@ -55,8 +83,7 @@ class EventDetails:
 
     @property
     def next_step(self) -> NextStep | None:
-        sent_contracts = self.event.documents.filter(kind=Document.Kind.CONTRACT).exclude(status=Document.Status.DRAFT)
-        is_contract_sent = self.event.status == Event.Status.QUOTED and sent_contracts.exists()
+        is_contract_sent = self.event.status == Event.Status.QUOTED and has_sent_contract(self.event)
         business = self.event.business
         days_until_service = (
             get_local_date(self.event.service_at, business) - get_local_today(business.time_zone)

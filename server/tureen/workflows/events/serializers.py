@@ -25,7 +25,7 @@ class EventSummarySerializer(EventOutlineSerializer):
     revenue = MoneyField()
 
 
-class CrewEventDetailSerializer(serializers.Serializer[Any]):
+class CrewEventDetailSerializer(RowSerializer[Any]):
     id = serializers.UUIDField(source="event.id")
     title = serializers.CharField(source="event.title")
     status = serializers.ChoiceField(Event.Status.choices, source="event.status")

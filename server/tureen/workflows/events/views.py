@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -43,9 +43,6 @@ class EventViewSet(BusinessViewSet[Event]):
         events = super().get_queryset()
         if self.action == "list":
             return events.only("title", "status", "service_at", "headcount", "venue", "package_name", "price_per_head")
-        if self.action == "retrieve":
-            events = events.annotate(client_name=F("client__name"), location_name=F("location__name"))
-            return events.prefetch_related("charges")
         return events.prefetch_related("charges__recipe") if self.action == "get_event_pricing" else events
 
     def get_ordering(self) -> tuple[str, ...]:
@@ -69,7 +66,7 @@ class EventViewSet(BusinessViewSet[Event]):
     def retrieve(self, request: Request, pk: UUID) -> Response:
         """Crew get only the fields from `id` to `dishes`: no money, internal notes or contact details."""
         serializer_class = EventDetailSerializer if self.user.role in MANAGEMENT_ROLES else CrewEventDetailSerializer
-        return self.build_response(serializer_class, EventDetails(self.get_object()))
+        return self.build_response(serializer_class, EventDetails(business=self.business, event_id=pk))
 
     @extend_schema(request=EventChangesSerializer, responses=EventOutlineSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ReportFigures } from '@/api';
+import type { ReportRowFigures } from '@/api';
 import { Amount, ListRow } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 import { getResultColor } from '../chartLayout';
 
-export function ReportRow({ title, figures }: { title: string; figures: ReportFigures }) {
+export function ReportRow({ title, figures }: { title: string; figures: ReportRowFigures }) {
   const { t } = useTranslation();
   const { formatPercent, formatWholeMoney } = useLocale();
   const { eventCount, revenue, profit, marginPercent } = figures;
