@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.pdf_text import extract_pdf_text
 from tests.support.rows import update_row
+from tureen.billing.ledger import load_ledger
 from tureen.billing.models import Invoice, Refund
 from tureen.billing.tax_summary.selectors import sum_tax_entries
 from tureen.billing.tests.factories import (
@@ -15,8 +16,10 @@ from tureen.billing.tests.factories import (
     create_issued_invoice,
     get_billing_summary,
     pay_deposit,
+    record_refund,
     request_deposit,
 )
+from tureen.client_portal.payments.context import find_due_payment
 from tureen.documents.signing.services import sign_contract
 from tureen.documents.tests.factories import DocumentFactory
 from tureen.documents.tests.sending import deliver_document, download_pdf
@@ -151,3 +154,11 @@ def test_final_invoice_replaces_an_unpaid_deposit_request(event, client):
     request_deposit(event)
     invoice = create_issued_invoice(event)
     assert client.get(f"/client/{event.client_token}").context["due_payment"].amount == invoice.amount_due
+
+
+def test_client_is_not_asked_to_pay_back_a_refunded_overpayment(event):
+    deposit = pay_deposit(event)
+    create_issued_invoice(event, Invoice.Kind.DEPOSIT)
+    update_row(event, headcount=10)
+    record_refund(deposit, -load_ledger(event).balance)
+    assert find_due_payment(load_ledger(event)) is None

@@ -26,12 +26,13 @@ class DuePayment:
 
 
 def find_due_payment(ledger: Ledger) -> DuePayment | None:
-    """Return what the client has been asked to pay: the open request, or else the unpaid invoices."""
+    """Return what is asked of the client: the open request, or else the unpaid invoices, up to the balance."""
     request = ledger.open_request
     unpaid_invoices = [invoice for invoice in ledger.issued_invoices if invoice.amount_due]
-    if not (request or unpaid_invoices) or can_settle_cancellation(ledger):
+    if not (request or unpaid_invoices) or ledger.balance <= 0 or can_settle_cancellation(ledger):
         return None
-    amount = ledger.requested_amount or sum((invoice.amount_due for invoice in unpaid_invoices), ZERO)
+    invoiced_amount = sum((invoice.amount_due for invoice in unpaid_invoices), ZERO)
+    amount = ledger.requested_amount or min(invoiced_amount, ledger.balance)
     reference = unpaid_invoices[-1].number if unpaid_invoices else ledger.event.title[:MAX_REFERENCE_LENGTH]
     return DuePayment(
         amount=amount,
