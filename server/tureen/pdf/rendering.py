@@ -17,10 +17,7 @@ STYLESHEET_PATHS = sorted(Path(__file__).parent.glob("stylesheets/*.css"))  # ba
 PAGE_IMAGE_SCALE = 2  # 144 dots per inch.
 
 # A part continues the page numbers, but does not know their total.
-PART_STYLE = """<style>
-@page :first { counter-reset: page %d }
-@page { @bottom-right { content: string(footer-reference) counter(page) } }
-</style>"""
+PART_STYLE = "<style>@page :first { counter-reset: page %d } html { --page-number: counter(page) }</style>"
 
 # PDFium and the shared Pango font map are not thread-safe.
 RENDER_LOCK = threading.Lock()

@@ -1,8 +1,11 @@
 import pytest
+from django.utils import translation
 
-from tests.support.pdf_text import extract_pdf_text
+from tests.support.pdf_text import extract_pdf_text, find_horizontal_position
+from tests.support.rows import update_row
 from tureen.events.tests.factories import EventChargeFactory, EventFactory
 from tureen.guests.alerts import get_dietary_alerts
+from tureen.guests.matrix import render_matrix_pdf
 from tureen.guests.tests.factories import GuestFactory, add_dish
 from tureen.library.tests.factories import create_costed_recipe
 
@@ -100,6 +103,15 @@ def test_pdf_prints_matches_and_other_notes_as_text(event, owner_api):
     GuestFactory(event=event, name="Ben", dietary="<b>no kiwi</b>")
     text = extract_pdf_text(owner_api.get(f"/api/v1/events/{event.id}/allergen-matrix/pdf").content)
     assert "Ann · no salmon · In their own meal: Hake Other notes to read Ben · <b>no kiwi</b>" in text
+
+
+@pytest.mark.parametrize("language", ["en", "ar"])
+def test_pdf_prints_a_mark_above_the_guest_count_of_its_allergen(event, language):
+    add_dish(event, "Hake", ["fish"])
+    update_row(event, dietary_notes="no salmon")
+    with translation.override(language):
+        pdf = render_matrix_pdf(event)
+    assert find_horizontal_position(pdf, "!") == pytest.approx(find_horizontal_position(pdf, "+"), abs=8)
 
 
 @pytest.mark.parametrize("path", ["allergen-matrix", "dietary-notes", "guest-summary"])

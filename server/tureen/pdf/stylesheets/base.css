@@ -7,16 +7,26 @@
   @bottom-left {
     content: string(footer-text);
     width: 62%;
-    direction: ltr;
   }
   @bottom-right {
-    content: string(footer-reference) counter(page) ' / ' counter(pages);
+    content: string(footer-reference) var(--page-number);
     width: 38%;
-    direction: ltr;
+  }
+}
+
+@page rtl {
+  @bottom-left {
+    content: string(footer-reference) '\2066' var(--page-number) '\2069';
+    width: 38%;
+  }
+  @bottom-right {
+    content: string(footer-text);
+    width: 62%;
   }
 }
 
 html {
+  --page-number: counter(page) ' / ' counter(pages);
   color: #0d1e19;
   font-family: Figtree, 'Noto Sans', 'Noto Sans Arabic', 'Noto Sans Devanagari', sans-serif;
   font-size: 10pt;
@@ -44,6 +54,13 @@ body::before {
   width: 596pt;
   height: 8pt;
   background: linear-gradient(to right, #0c4a38, #12865f 70%, #2bbe82);
+}
+
+[dir='rtl'] > body {
+  page: rtl;
+}
+[dir='rtl'] > body::before {
+  transform: scaleX(-1);
 }
 
 body,
@@ -80,7 +97,7 @@ h1.long-title {
   font-size: 16pt;
 }
 h2 {
-  margin: 20pt 0 6pt;
+  margin: 16pt 0 6pt;
   font-size: 12pt;
   break-after: avoid;
 }
@@ -93,12 +110,14 @@ strong,
 }
 
 /*
- * Floats need half the boxes of a layout table. In WeasyPrint, their container has no height without padding, and
- * stays on one page only with `overflow: auto`. Widths total less than 100%, because rounding would wrap the last float.
+ * Floats need half the boxes of a layout table. Their container is an inline block, which WeasyPrint never splits: in a
+ * block, it can drop the floats that pass the end of the page. Widths total under 100%, or rounding wraps the last float.
  */
 .columns {
-  padding-bottom: 1pt;
-  overflow: auto;
+  display: inline-block;
+  box-sizing: border-box;
+  width: 100%;
+  vertical-align: top;
 }
 .column,
 .term {
@@ -109,13 +128,8 @@ strong,
   clear: both;
 }
 
-/* Floats are painted before other text. Positioning each section keeps the PDF's text in reading order. */
-body > * {
-  position: relative;
-}
-
 .letterhead {
-  margin-bottom: 28pt;
+  margin-bottom: 24pt;
 }
 .logo {
   width: 48pt;
@@ -198,7 +212,7 @@ body > * {
 }
 
 .panel {
-  margin: 20pt 0;
+  margin: 18pt 0 12pt;
   padding: 13pt 15pt;
   border-radius: 12pt;
   background: #f3f8f8;

@@ -40,7 +40,7 @@
   text-align: end;
 }
 .subtotal {
-  padding-top: 7pt;
+  padding-block: 6pt;
   border-top: 0.75pt solid #dce6e7;
   color: #0d1e19;
   font-weight: 700;
@@ -84,7 +84,7 @@
   width: 289pt;
 }
 .bank-details:only-child {
-  width: 100%;
+  width: 75%;
 }
 .bank-label {
   width: 32.99%;

@@ -25,15 +25,15 @@
   font-weight: 700;
 }
 .dot {
+  display: inline-block;
   width: 7pt;
   height: 7pt;
-  margin: 0 auto;
   border-radius: 4pt;
   background: #0d1e19;
 }
 .risk-mark {
+  display: inline-block;
   width: 13pt;
-  margin: 0 auto;
   border-radius: 4pt;
   background: #b42318;
   color: #fff;
@@ -44,9 +44,6 @@
 .legend {
   margin-top: 8pt;
   table-layout: auto;
-}
-.legend span {
-  display: inline-block;
 }
 
 /* Dietary notes. */

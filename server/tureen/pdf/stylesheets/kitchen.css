@@ -48,9 +48,14 @@
   background: #e3f6ec;
   color: #0f6f50;
 }
-.panel.event-panel {
-  margin-bottom: 6pt;
+.event-heading {
   break-after: avoid;
+}
+.event-heading > .panel {
+  margin-bottom: 0;
+}
+h2 + .event-heading > .panel {
+  margin-top: 0;
 }
 .rows td.day {
   padding-top: 16pt;

@@ -32,8 +32,8 @@ def isolate_mixed_text(value: str) -> SafeString:
 @register.filter(name="address_lines")
 def list_address_lines(address: AddressModel) -> list[str]:
     locality = collapse_whitespace(f"{address.city} {address.region} {address.postal_code}")
-    lines = [address.address_line1, address.address_line2, locality, get_country_name(address.country)]
-    return [line for line in lines if line]
+    last_line = ", ".join(part for part in (locality, get_country_name(address.country)) if part)
+    return [line for line in (address.address_line1, address.address_line2, last_line) if line]
 
 
 @register.simple_tag(name="split_point")

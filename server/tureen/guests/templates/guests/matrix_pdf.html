@@ -18,7 +18,7 @@
           <p class="small muted">{% blocktranslate with number=row.portions|number:business %}Plates: {{ number }}{% endblocktranslate %}</p>
           {% if not row.dish.allergens_verified %}<p class="small unverified">{% translate "Allergens not verified" %}</p>{% endif %}
         </td>
-        {% for column in matrix.columns %}<td class="cell{% if column.guest_count %} at-risk{% endif %}">{% if column.allergen not in row.dish.allergens %}{{ row.dish.allergens_verified|yesno:"–,?" }}{% elif column.guest_count %}<p class="risk-mark">!</p>{% else %}<p class="dot"></p>{% endif %}</td>{% endfor %}
+        {% for column in matrix.columns %}<td class="cell{% if column.guest_count %} at-risk{% endif %}">{% if column.allergen not in row.dish.allergens %}{{ row.dish.allergens_verified|yesno:"–,?" }}{% elif column.guest_count %}<span class="risk-mark">!</span>{% else %}<span class="dot"></span>{% endif %}</td>{% endfor %}
       </tr>
     {% endfor %}
     <tr class="guest-counts">

@@ -7,7 +7,7 @@
         <td class="course">
           {% if forloop.first %}
             <span class="label">{{ course.name|pdf_text }}</span>
-            {% if course.is_meal_choice and not forloop.last %}<span class="muted small">· {% translate "guest’s choice" %}</span>{% endif %}
+            {% if course.is_meal_choice and not forloop.last %}<span class="muted small">{% if course.name %}· {% endif %}{% translate "guest’s choice" %}</span>{% endif %}
           {% endif %}
         </td>
         <td class="strong">{{ dish.name|pdf_text }}</td>

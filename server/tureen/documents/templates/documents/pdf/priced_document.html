@@ -21,10 +21,12 @@
     </tr>
   {% endfor %}
 </table>
-<div class="columns summary">
-  <div class="column summary-notes">{% block notes %}{% endblock %}</div>
-  <div class="column totals">
-    {% for row in price_table.total_rows %}<p class="term total-label {{ row.style }}">{{ row.label }}</p><p class="column total-amount {{ row.style }}">{{ row.amount }}</p>{% endfor %}
+<div class="summary">
+  <div class="columns">
+    <div class="column summary-notes">{% block notes %}{% endblock %}</div>
+    <div class="column totals">
+      {% for row in price_table.total_rows %}<p class="term total-label {{ row.style }}">{{ row.label }}</p><p class="column total-amount {{ row.style }}">{{ row.amount }}</p>{% endfor %}
+    </div>
   </div>
 </div>
 {% block closing %}{% endblock %}
