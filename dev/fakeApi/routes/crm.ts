@@ -11,7 +11,7 @@ import type {
   PatchedLeadRequest,
   PipelineSummary,
 } from '@/api';
-import { STAGES } from '@/features/crm/boardGeometry';
+import { STAGES } from '@/features/crm/stages';
 
 import { buildPage, createId, type FakeRequest, type FakeRoutes, findRow } from '../routing';
 
@@ -78,7 +78,7 @@ export const crmRoutes: FakeRoutes = {
       query,
     ),
   'GET /clients/:id': ({ state, id }): Client => findRow(state.clients, id),
-  'GET /clients/:id/totals': (): ClientTotals => ({ eventCount: 1, revenue: '6960.00', bookerNames: [] }),
+  'GET /clients/:id/totals': (): ClientTotals => ({ eventCount: 2, revenue: '9240.40', bookerNames: [] }),
   'POST /clients': ({ state, body }: FakeRequest<ClientRequest>): Client => {
     const client = buildClient(body);
     state.clients.push(client);

@@ -5,7 +5,7 @@ import { radius, useTheme } from '@/theme';
 import { Text } from '../primitives/Text';
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
-  const words = name.split(/[\s&]+/).filter(Boolean);
+  const words = name.split(/[\s&–]+/).filter(Boolean);
   const initials = words.slice(0, 2).map(([firstCharacter]) => firstCharacter);
   return (
     <View

@@ -5,7 +5,7 @@ import { ListRow } from '../display/ListRow';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import type { LucideIcon } from '../primitives/Icon';
 import { Column } from '../primitives/Stack';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 
 export type SheetAction = {
   label: string;
@@ -14,17 +14,20 @@ export type SheetAction = {
   isDestructive?: boolean;
   onPress: () => unknown;
 };
-export type ActionSheetProps = { title: string; actions: (SheetAction | false)[]; onClose: () => void };
+export type ActionSheetProps = Pick<SheetProps, 'title' | 'message' | 'onClose' | 'children'> & {
+  actions: (SheetAction | false)[];
+};
 
 /** Runs the chosen action after the sheet has closed, because iOS cannot present a picker during a dismissal. */
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
+export function ActionSheet({ title, message, actions, onClose, children }: ActionSheetProps) {
   const [selectedAction, setSelectedAction] = useState<SheetAction | null>(null);
   const [finishAction] = useAsyncAction(() => {
     onClose();
     return selectedAction?.onPress();
   });
   return (
-    <Sheet title={title} isDismissed={selectedAction !== null} onClose={finishAction}>
+    <Sheet title={title} message={message} isDismissed={selectedAction !== null} onClose={finishAction}>
+      {children}
       <Column gap="none">
         {actions
           .filter((action) => action !== false)

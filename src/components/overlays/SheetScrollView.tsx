@@ -1,13 +1,16 @@
-import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput } from 'react-native';
 
-import { spacing } from '@/theme';
+import { borderWidth, spacing, useTheme } from '@/theme';
 
 type SheetScrollViewProps = { scrollRef: RefObject<ScrollView | null>; isTopmost: boolean; children: ReactNode };
 
 /** The keyboard shrinks a tall sheet, and iOS does not scroll the focused field back into view by itself. */
 export function SheetScrollView({ scrollRef, isTopmost, children }: SheetScrollViewProps) {
+  const { color } = useTheme();
   const scrollOffsetRef = useRef(0);
+  const [frameHeight, setFrameHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
   useEffect(() => {
     function revealFocusedInput(): void {
@@ -32,6 +35,9 @@ export function SheetScrollView({ scrollRef, isTopmost, children }: SheetScrollV
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
       }}
+      onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      style={[styles.frame, { borderColor: contentHeight > frameHeight ? color.border : color.surface }]}
       contentContainerStyle={styles.content}
     >
       {children}
@@ -40,5 +46,6 @@ export function SheetScrollView({ scrollRef, isTopmost, children }: SheetScrollV
 }
 
 const styles = StyleSheet.create({
+  frame: { borderBottomWidth: borderWidth.default },
   content: { gap: spacing.md, paddingHorizontal: spacing.screenGutter, paddingVertical: spacing.sm },
 });

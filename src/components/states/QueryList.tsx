@@ -14,6 +14,7 @@ import { Column } from '../primitives/Stack';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { RefreshErrorNotice } from './ErrorState';
 import { getVisibleData, QueryPlaceholder } from './QueryView';
+import type { SkeletonShape } from './ScreenSkeleton';
 
 export type QueryListProps<Item> = {
   query: QueryState<readonly Item[]>;
@@ -24,6 +25,7 @@ export type QueryListProps<Item> = {
   search?: string;
   /** `cards` spaces the items apart. `rows` joins them in one card with dividers. `plain` adds nothing. */
   variant?: 'cards' | 'rows' | 'plain';
+  skeleton?: SkeletonShape;
   header?: ReactNode;
   footer?: ReactNode;
 };
@@ -56,6 +58,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   search,
   variant = 'cards',
+  skeleton = variant === 'cards' ? 'cards' : 'rows',
   header,
   footer,
 }: QueryListProps<Item>) {
@@ -88,7 +91,7 @@ export function QueryList<Item extends { id: string }>({
         items ? (
           renderEmptyState(search ? noMatchesState : emptyState)
         ) : (
-          <QueryPlaceholder query={query} skeleton={variant === 'cards' ? 'cards' : 'rows'} />
+          <QueryPlaceholder query={query} skeleton={skeleton} />
         )
       }
       ListFooterComponent={

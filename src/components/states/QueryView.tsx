@@ -4,7 +4,7 @@ import { hasErrorCode, type QueryState } from '@/api';
 
 import { ScrollBody } from '../layout/ScrollBody';
 import { ErrorState, RefreshErrorNotice } from './ErrorState';
-import { ScreenSkeleton, type SkeletonShape } from './Skeleton';
+import { ScreenSkeleton, type SkeletonShape } from './ScreenSkeleton';
 
 type QueryViewProps<Data> = { query: QueryState<Data>; skeleton?: SkeletonShape; children: (data: Data) => ReactNode };
 

@@ -1,9 +1,7 @@
-import type { Lead } from '@/api';
 import { spacing } from '@/theme';
 
-export type Stage = Lead['stage'];
+import { STAGES } from './stages';
 
-export const STAGES: Stage[] = ['new', 'contacted', 'quoted', 'won', 'lost'];
 export const COLUMN_GAP = 10;
 
 const MIN_COLUMN_WIDTH = 150;

@@ -1,7 +1,8 @@
+import Building2 from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 
 import { type AccountingConnection, useSelectAccountingOrganisationMutation } from '@/api';
-import { FormSheet, useApiForm } from '@/components';
+import { Column, FieldErrorText, FormSheet, IconTile, OptionRow, useApiForm } from '@/components';
 
 export function OrganisationSheet({ connection, onClose }: { connection: AccountingConnection; onClose: () => void }) {
   const { t } = useTranslation();
@@ -13,7 +14,6 @@ export function OrganisationSheet({ connection, onClose }: { connection: Account
       onClose();
     },
   });
-  const options = connection.organisationOptions.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <FormSheet
       title={t('accounting.actions.needs_organisation')}
@@ -22,7 +22,20 @@ export function OrganisationSheet({ connection, onClose }: { connection: Account
       onClose={onClose}
     >
       <form.AppField name="organisationId">
-        {(field) => <field.ChipField label={connection.providerName} options={options} />}
+        {(field) => (
+          <Column gap="none" role="radiogroup" aria-label={connection.providerName}>
+            {connection.organisationOptions.map(({ id, name }) => (
+              <OptionRow
+                key={id}
+                title={name}
+                leading={<IconTile icon={Building2} />}
+                isChecked={id === field.state.value}
+                onPress={() => field.handleChange(id)}
+              />
+            ))}
+            <FieldErrorText />
+          </Column>
+        )}
       </form.AppField>
     </FormSheet>
   );

@@ -49,6 +49,7 @@ export function SyncList({ counts, header, onRefresh }: SyncListProps) {
     <QueryList
       query={extendRefetch(query, onRefresh)}
       variant="rows"
+      skeleton="textRows"
       header={
         <>
           {header}

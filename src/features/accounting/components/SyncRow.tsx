@@ -1,9 +1,9 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type AccountingSync, useRetryAccountingSyncMutation } from '@/api';
-import { Button, Column, ListRow, StatusBadge, Text } from '@/components';
+import { Button, Column, ListRow, Notice, StatusBadge, Text } from '@/components';
 import { joinDetails } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -31,17 +31,19 @@ export function SyncRow({ sync, amountText, ...rowProps }: SyncRowProps) {
         }
       />
       {sync.status === 'failed' && (
-        <Column gap="sm" align="flex-start" style={{ paddingBottom: spacing.md }}>
-          <Text variant="bodySmall" color="danger">
-            {sync.error}
-          </Text>
-          <Button
-            variant="secondary"
-            isSmall
-            icon={RefreshCw}
-            label={t('accounting.retry')}
-            accessibilityLabel={joinDetails(t('accounting.retry'), sync.number ?? sync.clientName)}
-            onPress={() => retrySync({ id: sync.id }).unwrap()}
+        <Column style={{ paddingBottom: spacing.md }}>
+          <Notice
+            tone="danger"
+            icon={CircleAlert}
+            message={sync.error ?? t('errors.unexpected')}
+            action={
+              <Button
+                variant="plain"
+                label={t('accounting.retry')}
+                accessibilityLabel={joinDetails(t('accounting.retry'), sync.number ?? sync.clientName)}
+                onPress={() => retrySync({ id: sync.id }).unwrap()}
+              />
+            }
           />
         </Column>
       )}

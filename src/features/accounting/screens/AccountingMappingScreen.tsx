@@ -1,3 +1,5 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import Percent from 'lucide-react-native/icons/percent';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -8,6 +10,8 @@ import {
 } from '@/api';
 import {
   Button,
+  Card,
+  FormCard,
   Header,
   QueryBoundary,
   Screen,
@@ -29,7 +33,7 @@ export function AccountingMappingScreen() {
     <Screen
       header={<Header isPlain title={t('accounting.mapping.title')} subtitle={query.currentData?.organisationName} />}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton="form">
         {/* The key resets a form that was opened with the cached mapping of another organisation. */}
         {(data) => <MappingForm key={JSON.stringify(data.mapping)} {...data} onRefresh={query.refetch} />}
       </QueryBoundary>
@@ -75,37 +79,43 @@ function MappingForm({
     <>
       <ScrollBody onRefresh={onRefresh}>
         <Text color="textSecondary">{t('accounting.mapping.help', { provider: providerName })}</Text>
-        <form.AppField name="revenueAccountId">
-          {(field) => (
-            <field.SelectField
-              label={t(`accounting.mapping.revenue.${provider}`)}
-              options={revenueAccounts.map(toSelectOption)}
-            />
-          )}
-        </form.AppField>
-        <form.AppField name="paymentAccountId">
-          {(field) => (
-            <field.SelectField
-              label={t('accounting.mapping.paymentAccount')}
-              options={paymentAccounts.map(toSelectOption)}
-            />
-          )}
-        </form.AppField>
-        {mapping.taxMappings.map(({ taxRate }, index) => (
-          <form.AppField key={taxRate} name={`taxMappings[${index}].taxCodeId`}>
+        <FormCard title={t('accounting.mapping.accounts')} icon={Landmark}>
+          <form.AppField name="revenueAccountId">
             {(field) => (
               <field.SelectField
-                label={t('accounting.mapping.taxRate', { taxLabel, rate: formatPercent(taxRate) })}
-                options={taxOptions}
+                label={t(`accounting.mapping.revenue.${provider}`)}
+                options={revenueAccounts.map(toSelectOption)}
               />
             )}
           </form.AppField>
-        ))}
-        <form.AppField name="startDate">
-          {(field) => (
-            <field.DateField label={t('accounting.mapping.startDate')} help={t('accounting.mapping.startDateHelp')} />
-          )}
-        </form.AppField>
+          <form.AppField name="paymentAccountId">
+            {(field) => (
+              <field.SelectField
+                label={t('accounting.mapping.paymentAccount')}
+                options={paymentAccounts.map(toSelectOption)}
+              />
+            )}
+          </form.AppField>
+        </FormCard>
+        <FormCard title={t('common.taxRates')} icon={Percent}>
+          {mapping.taxMappings.map(({ taxRate }, index) => (
+            <form.AppField key={taxRate} name={`taxMappings[${index}].taxCodeId`}>
+              {(field) => (
+                <field.SelectField
+                  label={t('accounting.mapping.taxRate', { taxLabel, rate: formatPercent(taxRate) })}
+                  options={taxOptions}
+                />
+              )}
+            </form.AppField>
+          ))}
+        </FormCard>
+        <Card>
+          <form.AppField name="startDate">
+            {(field) => (
+              <field.DateField label={t('accounting.mapping.startDate')} help={t('accounting.mapping.startDateHelp')} />
+            )}
+          </form.AppField>
+        </Card>
       </ScrollBody>
       <StickyBar>
         <Button label={t('accounting.mapping.submit')} onPress={submit} fill />

@@ -13,9 +13,11 @@ import { useDeviceServices } from '@/device/DeviceServices';
 import { isolateLeftToRight, joinDetails, LANGUAGE_NAMES, useLocale } from '@/i18n';
 import { typeScale } from '@/theme';
 
-export function ClientDetails({ client, onEdit }: { client: Client; onEdit: () => void }) {
+type ClientDetailsProps = { client: Client; onEdit: () => void; onEditBilling: () => void };
+
+export function ClientDetails({ client, onEdit, onEditBilling }: ClientDetailsProps) {
   const { t } = useTranslation();
-  const { formatList, formatMoney } = useLocale();
+  const { formatList, formatWholeMoney } = useLocale();
   const { openUrl } = useDeviceServices();
   const { currentData: totals } = useGetClientTotalsQuery({ id: client.id });
   const address = formatList(
@@ -31,7 +33,7 @@ export function ClientDetails({ client, onEdit }: { client: Client; onEdit: () =
           {totals && <Badge tone="success" label={t('common.eventCount', { count: totals.eventCount })} />}
         </Row>
         {totals ? (
-          <Text variant="display">{formatMoney(totals.revenue)}</Text>
+          <Text variant="display">{formatWholeMoney(totals.revenue)}</Text>
         ) : (
           <Skeleton width="55%" height={typeScale.display.lineHeight} />
         )}
@@ -61,7 +63,7 @@ export function ClientDetails({ client, onEdit }: { client: Client; onEdit: () =
           title={client.billingName || client.name}
           subtitle={joinDetails(address, client.taxRegNo)}
           leading={<IconTile icon={ReceiptText} />}
-          onPress={onEdit}
+          onPress={onEditBilling}
         />
         <ListRow
           overline={t('crm.documentLanguage')}

@@ -11,7 +11,9 @@ import { ContactFields } from './ContactFields';
 const BLANK_DETAILS = { name: '', contactName: '', email: '', phone: '', notes: '', billingName: '', taxRegNo: '' };
 const BLANK_ADDRESS = { addressLine1: '', addressLine2: '', city: '', region: '', postalCode: '' };
 
-export function ClientFormSheet({ client, onClose }: { client?: Client; onClose: () => void }) {
+type ClientFormSheetProps = { client?: Client; isBillingOnly?: boolean; onClose: () => void };
+
+export function ClientFormSheet({ client, isBillingOnly, onClose }: ClientFormSheetProps) {
   const { t } = useTranslation();
   const { language } = useLocale();
   const { country, registrationLabel } = useAccount().business;
@@ -32,20 +34,26 @@ export function ClientFormSheet({ client, onClose }: { client?: Client; onClose:
   });
   return (
     <FormSheet
-      title={t(client ? 'crm.editClient' : 'crm.addClient')}
+      title={isBillingOnly ? t('crm.billingDetails') : t(client ? 'crm.editClient' : 'crm.addClient')}
       submit={submit}
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
     >
-      <form.AppField name="name">
-        {(field) => <field.TextField label={t('common.name')} autoCapitalize="words" />}
-      </form.AppField>
-      <ContactFields form={form} />
-      <form.AppField name="language">
-        {(field) => <field.SelectField label={t('crm.documentLanguage')} options={LANGUAGE_OPTIONS} />}
-      </form.AppField>
-      <form.AppField name="notes">{(field) => <field.TextField label={t('common.notes')} multiline />}</form.AppField>
-      <SectionHeader title={t('crm.billingDetails')} />
+      {!isBillingOnly && (
+        <>
+          <form.AppField name="name">
+            {(field) => <field.TextField label={t('common.name')} autoCapitalize="words" />}
+          </form.AppField>
+          <ContactFields form={form} />
+          <form.AppField name="language">
+            {(field) => <field.SelectField label={t('crm.documentLanguage')} options={LANGUAGE_OPTIONS} />}
+          </form.AppField>
+          <form.AppField name="notes">
+            {(field) => <field.TextField label={t('common.notes')} multiline />}
+          </form.AppField>
+          <SectionHeader title={t('crm.billingDetails')} />
+        </>
+      )}
       <form.AppField name="billingName">
         {(field) => <field.TextField label={t('crm.billingName')} help={t('crm.billingNameHelp')} />}
       </form.AppField>

@@ -1,4 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,21 +6,26 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { type Lead, useDeleteLeadMutation } from '@/api';
-import { ActionSheet, useDestructiveConfirmations, useOverlays } from '@/components';
+import { ActionSheet, ChipRow, useDestructiveConfirmations, useOverlays } from '@/components';
 import { buildEmailUrl, buildPhoneUrl } from '@/device/contactUrls';
 import { useDeviceServices } from '@/device/DeviceServices';
-import { isolateLeftToRight } from '@/i18n';
+import { isolateLeftToRight, joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
-type LeadActionSheetProps = { lead: Lead; onEdit: () => void; onChooseStage: () => void; onClose: () => void };
+import { useStageOptions } from '../hooks/useStageOptions';
+import type { Stage } from '../stages';
 
-export function LeadActionSheet({ lead, onEdit, onChooseStage, onClose }: LeadActionSheetProps) {
+type LeadActionSheetProps = { lead: Lead; onEdit: () => void; onMove: (stage: Stage) => void; onClose: () => void };
+
+export function LeadActionSheet({ lead, onEdit, onMove, onClose }: LeadActionSheetProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openUrl } = useDeviceServices();
   const { showToast } = useOverlays();
   const { confirmDeletion } = useDestructiveConfirmations();
   const [deleteLead] = useDeleteLeadMutation();
+  const { formatWholeMoney } = useLocale();
+  const stageOptions = useStageOptions();
   const { requestId } = lead;
 
   async function removeLead(): Promise<void> {
@@ -34,6 +38,7 @@ export function LeadActionSheet({ lead, onEdit, onChooseStage, onClose }: LeadAc
   return (
     <ActionSheet
       title={lead.name}
+      message={joinDetails(lead.contactName, formatWholeMoney(lead.value))}
       onClose={onClose}
       actions={[
         requestId
@@ -47,7 +52,6 @@ export function LeadActionSheet({ lead, onEdit, onChooseStage, onClose }: LeadAc
               icon: Inbox,
               onPress: () => navigation.navigate('RequestEditor', { leadId: lead.id }),
             },
-        { label: t('crm.chooseStage'), icon: ArrowRight, onPress: onChooseStage },
         { label: t('crm.editLead'), description: lead.notes, icon: Pencil, onPress: onEdit },
         lead.phone !== '' && {
           label: isolateLeftToRight(lead.phone),
@@ -57,6 +61,8 @@ export function LeadActionSheet({ lead, onEdit, onChooseStage, onClose }: LeadAc
         lead.email !== '' && { label: lead.email, icon: Mail, onPress: () => openUrl(buildEmailUrl(lead.email)) },
         { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: removeLead },
       ]}
-    />
+    >
+      <ChipRow options={stageOptions} value={lead.stage} onChange={onMove} />
+    </ActionSheet>
   );
 }

@@ -9,8 +9,9 @@ import { FontScaleLimit } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { spacing } from '@/theme';
 
-import { COLUMN_GAP, getBoardGeometry, type Stage } from '../boardGeometry';
+import { COLUMN_GAP, getBoardGeometry } from '../boardGeometry';
 import { useLeadDrag } from '../hooks/useLeadDrag';
+import type { Stage } from '../stages';
 import { LeadCard } from './LeadCard';
 import { StageColumn } from './StageColumn';
 import { StageStrip } from './StageStrip';

@@ -8,8 +8,8 @@ import { Card, Icon, Row, Text, Touchable } from '@/components';
 import { useLocale } from '@/i18n';
 import { borderWidth, radius, spacing, useTheme } from '@/theme';
 
-import { type Stage, STAGES } from '../boardGeometry';
 import type { DragHandlers } from '../hooks/useLeadDrag';
+import { type Stage, STAGES } from '../stages';
 
 const LONG_PRESS_MS = 300;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type Lead, type LeadRequest, useCreateLeadMutation, useUpdateLeadMutation } from '@/api';
 import { FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 
-import { STAGES } from '../boardGeometry';
+import { useStageOptions } from '../hooks/useStageOptions';
 import { ContactFields } from './ContactFields';
 
 const NEW_LEAD: Required<LeadRequest> = {
@@ -34,7 +34,7 @@ export function LeadFormSheet({ lead, onClose }: { lead?: Lead; onClose: () => v
       onClose();
     },
   });
-  const stageOptions = STAGES.map((stage) => ({ value: stage, label: t(`status.lead.${stage}`) }));
+  const stageOptions = useStageOptions();
   return (
     <FormSheet
       title={t(lead ? 'crm.editLead' : 'crm.addLead')}

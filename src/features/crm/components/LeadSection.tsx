@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Lead, PipelineSummary, QueryState } from '@/api';
-import { EmptyState, QueryBoundary, ScrollBody, SelectSheet, statusAppearances } from '@/components';
+import { EmptyState, QueryBoundary, ScrollBody } from '@/components';
 
-import { STAGES } from '../boardGeometry';
 import { useMoveLead } from '../hooks/useMoveLead';
+import { BoardSkeleton } from './BoardSkeleton';
 import { LeadActionSheet } from './LeadActionSheet';
 import { LeadBoard } from './LeadBoard';
 import { LeadFormSheet } from './LeadFormSheet';
@@ -17,16 +17,11 @@ type LeadSectionProps = { summaryQuery: QueryState<PipelineSummary>; search?: st
 export function LeadSection({ summaryQuery, search, onAdd }: LeadSectionProps) {
   const { t } = useTranslation();
   const { movingLeads, moveLead } = useMoveLead();
-  const [openSheet, setOpenSheet] = useState<{ name: 'actions' | 'form' | 'stage'; lead: Lead } | null>(null);
+  const [openSheet, setOpenSheet] = useState<{ name: 'actions' | 'form'; lead: Lead } | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const stageOptions = STAGES.map((stage) => ({
-    value: stage,
-    label: t(`status.lead.${stage}`),
-    icon: statusAppearances[`lead.${stage}`].icon,
-  }));
   return (
     <>
-      <QueryBoundary query={summaryQuery} skeleton="cards">
+      <QueryBoundary query={summaryQuery} skeleton={<BoardSkeleton />}>
         {({ stages }) =>
           stages.some(({ count }) => count > 0) ? (
             <LeadBoard
@@ -52,20 +47,14 @@ export function LeadSection({ summaryQuery, search, onAdd }: LeadSectionProps) {
         <LeadActionSheet
           lead={openSheet.lead}
           onEdit={() => setOpenSheet({ ...openSheet, name: 'form' })}
-          onChooseStage={() => setOpenSheet({ ...openSheet, name: 'stage' })}
+          onMove={(stage) => {
+            closeSheet();
+            moveLead(openSheet.lead, stage);
+          }}
           onClose={closeSheet}
         />
       )}
       {openSheet?.name === 'form' && <LeadFormSheet lead={openSheet.lead} onClose={closeSheet} />}
-      {openSheet?.name === 'stage' && (
-        <SelectSheet
-          title={t('crm.chooseStage')}
-          options={stageOptions}
-          value={openSheet.lead.stage}
-          onChange={(stage) => moveLead(openSheet.lead, stage)}
-          onClose={closeSheet}
-        />
-      )}
     </>
   );
 }

@@ -5,7 +5,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Lead } from '@/api';
 import { useDeviceServices } from '@/device/DeviceServices';
 
-import { type BoardGeometry, type Stage, STAGES } from '../boardGeometry';
+import { type BoardGeometry } from '../boardGeometry';
+import { type Stage, STAGES } from '../stages';
 
 const EDGE_SCROLL_INTERVAL_MS = 650;
 

@@ -5,7 +5,7 @@ import { api, type Lead, useUpdateLeadMutation } from '@/api';
 import { useDescribeError, useOverlays } from '@/components';
 import { useAppDispatch } from '@/state/hooks';
 
-import type { Stage } from '../boardGeometry';
+import type { Stage } from '../stages';
 
 /** `movingLeads` carry their new stage until the columns have reloaded, or until the server refuses the move. */
 export function useMoveLead() {

@@ -32,7 +32,7 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
   const clientQuery = useGetClientQuery({ id: clientId });
   const eventsQuery = usePagedQuery('listEvents', { clientId, isNewestFirst: true });
   const [deleteClient] = useDeleteClientMutation();
-  const [openSheet, setOpenSheet] = useState<'form' | 'merge' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'form' | 'billing' | 'merge' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const client = clientQuery.currentData;
 
@@ -85,7 +85,11 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
             variant="rows"
             header={
               <>
-                <ClientDetails client={loadedClient} onEdit={() => setOpenSheet('form')} />
+                <ClientDetails
+                  client={loadedClient}
+                  onEdit={() => setOpenSheet('form')}
+                  onEditBilling={() => setOpenSheet('billing')}
+                />
                 <SectionHeader title={t('crm.history')} />
               </>
             }
@@ -99,6 +103,7 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
         )}
       </QueryBoundary>
       {client && openSheet === 'form' && <ClientFormSheet client={client} onClose={closeSheet} />}
+      {client && openSheet === 'billing' && <ClientFormSheet client={client} isBillingOnly onClose={closeSheet} />}
       {client && openSheet === 'merge' && <MergeClientSheet client={client} onClose={closeSheet} />}
     </Screen>
   );

@@ -21,6 +21,14 @@ it('moves a lead with the screen reader action', async () => {
   expect(fakeApi.state.leads[0].stage).toBe('quoted');
 });
 
+it('moves a lead to the stage that is chosen in its sheet', async () => {
+  const { fakeApi } = await renderPipeline();
+  await userEvent.press(await findLeadCard());
+  await userEvent.press(await screen.findByRole('radio', { name: 'Won' }));
+  await screen.findByText('Moved to Won');
+  expect(fakeApi.state.leads[0].stage).toBe('won');
+});
+
 it('returns a lead to its column when the move fails', async () => {
   const { fakeApi } = await renderPipeline();
   fakeApi.failNextCall('PATCH /leads/:id', 500);

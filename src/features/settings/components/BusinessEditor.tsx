@@ -11,7 +11,9 @@ export function BusinessEditor({ title, children }: BusinessEditorProps) {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={title} subtitle={t('settings.title')} isPlain />}>
-      <QueryBoundary query={useGetBusinessQuery()}>{children}</QueryBoundary>
+      <QueryBoundary query={useGetBusinessQuery()} skeleton="form">
+        {children}
+      </QueryBoundary>
     </Screen>
   );
 }

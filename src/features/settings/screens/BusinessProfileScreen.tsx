@@ -1,7 +1,10 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import { type Business, useListTimeZonesQuery, useUpdateBusinessMutation } from '@/api';
-import { SectionHeader } from '@/components';
+import { Card, FormCard } from '@/components';
 import { LANGUAGE_OPTIONS } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -36,42 +39,49 @@ function BusinessProfileForm({ business }: { business: Business }) {
   });
   return (
     <EditorBody {...formState}>
-      <form.AppField name="logo">
-        {(field) => (
-          <field.PhotoField label={t('settings.profile.logo')} help={t('settings.profile.logoHelp')} purpose="logo" />
-        )}
-      </form.AppField>
-      <form.AppField name="name">
-        {(field) => <field.TextField label={t('settings.profile.name')} autoCapitalize="words" />}
-      </form.AppField>
-      <form.AppField name="contactEmail">
-        {(field) => (
-          <field.TextField label={t('common.email')} help={t('settings.profile.emailHelp')} inputMode="email" />
-        )}
-      </form.AppField>
-      <form.AppField name="contactPhone">
-        {(field) => <field.TextField label={t('common.phone')} inputMode="tel" />}
-      </form.AppField>
-      <form.AppField name="locale">
-        {(field) => (
-          <field.SelectField
-            label={t('settings.profile.language')}
-            help={t('settings.profile.languageHelp')}
-            options={LANGUAGE_OPTIONS}
-          />
-        )}
-      </form.AppField>
-      <SectionHeader title={t('settings.address.title')} />
-      <AddressFields form={form} />
-      <form.AppField name="timeZone">
-        {(field) => (
-          <field.SelectField
-            label={t('settings.profile.timeZone')}
-            help={t('settings.profile.timeZoneHelp')}
-            options={timeZoneOptions}
-          />
-        )}
-      </form.AppField>
+      <Card>
+        <form.AppField name="logo">
+          {(field) => (
+            <field.PhotoField label={t('settings.profile.logo')} help={t('settings.profile.logoHelp')} purpose="logo" />
+          )}
+        </form.AppField>
+        <form.AppField name="name">
+          {(field) => <field.TextField label={t('settings.profile.name')} autoCapitalize="words" />}
+        </form.AppField>
+      </Card>
+      <FormCard title={t('settings.profile.contact')} icon={Mail}>
+        <form.AppField name="contactEmail">
+          {(field) => (
+            <field.TextField label={t('common.email')} help={t('settings.profile.emailHelp')} inputMode="email" />
+          )}
+        </form.AppField>
+        <form.AppField name="contactPhone">
+          {(field) => <field.TextField label={t('common.phone')} inputMode="tel" />}
+        </form.AppField>
+      </FormCard>
+      <FormCard title={t('settings.address.title')} icon={MapPin}>
+        <AddressFields form={form} />
+      </FormCard>
+      <FormCard title={t('settings.profile.languageAndTime')} icon={Globe}>
+        <form.AppField name="locale">
+          {(field) => (
+            <field.SelectField
+              label={t('settings.profile.language')}
+              help={t('settings.profile.languageHelp')}
+              options={LANGUAGE_OPTIONS}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="timeZone">
+          {(field) => (
+            <field.SelectField
+              label={t('settings.profile.timeZone')}
+              help={t('settings.profile.timeZoneHelp')}
+              options={timeZoneOptions}
+            />
+          )}
+        </form.AppField>
+      </FormCard>
     </EditorBody>
   );
 }

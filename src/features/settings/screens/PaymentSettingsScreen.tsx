@@ -1,8 +1,16 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { type BankDetails, type Business, useGetBankDetailsQuery, useUpdateBankDetailsMutation, useUpdateBusinessMutation } from '@/api';
-import { Notice, QueryBoundary, SectionHeader, FieldRow } from '@/components';
+import {
+  type BankDetails,
+  type Business,
+  useGetBankDetailsQuery,
+  useUpdateBankDetailsMutation,
+  useUpdateBusinessMutation,
+} from '@/api';
+import { FieldRow, FormCard, Notice, QueryBoundary } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
 
@@ -17,7 +25,7 @@ export function PaymentSettingsScreen() {
     <BusinessEditor title={t('settings.payments.title')}>
       {(business) =>
         isOwner ? (
-          <QueryBoundary query={bankDetailsQuery}>
+          <QueryBoundary query={bankDetailsQuery} skeleton="form">
             {(bankDetails) => <PaymentForm business={business} bankDetails={bankDetails} />}
           </QueryBoundary>
         ) : (
@@ -49,64 +57,67 @@ function PaymentForm({ business, bankDetails }: { business: Business; bankDetail
   });
   return (
     <EditorBody {...formState}>
-      <FieldRow>
-        <form.AppField name="depositPercent">
-          {(field) => (
-            <field.DecimalField
-              label={t('settings.payments.deposit')}
-              help={t('settings.payments.depositHelp')}
-              suffix="%"
-              fill
-            />
-          )}
-        </form.AppField>
-        <form.AppField name="paymentTermDays">
-          {(field) => (
-            <field.IntegerField
-              label={t('settings.payments.termDays')}
-              help={t('settings.payments.termDaysHelp')}
-              fill
-            />
-          )}
-        </form.AppField>
-      </FieldRow>
-      <SectionHeader title={t('settings.payments.methods')} />
-      {bankDetails ? (
-        <>
-          <form.AppField name="bankAccountName">
-            {(field) => <field.TextField label={t('settings.payments.accountName')} autoCapitalize="words" />}
-          </form.AppField>
-          <form.AppField name="bankAccountNumber">
+      <FormCard title={t('settings.payments.terms')} icon={CalendarClock}>
+        <FieldRow>
+          <form.AppField name="depositPercent">
             {(field) => (
-              <field.TextField
-                label={t('settings.payments.accountNumber')}
-                autoCapitalize="characters"
-                autoCorrect={false}
+              <field.DecimalField
+                label={t('settings.payments.deposit')}
+                help={t('settings.payments.depositHelp')}
+                suffix="%"
+                fill
               />
             )}
           </form.AppField>
-          <form.AppField name="bankCode">
+          <form.AppField name="paymentTermDays">
             {(field) => (
-              <field.TextField
-                label={t('settings.payments.bankCode')}
-                autoCapitalize="characters"
-                autoCorrect={false}
+              <field.IntegerField
+                label={t('settings.payments.termDays')}
+                help={t('settings.payments.termDaysHelp')}
+                fill
               />
             )}
           </form.AppField>
-          <form.AppField name="paymentLinkUrl">
-            {(field) => (
-              <field.TextField
-                label={t('settings.payments.link')}
-                help={t('settings.payments.linkHelp')}
-                inputMode="url"
-              />
-            )}
-          </form.AppField>
-        </>
-      ) : (
-        <Notice tone="neutral" icon={Lock} message={t('settings.payments.ownerOnly')} />
-      )}
+        </FieldRow>
+      </FormCard>
+      <FormCard title={t('settings.payments.methods')} icon={Landmark}>
+        {bankDetails ? (
+          <>
+            <form.AppField name="bankAccountName">
+              {(field) => <field.TextField label={t('settings.payments.accountName')} autoCapitalize="words" />}
+            </form.AppField>
+            <form.AppField name="bankAccountNumber">
+              {(field) => (
+                <field.TextField
+                  label={t('settings.payments.accountNumber')}
+                  autoCapitalize="characters"
+                  autoCorrect={false}
+                />
+              )}
+            </form.AppField>
+            <form.AppField name="bankCode">
+              {(field) => (
+                <field.TextField
+                  label={t('settings.payments.bankCode')}
+                  autoCapitalize="characters"
+                  autoCorrect={false}
+                />
+              )}
+            </form.AppField>
+            <form.AppField name="paymentLinkUrl">
+              {(field) => (
+                <field.TextField
+                  label={t('settings.payments.link')}
+                  help={t('settings.payments.linkHelp')}
+                  inputMode="url"
+                />
+              )}
+            </form.AppField>
+          </>
+        ) : (
+          <Notice tone="neutral" icon={Lock} message={t('settings.payments.ownerOnly')} />
+        )}
+      </FormCard>
     </EditorBody>
   );
 }

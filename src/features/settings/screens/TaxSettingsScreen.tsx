@@ -1,9 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Percent from 'lucide-react-native/icons/percent';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { type Business, useListCurrenciesQuery, useUpdateBusinessMutation } from '@/api';
-import { Notice, FieldRow } from '@/components';
+import { Card, FieldRow, FormCard, Notice } from '@/components';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { BusinessEditor, EditorBody } from '../components/BusinessEditor';
@@ -37,47 +39,53 @@ function TaxForm({ business, shouldPropose }: { business: Business; shouldPropos
   return (
     <EditorBody {...formState}>
       {shouldPropose && <TaxProposalNotice form={form} />}
-      <form.AppField name="taxRegNo">
-        {(field) => (
-          <field.TextField
-            label={t('settings.tax.number')}
-            help={t('settings.tax.numberHelp')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+      <FormCard title={t('settings.tax.onInvoices')} icon={ReceiptText}>
+        <form.AppField name="taxRegNo">
+          {(field) => (
+            <field.TextField
+              label={t('settings.tax.number')}
+              help={t('settings.tax.numberHelp')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          )}
+        </form.AppField>
+        {business.isTaxRegNoUnusual && (
+          <Notice tone="warning" icon={TriangleAlert} message={t('settings.tax.unusual')} />
         )}
-      </form.AppField>
-      {business.isTaxRegNoUnusual && <Notice tone="warning" icon={TriangleAlert} message={t('settings.tax.unusual')} />}
-      <FieldRow>
-        <form.AppField name="reducedTaxRate">
-          {(field) => (
-            <field.DecimalField
-              label={t('settings.tax.cateringRate')}
-              help={t('settings.tax.cateringRateHelp')}
-              suffix="%"
-              fill
-            />
-          )}
-        </form.AppField>
-        <form.AppField name="standardTaxRate">
-          {(field) => (
-            <field.DecimalField
-              label={t('settings.tax.standardRate')}
-              help={t('settings.tax.standardRateHelp')}
-              suffix="%"
-              fill
-            />
-          )}
-        </form.AppField>
-      </FieldRow>
-      <FieldRow>
-        <form.AppField name="taxLabel">
-          {(field) => <field.TextField label={t('settings.tax.taxLabel')} fill />}
-        </form.AppField>
-        <form.AppField name="registrationLabel">
-          {(field) => <field.TextField label={t('settings.tax.registrationLabel')} fill />}
-        </form.AppField>
-      </FieldRow>
+        <FieldRow>
+          <form.AppField name="taxLabel">
+            {(field) => <field.TextField label={t('settings.tax.taxLabel')} fill />}
+          </form.AppField>
+          <form.AppField name="registrationLabel">
+            {(field) => <field.TextField label={t('settings.tax.registrationLabel')} fill />}
+          </form.AppField>
+        </FieldRow>
+      </FormCard>
+      <FormCard title={t('common.taxRates')} icon={Percent}>
+        <FieldRow>
+          <form.AppField name="reducedTaxRate">
+            {(field) => (
+              <field.DecimalField
+                label={t('settings.tax.cateringRate')}
+                help={t('settings.tax.cateringRateHelp')}
+                suffix="%"
+                fill
+              />
+            )}
+          </form.AppField>
+          <form.AppField name="standardTaxRate">
+            {(field) => (
+              <field.DecimalField
+                label={t('settings.tax.standardRate')}
+                help={t('settings.tax.standardRateHelp')}
+                suffix="%"
+                fill
+              />
+            )}
+          </form.AppField>
+        </FieldRow>
+      </FormCard>
       {business.isCurrencyLocked ? (
         <Notice
           tone="neutral"
@@ -85,15 +93,17 @@ function TaxForm({ business, shouldPropose }: { business: Business; shouldPropos
           message={t('settings.tax.currencyLocked', { currency: business.currency })}
         />
       ) : (
-        <form.AppField name="currency">
-          {(field) => (
-            <field.SelectField
-              label={t('settings.tax.currency')}
-              help={t('settings.tax.currencyHelp')}
-              options={currencyOptions}
-            />
-          )}
-        </form.AppField>
+        <Card>
+          <form.AppField name="currency">
+            {(field) => (
+              <field.SelectField
+                label={t('settings.tax.currency')}
+                help={t('settings.tax.currencyHelp')}
+                options={currencyOptions}
+              />
+            )}
+          </form.AppField>
+        </Card>
       )}
     </EditorBody>
   );

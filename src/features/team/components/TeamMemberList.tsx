@@ -1,9 +1,10 @@
+import Info from 'lucide-react-native/icons/info';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type TeamMember, usePagedQuery } from '@/api';
-import { QueryList, SearchInput, useSearch } from '@/components';
+import { Notice, QueryList, SearchInput, useSearch } from '@/components';
 
 import { ROLES_BY_GROUP, type TeamGroup } from '../groups';
 import { InviteButton } from './InviteButton';
@@ -18,20 +19,26 @@ export function TeamMemberList({ group }: { group: TeamGroup }) {
   const [selectedMember, setSelectedMember] = useState<TeamMember | null>(null);
   const [editedMember, setEditedMember] = useState<TeamMember | null>(null);
   const roles = ROLES_BY_GROUP[group];
+  const query = usePagedQuery('listTeamMembers', { role: roles, search });
+  const roleDescription = t(`team.roleDescriptions.${roles[0]}`);
   return (
     <>
       <QueryList
-        query={usePagedQuery('listTeamMembers', { role: roles, search })}
+        query={query}
         search={search}
         variant="rows"
         header={<SearchInput label={t('common.search')} {...searchInputProps} />}
         renderItem={(member) => (
           <TeamMemberRow member={member} onPress={member.canManage ? () => setSelectedMember(member) : undefined} />
         )}
+        footer={
+          group === 'bookers' &&
+          Boolean(query.currentData?.length) && <Notice tone="info" icon={Info} message={roleDescription} />
+        }
         emptyState={{
           icon: UserPlus,
           title: t('team.emptyTitle'),
-          message: t(`team.roleDescriptions.${roles[0]}`),
+          message: roleDescription,
           children: <InviteButton group={group} variant="primary" />,
         }}
       />
