@@ -39,7 +39,8 @@ async function publishPackage(app) {
   await app.fill('Name', 'Winter Table');
   await app.fill('Price per head', '20');
   await app.press('Add a dish');
-  await app.press(/^Flatbread/);
+  await app.press(/^Flatbread/, 'checkbox');
+  await app.press('Done');
   await expect(app.getByRole('button', 'Remove Flatbread')).toBeVisible();
   await app.press('Save');
 }

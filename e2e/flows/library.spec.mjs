@@ -20,7 +20,8 @@ test('a published package appears on the order page', async ({ app, page, catere
   await app.fill('Name', 'Harvest Supper');
   await app.fill('Price per head', '20');
   await app.press('Add a dish');
-  await app.press(/^Soda bread/);
+  await app.press(/^Soda bread/, 'checkbox');
+  await app.press('Done');
   await expect(app.getByText('0.5%')).toBeVisible();
   await app.press('Published', 'switch');
   await app.press('Save');

@@ -3,7 +3,18 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AllergenBadge, Button, Card, FieldErrorText, IconButton, Notice, Row, Text } from '@/components';
+import {
+  AllergenBadge,
+  Button,
+  Card,
+  ErrorMessage,
+  FieldErrorText,
+  IconButton,
+  Notice,
+  Row,
+  Text,
+  useField,
+} from '@/components';
 import { QuantityInput } from '@/features/library';
 import { spacing } from '@/theme';
 
@@ -55,24 +66,39 @@ export function ReviewLineCard({ form, line, index }: { form: ReviewForm; line: 
           ))}
         </Row>
       )}
-      {reason && (
-        <CheckNotice
-          message={t(`imports.reviewReasons.${reason}`)}
-          onConfirm={isLineComplete(line) ? () => updateLine({ reviewReason: null }) : undefined}
-        />
-      )}
+      <form.AppField name={`lines[${index}].qty`}>
+        {() => <QuantityMessage line={line} onConfirm={() => updateLine({ reviewReason: null })} />}
+      </form.AppField>
       {match?.isExact === false && (
         <CheckNotice
           message={t('imports.closestMatch')}
           onConfirm={() => updateLine({ match: { ...match, isExact: true } })}
         />
       )}
-      {(['name', 'qty', 'unit'] as const).map((fieldName) => (
+      {(['name', 'unit'] as const).map((fieldName) => (
         <form.AppField key={fieldName} name={`lines[${index}].${fieldName}`}>
           {() => <FieldErrorText />}
         </form.AppField>
       ))}
     </Card>
+  );
+}
+
+/** The error of the enclosing quantity field, or else the reason why `line` needs a check. */
+function QuantityMessage({ line, onConfirm }: { line: ReviewLine; onConfirm: () => void }) {
+  const { t } = useTranslation();
+  const { error } = useField();
+  const reason = getUnresolvedReason(line);
+  if (error) {
+    return <ErrorMessage message={line.qty === '' ? t('imports.reviewReasons.no_quantity') : error} />;
+  }
+  return (
+    reason && (
+      <CheckNotice
+        message={t(`imports.reviewReasons.${reason}`)}
+        onConfirm={isLineComplete(line) ? onConfirm : undefined}
+      />
+    )
   );
 }
 

@@ -33,6 +33,11 @@ export function AllergenFields({ form }: { form: IngredientForm }) {
   return (
     <>
       <SectionHeader title={t('library.allergens')} action={!isVerified && <StatusBadge status="flag.notVerified" />} />
+      <form.AppField name="allergensVerified">
+        {(field) => (
+          <field.SwitchField label={t('library.allergensVerified')} help={t('library.allergensVerifiedHelp')} />
+        )}
+      </form.AppField>
       <Row gap="sm" wrap>
         <Chip
           role="checkbox"
@@ -52,13 +57,6 @@ export function AllergenFields({ form }: { form: IngredientForm }) {
           />
         ))}
       </Row>
-      {allergens.length > 0 && (
-        <form.AppField name="allergensVerified">
-          {(field) => (
-            <field.SwitchField label={t('library.allergensVerified')} help={t('library.allergensVerifiedHelp')} />
-          )}
-        </form.AppField>
-      )}
     </>
   );
 }

@@ -11,9 +11,9 @@ import { size, spacing } from '@/theme';
 
 import type { CourseValues } from '../hooks/usePackageForm';
 import { moveItem, removeItem } from '../lists';
+import { CourseDishesSheet } from './CourseDishesSheet';
 import { CourseDishRow } from './CourseDishRow';
 import { CourseSheet } from './CourseSheet';
-import { RecipePickerSheet } from './RecipePickerSheet';
 import { type RowActions, RowActionSheet } from './RowActionSheet';
 
 type CourseCardProps = RowActions & {
@@ -27,6 +27,7 @@ export function CourseCard({ course, packageDishes, onChange, ...rowActions }: C
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'actions' | 'course' | 'picker' | null>(null);
   const { name, dishes, selectionCount } = course;
+  const otherCourseDishIds = packageDishes.map(({ id }) => id).filter((id) => !dishes.some((dish) => dish.id === id));
   const closeSheet = () => setOpenSheet(null);
 
   /** A choice of every dish is no choice, so the course then serves all. */
@@ -68,9 +69,11 @@ export function CourseCard({ course, packageDishes, onChange, ...rowActions }: C
         {course.isMealChoice && <Badge label={t('library.mealChoice')} icon={Users} tone="info" />}
       </Row>
       {openSheet === 'picker' && (
-        <RecipePickerSheet
-          excludedIds={packageDishes.map(({ id }) => id)}
-          onSelect={(recipe) => setDishes([...dishes, recipe])}
+        <CourseDishesSheet
+          title={name}
+          dishes={dishes}
+          excludedIds={otherCourseDishIds}
+          onChange={setDishes}
           onClose={closeSheet}
         />
       )}

@@ -27,6 +27,7 @@ export function IngredientList({ suppliers }: { suppliers: string[] }) {
       query={usePagedQuery('listIngredients', { search, ...filters })}
       search={search}
       variant="rows"
+      skeleton="textRows"
       emptyState={isFiltered ? noMatchesState : emptyState}
       renderItem={(ingredient) => (
         <IngredientRow

@@ -23,11 +23,12 @@ export function IngredientPickerSheet({ excludedIds, ...pickerProps }: PickerPro
             query={excludeRows(query, excludedIds)}
             search={search}
             variant="rows"
+            skeleton="textRows"
             header={
               <>
                 <SearchInput label={t('library.searchIngredients')} {...searchInputProps} />
                 <Button
-                  label={t('library.newIngredient')}
+                  label={search ? t('library.createNamed', { name: search }) : t('library.newIngredient')}
                   icon={Plus}
                   variant="secondary"
                   isSmall

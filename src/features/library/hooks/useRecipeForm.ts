@@ -16,7 +16,7 @@ function buildValues(recipe: Partial<Recipe>) {
   return {
     name: recipe.name ?? '',
     yieldPortions: recipe.yieldPortions ?? 10,
-    sellPrice: recipe.sellPrice ?? '',
+    sellPrice: recipe.sellPrice && Number(recipe.sellPrice) > 0 ? recipe.sellPrice : '',
     lines: (recipe.lines ?? []).map(({ ingredient, qty, unit }): LineValues => ({ ingredient, qty, unit })),
     station: recipe.station ?? 'hot',
     activeMinutes: recipe.activeMinutes ?? 30,

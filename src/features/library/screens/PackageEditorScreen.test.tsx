@@ -28,12 +28,21 @@ it('shows the food cost range per head', async () => {
   expect(screen.getByText('€9.90 – €14.80')).toBeOnTheScreen();
 });
 
-it('adds a picked dish to the end of its course', async () => {
+it('appends the checked dishes to their course', async () => {
+  const fakeApi = await renderEditor({ dishes: [beef] });
+  await pressButton('Add a dish');
+  await userEvent.press(await screen.findByRole('checkbox', { name: /^Hake/ }));
+  await userEvent.press(screen.getByRole('checkbox', { name: /^Tart/ }));
+  await pressButton('Done');
+  expect((await savePackage(fakeApi)).courses[0].recipeIds).toEqual([beef.id, hake.id, tart.id]);
+});
+
+it('removes an unchecked dish from its course', async () => {
   const fakeApi = await renderEditor();
   await pressButton('Add a dish');
-  await pressButton(/^Tart/);
-  await screen.findByRole('button', { name: 'Remove Tart' });
-  expect((await savePackage(fakeApi)).courses[0].recipeIds).toEqual([beef.id, hake.id, tart.id]);
+  await userEvent.press(await screen.findByRole('checkbox', { name: /^Beef/ }));
+  await pressButton('Done');
+  expect((await savePackage(fakeApi)).courses[0].recipeIds).toEqual([hake.id]);
 });
 
 it('saves how many dishes the client chooses', async () => {

@@ -26,7 +26,7 @@ export function PackageEditorScreen({ route }: ScreenProps<'PackageEditor'>) {
     return <PackageEditor shouldPublish={shouldPublish} />;
   }
   return (
-    <EditorLoader key={id} title={t('library.editPackage')} query={query}>
+    <EditorLoader key={id} title={t('library.editPackage')} query={query} skeleton="editor">
       {(menuPackage) => <PackageEditor menuPackage={menuPackage} shouldPublish={shouldPublish} />}
     </EditorLoader>
   );

@@ -66,7 +66,7 @@ it('adds an ingredient that is created from the picker', async () => {
   await renderEditor();
   await pressButton('Add ingredient');
   await userEvent.paste(await screen.findByLabelText('Search ingredients'), 'Treacle');
-  await pressButton('New ingredient');
+  await pressButton('Create “Treacle”');
   await screen.findByLabelText('Supplier');
   await pressButton('Save');
   expect(await screen.findByLabelText('Quantity of Treacle')).toBeOnTheScreen();

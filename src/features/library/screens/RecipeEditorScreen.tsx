@@ -26,7 +26,7 @@ export function RecipeEditorScreen({ route }: ScreenProps<'RecipeEditor'>) {
     return <RecipeEditor sourceUrl={route.params?.sourceUrl} />;
   }
   return (
-    <EditorLoader key={id} title={t('library.editRecipe')} query={query}>
+    <EditorLoader key={id} title={t('library.editRecipe')} query={query} skeleton="editor">
       {(recipe) => <RecipeEditor recipe={recipe} />}
     </EditorLoader>
   );
