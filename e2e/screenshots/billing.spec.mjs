@@ -1,22 +1,12 @@
 import { createEvent, getLocalDate } from '../support/bookings.mjs';
 import { getClientPageUrl } from '../support/documents.mjs';
 import { captureScreen, DETAIL_STATES, LIST_STATES, saveScreenshot, test } from './capture.mjs';
-import { findId, openEventTab, VIEWPORTS } from './steps.mjs';
+import { findId, openAndPress, openEventTab, VIEWPORTS } from './steps.mjs';
 
 const openInvoice = (search) => async (app, session) => {
   const { invoices } = await session.api.get(`/events/${await findId(session, 'events', search)}/billing`);
   await app.navigate('InvoiceDetail', { invoiceId: invoices[0].id });
 };
-
-/** Opens a screen, then presses the button that contains each translated key. */
-const openAndPress =
-  (open, ...keys) =>
-  async (app, session) => {
-    await open(app, session);
-    for (const key of keys) {
-      await app.press(new RegExp(app.t(key)));
-    }
-  };
 
 captureScreen('billing/invoices', { states: LIST_STATES, open: (app) => app.navigate('Invoices') });
 captureScreen('billing/tax-summary', { states: LIST_STATES, open: (app) => app.navigate('TaxSummary') });
@@ -26,10 +16,17 @@ captureScreen('billing/overdue-invoice', { open: openInvoice('Northquay') });
 captureScreen('billing/credit-note', { open: openInvoice('Larkfield') });
 captureScreen('billing/buyer-sheet', { open: openAndPress(openInvoice('Halden'), 'billing.buyer.title') });
 captureScreen('billing/credit-sheet', { open: openAndPress(openInvoice('Northquay'), 'billing.credit.create') });
+captureScreen('billing/reminder-dialog', { open: openAndPress(openInvoice('Northquay'), 'billing.reminder.title') });
 captureScreen('billing/payments', { states: DETAIL_STATES, open: openEventTab('Halden', 'payments') });
 captureScreen('billing/payments-unsigned', { open: openEventTab('Pembrook', 'payments') });
 captureScreen('billing/payment-actions', {
   open: openAndPress(openEventTab('Marlowe', 'payments'), 'common.moreActions'),
+});
+captureScreen('billing/request-dialog', {
+  open: openAndPress(openEventTab('Marlowe', 'payments'), 'common.moreActions', 'billing.actions.request_balance'),
+});
+captureScreen('billing/payment-sheet', {
+  open: openAndPress(openEventTab('Halden', 'payments'), 'billing.methods.card'),
 });
 captureScreen('billing/record-sheet', {
   open: openAndPress(openEventTab('Marlowe', 'payments'), 'billing.actions.record_payment'),

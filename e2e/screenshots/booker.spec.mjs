@@ -16,6 +16,7 @@ async function bookAgain(app, session) {
 captureScreen('booker/events', { role, states: LIST_STATES });
 captureScreen('booker/detail', { role, states: DETAIL_STATES, open: openBooking });
 captureScreen('booker/pending', { role, open: (app, session) => openBooking(app, session, 'Corrib') });
+captureScreen('booker/declined', { role, open: (app, session) => openBooking(app, session, 'Skellig') });
 captureScreen('booker/new-request', {
   role,
   states: LIST_STATES,

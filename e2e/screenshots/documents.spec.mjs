@@ -1,7 +1,7 @@
 import { createEvent } from '../support/bookings.mjs';
 import { drawSignature, getClientPageUrl, sendDocument } from '../support/documents.mjs';
 import { captureScreen, DETAIL_STATES, saveScreenshot, test } from './capture.mjs';
-import { findId, openEventTab, VIEWPORTS } from './steps.mjs';
+import { findId, openAndPress, openEventTab, openWithFields, VIEWPORTS } from './steps.mjs';
 
 function openDemoDocument(routeName, search, kind) {
   return async (app, session) => {
@@ -10,21 +10,14 @@ function openDemoDocument(routeName, search, kind) {
   };
 }
 
-/** Captures a state that the demo business lacks, by changing fields of the server's response. */
 function captureSendState(name, search, fields) {
-  captureScreen(`documents/${name}`, {
-    async open(app, session) {
-      await app.page.route('**/api/v1/documents/*', async (route) => {
-        const response = await route.fetch();
-        await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
-      });
-      await openDemoDocument('SendDocument', search, 'proposal')(app, session);
-    },
-  });
+  const open = openWithFields(openDemoDocument('SendDocument', search, 'proposal'), '**/api/v1/documents/*', fields);
+  captureScreen(`documents/${name}`, { open });
 }
 
 captureScreen('documents/tab', { states: DETAIL_STATES, open: openEventTab('Halden', 'docs') });
 
+captureScreen('documents/tab-unsent', { open: openEventTab('Pembrook', 'docs') });
 captureScreen('documents/client-link', {
   async open(app, session) {
     await openEventTab('Halden', 'docs')(app, session);
@@ -60,7 +53,19 @@ captureScreen('documents/add-recipient', {
   },
 });
 
-captureScreen('documents/viewer', { open: openDemoDocument('DocumentViewer', 'Halden', 'contract') });
+captureScreen('documents/no-preview', {
+  async open(app, session) {
+    await app.page.route('**/api/v1/documents/*/pages', (route) => route.abort());
+    await openDemoDocument('SendDocument', 'Marlowe', 'proposal')(app, session);
+  },
+});
+captureScreen('documents/actions', {
+  open: openAndPress(openDemoDocument('SendDocument', 'Saltmarsh', 'proposal'), 'common.moreActions'),
+});
+captureScreen('documents/viewer', {
+  states: DETAIL_STATES,
+  open: openDemoDocument('DocumentViewer', 'Halden', 'contract'),
+});
 
 captureScreen('documents/sign-in-person', {
   async open(app, session) {

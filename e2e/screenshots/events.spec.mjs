@@ -1,5 +1,5 @@
 import { captureScreen, DETAIL_STATES, LIST_STATES } from './capture.mjs';
-import { openEventTab, scrollToTop } from './steps.mjs';
+import { openAndPress, openEventTab, openWithFields, scrollToTop } from './steps.mjs';
 
 const openList = (app) => app.navigate('Tabs', { screen: 'Events' });
 const pressRow = (app, text) =>
@@ -57,7 +57,20 @@ captureScreen('events/cancel', {
   }),
 });
 
-captureScreen('events/menu', { open: openEventTab('Okafor', 'menu') });
+captureScreen('events/contact', { open: openAndPress(openEventTab('Halden', 'overview'), 'events.edit.contact') });
+captureScreen('events/complete', {
+  open: openAndPress(openEventTab('Halden', 'overview'), 'common.moreActions', 'events.steps.complete.action'),
+});
+captureScreen('events/cancelled', {
+  open: openWithFields(openEventTab('Marlowe', 'overview'), /\/events\/[\da-f-]{36}$/, {
+    status: 'cancelled',
+    cancelReason: 'The venue flooded.',
+    nextStep: 'settle_cancellation',
+  }),
+});
+
+captureScreen('events/menu', { states: DETAIL_STATES, open: openEventTab('Okafor', 'menu') });
+captureScreen('events/new-dish', { open: openAndPress(openEventTab('Pembrook', 'menu'), 'events.menu.addDish') });
 captureScreen('events/menu-end', {
   open: openEventTab('Okafor', 'menu', (app) => scrollToTop(app.getByText(app.t('events.charges.title')))),
 });
@@ -95,6 +108,9 @@ captureScreen('events/supply-cost', {
 });
 
 captureScreen('events/reports', { states: LIST_STATES, open: (app) => app.navigate('Reports') });
+captureScreen('events/report-period', {
+  open: openAndPress((app) => app.navigate('Reports'), 'profit.reports.periods.last'),
+});
 captureScreen('events/reports-end', {
   async open(app) {
     await app.navigate('Reports');

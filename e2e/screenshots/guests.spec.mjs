@@ -14,6 +14,12 @@ async function openImport(app, session) {
   await app.navigate('GuestImport', { eventId: await findId(session, 'events', 'wedding') });
 }
 
+async function openImportReview(app, session) {
+  await openImport(app, session);
+  await app.fill(app.t('guests.import.paste'), PASTED_LIST);
+  await app.press(app.t('common.continue'));
+}
+
 captureScreen('guests/allergens', { states: DETAIL_STATES, open: openEventTab('Halden', 'allergens') });
 captureScreen('guests/allergens-notes', {
   open: openEventTab('wedding', 'allergens', (app) => scrollToTop(app.getByText(app.t('guests.notes.source')))),
@@ -39,15 +45,21 @@ captureScreen('guests/list', {
   open: openEventTab('wedding', 'guests', (app) => scrollToTop(app.getByRole('searchbox'))),
 });
 captureScreen('guests/edit', { open: openEventTab('wedding', 'guests', (app) => app.press(/Ada Byrne/)) });
+captureScreen('guests/edit-end', {
+  open: openEventTab('wedding', 'guests', async (app) => {
+    await app.press(/Ada Byrne/);
+    await scrollToTop(app.getByText(app.t('guests.link.copyPersonal')));
+  }),
+});
 captureScreen('guests/link', {
   open: openEventTab('wedding', 'guests', (app) => app.press(app.t('guests.link.title'))),
 });
 captureScreen('guests/import', { open: openImport });
-captureScreen('guests/import-review', {
+captureScreen('guests/import-review', { open: openImportReview });
+captureScreen('guests/import-review-row', {
   async open(app, session) {
-    await openImport(app, session);
-    await app.fill(app.t('guests.import.paste'), PASTED_LIST);
-    await app.press(app.t('common.continue'));
+    await openImportReview(app, session);
+    await app.press(/Peter Novak/);
   },
 });
 

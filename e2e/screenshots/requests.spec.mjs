@@ -33,6 +33,7 @@ test('requests/no-requests', async ({ app, page, caterer }) => {
 });
 
 captureScreen('requests/detail', { states: DETAIL_STATES, open: openRequest });
+captureScreen('requests/approved', { open: (app, session) => openRequest(app, session, 'Marlowe') });
 captureScreen('requests/declined', { open: (app, session) => openRequest(app, session, 'Glenmore') });
 captureRequestAction('approve', 'requests.approve.action');
 captureRequestAction('find-client', 'requests.approve.action', 'requests.approve.findClient');

@@ -17,3 +17,24 @@ export function openEventTab(search, tab, interact = async () => {}) {
 export function scrollToTop(locator) {
   return locator.last().evaluate((element) => element.scrollIntoView());
 }
+
+/** Returns an `open` function that runs `open`, then presses the button that contains each translated key. */
+export function openAndPress(open, ...labelKeys) {
+  return async (app, session) => {
+    await open(app, session);
+    for (const labelKey of labelKeys) {
+      await app.press(new RegExp(app.t(labelKey)));
+    }
+  };
+}
+
+/** Returns an `open` function for a state that the demo business lacks: `fields` override the matching responses. */
+export function openWithFields(open, urlPattern, fields) {
+  return async (app, session) => {
+    await app.page.route(urlPattern, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+    });
+    await open(app, session);
+  };
+}

@@ -76,3 +76,6 @@ export * from './states/QuerySectionList';
 export * from './states/QueryView';
 export * from './states/ScreenSkeleton';
 export * from './states/Skeleton';
+export * from './display/ColumnLabel';
+export * from './hooks/useLabelFit';
+export * from './states/SummarySkeleton';

@@ -1,4 +1,4 @@
-import type { EventSummary } from '@/api';
+import type { EventDetail, EventSummary } from '@/api';
 
 export type EventStatus = EventSummary['status'];
 
@@ -7,4 +7,12 @@ export const PROGRESS_STATUSES: EventStatus[] = ['draft', 'quoted', 'contracted'
 
 export function isOpenStatus(status: EventStatus): boolean {
   return status !== 'completed' && status !== 'cancelled';
+}
+
+/** Returns the kind of the proposal or contract whose send is the next step. */
+export function getUnsentQuoteKind({ nextStep }: EventDetail): 'proposal' | 'contract' | undefined {
+  if (nextStep === 'send_proposal') {
+    return 'proposal';
+  }
+  return nextStep === 'send_contract' ? 'contract' : undefined;
 }

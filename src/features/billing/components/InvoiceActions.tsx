@@ -1,4 +1,3 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileCode from 'lucide-react-native/icons/file-code';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,60 +5,25 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type DocumentDetail,
-  type InvoiceDetail,
-  useDeleteInvoiceMutation,
-  useSendInvoiceReminderMutation,
-} from '@/api';
+import { type InvoiceDetail, useDeleteInvoiceMutation } from '@/api';
 import { useShareDownloadMutation } from '@/api/downloads';
-import { ActionRow, ListCard, useOverlays } from '@/components';
-import { useLocale } from '@/i18n';
+import { ActionRow, ListCard } from '@/components';
+import { useDiscardDraft } from '@/features/documents';
 import { useAppNavigation } from '@/navigation';
 
 import { CreditNoteSheet } from './CreditNoteSheet';
 
-export function InvoiceActions({ invoice, corrections, document }: InvoiceDetail & { document: DocumentDetail }) {
+export function InvoiceActions({ invoice, corrections }: InvoiceDetail) {
   const { t } = useTranslation();
-  const { formatDate, formatList, formatMoney } = useLocale();
-  const { confirm, showToast } = useOverlays();
   const navigation = useAppNavigation();
-  const [sendReminder] = useSendInvoiceReminderMutation();
   const [deleteInvoice] = useDeleteInvoiceMutation();
   const [shareDownload] = useShareDownloadMutation();
   const [isCrediting, setIsCrediting] = useState(false);
-  const { id, remindedAt } = invoice;
-  const isDraft = invoice.status === 'draft';
-
-  async function confirmReminder(): Promise<void> {
-    const email = formatList(document.recipients.map((recipient) => recipient.email));
-    const message = t('billing.requestMessage', { email, amount: formatMoney(invoice.amountDue) });
-    if (await confirm({ title: t('billing.reminder.title'), message, confirmLabel: t('common.send') })) {
-      await sendReminder({ id }).unwrap();
-      showToast(t('billing.reminder.sent'));
-    }
-  }
-
-  async function discardDraft(): Promise<void> {
-    if (
-      await confirm({ title: t('documents.discardTitle'), confirmLabel: t('discard.confirm'), isDestructive: true })
-    ) {
-      await deleteInvoice({ id }).unwrap();
-      navigation.goBack();
-    }
-  }
-
+  const { id } = invoice;
+  const discardDraft = useDiscardDraft(() => deleteInvoice({ id }).unwrap());
   return (
     <>
       <ListCard>
-        {!isDraft && Number(invoice.amountDue) > 0 && (
-          <ActionRow
-            label={t('billing.reminder.title')}
-            description={remindedAt ? t('billing.reminder.last', { date: formatDate(remindedAt) }) : undefined}
-            icon={BellRing}
-            onPress={confirmReminder}
-          />
-        )}
         {corrections.canCredit && (
           <ActionRow label={t('billing.credit.create')} icon={Undo2} onPress={() => setIsCrediting(true)} />
         )}
@@ -69,7 +33,7 @@ export function InvoiceActions({ invoice, corrections, document }: InvoiceDetail
           icon={CalendarDays}
           onPress={() => navigation.navigate('EventDetail', { eventId: invoice.eventId })}
         />
-        {isDraft ? (
+        {invoice.status === 'draft' ? (
           <ActionRow label={t('documents.discard')} icon={Trash} isDestructive onPress={discardDraft} />
         ) : (
           <ActionRow

@@ -7,6 +7,7 @@ import { Button, Column, Row, StickyBar } from '@/components';
 import { DeliveryNotice } from '@/features/documents';
 
 import { useOpenInvoice } from '../hooks/useOpenInvoice';
+import { isUnpaid } from '../invoiceAmounts';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 
 type InvoiceBarProps = InvoiceDetail & {
@@ -41,7 +42,7 @@ export function InvoiceBar({
             onPress={onSend}
             fill
           />
-          {isReleased && Number(invoice.amountDue) > 0 && (
+          {isReleased && isUnpaid(invoice) && (
             <Button label={t('billing.actions.record_payment')} onPress={() => setIsRecordingPayment(true)} fill />
           )}
           {reissueKind && (

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { InvoiceDetail } from '@/api';
 import { Card, Column, Notice, SummaryRow } from '@/components';
+import { TaxRows } from '@/features/documents';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
-
-import { TaxRows } from './TaxRows';
 
 export function InvoiceTotalsCard({ invoice, corrections }: InvoiceDetail) {
   const { t } = useTranslation();
   const { formatDeduction, formatMoney } = useLocale();
   const label = useAccount().business.registrationLabel;
   const isCreditNote = invoice.kind === 'credit_note';
+  const byRate = invoice.totals.byRate.map((row) => ({ ...row, isReduced: row.taxRate === invoice.reducedTaxRate }));
   return (
     <Card gap="sm">
       <Column gap="xs">
-        <TaxRows totals={invoice.totals} reducedTaxRate={invoice.reducedTaxRate} />
+        <TaxRows net={invoice.totals.net} byRate={byRate} />
         <SummaryRow label={t('common.total')} value={formatMoney(invoice.gross)} isTotal={isCreditNote} />
         {Number(corrections.creditedAmount) > 0 && (
           <SummaryRow label={t('billing.credited')} value={formatDeduction(corrections.creditedAmount)} />

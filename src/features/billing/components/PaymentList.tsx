@@ -1,22 +1,19 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Mail from 'lucide-react-native/icons/mail';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Wallet from 'lucide-react-native/icons/wallet';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EventBilling, Payment, Refund } from '@/api';
-import { ActionSheet, IconTile, ListCard, ListRow, StatusBadge, Text } from '@/components';
-import { joinDetails, useLocale } from '@/i18n';
+import type { EventBilling, Refund } from '@/api';
+import { Amount, IconTile, ListCard, ListRow } from '@/components';
+import { useLocale } from '@/i18n';
 
-import { RefundSheet } from './RefundSheet';
+import { PaymentRow } from './PaymentRow';
 
-const METHOD_ICONS = { card: CreditCard, transfer: Landmark, cash: Banknote, other: Wallet };
-
-export function PaymentList({ billing: { payments, openRequest, requestedAmount } }: { billing: EventBilling }) {
-  if (payments.length === 0 && !openRequest) {
+/** The payments and their refunds, then the next payment, unless an unpaid invoice already asks for it. */
+export function PaymentList({ billing, hasUnpaidInvoice }: { billing: EventBilling; hasUnpaidInvoice: boolean }) {
+  const { payments, openRequest, requestedAmount, balance, nextAction } = billing;
+  const hasUnrequestedPayment =
+    Number(balance) > 0 && !openRequest && !hasUnpaidInvoice && nextAction !== 'settle_cancellation';
+  if (payments.length === 0 && !openRequest && !hasUnrequestedPayment) {
     return null;
   }
   return (
@@ -26,52 +23,22 @@ export function PaymentList({ billing: { payments, openRequest, requestedAmount 
         ...payment.refunds.map((refund) => <RefundRow key={refund.id} refund={refund} />),
       ])}
       {openRequest && <PaymentRow payment={{ ...openRequest, amount: requestedAmount }} />}
+      {hasUnrequestedPayment && <UnrequestedPaymentRow billing={billing} />}
     </ListCard>
   );
 }
 
-function PaymentRow({ payment }: { payment: Payment }) {
+function UnrequestedPaymentRow({ billing }: { billing: EventBilling }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useLocale();
-  const [openSheet, setOpenSheet] = useState<'actions' | 'refund' | null>(null);
-  const { method, date, status } = payment;
-  const title = t(`billing.paymentKinds.${payment.kind}`);
+  const { formatMoney } = useLocale();
+  const kind = billing.nextAction === 'request_deposit' ? 'deposit' : 'balance';
   return (
-    <>
-      <ListRow
-        title={title}
-        subtitle={
-          method
-            ? joinDetails(t(`billing.methods.${method}`), formatDate(date, 'medium'))
-            : t('billing.dueOn', { date: formatDate(date) })
-        }
-        leading={<IconTile icon={method ? METHOD_ICONS[method] : Mail} tone="neutral" />}
-        trailing={
-          <>
-            <Text variant="title" isNumeric>
-              {formatMoney(payment.amount)}
-            </Text>
-            {status !== 'cancelled' && <StatusBadge status={`payment.${status}`} />}
-          </>
-        }
-        onPress={status === 'paid' ? () => setOpenSheet('actions') : undefined}
-      />
-      {openSheet === 'actions' && (
-        <ActionSheet
-          title={joinDetails(title, payment.providerRef)}
-          actions={[
-            {
-              label: t('billing.refund.title'),
-              icon: Undo2,
-              isDestructive: true,
-              onPress: () => setOpenSheet('refund'),
-            },
-          ]}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === 'refund' && <RefundSheet payment={payment} onClose={() => setOpenSheet(null)} />}
-    </>
+    <ListRow
+      title={t(`billing.paymentKinds.${kind}`)}
+      subtitle={t('billing.notRequested')}
+      leading={<IconTile icon={Hourglass} tone="neutral" />}
+      trailing={<Amount amount={formatMoney(kind === 'deposit' ? billing.unpaidDepositAmount : billing.balance)} />}
+    />
   );
 }
 
@@ -83,11 +50,7 @@ function RefundRow({ refund }: { refund: Refund }) {
       title={t('status.payment.refunded')}
       subtitle={formatDate(refund.date, 'medium')}
       leading={<IconTile icon={Undo2} tone="neutral" />}
-      trailing={
-        <Text variant="title" isNumeric>
-          {formatDeduction(refund.amount)}
-        </Text>
-      }
+      trailing={<Amount amount={formatDeduction(refund.amount)} />}
     />
   );
 }

@@ -20,6 +20,11 @@ it('disables the deposit request until the contract is signed', async () => {
   expect(await screen.findByRole('button', { name: 'Request deposit' })).toBeDisabled();
 });
 
+it('shows the deposit before it is requested', async () => {
+  await renderTab({ unpaidDepositAmount: '250.00' });
+  expect(await screen.findByText('€250.00')).toBeOnTheScreen();
+});
+
 it('lists a confirmed deposit request as pending', async () => {
   await renderTab();
   await pressButton('Request deposit');

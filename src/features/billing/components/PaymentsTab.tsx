@@ -1,9 +1,10 @@
-import { useGetEventBillingQuery } from '@/api';
+import { type EventBilling, useGetEventBillingQuery } from '@/api';
 import { getVisibleData, QueryView } from '@/components';
 import { MissingSettingsNotices } from '@/features/settings';
 
 import { BalanceCard } from './BalanceCard';
 import { BillingActionBar } from './BillingActionBar';
+import { BillingSkeleton } from './BillingSkeleton';
 import { InvoiceListCard } from './InvoiceListCard';
 import { MilestonesCard } from './MilestonesCard';
 import { PaymentList } from './PaymentList';
@@ -15,18 +16,23 @@ export function PaymentsTab({ eventId }: { eventId: string }) {
   const loadedBilling = getVisibleData(billingQuery);
   return (
     <>
-      <QueryView query={billingQuery}>
-        {(billing) => (
-          <>
-            {Number(billing.balance) > 0 && <MissingSettingsNotices />}
-            <BalanceCard billing={billing} />
-            <PaymentList billing={billing} />
-            <InvoiceListCard invoices={billing.invoices.filter(({ status }) => UNPAID_STATUSES.includes(status))} />
-            <MilestonesCard milestones={billing.milestones} />
-          </>
-        )}
+      <QueryView query={billingQuery} skeleton={<BillingSkeleton />}>
+        {(billing) => <PaymentCards billing={billing} />}
       </QueryView>
       {loadedBilling && <BillingActionBar eventId={eventId} billing={loadedBilling} />}
+    </>
+  );
+}
+
+function PaymentCards({ billing }: { billing: EventBilling }) {
+  const unpaidInvoices = billing.invoices.filter(({ status }) => UNPAID_STATUSES.includes(status));
+  return (
+    <>
+      {Number(billing.balance) > 0 && <MissingSettingsNotices />}
+      <BalanceCard billing={billing} />
+      <PaymentList billing={billing} hasUnpaidInvoice={unpaidInvoices.length > 0} />
+      <InvoiceListCard invoices={unpaidInvoices} />
+      <MilestonesCard milestones={billing.milestones} />
     </>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePreviewSettlementQuery } from '@/api';
 import { Card, Notice, Skeleton, SummaryRow, Text, useDescribeError } from '@/components';
+import { TaxRows } from '@/features/documents';
 import { useLocale } from '@/i18n';
-
-import { TaxRows } from './TaxRows';
 
 const PREVIEW_SKELETON_HEIGHT = 106;
 
@@ -28,7 +27,7 @@ export function SettlementPreview({ eventId, keptAmount }: { eventId: string; ke
   return (
     <>
       <Card tone="neutral" gap="xs">
-        <TaxRows totals={keptTotals} />
+        <TaxRows net={keptTotals.net} byRate={keptTotals.byRate} />
         {Number(amountDue) > 0 ? (
           <SummaryRow label={t('billing.stillToCollect')} value={formatMoney(amountDue)} isTotal />
         ) : (

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { type DocumentDetail, type InvoiceDetail, useGetInvoiceQuery } from '@/api';
 import { Header, Notice, QueryBoundary, Screen, ScrollBody } from '@/components';
 import { InvoiceSyncCard } from '@/features/accounting';
-import { DocumentPreviewCard, RecipientsCard, ShareDocumentButton, useDocument } from '@/features/documents';
+import {
+  DocumentPreviewCard,
+  DocumentSkeleton,
+  RecipientsCard,
+  ShareDocumentButton,
+  useDocument,
+} from '@/features/documents';
 import { MissingSettingsNotices } from '@/features/settings';
 import { joinDetails } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
@@ -33,7 +39,7 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
         />
       }
     >
-      <QueryBoundary query={invoiceQuery}>
+      <QueryBoundary query={invoiceQuery} skeleton={<DocumentSkeleton />}>
         {(detail) => <DocumentBoundary key={detail.invoice.id} detail={detail} onRefresh={invoiceQuery.refetch} />}
       </QueryBoundary>
     </Screen>
@@ -46,7 +52,7 @@ function DocumentBoundary({ detail, onRefresh }: Omit<InvoiceBodyProps, 'documen
   const documentQuery = useDocument(detail.invoice.documentId);
   const refreshQueries = () => Promise.all([onRefresh(), documentQuery.refetch()]);
   return (
-    <QueryBoundary query={documentQuery}>
+    <QueryBoundary query={documentQuery} skeleton={<DocumentSkeleton />}>
       {(document) => <InvoiceBody detail={detail} document={document} onRefresh={refreshQueries} />}
     </QueryBoundary>
   );
@@ -60,7 +66,11 @@ function InvoiceBody({ detail, document, onRefresh }: InvoiceBodyProps) {
   return (
     <>
       <ScrollBody onRefresh={onRefresh}>
-        {invoice.status === 'draft' ? <MissingSettingsNotices /> : <InvoiceStatusCard invoice={invoice} />}
+        {invoice.status === 'draft' ? (
+          <MissingSettingsNotices />
+        ) : (
+          <InvoiceStatusCard invoice={invoice} recipients={document.recipients} />
+        )}
         {invoice.status !== 'draft' && <InvoiceSyncCard invoiceId={invoice.id} />}
         {corrections.isOutdated && <Notice tone="warning" icon={History} message={t('billing.outdated')} />}
         <DocumentPreviewCard documentId={document.id} />
@@ -68,7 +78,7 @@ function InvoiceBody({ detail, document, onRefresh }: InvoiceBodyProps) {
         <InvoiceListCard invoices={corrections.relatedInvoices} />
         <RecipientsCard recipients={recipients} onChange={setRecipients} />
         <BuyerCard invoice={invoice} />
-        <InvoiceActions {...detail} document={document} />
+        <InvoiceActions {...detail} />
       </ScrollBody>
       <InvoiceBar {...detail} document={document} hasRecipients={recipients.length > 0} onSend={sendInvoice} />
       {isTaxNumberMissing && <TaxNumberSheet onClose={() => setIsTaxNumberMissing(false)} />}

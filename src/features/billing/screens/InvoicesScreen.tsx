@@ -3,25 +3,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { extendRefetch, type ListInvoicesApiArg, type Receivables, useGetReceivablesQuery, usePagedQuery } from '@/api';
-import {
-  Card,
-  ChipRow,
-  Divider,
-  Header,
-  HeaderButton,
-  type Option,
-  QueryList,
-  Screen,
-  SearchInput,
-  SummaryRow,
-  useSearch,
-} from '@/components';
-import { useLocale } from '@/i18n';
+import { extendRefetch, type ListInvoicesApiArg, useGetReceivablesQuery, usePagedQuery } from '@/api';
+import { ChipRow, Header, HeaderButton, type Option, QueryList, Screen, SearchInput, useSearch } from '@/components';
 import type { ScreenProps } from '@/navigation';
 
-import { HeadlineAmount } from '../components/HeadlineAmount';
+import { HeadlineCardSkeleton } from '../components/BillingSkeleton';
 import { InvoiceRow } from '../components/InvoiceRow';
+import { ReceivablesCard } from '../components/ReceivablesCard';
 
 type StatusFilter = ListInvoicesApiArg['status'];
 
@@ -30,7 +18,8 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
   const [status, setStatus] = useState<StatusFilter>();
   const { search, searchInputProps } = useSearch();
   const invoicesQuery = usePagedQuery('listInvoices', { status, search });
-  const { currentData: receivables, refetch: refetchReceivables } = useGetReceivablesQuery();
+  const receivablesQuery = useGetReceivablesQuery();
+  const receivables = receivablesQuery.currentData;
   const statusOptions: Option<StatusFilter>[] = [
     { value: undefined, label: t('common.all') },
     { value: 'outstanding', label: t('billing.outstanding'), count: receivables?.outstandingCount },
@@ -60,13 +49,14 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
       }
     >
       <QueryList
-        query={extendRefetch(invoicesQuery, refetchReceivables)}
+        query={extendRefetch(invoicesQuery, receivablesQuery.refetch)}
         search={search}
         variant="rows"
         header={
           !hasNoInvoices && (
             <>
               {receivables && <ReceivablesCard receivables={receivables} />}
+              {!receivables && receivablesQuery.isFetching && <HeadlineCardSkeleton />}
               <SearchInput label={t('billing.list.search')} {...searchInputProps} />
               <ChipRow options={statusOptions} value={status} onChange={setStatus} />
             </>
@@ -79,22 +69,5 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
         renderItem={(invoice) => <InvoiceRow invoice={invoice} title={invoice.buyerName} />}
       />
     </Screen>
-  );
-}
-
-function ReceivablesCard({ receivables }: { receivables: Receivables }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useLocale();
-  return (
-    <Card gap="sm">
-      <HeadlineAmount label={t('billing.outstanding')} amount={receivables.outstandingAmount} />
-      <Divider />
-      <SummaryRow
-        label={t('billing.overdue')}
-        value={formatMoney(receivables.overdueAmount)}
-        valueColor={receivables.overdueCount > 0 ? 'danger' : undefined}
-      />
-      <SummaryRow label={t('status.payment.paid')} value={formatMoney(receivables.paidAmount)} />
-    </Card>
   );
 }

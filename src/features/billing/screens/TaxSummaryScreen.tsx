@@ -1,36 +1,25 @@
 import Download from 'lucide-react-native/icons/download';
-import Info from 'lucide-react-native/icons/info';
-import Percent from 'lucide-react-native/icons/percent';
 import { useTranslation } from 'react-i18next';
 
-import { type TaxSummary, useGetTaxSummaryQuery } from '@/api';
+import { useGetTaxSummaryQuery } from '@/api';
 import { useShareDownloadMutation } from '@/api/downloads';
 import {
   Button,
-  Card,
   ChipRow,
-  Divider,
-  EmptyState,
   FieldRow,
   getVisibleData,
   Header,
-  ListCard,
-  ListRow,
-  Notice,
   QueryPlaceholder,
   Screen,
   ScrollBody,
-  SectionHeader,
   StickyBar,
-  SummaryRow,
-  Text,
   useApiForm,
   useFormValue,
 } from '@/components';
 import { useLocale } from '@/i18n';
-import { useAccount } from '@/state/hooks';
 
-import { HeadlineAmount } from '../components/HeadlineAmount';
+import { BillingSkeleton } from '../components/BillingSkeleton';
+import { TaxFigures } from '../components/TaxFigures';
 import { findTaxPeriodName, getTaxPeriod, TAX_PERIOD_NAMES, type TaxPeriodName } from '../taxPeriods';
 
 export function TaxSummaryScreen() {
@@ -80,43 +69,12 @@ export function TaxSummaryScreen() {
           </form.AppField>
           <form.AppField name="dateTo">{(field) => <field.DateField label={t('billing.tax.to')} fill />}</form.AppField>
         </FieldRow>
-        {summary ? <TaxFigures {...summary} /> : <QueryPlaceholder query={summaryQuery} />}
+        {summary ? (
+          <TaxFigures {...summary} />
+        ) : (
+          <QueryPlaceholder query={summaryQuery} skeleton={<BillingSkeleton />} />
+        )}
       </ScrollBody>
     </Screen>
-  );
-}
-
-function TaxFigures({ totals, isTaxDueOnReceipt }: TaxSummary) {
-  const { t } = useTranslation();
-  const { formatMoney, formatPercent } = useLocale();
-  const { taxLabel } = useAccount().business;
-  if (totals.byRate.length === 0) {
-    return <EmptyState icon={Percent} title={t('billing.tax.empty')} />;
-  }
-  return (
-    <>
-      <Card gap="sm">
-        <HeadlineAmount label={t('billing.tax.onSales', { taxLabel })} amount={totals.tax} />
-        <Divider />
-        <SummaryRow label={t('documents.net')} value={formatMoney(totals.net)} />
-        <SummaryRow label={t('common.total')} value={formatMoney(totals.gross)} />
-      </Card>
-      <SectionHeader title={t('billing.tax.byRate')} />
-      <ListCard>
-        {totals.byRate.map(({ taxRate, net, tax }) => (
-          <ListRow
-            key={taxRate}
-            title={t('documents.tax', { taxLabel, rate: formatPercent(taxRate) })}
-            subtitle={t('billing.tax.onNet', { amount: formatMoney(net) })}
-            trailing={
-              <Text variant="title" isNumeric>
-                {formatMoney(tax)}
-              </Text>
-            }
-          />
-        ))}
-      </ListCard>
-      {isTaxDueOnReceipt && <Notice tone="info" icon={Info} message={t('billing.tax.onReceipt')} />}
-    </>
   );
 }

@@ -7,15 +7,19 @@ import type { BookingDetail } from '@/api';
 import { ActionRow, ListCard } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
 
-export function BookingLinks({ booking: { clientPageUrl, rsvpUrl } }: { booking: BookingDetail }) {
+import { isAwaitingClient } from '../bookingStatus';
+
+/** While the client has yet to sign or pay, "Sign and pay" is in `BookingBar` instead. */
+export function BookingLinks({ booking }: { booking: BookingDetail }) {
   const { t } = useTranslation();
   const { openUrl, shareText } = useDeviceServices();
+  const { clientPageUrl, rsvpUrl } = booking;
   if (!clientPageUrl && !rsvpUrl) {
     return null;
   }
   return (
     <ListCard>
-      {clientPageUrl && (
+      {clientPageUrl && !isAwaitingClient(booking) && (
         <ActionRow
           label={t('booker.signAndPay')}
           description={t('booker.signAndPayHint')}

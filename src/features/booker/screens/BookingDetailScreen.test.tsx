@@ -15,8 +15,9 @@ it('shows the total with tax', async () => {
   expect(await screen.findByText('€5,057.60')).toBeOnTheScreen();
 });
 
-it('opens the client’s page to sign and pay', async () => {
-  const { deviceServices } = await renderBooking({ clientPageUrl: 'https://tureen.example/client/token' });
+it.each(['quoted', 'confirmed'])('opens the client’s page of a %s event to sign and pay', async (status) => {
+  const event = { id: 'event-1', status };
+  const { deviceServices } = await renderBooking({ event, clientPageUrl: 'https://tureen.example/client/token' });
   await userEvent.press(await screen.findByText('Sign and pay'));
   expect(deviceServices.openUrl).toHaveBeenCalledWith('https://tureen.example/client/token');
 });

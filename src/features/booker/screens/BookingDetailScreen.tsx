@@ -1,22 +1,21 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 
 import { type BookingDetail, useGetBookingQuery } from '@/api';
-import { Button, Card, Header, Notice, QueryView, Screen, StickyBar } from '@/components';
+import { Card, Header, Notice, QueryView, Screen } from '@/components';
 import { EventDocumentList } from '@/features/documents';
-import { NoteCard, OrderDetails } from '@/features/requests';
+import { NoteCard, OrderDetails, OrderSkeleton } from '@/features/requests';
 import { joinDetails } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { useAccount } from '@/state/hooks';
 
+import { BookingBar } from '../components/BookingBar';
 import { BookingLinks } from '../components/BookingLinks';
 import { BookingPriceCard } from '../components/BookingPriceCard';
 import { BookingStatusBadge } from '../components/BookingStatusBadge';
-import { useOpenNewRequest } from '../hooks/useOpenNewRequest';
 
 function BookingCards({ booking }: { booking: BookingDetail }) {
   const { t } = useTranslation();
@@ -49,7 +48,6 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
   const { t } = useTranslation();
   const bookingQuery = useGetBookingQuery({ id: route.params.requestId });
   const booking = bookingQuery.currentData;
-  const bookAgain = useOpenNewRequest(booking?.event?.id);
   const header = (
     <Header
       title={booking?.title ?? t('tabs.Events')}
@@ -57,14 +55,11 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
       actions={booking && <BookingStatusBadge booking={booking} />}
     />
   );
-  const footer = booking?.event && (
-    <StickyBar>
-      <Button label={t('requests.form.bookAgain')} icon={Repeat} fill onPress={bookAgain} />
-    </StickyBar>
-  );
   return (
-    <Screen header={header} footer={footer}>
-      <QueryView query={bookingQuery}>{(loadedBooking) => <BookingCards booking={loadedBooking} />}</QueryView>
+    <Screen header={header} footer={booking?.event && <BookingBar booking={booking} />}>
+      <QueryView query={bookingQuery} skeleton={<OrderSkeleton />}>
+        {(loadedBooking) => <BookingCards booking={loadedBooking} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -10,24 +10,16 @@ import { ClientLinkSheet } from './ClientLinkSheet';
 export function ClientLinkRow({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { currentData: link, isError, refetch } = useGetClientLinkQuery({ id: eventId });
-
-  function openSheet(): void {
-    refetch(); // Someone else may have replaced the link.
-    setIsSheetOpen(true);
-  }
-
+  useGetClientLinkQuery({ id: eventId }); // Loaded with the tab, so that the sheet also opens offline.
   return (
     <>
       <ListRow
         title={t('documents.link.title')}
-        subtitle={isError && !link ? t('errors.loadFailed') : t('documents.link.description')}
+        subtitle={t('documents.link.description')}
         leading={<IconTile icon={Link2} />}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && link && (
-        <ClientLinkSheet eventId={eventId} url={link.url} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {isSheetOpen && <ClientLinkSheet eventId={eventId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -1,41 +1,33 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Link2Off from 'lucide-react-native/icons/link-2-off';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 
-import { useReplaceClientLinkMutation } from '@/api';
-import { ActionSheet, useCopyLink, useOverlays } from '@/components';
-import { useDeviceServices } from '@/device/DeviceServices';
+import { useGetClientLinkQuery, useReplaceClientLinkMutation } from '@/api';
+import { QueryPlaceholder, Sheet, Skeleton } from '@/components';
 
-export function ClientLinkSheet({ eventId, url, onClose }: { eventId: string; url: string; onClose: () => void }) {
+import { useReplaceLink } from '../hooks/useReplaceLink';
+import { ShareableLink } from './ShareableLink';
+
+const SKELETON_HEIGHT = 172;
+
+export function ClientLinkSheet({ eventId, onClose }: { eventId: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const { confirm, showToast } = useOverlays();
-  const deviceServices = useDeviceServices();
-  const copyLink = useCopyLink();
+  // Another user may have replaced the cached link.
+  const linkQuery = useGetClientLinkQuery({ id: eventId }, { refetchOnMountOrArgChange: true });
   const [replaceClientLink] = useReplaceClientLinkMutation();
-
-  async function replaceLink(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('documents.link.replaceTitle'),
-      message: t('documents.link.replaceMessage'),
-      confirmLabel: t('documents.link.replace'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await replaceClientLink({ id: eventId }).unwrap();
-      showToast(t('documents.link.replaced'));
-    }
-  }
-
+  const replaceLink = useReplaceLink({
+    title: t('documents.link.replaceTitle'),
+    message: t('documents.link.replaceMessage'),
+    successMessage: t('documents.link.replaced'),
+  });
   return (
-    <ActionSheet
-      title={t('documents.link.title')}
-      onClose={onClose}
-      actions={[
-        { label: t('common.share'), icon: Share2, onPress: () => deviceServices.shareText(url) },
-        { label: t('common.copy'), icon: Copy, onPress: () => copyLink(url) },
-        { label: t('documents.link.replace'), icon: Link2Off, isDestructive: true, onPress: replaceLink },
-      ]}
-    />
+    <Sheet title={t('documents.link.title')} message={t('documents.link.message')} onClose={onClose}>
+      {linkQuery.currentData ? (
+        <ShareableLink
+          url={linkQuery.currentData.url}
+          onReplace={() => replaceLink(() => replaceClientLink({ id: eventId }).unwrap())}
+        />
+      ) : (
+        <QueryPlaceholder query={linkQuery} skeleton={<Skeleton height={SKELETON_HEIGHT} />} />
+      )}
+    </Sheet>
   );
 }

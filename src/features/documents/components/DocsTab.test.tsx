@@ -6,8 +6,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DocsTab } from './DocsTab';
 
-function renderTab(documents = []) {
-  return renderScreen(() => <DocsTab eventId="event-1" />, { fakeApi: createFakeApi({ documents }) });
+function renderTab(documents = [], featuredKind) {
+  return renderScreen(() => <DocsTab eventId="event-1" featuredKind={featuredKind} />, {
+    fakeApi: createFakeApi({ documents }),
+  });
 }
 
 it('creates the first draft of a kind and opens it', async () => {
@@ -15,6 +17,13 @@ it('creates the first draft of a kind and opens it', async () => {
   await pressButton(/^Contract/);
   await waitFor(() => expect(onNavigate).toHaveBeenCalled());
   expect(onNavigate).toHaveBeenCalledWith('SendDocument', { documentId: fakeApi.state.documents[0].id });
+});
+
+it('opens the featured proposal from its card', async () => {
+  const proposal = buildDocument();
+  const { onNavigate } = await renderTab([proposal], 'proposal');
+  await pressButton('Review and send');
+  expect(onNavigate).toHaveBeenCalledWith('SendDocument', { documentId: proposal.id });
 });
 
 it('flags a sent document whose details have changed', async () => {
@@ -36,7 +45,7 @@ it('shares the new link after the old one is replaced', async () => {
   await screen.findByText('Replace the client’s link?');
   await pressButton('Replace link');
   await screen.findByText(/^Link replaced/);
-  await pressButton(/^Client’s link/);
+  await screen.findByText(fakeApi.state.clientPageUrl);
   await pressButton('Share');
   await waitFor(() => expect(deviceServices.shareText).toHaveBeenCalledWith(fakeApi.state.clientPageUrl));
 });

@@ -4,31 +4,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { type DocumentDetail, useDeleteDocumentMutation } from '@/api';
-import { MenuButton, type SheetAction, useOverlays } from '@/components';
+import { MenuButton, type SheetAction } from '@/components';
 import { useAppNavigation } from '@/navigation';
 
+import { useDiscardDraft } from '../hooks/useDiscardDraft';
 import { useReviseDocument } from '../hooks/useReviseDocument';
 
 export function DocumentMenu({ document }: { document: DocumentDetail }) {
   const { t } = useTranslation();
-  const { confirm } = useOverlays();
   const navigation = useAppNavigation();
   const [deleteDocument] = useDeleteDocumentMutation();
   const reviseDocument = useReviseDocument(document.id);
-
-  async function discardDraft(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('documents.discardTitle'),
-      message: t('documents.discardMessage'),
-      confirmLabel: t('discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteDocument({ id: document.id }).unwrap();
-      navigation.goBack();
-    }
-  }
-
+  const discardDraft = useDiscardDraft(
+    () => deleteDocument({ id: document.id }).unwrap(),
+    t('documents.discardMessage'),
+  );
   const canRevise = document.isFrozen && document.isEventOpen;
   const canEditTerms = !document.isFrozen && document.kind === 'contract';
   const canDiscard = !document.isFrozen && document.version > 1;

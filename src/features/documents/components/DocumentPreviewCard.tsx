@@ -1,54 +1,42 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useGetDocumentPagesQuery } from '@/api';
-import { Card, Icon, Row, Skeleton, Text } from '@/components';
+import { hasErrorCode, useGetDocumentPagesQuery } from '@/api';
+import { Icon, IconButton, IconTile, ListCard, ListRow, Row, Text } from '@/components';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
-import { radius, spacing, useTheme } from '@/theme';
 
-import { PageImage } from './PageImage';
-
-const PREVIEW_HEIGHT = 244;
+import { PreviewFrame } from './PreviewFrame';
 
 export function DocumentPreviewCard({ documentId }: { documentId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { currentData: pages, isError } = useGetDocumentPagesQuery({ id: documentId });
-  const caption = joinDetails(
-    t('documents.preview'),
-    pages && t('documents.pageCount', { count: pages.pageUrls.length }),
-  );
+  const { currentData: pages, error, refetch } = useGetDocumentPagesQuery({ id: documentId });
+  if (error && !pages) {
+    return (
+      <ListCard>
+        <ListRow
+          title={t('documents.preview')}
+          subtitle={hasErrorCode(error, 'unreachable') ? t('documents.previewOffline') : t('errors.loadFailed')}
+          leading={<IconTile icon={ImageOff} tone="neutral" />}
+          trailing={<IconButton icon={RefreshCw} label={t('common.tryAgain')} onPress={refetch} />}
+        />
+      </ListCard>
+    );
+  }
   return (
-    <Card gap="none" style={styles.card} onPress={() => navigation.navigate('DocumentViewer', { documentId })}>
-      <View aria-hidden style={[styles.viewport, { backgroundColor: useTheme().color.border }]}>
-        {pages || isError ? <PageImage url={pages?.pageUrls[0]} /> : <Skeleton height={PREVIEW_HEIGHT} />}
-      </View>
-      <Row gap="sm" justify="space-between" wrap style={styles.footer}>
-        <Text variant="bodySmall" color="textSecondary">
-          {isError && !pages ? t('errors.loadFailed') : caption}
+    <PreviewFrame pageUrl={pages?.pageUrls[0]} onPress={() => navigation.navigate('DocumentViewer', { documentId })}>
+      <Text variant="bodySmall" color="textSecondary">
+        {joinDetails(t('documents.preview'), pages && t('documents.pageCount', { count: pages.pageUrls.length }))}
+      </Text>
+      <Row gap="sm">
+        <Icon icon={Maximize2} color="textLink" size="inline" />
+        <Text variant="buttonSmall" color="textLink">
+          {t('documents.viewFullSize')}
         </Text>
-        <Row gap="sm">
-          <Icon icon={Maximize2} color="textLink" size="inline" />
-          <Text variant="buttonSmall" color="textLink">
-            {t('documents.viewFullSize')}
-          </Text>
-        </Row>
       </Row>
-    </Card>
+    </PreviewFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.none },
-  viewport: {
-    height: PREVIEW_HEIGHT,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.xxl,
-    borderTopStartRadius: radius.card,
-    borderTopEndRadius: radius.card,
-    overflow: 'hidden',
-  },
-  footer: { paddingHorizontal: spacing.cardPadding, paddingVertical: spacing.md },
-});

@@ -44,7 +44,7 @@ export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>) {
         />
       }
     >
-      <QueryBoundary query={pagesQuery}>
+      <QueryBoundary query={pagesQuery} skeleton={<PageImage />}>
         {({ pageUrls }) => (
           <ScrollView horizontal scrollEnabled={isZoomed}>
             <FlatList

@@ -19,10 +19,11 @@ import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { DocumentMenu } from '../components/DocumentMenu';
 import { DocumentPreviewCard } from '../components/DocumentPreviewCard';
-import { QuotedTotalsCard } from '../components/QuotedTotalsCard';
+import { DocumentSkeleton } from '../components/DocumentSkeleton';
 import { RecipientsCard } from '../components/RecipientsCard';
 import { SendBar } from '../components/SendBar';
 import { ShareDocumentButton } from '../components/ShareDocumentButton';
+import { TotalsCard } from '../components/TotalsCard';
 import { useDocument } from '../hooks/useDocument';
 import { useSendForm } from '../hooks/useSendForm';
 
@@ -33,13 +34,19 @@ export function SendDocumentScreen({ route }: ScreenProps<'SendDocument'>) {
   const { documentId } = route.params;
   const documentQuery = useDocument(documentId);
   const document = documentQuery.currentData;
+  const title = document
+    ? joinDetails(
+        t(`documents.kinds.${document.kind}`),
+        document.version > 1 && t('documents.version', { version: document.version }),
+      )
+    : t('documents.title');
   return (
     <Screen
       header={
         <Header
           isPlain
-          title={document ? t(`documents.kinds.${document.kind}`) : t('documents.title')}
-          subtitle={document && joinDetails(t('documents.version', { version: document.version }), document.eventTitle)}
+          title={title}
+          subtitle={document?.eventTitle}
           actions={
             <>
               <ShareDocumentButton documentId={documentId} />
@@ -49,7 +56,7 @@ export function SendDocumentScreen({ route }: ScreenProps<'SendDocument'>) {
         />
       }
     >
-      <QueryBoundary query={documentQuery}>
+      <QueryBoundary query={documentQuery} skeleton={<DocumentSkeleton />}>
         {(loadedDocument) => <SendForm key={documentId} document={loadedDocument} onRefresh={documentQuery.refetch} />}
       </QueryBoundary>
     </Screen>
@@ -69,7 +76,7 @@ function SendForm({ document, onRefresh }: { document: DocumentDetail; onRefresh
       <ScrollBody onRefresh={onRefresh}>
         {document.isOutdated && <Notice tone="warning" icon={History} message={t('documents.outdatedNotice')} />}
         <DocumentPreviewCard documentId={document.id} />
-        {document.totals && <QuotedTotalsCard totals={document.totals} />}
+        {document.totals && <TotalsCard totals={document.totals} />}
         <RecipientsCard recipients={recipients} onChange={(value) => form.setFieldValue('recipients', value)} />
         <form.AppField name="note">
           {(field) => (

@@ -17,6 +17,7 @@ import { type ScreenProps, useAppNavigation } from '@/navigation';
 import { spacing } from '@/theme';
 
 import { DocumentPreviewCard } from '../components/DocumentPreviewCard';
+import { DocumentSkeleton } from '../components/DocumentSkeleton';
 import { SignatureField } from '../components/SignatureField';
 import { useDocument } from '../hooks/useDocument';
 
@@ -27,7 +28,9 @@ export function SignContractScreen({ route }: ScreenProps<'SignContract'>) {
     <Screen
       header={<Header isPlain title={t('documents.sign.title')} subtitle={documentQuery.currentData?.eventTitle} />}
     >
-      <QueryBoundary query={documentQuery}>{(contract) => <SignatureForm contract={contract} />}</QueryBoundary>
+      <QueryBoundary query={documentQuery} skeleton={<DocumentSkeleton />}>
+        {(contract) => <SignatureForm contract={contract} />}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ export function CalendarCard({ days, ...calendarProps }: CalendarCardProps) {
   return (
     <Card gap="xs" style={styles.card}>
       <MonthCalendar {...calendarProps} markers={Object.fromEntries(markerEntries)} />
-      <Row justify="center" wrap aria-hidden>
+      <Row justify="center" wrap aria-hidden style={styles.legend}>
         {(Object.keys(MARKER_COLORS) as MarkerKind[]).map((kind) => (
           <Row key={kind} gap="xs">
             <Marker kind={kind} />
@@ -64,5 +64,6 @@ export function CalendarCard({ days, ...calendarProps }: CalendarCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.md, paddingHorizontal: spacing.md },
+  legend: { rowGap: spacing.xs },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill, borderWidth: borderWidth.emphasis },
 });

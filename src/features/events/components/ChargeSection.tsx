@@ -27,16 +27,17 @@ export function ChargeSection({ event, pricing }: { event: EventDetail; pricing:
               key={charge.id}
               title={charge.label}
               subtitle={joinDetails(
-                t('events.charges.quantityAtPrice', {
-                  quantity: formatNumber(charge.quantity),
-                  price: formatMoney(charge.unitPrice),
-                }),
+                Number(charge.quantity) !== 1 &&
+                  t('events.charges.quantityAtPrice', {
+                    quantity: formatNumber(charge.quantity),
+                    price: formatMoney(charge.unitPrice),
+                  }),
                 charge.recipeName,
               )}
               trailing={
                 <Amount
                   amount={formatMoney(net)}
-                  caption={t('events.charges.tax', { taxLabel, rate: formatPercent(taxRate) })}
+                  caption={t('documents.tax', { taxLabel, rate: formatPercent(taxRate) })}
                 />
               }
               hasChevron={isEditable}

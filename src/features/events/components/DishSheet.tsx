@@ -6,8 +6,9 @@ import {
   useDeleteEventDishMutation,
   useUpdateEventDishMutation,
 } from '@/api';
-import { Chip, FormSheet, pickChanges, Row, useApiForm, useOverlays } from '@/components';
+import { ChipRow, FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 import { RemoveButton } from '@/features/profit';
+import { useLocale } from '@/i18n';
 
 import { listCourseNames, listMenuDishes, type MenuDish } from '../menuDishes';
 import { RecipeField } from './RecipeField';
@@ -16,6 +17,7 @@ type DishSheetProps = { event: EventDetail; dish?: MenuDish; onClose: () => void
 
 export function DishSheet({ event, dish, onClose }: DishSheetProps) {
   const { t } = useTranslation();
+  const { formatNumber } = useLocale();
   const { showToast } = useOverlays();
   const [createDish] = useCreateEventDishMutation();
   const [updateDish] = useUpdateEventDishMutation();
@@ -36,6 +38,10 @@ export function DishSheet({ event, dish, onClose }: DishSheetProps) {
       showToast(t('common.saved'));
     },
   });
+  const courseOptions = listCourseNames(menuDishes)
+    .filter(Boolean)
+    .map((name) => ({ value: name, label: name }));
+  const calculatedPortions = dish?.portionsOverride === null ? formatNumber(dish.portions) : undefined;
   const swapHelp = dish?.chosenCount ? t('events.menu.swapChosenHelp') : t('events.menu.swapHelp');
   return (
     <FormSheet
@@ -63,18 +69,7 @@ export function DishSheet({ event, dish, onClose }: DishSheetProps) {
         {(field) => (
           <>
             <field.TextField label={t('events.menu.course')} />
-            <Row gap="sm" wrap role="radiogroup">
-              {listCourseNames(menuDishes)
-                .filter(Boolean)
-                .map((name) => (
-                  <Chip
-                    key={name}
-                    label={name}
-                    isSelected={name === field.state.value}
-                    onPress={() => field.handleChange(name)}
-                  />
-                ))}
-            </Row>
+            <ChipRow options={courseOptions} value={field.state.value} onChange={field.handleChange} />
           </>
         )}
       </form.AppField>
@@ -82,7 +77,13 @@ export function DishSheet({ event, dish, onClose }: DishSheetProps) {
         {(field) => <field.SwitchField label={t('events.menu.mealChoice')} help={t('events.menu.mealChoiceHelp')} />}
       </form.AppField>
       <form.AppField name="portionsOverride">
-        {(field) => <field.IntegerField label={t('events.menu.portions')} help={t('events.menu.portionsHelp')} />}
+        {(field) => (
+          <field.IntegerField
+            label={t('events.menu.portions')}
+            help={t('events.menu.portionsHelp')}
+            placeholder={calculatedPortions}
+          />
+        )}
       </form.AppField>
     </FormSheet>
   );

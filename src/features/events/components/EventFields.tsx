@@ -14,7 +14,8 @@ import { joinDetails, useLocale } from '@/i18n';
 
 import { isOpenStatus } from '../eventStatus';
 import { ClientCard } from './ClientCard';
-import { EventEditSheet, type EventSection } from './EventEditSheet';
+import { EventEditSheet } from './EventEditSheet';
+import type { EventSection } from './EventSectionFields';
 
 /** The event's details, as rows that open their editor while the status allows a change. */
 export function EventFields({ event }: { event: EventDetail }) {

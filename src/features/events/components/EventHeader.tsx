@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
-import { Column, Header, Row, Skeleton, StatusBadge, Text } from '@/components';
+import { Column, Header, Row, Skeleton, StatusBadge, Text, useIsNarrowWindow } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { spacing, typeScale } from '@/theme';
 
@@ -33,12 +33,13 @@ export function EventHeaderSkeleton() {
 export function EventHeader({ event, isExpanded }: { event: EventDetail; isExpanded: boolean }) {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber, formatPercent, formatRelativeDay, formatWholeMoney } = useLocale();
+  const isNarrowWindow = useIsNarrowWindow();
   const actions = <EventActionsButton event={event} />;
   if (!isExpanded) {
     const subtitle = joinDetails(
       formatDateTime(event.serviceAt),
-      t('common.guestCount', { count: event.headcount }),
-      t(`status.event.${event.status}`),
+      !isNarrowWindow && t('common.guestCount', { count: event.headcount }),
+      !isNarrowWindow && t(`status.event.${event.status}`),
     );
     return <Header title={event.title} subtitle={subtitle} actions={actions} />;
   }

@@ -1,33 +1,13 @@
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 
-import { type EventPricing, useGetEventPricingQuery, useGetEventQuery } from '@/api';
-import { Amount, Card, Divider, IconTile, ListCard, ListRow, QueryView, SummaryRow } from '@/components';
+import { useGetEventPricingQuery, useGetEventQuery } from '@/api';
+import { Amount, IconTile, ListCard, ListRow, QueryView } from '@/components';
+import { TotalsCard } from '@/features/documents';
 import { useLocale } from '@/i18n';
-import { useAccount } from '@/state/hooks';
 
 import { ChargeSection } from './ChargeSection';
 import { DishSections } from './DishSections';
-
-function TotalsCard({ pricing }: { pricing: EventPricing }) {
-  const { t } = useTranslation();
-  const { formatMoney, formatPercent } = useLocale();
-  const { taxLabel } = useAccount().business;
-  return (
-    <Card gap="sm">
-      <SummaryRow label={t('events.charges.net', { taxLabel })} value={formatMoney(pricing.net)} />
-      {pricing.taxes.map(({ taxRate, tax }) => (
-        <SummaryRow
-          key={taxRate}
-          label={t('events.charges.tax', { taxLabel, rate: formatPercent(taxRate) })}
-          value={formatMoney(tax)}
-        />
-      ))}
-      <Divider />
-      <SummaryRow label={t('common.total')} value={formatMoney(pricing.gross)} isTotal />
-    </Card>
-  );
-}
 
 function useMenuQuery(id: string) {
   const eventQuery = useGetEventQuery({ id });
@@ -58,7 +38,7 @@ export function MenuTab({ eventId }: { eventId: string }) {
           </ListCard>
           <DishSections event={event} />
           <ChargeSection event={event} pricing={pricing} />
-          <TotalsCard pricing={pricing} />
+          <TotalsCard totals={{ ...pricing, byRate: pricing.taxes }} />
         </>
       )}
     </QueryView>

@@ -8,6 +8,7 @@ import { DeliveryNotice, useLatestDocument, useOpenDocument } from '@/features/d
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
+import { getUnsentQuoteKind } from '../eventStatus';
 import { useStatusActions } from '../hooks/useStatusActions';
 
 type NextStep = NonNullable<EventDetail['nextStep']>;
@@ -43,6 +44,7 @@ export function NextStepCard({ event, step }: { event: EventDetail; step: NextSt
   const { t } = useTranslation();
   const { formatMoney } = useLocale();
   const actions = useStepActions(event);
+  const quoteKind = getUnsentQuoteKind(event);
   return (
     <Card>
       <Column gap="xs">
@@ -60,8 +62,7 @@ export function NextStepCard({ event, step }: { event: EventDetail; step: NextSt
           />
         </Text>
       </Column>
-      {step === 'send_proposal' && <QuoteDeliveryNotice eventId={event.id} kind="proposal" />}
-      {step === 'send_contract' && <QuoteDeliveryNotice eventId={event.id} kind="contract" />}
+      {quoteKind && <QuoteDeliveryNotice eventId={event.id} kind={quoteKind} />}
       <Button label={t(`events.steps.${step}.action`)} onPress={actions[step]} />
     </Card>
   );

@@ -7,6 +7,7 @@ import { Button, ListCard, Notice, QueryView, RefreshErrorNotice, SectionHeader 
 import { ActivityRow } from './ActivityRow';
 import { EventFields } from './EventFields';
 import { NextStepCard } from './NextStepCard';
+import { OverviewSkeleton } from './OverviewSkeleton';
 import { StatusStepper } from './StatusStepper';
 
 export function OverviewTab({ eventId }: { eventId: string }) {
@@ -15,7 +16,7 @@ export function OverviewTab({ eventId }: { eventId: string }) {
   const activitiesQuery = usePagedQuery('listEventActivities', { eventId });
   const { currentData: activities = [], fetchNextPage } = activitiesQuery;
   return (
-    <QueryView query={extendRefetch(eventQuery, activitiesQuery.refetch)}>
+    <QueryView query={extendRefetch(eventQuery, activitiesQuery.refetch)} skeleton={<OverviewSkeleton />}>
       {(event) => (
         <>
           {event.status === 'cancelled' ? (

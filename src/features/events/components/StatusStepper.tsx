@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, Row, Text, useIsNarrowWindow } from '@/components';
+import { Column, ColumnLabel, Icon, Row, Text, useLabelFit } from '@/components';
 import { borderWidth, radius, spacing, useTheme } from '@/theme';
 
 import { type EventStatus, PROGRESS_STATUSES } from '../eventStatus';
 
-const MAX_FONT_SCALE = 1.2;
+const CURRENT_LABEL_PROPS = { variant: 'badge', color: 'textPrimary' } as const;
 
 /** `offset` is the step's distance after the current one. */
 function StepMark({ offset }: { offset: number }) {
@@ -32,12 +32,13 @@ function StepMark({ offset }: { offset: number }) {
   );
 }
 
+/** Names every step, or only the current one if a name is wider than its column. */
 export function StatusStepper({ status }: { status: EventStatus }) {
   const { t } = useTranslation();
   const { color } = useTheme();
-  const isNarrowWindow = useIsNarrowWindow();
   const currentIndex = PROGRESS_STATUSES.indexOf(status);
   const stepCount = PROGRESS_STATUSES.length;
+  const { hasOverflow, onRowLayout, onLabelLayout } = useLabelFit(stepCount);
 
   /** Renders half of the line that leads to the step at `index`. */
   function renderLine(index: number) {
@@ -47,35 +48,35 @@ export function StatusStepper({ status }: { status: EventStatus }) {
 
   const label = t('events.progress', { status: t(`status.event.${status}`), step: currentIndex + 1, stepCount });
   return (
-    <Row gap="none" align="flex-start" accessible role="img" aria-label={label} style={styles.stepper}>
-      {PROGRESS_STATUSES.map((stepStatus, index) => (
-        <Column key={stepStatus} gap="sm" style={styles.step}>
-          <Row gap="none">
+    <Column gap="sm" accessible role="img" aria-label={label} style={styles.stepper} onLayout={onRowLayout}>
+      <Row gap="none">
+        {PROGRESS_STATUSES.map((stepStatus, index) => (
+          <Row key={stepStatus} gap="none" fill>
             {renderLine(index)}
             <StepMark offset={index - currentIndex} />
             {renderLine(index + 1)}
           </Row>
-          {(!isNarrowWindow || index === currentIndex) && (
-            <Text
-              variant={index === currentIndex ? 'badge' : 'caption'}
-              color={index === currentIndex ? 'textPrimary' : 'textSecondary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              isCentered
-            >
+        ))}
+      </Row>
+      {hasOverflow ? (
+        <Text variant="label" isCentered>
+          {label}
+        </Text>
+      ) : (
+        <Row gap="none">
+          {PROGRESS_STATUSES.map((stepStatus) => (
+            <ColumnLabel key={stepStatus} {...(stepStatus === status && CURRENT_LABEL_PROPS)} onLayout={onLabelLayout}>
               {t(`status.event.${stepStatus}`)}
-            </Text>
-          )}
-        </Column>
-      ))}
-    </Row>
+            </ColumnLabel>
+          ))}
+        </Row>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { paddingVertical: spacing.sm, marginHorizontal: -spacing.sm },
-  step: { flexGrow: 1, flexShrink: 1, minWidth: '16%' },
   line: { flex: 1, height: borderWidth.focus },
   mark: {
     width: spacing.xxl,

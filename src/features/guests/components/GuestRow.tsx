@@ -2,11 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PlateCount } from '@/api';
-import { Avatar, Badge, Icon, ListRow, Row, Text } from '@/components';
+import { Avatar, Badge, Icon, IconTile, ListRow, Row, Text } from '@/components';
 
 import type { GuestValues } from './GuestFields';
 
@@ -23,9 +24,10 @@ export function GuestRow({ guest, meals, onPress, children }: GuestRowProps) {
   const meal = guest.rsvp === 'no' ? undefined : meals.find(({ recipeId }) => recipeId === guest.mealRecipeId);
   return (
     <ListRow
-      title={guest.name}
+      title={guest.name || t('guests.noName')}
+      titleColor={guest.name ? 'textPrimary' : 'textTertiary'}
       subtitle={meal?.name}
-      leading={<Avatar name={guest.name} />}
+      leading={guest.name ? <Avatar name={guest.name} /> : <IconTile icon={UserRound} tone="neutral" />}
       trailing={<Badge label={t(`guests.rsvp.${guest.rsvp}`)} {...RSVP_APPEARANCES[guest.rsvp]} />}
       onPress={onPress}
     >

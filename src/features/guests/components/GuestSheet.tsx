@@ -1,25 +1,15 @@
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 
 import {
   type Guest,
   type GuestSummary,
   useCreateGuestMutation,
-  useDeleteGuestMutation,
   useUpdateGuestMutation,
 } from '@/api';
-import {
-  Button,
-  Column,
-  FormSheet,
-  pickChanges,
-  useApiForm,
-  useDestructiveConfirmations,
-  useOverlays,
-} from '@/components';
+import { FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 
+import { GuestActions } from './GuestActions';
 import { GuestFields, type GuestValues, pickGuestValues } from './GuestFields';
-import { InvitationButtons } from './InvitationButtons';
 
 const NEW_GUEST: GuestValues = { name: '', email: '', rsvp: 'invited', mealRecipeId: null, dietary: '' };
 
@@ -42,6 +32,8 @@ export function GuestSheet({ eventId, summary, guest, onClose }: GuestSheetProps
       onClose();
     },
   });
+  // An invitation goes to the saved address, which may not be the one on screen.
+  const canInvite = summary.isRsvpOpen && !hasUnsavedChanges;
   return (
     <FormSheet
       title={guest?.name ?? t('guests.add')}
@@ -50,29 +42,7 @@ export function GuestSheet({ eventId, summary, guest, onClose }: GuestSheetProps
       onClose={onClose}
     >
       <GuestFields form={form} meals={summary.meals} />
-      {guest && (
-        <Column gap="sm">
-          {summary.isRsvpOpen && <InvitationButtons guest={guest} isDisabled={hasUnsavedChanges} />}
-          <RemoveGuestButton guest={guest} onRemoved={onClose} />
-        </Column>
-      )}
+      {guest && <GuestActions guest={guest} canInvite={canInvite} onRemoved={onClose} />}
     </FormSheet>
   );
-}
-
-function RemoveGuestButton({ guest, onRemoved }: { guest: Guest; onRemoved: () => void }) {
-  const { t } = useTranslation();
-  const { showToast } = useOverlays();
-  const { confirmRemoval } = useDestructiveConfirmations();
-  const [deleteGuest] = useDeleteGuestMutation();
-
-  async function removeGuest(): Promise<void> {
-    if (await confirmRemoval(t('common.removeNamed', { name: guest.name }), t('guests.form.removeMessage'))) {
-      await deleteGuest({ id: guest.id }).unwrap();
-      showToast(t('guests.form.removed'));
-      onRemoved();
-    }
-  }
-
-  return <Button variant="danger" isSmall icon={UserMinus} label={t('guests.form.remove')} onPress={removeGuest} />;
 }

@@ -1,16 +1,17 @@
 import { Image } from 'expo-image';
-import Copy from 'lucide-react-native/icons/copy';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { type RsvpLink, useGetRsvpLinkQuery, useReplaceRsvpLinkMutation } from '@/api';
-import { Button, Column, QueryPlaceholder, Row, Sheet, Text, useCopyLink } from '@/components';
+import { Button, Column, QueryPlaceholder, Sheet, Skeleton } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
+import { ShareableLink } from '@/features/documents';
 import { radius } from '@/theme';
 
-import { useReplaceLink } from '../hooks/useReplaceLink';
+import { useReplaceRsvpLink } from '../hooks/useReplaceRsvpLink';
+
+const SKELETON_HEIGHT = 384;
 
 export function RsvpLinkSheet({ eventId, onClose }: { eventId: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function RsvpLinkSheet({ eventId, onClose }: { eventId: string; onClose: 
       {linkQuery.currentData ? (
         <LinkDetails eventId={eventId} link={linkQuery.currentData} />
       ) : (
-        <QueryPlaceholder query={linkQuery} />
+        <QueryPlaceholder query={linkQuery} skeleton={<Skeleton height={SKELETON_HEIGHT} />} />
       )}
     </Sheet>
   );
@@ -28,41 +29,22 @@ export function RsvpLinkSheet({ eventId, onClose }: { eventId: string; onClose: 
 
 function LinkDetails({ eventId, link }: { eventId: string; link: RsvpLink }) {
   const { t } = useTranslation();
-  const deviceServices = useDeviceServices();
-  const copyLink = useCopyLink();
-  const replaceLink = useReplaceLink();
+  const { shareFile } = useDeviceServices();
+  const replaceLink = useReplaceRsvpLink();
   const [replaceRsvpLink] = useReplaceRsvpLinkMutation();
   const qrCodeFile = { fileName: 'rsvp.png', mimeType: 'image/png', base64: link.qrCode.replace(/^[^,]*,/, '') };
   return (
     <Column>
       <Image source={{ uri: link.qrCode }} accessibilityLabel={t('guests.link.qrCode')} style={styles.qrCode} />
-      <Text variant="bodySmall" color="textSecondary" isCentered selectable>
-        {link.url}
-      </Text>
-      <Button icon={Share2} label={t('common.share')} onPress={() => deviceServices.shareText(link.url)} />
-      <Row gap="sm" wrap>
+      <ShareableLink url={link.url} onReplace={() => replaceLink(() => replaceRsvpLink({ id: eventId }).unwrap())}>
         <Button
           variant="secondary"
-          isSmall
-          fill
-          icon={Copy}
-          label={t('common.copy')}
-          onPress={() => copyLink(link.url)}
-        />
-        <Button
-          variant="secondary"
-          isSmall
-          fill
           icon={QrCode}
           label={t('guests.link.shareQrCode')}
-          onPress={() => deviceServices.shareFile(qrCodeFile)}
+          onPress={() => shareFile(qrCodeFile)}
+          fill
         />
-      </Row>
-      <Button
-        variant="plain"
-        label={t('guests.link.replace')}
-        onPress={() => replaceLink(() => replaceRsvpLink({ id: eventId }).unwrap())}
-      />
+      </ShareableLink>
     </Column>
   );
 }

@@ -10,10 +10,16 @@ const BAR_INSET = 0.12;
 const BAR_RADIUS = 6;
 const MIN_BAR_HEIGHT = 2;
 
-type BarPlotProps = { bars: Bar[]; columnCount: number; height: number; hasConnectors?: boolean };
+type BarPlotProps = {
+  bars: Bar[];
+  columnCount: number;
+  height: number;
+  hasConnectors?: boolean;
+  gridValues?: number[];
+};
 
 /** Draws bars in equal columns, which run in the reading direction. */
-export function BarPlot({ bars, columnCount, height, hasConnectors }: BarPlotProps) {
+export function BarPlot({ bars, columnCount, height, hasConnectors, gridValues = [] }: BarPlotProps) {
   const { chart, color } = useTheme();
   const isMirrored = useDeviceServices().direction === 'rtl';
   const getY = createVerticalScale(bars, height);
@@ -21,7 +27,9 @@ export function BarPlot({ bars, columnCount, height, hasConnectors }: BarPlotPro
   const getX = (columns: number) => toPercent(isMirrored ? columnCount - columns : columns);
   return (
     <Svg width="100%" height={height + MIN_BAR_HEIGHT}>
-      <Line x1={0} x2="100%" y1={getY(0)} y2={getY(0)} stroke={color.border} strokeWidth={borderWidth.default} />
+      {[0, ...gridValues].map((value, index) => (
+        <Rect key={index} y={getY(value)} width="100%" height={borderWidth.default} fill={color.border} />
+      ))}
       {hasConnectors &&
         bars
           .slice(0, -1)

@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/navigation';
 
 import { FoodCostSheet } from './FoodCostSheet';
 import { ProfitBreakdown } from './ProfitBreakdown';
+import { SupplyCostSheet } from './SupplyCostSheet';
 import { SupplyListSheet } from './SupplyListSheet';
 
 /** The breakdown of one event. Each row opens what its amount is made of. */
@@ -14,7 +15,7 @@ export function EventProfitBreakdown({ eventId, eventProfit }: { eventId: string
   const { t } = useTranslation();
   const { formatList, formatMoney } = useLocale();
   const navigation = useAppNavigation();
-  const [openSheet, setOpenSheet] = useState<'food' | 'supplies' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'food' | 'supplies' | 'firstSupply' | null>(null);
   const { actual, headcount, pricePerHead, chargeCount, creditedNet, chosenCount, shiftCount } = eventProfit;
   const closeSheet = () => setOpenSheet(null);
   const rowProps = {
@@ -45,7 +46,7 @@ export function EventProfitBreakdown({ eventId, eventProfit }: { eventId: string
     },
     supplies: {
       subtitle: formatList(eventProfit.supplyCosts.map(({ label }) => label)) || t('profit.noneYet'),
-      onPress: () => setOpenSheet('supplies'),
+      onPress: () => setOpenSheet(eventProfit.supplyCosts.length > 0 ? 'supplies' : 'firstSupply'),
     },
   };
   return (
@@ -53,6 +54,7 @@ export function EventProfitBreakdown({ eventId, eventProfit }: { eventId: string
       <ProfitBreakdown figures={actual} rowProps={rowProps} />
       {openSheet === 'food' && <FoodCostSheet figures={actual} onClose={closeSheet} />}
       {openSheet === 'supplies' && <SupplyListSheet eventId={eventId} eventProfit={eventProfit} onClose={closeSheet} />}
+      {openSheet === 'firstSupply' && <SupplyCostSheet eventId={eventId} onClose={closeSheet} />}
     </>
   );
 }

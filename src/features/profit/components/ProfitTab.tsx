@@ -9,10 +9,11 @@ import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
 import { getResultPart } from '../chartLayout';
+import { AddSupplyCostButton } from './AddSupplyCostButton';
 import { EventProfitBreakdown } from './EventProfitBreakdown';
 import { IncompleteCostNotice } from './IncompleteCostNotice';
 import { ProfitHeadline } from './ProfitHeadline';
-import { AddSupplyCostButton } from './SupplyListSheet';
+import { ProfitSkeleton } from './ProfitSkeleton';
 import { WaterfallChart } from './WaterfallChart';
 
 function ResultCard({ eventProfit: { status, actual, projected, undecidedCount } }: { eventProfit: EventProfit }) {
@@ -43,7 +44,7 @@ function ResultCard({ eventProfit: { status, actual, projected, undecidedCount }
 export function ProfitTab({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
   return (
-    <QueryView query={useGetEventProfitQuery({ id: eventId })}>
+    <QueryView query={useGetEventProfitQuery({ id: eventId })} skeleton={<ProfitSkeleton />}>
       {(eventProfit) => (
         <>
           {eventProfit.status === 'cancelled' && <Notice tone="danger" icon={Ban} message={t('profit.cancelled')} />}

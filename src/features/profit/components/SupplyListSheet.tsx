@@ -1,31 +1,14 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventProfit, SupplyCost } from '@/api';
-import { Amount, Button, Column, Divider, ListRow, Sheet, SummaryRow } from '@/components';
+import { Amount, Column, Divider, ListRow, Sheet, SummaryRow } from '@/components';
 import { useLocale } from '@/i18n';
 
+import { AddSupplyCostButton } from './AddSupplyCostButton';
 import { SupplyCostSheet } from './SupplyCostSheet';
 
 type SupplyListSheetProps = { eventId: string; eventProfit: EventProfit; onClose: () => void };
-
-export function AddSupplyCostButton({ eventId }: { eventId: string }) {
-  const { t } = useTranslation();
-  const [isAdding, setIsAdding] = useState(false);
-  return (
-    <>
-      <Button
-        variant="secondary"
-        isSmall
-        icon={Plus}
-        label={t('profit.addSupplyCost')}
-        onPress={() => setIsAdding(true)}
-      />
-      {isAdding && <SupplyCostSheet eventId={eventId} onClose={() => setIsAdding(false)} />}
-    </>
-  );
-}
 
 export function SupplyListSheet({ eventId, eventProfit, onClose }: SupplyListSheetProps) {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/components';
+import { useIsLargeText, useLabelFit } from '@/components';
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { buildWaterfallBars, type ProfitAmounts, type ProfitPart } from '../chartLayout';
-import { useLabelFit } from '../hooks/useLabelFit';
 import { WaterfallColumns } from './WaterfallColumns';
 import { WaterfallRows } from './WaterfallRows';
 
@@ -27,11 +26,11 @@ export function WaterfallChart({ amounts }: { amounts: ProfitAmounts }) {
     name: t(`profit.parts.${bar.part}`),
     amountText: formatAmount(bar.part),
   }));
-  const { hasOverflow, onChartLayout, onLabelLayout } = useLabelFit(bars.length);
+  const { hasOverflow, onRowLayout, onLabelLayout } = useLabelFit(bars.length);
   const shouldDrawRows = useIsLargeText() || hasOverflow;
   const description = formatList(bars.map(({ name, amountText }) => `${name} ${amountText}`));
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart} onLayout={onChartLayout}>
+    <View accessible role="img" aria-label={description} style={styles.chart} onLayout={onRowLayout}>
       {shouldDrawRows ? <WaterfallRows bars={bars} /> : <WaterfallColumns bars={bars} onLabelLayout={onLabelLayout} />}
     </View>
   );

@@ -1,11 +1,10 @@
 import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components';
+import { Column, ColumnLabel, Row } from '@/components';
 import { spacing } from '@/theme';
 
 import { createVerticalScale, type LabelledBar } from '../chartLayout';
 import { BarPlot } from './BarPlot';
-import { ChartLabel } from './ChartLabel';
 
 const PLOT_HEIGHT = 148;
 
@@ -18,22 +17,22 @@ export function WaterfallColumns({ bars, onLabelLayout }: WaterfallColumnsProps)
       <BarPlot bars={bars} columnCount={bars.length} height={PLOT_HEIGHT} hasConnectors />
       <Row gap="none" align="flex-start" style={StyleSheet.absoluteFill}>
         {bars.map(({ part, from, to, amountText }) => (
-          <ChartLabel
+          <ColumnLabel
             key={part}
             variant="badge"
             color="textPrimary"
-            style={{ marginTop: getY(Math.max(from, to)) }}
+            style={{ marginTop: getY(Math.max(from, to, 0)) }}
             onLayout={onLabelLayout}
           >
             {amountText}
-          </ChartLabel>
+          </ColumnLabel>
         ))}
       </Row>
       <Row gap="none">
         {bars.map(({ part, name }) => (
-          <ChartLabel key={part} onLayout={onLabelLayout}>
+          <ColumnLabel key={part} onLayout={onLabelLayout}>
             {name}
-          </ChartLabel>
+          </ColumnLabel>
         ))}
       </Row>
     </Column>

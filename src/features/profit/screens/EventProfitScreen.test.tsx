@@ -52,6 +52,12 @@ it('lists a supply cost after it is added', async () => {
   expect(await screen.findByText('Linen, Ice')).toBeOnTheScreen();
 });
 
+it('opens the form from the Supplies row while there is no supply cost', async () => {
+  await renderProfit({ supplyCosts: [] });
+  await pressButton(/^Supplies/);
+  expect(await screen.findByLabelText('Description')).toBeOnTheScreen();
+});
+
 it('sends only the edited field of a supply cost', async () => {
   const { fakeApi } = await renderProfit();
   await pressButton(/^Supplies/);

@@ -2,60 +2,20 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ProfitReport, useGetProfitReportQuery } from '@/api';
-import { Card, EmptyState, Header, ListCard, QueryView, Screen, SectionHeader, SegmentedControl } from '@/components';
+import { useGetProfitReportQuery } from '@/api';
+import { EmptyState, Header, QueryView, Screen, SegmentedControl } from '@/components';
 import { useLocale } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
-import { useAccount } from '@/state/hooks';
 
-import { getResultPart } from '../chartLayout';
-import { IncompleteCostNotice } from '../components/IncompleteCostNotice';
-import { MonthlyChart } from '../components/MonthlyChart';
-import { getPeriodStart, type Period, PeriodButton } from '../components/PeriodButton';
-import { ProfitBreakdown } from '../components/ProfitBreakdown';
-import { ProfitHeadline } from '../components/ProfitHeadline';
-import { ReportRow } from '../components/ReportRow';
-
-function ReportSections({ report, isCompletedOnly }: { report: ProfitReport; isCompletedOnly: boolean }) {
-  const { t } = useTranslation();
-  const { formatDate, formatWholeMoney } = useLocale();
-  const { taxLabel } = useAccount().business;
-  const { total, months, packages } = report;
-  const resultKind = isCompletedOnly ? 'final' : 'expected';
-  return (
-    <>
-      <Card>
-        <ProfitHeadline
-          label={t(`profit.result.${resultKind}.${getResultPart(total.profit)}`, { taxLabel })}
-          amountText={formatWholeMoney(total.profit)}
-          marginPercent={total.marginPercent}
-        />
-        <IncompleteCostNotice dishNames={report.incompleteDishNames} />
-        <MonthlyChart months={months} />
-      </Card>
-      <ProfitBreakdown figures={total} />
-      <SectionHeader title={t('profit.reports.byMonth')} detail={t('profit.parts.profit')} />
-      <ListCard>
-        {months
-          .filter(({ figures }) => figures.eventCount > 0)
-          .map(({ month, figures }) => (
-            <ReportRow key={month} title={formatDate(month, 'monthYear')} figures={figures} />
-          ))}
-      </ListCard>
-      <SectionHeader title={t('profit.reports.byPackage')} detail={t('profit.parts.profit')} />
-      <ListCard>
-        {packages.map(({ id, name, figures }) => (
-          <ReportRow key={id} title={name} figures={figures} />
-        ))}
-      </ListCard>
-    </>
-  );
-}
+import { PeriodButton } from '../components/PeriodButton';
+import { ProfitSkeleton } from '../components/ProfitSkeleton';
+import { ReportSections } from '../components/ReportSections';
+import { getPeriodStart, type ReportPeriod } from '../reportPeriods';
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const { t } = useTranslation();
   const { getToday } = useLocale();
-  const [period, setPeriod] = useState<Period>('last');
+  const [period, setPeriod] = useState<ReportPeriod>('last');
   const [isCompletedOnly, setIsCompletedOnly] = useState(false);
   const reportQuery = useGetProfitReportQuery({ startDate: getPeriodStart(period, getToday()), isCompletedOnly });
   const scopeOptions = [
@@ -69,7 +29,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   );
   return (
     <Screen header={header}>
-      <QueryView query={reportQuery}>
+      <QueryView query={reportQuery} skeleton={<ProfitSkeleton />}>
         {(report) =>
           report.total.eventCount > 0 ? (
             <ReportSections report={report} isCompletedOnly={isCompletedOnly} />

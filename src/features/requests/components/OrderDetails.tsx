@@ -10,7 +10,7 @@ type OrderDetailsProps = {
 
 function LabelledValue({ label, value }: { label: string; value: string }) {
   return (
-    <Column gap="xxs" accessible style={{ maxWidth: '100%' }}>
+    <Column gap="xxs" accessible style={{ flexGrow: 1, maxWidth: '100%' }}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -26,7 +26,7 @@ export function OrderDetails({ order, dishLabels }: OrderDetailsProps) {
   const isThisYear = toLocalDate(order.serviceAt).slice(0, 4) === getToday().slice(0, 4);
   return (
     <>
-      <Row align="flex-start" justify="space-between" wrap>
+      <Row align="flex-start" wrap>
         <LabelledValue
           label={t('requests.detail.service')}
           value={formatDateTime(order.serviceAt, isThisYear ? 'short' : 'full')}

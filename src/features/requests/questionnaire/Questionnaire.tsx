@@ -39,7 +39,7 @@ export function Questionnaire({ source, ...props }: QuestionnaireProps) {
       );
     }
     return source ? (
-      <QueryBoundary query={prefillQuery}>
+      <QueryBoundary query={prefillQuery} skeleton="form">
         {(prefill) => <QuestionnaireForm {...formProps} prefill={prefill} />}
       </QueryBoundary>
     ) : (
@@ -47,5 +47,9 @@ export function Questionnaire({ source, ...props }: QuestionnaireProps) {
     );
   }
 
-  return <QueryBoundary query={offersQuery}>{renderForm}</QueryBoundary>;
+  return (
+    <QueryBoundary query={offersQuery} skeleton="form">
+      {renderForm}
+    </QueryBoundary>
+  );
 }

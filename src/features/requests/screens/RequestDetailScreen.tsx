@@ -11,6 +11,7 @@ import { DecisionBar } from '../components/DecisionBar';
 import { DietaryCard } from '../components/DietaryCard';
 import { DraftProfitCard } from '../components/DraftProfitCard';
 import { NoteCard } from '../components/NoteCard';
+import { OrderSkeleton } from '../components/OrderSkeleton';
 import { ScheduleWarnings } from '../components/ScheduleWarnings';
 
 function RequestHeader({ request: { number, status, createdAt } }: { request: QuoteRequestDetail }) {
@@ -67,7 +68,9 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   const request = requestQuery.currentData;
   return (
     <Screen header={request ? <RequestHeader request={request} /> : <Header title={t('tabs.Requests')} />}>
-      <QueryView query={requestQuery}>{(loadedRequest) => <RequestCards request={loadedRequest} />}</QueryView>
+      <QueryView query={requestQuery} skeleton={<OrderSkeleton />}>
+        {(loadedRequest) => <RequestCards request={loadedRequest} />}
+      </QueryView>
       {request?.status === 'pending' && <DecisionBar request={request} />}
       {request?.eventId && <ApprovedBar eventId={request.eventId} />}
     </Screen>

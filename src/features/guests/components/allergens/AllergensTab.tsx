@@ -3,31 +3,14 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type AllergenMatrix, type DietaryNote, useGetAllergenMatrixQuery, usePagedQuery } from '@/api';
-import { Column, ListCard, Notice, QueryBoundary, QueryList, SectionHeader } from '@/components';
+import { useGetAllergenMatrixQuery, usePagedQuery } from '@/api';
+import { Notice, QueryBoundary, QueryList } from '@/components';
 
 import { DIETARY_NOTE_PAGE_SIZE } from './allergenPrefetch';
-import { DietaryNoteRow } from './DietaryNoteRow';
 import { MatrixCard } from './MatrixCard';
-
-const MAX_NOTES_PER_CARD = 20;
-
-type NoteGroup = { id: string; isMatch: boolean; hasHeading: boolean; notes: DietaryNote[] };
-
-/** Splits `notes` into cards of matches or of other notes, short enough for the list to virtualize. */
-function groupNotes(notes: DietaryNote[]): NoteGroup[] {
-  const groups: NoteGroup[] = [];
-  for (const note of notes) {
-    const isMatch = note.severity !== 'review';
-    const lastGroup = groups[groups.length - 1];
-    if (lastGroup?.isMatch === isMatch && lastGroup.notes.length < MAX_NOTES_PER_CARD) {
-      lastGroup.notes.push(note);
-    } else {
-      groups.push({ id: note.id, isMatch, hasHeading: lastGroup?.isMatch !== isMatch, notes: [note] });
-    }
-  }
-  return groups;
-}
+import { MatrixSkeleton } from './MatrixSkeleton';
+import { NoteGroupCard } from './NoteGroupCard';
+import { groupNotes } from './noteGroups';
 
 export function AllergensTab({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
@@ -41,7 +24,7 @@ export function AllergensTab({ eventId }: { eventId: string }) {
     refetch: () => Promise.all([matrixQuery.refetch(), notesQuery.refetch()]),
   };
   return (
-    <QueryBoundary query={matrixQuery}>
+    <QueryBoundary query={matrixQuery} skeleton={<MatrixSkeleton />}>
       {(matrix) => (
         <QueryList
           query={groupsQuery}
@@ -62,26 +45,5 @@ export function AllergensTab({ eventId }: { eventId: string }) {
         />
       )}
     </QueryBoundary>
-  );
-}
-
-function NoteGroupCard({ group, matrix }: { group: NoteGroup; matrix: AllergenMatrix }) {
-  const { t } = useTranslation();
-  const count = matrix.atRiskGuestCount;
-  const matchesTitle = count > 0 ? t('guests.notes.atRisk', { count }) : t('guests.matrix.atRisk');
-  return (
-    <Column gap="sm">
-      {group.hasHeading && (
-        <SectionHeader
-          title={group.isMatch ? matchesTitle : t('guests.notes.toRead', { count: matrix.reviewCount })}
-          detail={t(group.isMatch ? 'guests.notes.source' : 'guests.notes.noMatch')}
-        />
-      )}
-      <ListCard tone={group.isMatch ? 'danger' : undefined}>
-        {group.notes.map((note) => (
-          <DietaryNoteRow key={note.id} note={note} />
-        ))}
-      </ListCard>
-    </Column>
   );
 }

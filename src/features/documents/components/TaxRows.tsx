@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
-import type { QuotedTotals } from '@/api';
-import { Card, SummaryRow } from '@/components';
+import { SummaryRow } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
-export function QuotedTotalsCard({ totals }: { totals: QuotedTotals }) {
+export type TaxBreakdown = { net: string; byRate: { taxRate: string; tax: string; isReduced?: boolean }[] };
+
+/** The net amount, then the tax of each rate. */
+export function TaxRows({ net, byRate }: TaxBreakdown) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useLocale();
   const { taxLabel } = useAccount().business;
   return (
-    <Card gap="xs">
-      <SummaryRow label={t('documents.net')} value={formatMoney(totals.net)} />
-      {totals.byRate.map(({ taxRate, tax, isReduced }) => (
+    <>
+      <SummaryRow label={t('documents.net')} value={formatMoney(net)} />
+      {byRate.map(({ taxRate, tax, isReduced }) => (
         <SummaryRow
           key={taxRate}
           label={t(isReduced ? 'documents.reducedTax' : 'documents.tax', { taxLabel, rate: formatPercent(taxRate) })}
           value={formatMoney(tax)}
         />
       ))}
-      <SummaryRow label={t('common.total')} value={formatMoney(totals.gross)} isTotal />
-    </Card>
+    </>
   );
 }

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Text, type TextProps } from '@/components';
+import { Column } from '../primitives/Stack';
+import { Text, type TextProps } from '../primitives/Text';
 
 const MAX_FONT_SCALE = 1.2;
 
-/** A label centred on one column of a chart. It may be wider than the column, so `onLayout` reports its full width. */
-export function ChartLabel(props: TextProps) {
+/** A label centred on one of a `Row`'s equal columns. It may overflow it, so `onLayout` reports its full width. */
+export function ColumnLabel(props: TextProps) {
   return (
     <Column align="center" fill>
       <Column align="center" style={styles.track}>

@@ -1,15 +1,11 @@
-import { EventInvoices, PaymentsTab } from '@/features/billing';
-import { DocsTab } from '@/features/documents';
+import { PaymentsTab } from '@/features/billing';
 import { AllergensTab, GuestsTab } from '@/features/guests';
 import { ProfitTab } from '@/features/profit';
 import { StaffTab } from '@/features/staffing';
 
+import { EventDocsTab } from './components/EventDocsTab';
 import { MenuTab } from './components/MenuTab';
 import { OverviewTab } from './components/OverviewTab';
-
-function DocsWithInvoicesTab({ eventId }: { eventId: string }) {
-  return <DocsTab eventId={eventId} invoices={<EventInvoices eventId={eventId} />} />;
-}
 
 /** In display order. */
 export const EVENT_TABS = {
@@ -19,7 +15,7 @@ export const EVENT_TABS = {
   allergens: AllergensTab,
   guests: GuestsTab,
   staff: StaffTab,
-  docs: DocsWithInvoicesTab,
+  docs: EventDocsTab,
   payments: PaymentsTab,
 };
 
