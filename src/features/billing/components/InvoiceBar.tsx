@@ -12,6 +12,8 @@ import { RecordPaymentSheet } from './RecordPaymentSheet';
 
 type InvoiceBarProps = InvoiceDetail & {
   document: DocumentDetail;
+  /** A draft that is reloading may be about to get a new `contentVersion`, so its send waits. */
+  isRefreshing: boolean;
   hasRecipients: boolean;
   onSend: () => Promise<void>;
 };
@@ -20,6 +22,7 @@ export function InvoiceBar({
   invoice,
   corrections: { reissueKind },
   document,
+  isRefreshing,
   hasRecipients,
   onSend,
 }: InvoiceBarProps) {
@@ -38,7 +41,7 @@ export function InvoiceBar({
             variant={isReleased || reissueKind ? 'secondary' : 'primary'}
             icon={Send}
             isDisabled={!hasRecipients}
-            isLoading={document.deliveryState === 'sending'}
+            isLoading={document.deliveryState === 'sending' || (isRefreshing && !document.isFrozen)}
             onPress={onSend}
             fill
           />

@@ -47,6 +47,14 @@ it('saves the tax number from the prompt of a blocked send', async () => {
   await waitFor(() => expect(fakeApi.state.business.taxRegNo).toBe('IE1234567T'));
 });
 
+it('disables the send while an edited draft reloads', async () => {
+  const { fakeApi } = await renderInvoice();
+  await pressButton(/Bill to/);
+  fakeApi.failNextCall('GET /documents/:id', 'noResponse');
+  await pressButton('Save');
+  expect(await screen.findByRole('button', { name: 'Send invoice', disabled: true })).toBeOnTheScreen();
+});
+
 it('shows the error of a failed email', async () => {
   await renderInvoice(ISSUED_FIELDS, { deliveryState: 'failed', deliveryError: 'Mailbox full' });
   expect(await screen.findByText(/Mailbox full/)).toBeOnTheScreen();

@@ -46,19 +46,19 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
   );
 }
 
-type InvoiceBodyProps = { detail: InvoiceDetail; document: DocumentDetail; onRefresh: () => unknown };
+type InvoiceBodyProps = { detail: InvoiceDetail; document: DocumentDetail; isRefreshing: boolean; onRefresh: () => unknown };
 
-function DocumentBoundary({ detail, onRefresh }: Omit<InvoiceBodyProps, 'document'>) {
+function DocumentBoundary({ detail, onRefresh }: Pick<InvoiceBodyProps, 'detail' | 'onRefresh'>) {
   const documentQuery = useDocument(detail.invoice.documentId);
   const refreshQueries = () => Promise.all([onRefresh(), documentQuery.refetch()]);
   return (
     <QueryBoundary query={documentQuery} skeleton={<DocumentSkeleton />}>
-      {(document) => <InvoiceBody detail={detail} document={document} onRefresh={refreshQueries} />}
+      {(document) => <InvoiceBody detail={detail} document={document} isRefreshing={documentQuery.isFetching} onRefresh={refreshQueries} />}
     </QueryBoundary>
   );
 }
 
-function InvoiceBody({ detail, document, onRefresh }: InvoiceBodyProps) {
+function InvoiceBody({ detail, document, isRefreshing, onRefresh }: InvoiceBodyProps) {
   const { t } = useTranslation();
   const { recipients, setRecipients, sendInvoice, isTaxNumberMissing, setIsTaxNumberMissing } =
     useSendInvoice(document);
@@ -80,7 +80,7 @@ function InvoiceBody({ detail, document, onRefresh }: InvoiceBodyProps) {
         <BuyerCard invoice={invoice} />
         <InvoiceActions {...detail} />
       </ScrollBody>
-      <InvoiceBar {...detail} document={document} hasRecipients={recipients.length > 0} onSend={sendInvoice} />
+      <InvoiceBar {...detail} document={document} isRefreshing={isRefreshing} hasRecipients={recipients.length > 0} onSend={sendInvoice} />
       {isTaxNumberMissing && <TaxNumberSheet onClose={() => setIsTaxNumberMissing(false)} />}
     </>
   );

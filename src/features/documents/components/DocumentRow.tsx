@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DocumentSummary } from '@/api';
 import { IconTile, ListRow, Text } from '@/components';
-import { joinDetails } from '@/i18n';
+import { useFormatTitle } from '../hooks/useFormatTitle';
 import { useAppNavigation } from '@/navigation';
 
 import { documentIcons } from '../documentKinds';
@@ -19,20 +19,17 @@ type DocumentRowProps = {
 export function DocumentRow({
   document,
   routeName,
-  hasVersionLabel = document.version > 1,
+  hasVersionLabel,
   isOutdated,
 }: DocumentRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const describeStatus = useDescribeStatus();
-  const { id, kind, version } = document;
-  const versionedTitle = joinDetails(
-    t(`documents.kinds.${kind}`),
-    hasVersionLabel && t('documents.version', { version }),
-  );
+  const formatTitle = useFormatTitle();
+  const { id, kind } = document;
   return (
     <ListRow
-      title={kind === 'invoice' ? document.title : versionedTitle}
+      title={formatTitle(document, hasVersionLabel)}
       subtitle={describeStatus(document)}
       leading={<IconTile icon={documentIcons[kind]} tone="neutral" />}
       trailing={<DocumentStatusBadge document={document} />}

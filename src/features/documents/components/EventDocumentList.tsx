@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useListEventDocumentsQuery } from '@/api';
-import { ListCard, SectionHeader } from '@/components';
+import { type DocumentSummary, useListEventDocumentsQuery } from '@/api';
+import { IconTile, ListCard, ListRow, SectionHeader, StatusBadge } from '@/components';
 
-import { isEarlierVersion } from '../documentKinds';
-import { DocumentRow } from './DocumentRow';
+import { documentIcons, isEarlierVersion } from '../documentKinds';
+import { useFormatTitle } from '../hooks/useFormatTitle';
+import { useLocale } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
 
 /** The current and the signed documents that a crew member or booker may read. */
 export function EventDocumentList({ eventId }: { eventId: string }) {
@@ -20,9 +22,26 @@ export function EventDocumentList({ eventId }: { eventId: string }) {
         {documents
           .filter((document) => document.status === 'signed' || !isEarlierVersion(documents, document))
           .map((document) => (
-            <DocumentRow key={document.id} document={document} routeName="DocumentViewer" />
+            <ReceivedDocumentRow key={document.id} document={document} />
           ))}
       </ListCard>
     </>
+  );
+}
+
+function ReceivedDocumentRow({ document }: { document: DocumentSummary }) {
+  const { formatDate } = useLocale();
+  const navigation = useAppNavigation();
+  const formatTitle = useFormatTitle();
+  const date = document.signedAt ?? document.sentAt;
+  return (
+    <ListRow
+      title={formatTitle(document)}
+      subtitle={date ? formatDate(date, 'medium') : undefined}
+      leading={<IconTile icon={documentIcons[document.kind]} tone="neutral" />}
+      trailing={document.status === 'signed' && <StatusBadge status="document.signed" />}
+      hasChevron
+      onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
+    />
   );
 }

@@ -14,7 +14,7 @@ import {
   ScrollBody,
   useFormValue,
 } from '@/components';
-import { joinDetails } from '@/i18n';
+import { useFormatTitle } from '../hooks/useFormatTitle';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { DocumentMenu } from '../components/DocumentMenu';
@@ -34,18 +34,13 @@ export function SendDocumentScreen({ route }: ScreenProps<'SendDocument'>) {
   const { documentId } = route.params;
   const documentQuery = useDocument(documentId);
   const document = documentQuery.currentData;
-  const title = document
-    ? joinDetails(
-        t(`documents.kinds.${document.kind}`),
-        document.version > 1 && t('documents.version', { version: document.version }),
-      )
-    : t('documents.title');
+  const formatTitle = useFormatTitle();
   return (
     <Screen
       header={
         <Header
           isPlain
-          title={title}
+          title={document ? formatTitle(document) : t('documents.title')}
           subtitle={document?.eventTitle}
           actions={
             <>

@@ -28,7 +28,7 @@ export function EventActionsButton({ event }: { event: EventDetail }) {
     isOpen && !isConfirmed && { label: t('events.steps.confirm.action'), icon: CircleCheck, onPress: confirmEvent },
     isConfirmed && { label: t('events.steps.complete.action'), icon: CheckCheck, onPress: completeEvent },
     {
-      label: t('events.bookAgain'),
+      label: t('requests.form.bookAgain'),
       icon: Repeat,
       onPress: () => navigation.navigate('RequestEditor', { eventId: event.id }),
     },

@@ -1,3 +1,4 @@
+import { isOpenStatus } from '../eventStatus';
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
@@ -32,7 +33,7 @@ export function EventHeaderSkeleton() {
 /** The Overview's header is expanded with the key figures. */
 export function EventHeader({ event, isExpanded }: { event: EventDetail; isExpanded: boolean }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatNumber, formatPercent, formatRelativeDay, formatWholeMoney } = useLocale();
+  const { formatDate, formatDateTime, formatNumber, formatPercent, formatRelativeDay, formatWholeMoney } = useLocale();
   const isNarrowWindow = useIsNarrowWindow();
   const actions = <EventActionsButton event={event} />;
   if (!isExpanded) {
@@ -47,7 +48,7 @@ export function EventHeader({ event, isExpanded }: { event: EventDetail; isExpan
     <Row gap="sm" wrap fill>
       <StatusBadge status={`event.${event.status}`} />
       <Text variant="label" color="textOnHeader">
-        {formatRelativeDay(event.serviceAt)}
+        {isOpenStatus(event.status) ? formatRelativeDay(event.serviceAt) : formatDate(event.serviceAt, 'medium')}
       </Text>
     </Row>
   );
@@ -57,11 +58,11 @@ export function EventHeader({ event, isExpanded }: { event: EventDetail; isExpan
       <Text variant="heading1" color="textOnHeader" role="heading" numberOfLines={2} style={{ marginTop: -spacing.sm }}>
         {event.title}
       </Text>
-      <Row gap="xxxl" wrap style={{ rowGap: spacing.xs }}>
+{event.status !== 'cancelled' && <Row gap="xxxl" wrap style={{ rowGap: spacing.xs }}>
         <Statistic label={t('common.guests')} value={formatNumber(event.headcount)} />
         <Statistic label={t('profit.parts.revenue')} value={formatWholeMoney(event.revenue)} />
         {event.marginPercent !== null && <Statistic label={marginLabel} value={formatPercent(event.marginPercent)} />}
-      </Row>
-    </Header>
+</Row>}
+</Header>
   );
 }

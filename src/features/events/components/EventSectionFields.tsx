@@ -53,7 +53,7 @@ export function EventSectionFields({
     case 'price':
       return (
         <form.AppField name="pricePerHead">
-          {(field) => <field.MoneyField label={t('events.pricePerHead')} help={t('events.help.sentDocuments')} />}
+          {(field) => <field.MoneyField label={t('requests.form.price')} help={t('events.help.sentDocuments')} />}
         </form.AppField>
       );
     case 'dietaryNotes':

@@ -15,7 +15,7 @@ export function FirstEventGuide() {
   const needsPackage = useGetSetupProgressQuery().data?.hasPublishedPackage === false;
   const action = needsPackage
     ? { label: t('requests.setup.title'), onPress: () => navigation.navigate('Tabs', { screen: 'Requests' }) }
-    : { label: t('events.list.shareOrderLink'), icon: Share, onPress: shareOrderLink };
+    : { label: t('requests.shareLink'), icon: Share, onPress: shareOrderLink };
 
   return (
     <EmptyState

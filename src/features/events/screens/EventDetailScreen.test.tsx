@@ -55,6 +55,12 @@ describe('overview', () => {
     expect(await screen.findByText('Cancelled: Venue flooded')).toBeOnTheScreen();
   });
 
+  it('shows no margin for a cancelled event', async () => {
+    await renderEvent({ event: { status: 'cancelled', nextStep: null } });
+    await screen.findByText('Service time');
+    expect(screen.queryByText('Margin')).toBeNull();
+  });
+
   it('keeps the headcount of a completed event editable, but not its price', async () => {
     await renderEvent({ event: { status: 'completed', nextStep: null } });
     expect(await screen.findByRole('button', { name: /^Guests/ })).toBeOnTheScreen();

@@ -1,7 +1,9 @@
+import Percent from 'lucide-react-native/icons/percent';
+import { useAppNavigation } from '@/navigation';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfitReport } from '@/api';
-import { Card, ListCard, SectionHeader } from '@/components';
+import { ActionRow, Card, ListCard, SectionHeader } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
@@ -15,6 +17,7 @@ import { ReportRow } from './ReportRow';
 export function ReportSections({ report, isCompletedOnly }: { report: ProfitReport; isCompletedOnly: boolean }) {
   const { t } = useTranslation();
   const { formatDate, formatWholeMoney } = useLocale();
+  const navigation = useAppNavigation();
   const { taxLabel } = useAccount().business;
   const { total, months, packages } = report;
   const resultKind = isCompletedOnly ? 'final' : 'expected';
@@ -30,6 +33,7 @@ export function ReportSections({ report, isCompletedOnly }: { report: ProfitRepo
         <MonthlyChart months={months} />
       </Card>
       <ProfitBreakdown figures={total} />
+<ListCard><ActionRow icon={Percent} label={t('billing.tax.title')} onPress={() => navigation.navigate('TaxSummary')} /></ListCard>
       <SectionHeader title={t('profit.reports.byMonth')} detail={t('profit.parts.profit')} />
       <ListCard>
         {months

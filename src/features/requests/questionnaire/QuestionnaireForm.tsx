@@ -6,7 +6,7 @@ import { Button, FieldRow, ScrollBody, StickyBar, useApiForm, useDiscardGuard, u
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
-import { type Answers, type AnswersBody, buildAnswers, buildAnswersBody, buildCourses } from './answers';
+import { type Answers, type AnswersBody, buildAnswers, buildAnswersBody, buildCourses, preselectOffer } from './answers';
 import { ClientFields } from './ClientFields';
 import { CourseField } from './CourseField';
 import { FieldErrorNotice } from './FieldErrorNotice';
@@ -34,8 +34,9 @@ export function QuestionnaireForm({
 }: QuestionnaireFormProps) {
   const { t } = useTranslation();
   const isBooker = useAccount().role === 'booker';
+  const prefilledAnswers = buildAnswers(prefill ?? initialAnswers ?? {}, useLocale().language);
   const { form, submit, hasUnsavedChanges } = useApiForm({
-    defaultValues: buildAnswers(prefill ?? initialAnswers ?? {}, useLocale().language),
+    defaultValues: prefill?.unavailablePackageName ? prefilledAnswers : preselectOffer(prefilledAnswers, offers),
     onSubmit: submitAnswers,
   });
   const courseCount = useFormValue(form, (values) => values.courses.length);

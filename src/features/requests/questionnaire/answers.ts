@@ -36,6 +36,16 @@ export function buildCourses(offer: PackageOffer, previousCourses: PrefilledCour
   return courses.length > 0 ? courses : [UNNAMED_COURSE];
 }
 
+/** Chooses the only offer for `answers` that have no package. */
+export function preselectOffer(answers: Answers, offers: PackageOffer[]): Answers {
+  const [offer, secondOffer] = offers;
+  if (answers.packageId || !offer || secondOffer) {
+    return answers;
+  }
+  const { id: packageId, pricePerHead } = offer.package;
+  return { ...answers, packageId, pricePerHead, courses: buildCourses(offer, []) };
+}
+
 export function buildAnswersBody(answers: Answers): AnswersBody {
   const courses = answers.courses.map(({ name, isMealChoice, recipeIds }) => ({ name, isMealChoice, recipeIds }));
   return { ...answers, courses, pricePerHead: answers.packageId ? answers.pricePerHead : undefined };

@@ -61,3 +61,8 @@ it('starts with the initial answers of its route', async () => {
   await renderScreen(RequestEditorScreen, { params: { initialAnswers: { endClient: 'Larkin Choir' } } });
   expect(await screen.findByLabelText('Who is the event for?')).toHaveDisplayValue('Larkin Choir');
 });
+
+it('preselects the only package', async () => {
+  await renderEditor(undefined, { packageOffers: [buildPackageOffer({ pricePerHead: '18.50' })] });
+  expect(await screen.findByLabelText('Price per head')).toHaveDisplayValue('18.50');
+});

@@ -12,13 +12,17 @@ import { MatrixDishLine } from './MatrixDishLine';
 import { MatrixGuestCountLine } from './MatrixGuestCountLine';
 import { MatrixHeader } from './MatrixHeader';
 import { MatrixHighlights } from './MatrixLine';
-import { MatrixMark } from './MatrixMark';
+import { type MarkKind, MatrixMark } from './MatrixMark';
 import { OtherAllergens } from './OtherAllergens';
 
 export function MatrixCard({ eventId, matrix }: { eventId: string; matrix: AllergenMatrix }) {
   const { t } = useTranslation();
   const [shareDownload] = useShareDownloadMutation();
   const pdf = { path: `/events/${eventId}/allergen-matrix/pdf`, fileName: 'allergen-matrix.pdf' };
+  const legendKinds: MarkKind[] = ['contains', 'atRisk', 'notListed'];
+  if (matrix.rows.some((row) => !row.allergensVerified)) {
+    legendKinds.push('notVerified');
+  }
   return (
     <Card gap="none" style={styles.card}>
       <View>
@@ -35,11 +39,11 @@ export function MatrixCard({ eventId, matrix }: { eventId: string; matrix: Aller
       </View>
       <Row gap="none">
         <Row wrap fill style={styles.legend}>
-          {(['contains', 'atRisk', 'notListed'] as const).map((kind) => (
+          {legendKinds.map((kind) => (
             <Row key={kind} gap="xs">
               <MatrixMark kind={kind} />
               <Text variant="caption" color="textSecondary">
-                {t(`guests.legend.${kind}`)}
+                {kind === 'notVerified' ? t('status.flag.notVerified') : t(`guests.legend.${kind}`)}
               </Text>
             </Row>
           ))}
