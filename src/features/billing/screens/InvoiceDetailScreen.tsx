@@ -46,14 +46,26 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
   );
 }
 
-type InvoiceBodyProps = { detail: InvoiceDetail; document: DocumentDetail; isRefreshing: boolean; onRefresh: () => unknown };
+type InvoiceBodyProps = {
+  detail: InvoiceDetail;
+  document: DocumentDetail;
+  isRefreshing: boolean;
+  onRefresh: () => unknown;
+};
 
 function DocumentBoundary({ detail, onRefresh }: Pick<InvoiceBodyProps, 'detail' | 'onRefresh'>) {
   const documentQuery = useDocument(detail.invoice.documentId);
   const refreshQueries = () => Promise.all([onRefresh(), documentQuery.refetch()]);
   return (
     <QueryBoundary query={documentQuery} skeleton={<DocumentSkeleton />}>
-      {(document) => <InvoiceBody detail={detail} document={document} isRefreshing={documentQuery.isFetching} onRefresh={refreshQueries} />}
+      {(document) => (
+        <InvoiceBody
+          detail={detail}
+          document={document}
+          isRefreshing={documentQuery.isFetching}
+          onRefresh={refreshQueries}
+        />
+      )}
     </QueryBoundary>
   );
 }
@@ -80,7 +92,13 @@ function InvoiceBody({ detail, document, isRefreshing, onRefresh }: InvoiceBodyP
         <BuyerCard invoice={invoice} />
         <InvoiceActions {...detail} />
       </ScrollBody>
-      <InvoiceBar {...detail} document={document} isRefreshing={isRefreshing} hasRecipients={recipients.length > 0} onSend={sendInvoice} />
+      <InvoiceBar
+        {...detail}
+        document={document}
+        isRefreshing={isRefreshing}
+        hasRecipients={recipients.length > 0}
+        onSend={sendInvoice}
+      />
       {isTaxNumberMissing && <TaxNumberSheet onClose={() => setIsTaxNumberMissing(false)} />}
     </>
   );

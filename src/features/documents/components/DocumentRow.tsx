@@ -16,12 +16,7 @@ type DocumentRowProps = {
   isOutdated?: boolean;
 };
 
-export function DocumentRow({
-  document,
-  routeName,
-  hasVersionLabel,
-  isOutdated,
-}: DocumentRowProps) {
+export function DocumentRow({ document, routeName, hasVersionLabel, isOutdated }: DocumentRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const describeStatus = useDescribeStatus();

@@ -9,6 +9,7 @@ import { syncWithServer } from '@/offline/replay';
 import { SendDocumentScreen } from './SendDocumentScreen';
 
 const SEND_ROUTE = 'POST /documents/:id/send';
+const UNKNOWN_DELIVERY_FIELDS = { deliveryState: 'unknown', isFrozen: true, isReleased: true };
 
 async function renderDocument(overrides = {}) {
   const document = buildDocument(overrides);
@@ -62,11 +63,20 @@ it('does not queue a team document', async () => {
   expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
 });
 
-it('shows the message of a refused send and allows another', async () => {
+async function sendStaleProposal() {
   const { fakeApi } = await renderDocument();
   fakeApi.failNextCall(SEND_ROUTE, new FakeApiError(409, 'stale_document', 'This document has changed.'));
   await pressButton('Send proposal');
+}
+
+it('shows the message of a refused send', async () => {
+  await sendStaleProposal();
   expect(await screen.findByText(/This document has changed\./)).toBeOnTheScreen();
+});
+
+it('allows another send after a refusal', async () => {
+  await sendStaleProposal();
+  await screen.findByText(/This document has changed\./);
   expect(await screen.findByRole('button', { name: 'Send proposal', disabled: false })).toBeOnTheScreen();
 });
 
@@ -77,9 +87,13 @@ it('polls a send in progress until it fails', async () => {
   expect(await screen.findByText('Not sent · Check the addresses.', {}, { timeout: 10_000 })).toBeOnTheScreen();
 });
 
-it('resends a document that may have been sent', async () => {
-  const { fakeApi } = await renderDocument({ deliveryState: 'unknown', isFrozen: true, isReleased: true });
+it('labels a document that may have been sent', async () => {
+  await renderDocument(UNKNOWN_DELIVERY_FIELDS);
   expect(screen.getByText('May have been sent')).toBeOnTheScreen();
+});
+
+it('resends a document that may have been sent', async () => {
+  const { fakeApi } = await renderDocument(UNKNOWN_DELIVERY_FIELDS);
   await pressButton('Resend');
   await screen.findByText(/^Sent/);
   expect(fakeApi.getCalls(SEND_ROUTE)[0].body.isResend).toBe(true);

@@ -37,7 +37,10 @@ export function EventFields({ event }: { event: EventDetail }) {
     );
   }
 
-  const packageText = joinDetails(event.packageName, t('requests.form.perHead', { price: formatMoney(event.pricePerHead) }));
+  const packageText = joinDetails(
+    event.packageName,
+    t('requests.form.perHead', { price: formatMoney(event.pricePerHead) }),
+  );
   return (
     <>
       <ListCard>

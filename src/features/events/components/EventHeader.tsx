@@ -58,11 +58,13 @@ export function EventHeader({ event, isExpanded }: { event: EventDetail; isExpan
       <Text variant="heading1" color="textOnHeader" role="heading" numberOfLines={2} style={{ marginTop: -spacing.sm }}>
         {event.title}
       </Text>
-{event.status !== 'cancelled' && <Row gap="xxxl" wrap style={{ rowGap: spacing.xs }}>
-        <Statistic label={t('common.guests')} value={formatNumber(event.headcount)} />
-        <Statistic label={t('profit.parts.revenue')} value={formatWholeMoney(event.revenue)} />
-        {event.marginPercent !== null && <Statistic label={marginLabel} value={formatPercent(event.marginPercent)} />}
-</Row>}
-</Header>
+      {event.status !== 'cancelled' && (
+        <Row gap="xxxl" wrap style={{ rowGap: spacing.xs }}>
+          <Statistic label={t('common.guests')} value={formatNumber(event.headcount)} />
+          <Statistic label={t('profit.parts.revenue')} value={formatWholeMoney(event.revenue)} />
+          {event.marginPercent !== null && <Statistic label={marginLabel} value={formatPercent(event.marginPercent)} />}
+        </Row>
+      )}
+    </Header>
   );
 }

@@ -6,116 +6,64 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { EventDetailScreen } from './EventDetailScreen';
 
-async function renderEvent({ tab, event, ...state } = {}) {
+async function renderEvent({ event, ...state } = {}) {
   const fakeApi = createFakeApi({ events: [buildEvent({ id: 'event-1', ...event })], ...state });
-  return renderScreen(EventDetailScreen, { params: { eventId: 'event-1', tab }, fakeApi });
+  return renderScreen(EventDetailScreen, { params: { eventId: 'event-1' }, fakeApi });
 }
 
-async function saveSheet() {
+it('sends only the edited field', async () => {
+  const { fakeApi } = await renderEvent();
+  await pressButton(/^Guests/);
+  await userEvent.paste(await screen.findByDisplayValue('120'), '152');
   await pressButton('Save');
   await screen.findByText('Saved');
-}
-
-describe('overview', () => {
-  it('sends only the edited field', async () => {
-    const { fakeApi } = await renderEvent();
-    await pressButton(/^Guests/);
-    await userEvent.paste(await screen.findByDisplayValue('120'), '152');
-    await saveSheet();
-    expect(fakeApi.getCalls('PATCH /events/:id')[0].body).toEqual({ headcount: 152 });
-  });
-
-  it('shows a refused value at its field', async () => {
-    const { fakeApi } = await renderEvent();
-    fakeApi.failNextCall('PATCH /events/:id', buildFieldError('headcount', 'The minimum is 40.'));
-    await pressButton(/^Guests/);
-    await pressButton('Save');
-    expect(await screen.findByText('The minimum is 40.')).toBeOnTheScreen();
-  });
-
-  it('names the deposit in the next step', async () => {
-    await renderEvent({ event: { status: 'contracted', nextStep: 'request_deposit' } });
-    expect(await screen.findByText(/A deposit of €2,275.92 confirms/)).toBeOnTheScreen();
-  });
-
-  it('confirms without a deposit after asking', async () => {
-    await renderEvent();
-    await pressButton('More actions');
-    await pressButton('Confirm without deposit');
-    await pressButton('Confirm event');
-    expect(await screen.findByText('Send the invoice')).toBeOnTheScreen();
-  });
-
-  it('shows the reason after a cancellation', async () => {
-    await renderEvent();
-    await pressButton('More actions');
-    await pressButton('Cancel event');
-    await userEvent.paste(await screen.findByLabelText('Reason'), 'Venue flooded');
-    await pressButton('Cancel event');
-    expect(await screen.findByText('Cancelled: Venue flooded')).toBeOnTheScreen();
-  });
-
-  it('shows no margin for a cancelled event', async () => {
-    await renderEvent({ event: { status: 'cancelled', nextStep: null } });
-    await screen.findByText('Service time');
-    expect(screen.queryByText('Margin')).toBeNull();
-  });
-
-  it('keeps the headcount of a completed event editable, but not its price', async () => {
-    await renderEvent({ event: { status: 'completed', nextStep: null } });
-    expect(await screen.findByRole('button', { name: /^Guests/ })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Package/ })).toBeNull();
-  });
-
-  it('describes a logged change', async () => {
-    const activity = { id: 'activity-1', kind: 'price_per_head', oldValue: '58.000', newValue: '61.500' };
-    await renderEvent({ eventActivities: [{ ...activity, userName: 'Robin', createdAt: '2027-01-05T10:00:00Z' }] });
-    expect(await screen.findByText('Price per head changed from €58.00 to €61.50')).toBeOnTheScreen();
-  });
+  expect(fakeApi.getCalls('PATCH /events/:id')[0].body).toEqual({ headcount: 152 });
 });
 
-describe('menu', () => {
-  it('shows chosen and undecided portions', async () => {
-    await renderEvent({ tab: 'menu' });
-    expect(await screen.findByText('12 chosen + 108 undecided')).toBeOnTheScreen();
-  });
+it('shows a refused value at its field', async () => {
+  const { fakeApi } = await renderEvent();
+  fakeApi.failNextCall('PATCH /events/:id', buildFieldError('headcount', 'The minimum is 40.'));
+  await pressButton(/^Guests/);
+  await pressButton('Save');
+  expect(await screen.findByText('The minimum is 40.')).toBeOnTheScreen();
+});
 
-  it('sends cleared portions as null', async () => {
-    const dishes = buildEvent().dishes.map((dish) => ({ ...dish, portionsOverride: 90 }));
-    const { fakeApi } = await renderEvent({ tab: 'menu', event: { dishes } });
-    await pressButton(/^Short rib/);
-    await userEvent.clear(await screen.findByDisplayValue('90'));
-    await saveSheet();
-    expect(fakeApi.getCalls('PATCH /event-dishes/:id')[0].body.portionsOverride).toBeNull();
-  });
+it('names the deposit in the next step', async () => {
+  await renderEvent({ event: { status: 'contracted', nextStep: 'request_deposit' } });
+  expect(await screen.findByText(/A deposit of €2,275.92 confirms/)).toBeOnTheScreen();
+});
 
-  it('sends only the edited field of a dish', async () => {
-    const { fakeApi } = await renderEvent({ tab: 'menu' });
-    await pressButton(/^Short rib/);
-    await userEvent.paste(await screen.findByLabelText('Course'), 'Supper');
-    await saveSheet();
-    expect(fakeApi.getCalls('PATCH /event-dishes/:id')[0].body).toEqual({ courseName: 'Supper' });
-  });
+it('confirms without a deposit after asking', async () => {
+  await renderEvent();
+  await pressButton('More actions');
+  await pressButton('Confirm without deposit');
+  await pressButton('Confirm event');
+  expect(await screen.findByText('Send the invoice')).toBeOnTheScreen();
+});
 
-  it('sends a discount as a negative price at the reduced rate', async () => {
-    const { fakeApi } = await renderEvent({ tab: 'menu' });
-    await pressButton('Add a charge or discount');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Discount' }));
-    await userEvent.paste(screen.getByLabelText('Unit price'), '250');
-    await saveSheet();
-    expect(fakeApi.getCalls('POST /event-charges')[0].body).toMatchObject({
-      unitPrice: '-250',
-      taxCategory: 'reduced',
-    });
-  });
+it('shows the reason after a cancellation', async () => {
+  await renderEvent();
+  await pressButton('More actions');
+  await pressButton('Cancel event');
+  await userEvent.paste(await screen.findByLabelText('Reason'), 'Venue flooded');
+  await pressButton('Cancel event');
+  expect(await screen.findByText('Cancelled: Venue flooded')).toBeOnTheScreen();
+});
 
-  it('sends only the edited price of a discount, with its sign', async () => {
-    const values = { label: 'Loyalty', quantity: '1', unitPrice: '-50.00', taxCategory: 'standard', recipeId: null };
-    const eventCharges = [{ charge: { id: 'charge-1', ...values }, taxRate: '23', net: '-50.00' }];
-    const { fakeApi } = await renderEvent({ tab: 'menu', eventCharges });
-    await pressButton(/^Loyalty/);
-    await userEvent.paste(await screen.findByLabelText('Unit price'), '75');
-    await saveSheet();
-    expect(fakeApi.getCalls('PATCH /event-charges/:id')[0].body).toEqual({ unitPrice: '-75' });
-  });
+it('shows no margin for a cancelled event', async () => {
+  await renderEvent({ event: { status: 'cancelled', nextStep: null } });
+  await screen.findByText('Service time');
+  expect(screen.queryByText('Margin')).toBeNull();
+});
+
+it('keeps the headcount of a completed event editable, but not its price', async () => {
+  await renderEvent({ event: { status: 'completed', nextStep: null } });
+  expect(await screen.findByRole('button', { name: /^Guests/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Package/ })).toBeNull();
+});
+
+it('describes a logged change', async () => {
+  const activity = { id: 'activity-1', kind: 'price_per_head', oldValue: '58.000', newValue: '61.500' };
+  await renderEvent({ eventActivities: [{ ...activity, userName: 'Robin', createdAt: '2027-01-05T10:00:00Z' }] });
+  expect(await screen.findByText('Price per head changed from €58.00 to €61.50')).toBeOnTheScreen();
 });

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  type Guest,
-  type GuestSummary,
-  useCreateGuestMutation,
-  useUpdateGuestMutation,
-} from '@/api';
+import { type Guest, type GuestSummary, useCreateGuestMutation, useUpdateGuestMutation } from '@/api';
 import { FormSheet, pickChanges, useApiForm, useOverlays } from '@/components';
 
 import { GuestActions } from './GuestActions';

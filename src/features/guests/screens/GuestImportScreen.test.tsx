@@ -17,9 +17,13 @@ async function renderReview(drafts) {
   return fakeApi;
 }
 
-it('saves the guests only after the review', async () => {
+it('saves no guest before the review ends', async () => {
+  const fakeApi = await renderReview([buildGuestDraft()]);
+  expect(fakeApi.state.guests).toHaveLength(0);
+});
+
+it('saves the reviewed guests', async () => {
   const fakeApi = await renderReview([buildGuestDraft({ dietary: 'no nuts' })]);
-  expect(fakeApi.state.guests).toEqual([]);
   await pressButton('Import 1 guest');
   await screen.findByText('1 guest imported');
   expect(fakeApi.state.guests).toMatchObject([{ name: 'Ann Lee', dietary: 'no nuts' }]);

@@ -33,7 +33,9 @@ export function ReportSections({ report, isCompletedOnly }: { report: ProfitRepo
         <MonthlyChart months={months} />
       </Card>
       <ProfitBreakdown figures={total} />
-<ListCard><ActionRow icon={Percent} label={t('billing.tax.title')} onPress={() => navigation.navigate('TaxSummary')} /></ListCard>
+      <ListCard>
+        <ActionRow icon={Percent} label={t('billing.tax.title')} onPress={() => navigation.navigate('TaxSummary')} />
+      </ListCard>
       <SectionHeader title={t('profit.reports.byMonth')} detail={t('profit.parts.profit')} />
       <ListCard>
         {months

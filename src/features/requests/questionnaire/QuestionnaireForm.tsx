@@ -6,7 +6,14 @@ import { Button, FieldRow, ScrollBody, StickyBar, useApiForm, useDiscardGuard, u
 import { useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
-import { type Answers, type AnswersBody, buildAnswers, buildAnswersBody, buildCourses, preselectOffer } from './answers';
+import {
+  type Answers,
+  type AnswersBody,
+  buildAnswers,
+  buildAnswersBody,
+  buildCourses,
+  preselectOffer,
+} from './answers';
 import { ClientFields } from './ClientFields';
 import { CourseField } from './CourseField';
 import { FieldErrorNotice } from './FieldErrorNotice';

@@ -49,11 +49,20 @@ it('links a new request to the lead that it started from', async () => {
   expect(await saveRequest(fakeApi, 'POST /requests')).toMatchObject({ leadId: 'lead-1' });
 });
 
-it('shows a course’s error and keeps the answers', async () => {
+async function saveWithCourseError() {
   const { fakeApi } = await renderEditor({ eventId: 'event-1' });
   fakeApi.failNextCall('POST /requests', buildFieldError('courses[0]', 'Choose 1 dish.'));
   await pressButton('Save');
+}
+
+it('shows a course’s error', async () => {
+  await saveWithCourseError();
   expect(await screen.findByText('Choose 1 dish.')).toBeOnTheScreen();
+});
+
+it('keeps the answers after a refusal', async () => {
+  await saveWithCourseError();
+  await screen.findByText('Choose 1 dish.');
   expect(screen.getByLabelText('Venue')).toHaveDisplayValue('The Print Loft');
 });
 
