@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { DocumentSummary } from '@/api';
 import { IconTile, ListRow, Text } from '@/components';
-import { useFormatTitle } from '../hooks/useFormatTitle';
 import { useAppNavigation } from '@/navigation';
 
 import { documentIcons } from '../documentKinds';
 import { useDescribeStatus } from '../hooks/useDescribeStatus';
+import { useFormatTitle } from '../hooks/useFormatTitle';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 
 type DocumentRowProps = {

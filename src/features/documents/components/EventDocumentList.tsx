@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { type DocumentSummary, useListEventDocumentsQuery } from '@/api';
 import { IconTile, ListCard, ListRow, SectionHeader, StatusBadge } from '@/components';
+import { useLocale } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
 
 import { documentIcons, isEarlierVersion } from '../documentKinds';
 import { useFormatTitle } from '../hooks/useFormatTitle';
-import { useLocale } from '@/i18n';
-import { useAppNavigation } from '@/navigation';
 
 /** The current and the signed documents that a crew member or booker may read. */
 export function EventDocumentList({ eventId }: { eventId: string }) {

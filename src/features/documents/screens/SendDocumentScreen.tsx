@@ -14,7 +14,6 @@ import {
   ScrollBody,
   useFormValue,
 } from '@/components';
-import { useFormatTitle } from '../hooks/useFormatTitle';
 import { type ScreenProps, useAppNavigation } from '@/navigation';
 
 import { DocumentMenu } from '../components/DocumentMenu';
@@ -25,6 +24,7 @@ import { SendBar } from '../components/SendBar';
 import { ShareDocumentButton } from '../components/ShareDocumentButton';
 import { TotalsCard } from '../components/TotalsCard';
 import { useDocument } from '../hooks/useDocument';
+import { useFormatTitle } from '../hooks/useFormatTitle';
 import { useSendForm } from '../hooks/useSendForm';
 
 const MAX_NOTE_LENGTH = 2000;

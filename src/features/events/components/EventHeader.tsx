@@ -1,4 +1,3 @@
-import { isOpenStatus } from '../eventStatus';
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api';
@@ -6,6 +5,7 @@ import { Column, Header, Row, Skeleton, StatusBadge, Text, useIsNarrowWindow } f
 import { joinDetails, useLocale } from '@/i18n';
 import { spacing, typeScale } from '@/theme';
 
+import { isOpenStatus } from '../eventStatus';
 import { EventActionsButton } from './EventActionsButton';
 
 function Statistic({ label, value }: { label: string; value: string }) {

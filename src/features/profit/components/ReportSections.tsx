@@ -1,10 +1,10 @@
 import Percent from 'lucide-react-native/icons/percent';
-import { useAppNavigation } from '@/navigation';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfitReport } from '@/api';
 import { ActionRow, Card, ListCard, SectionHeader } from '@/components';
 import { useLocale } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
 
 import { getResultPart } from '../chartLayout';
