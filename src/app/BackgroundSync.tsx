@@ -9,6 +9,8 @@ import { useServerSync } from '@/offline/useServerSync';
 import { useAccount, useAppDispatch, useAppSelector } from '@/state/hooks';
 import { setAccount } from '@/state/sessionSlice';
 
+import { useRefetchOnNavigation } from './navigation/useRefetchOnNavigation';
+
 /** The work that continues behind every signed-in screen. */
 export function BackgroundSync(): null {
   const dispatch = useAppDispatch();
@@ -37,6 +39,7 @@ export function BackgroundSync(): null {
   }, [isOnline, language]);
 
   useServerSync();
+  useRefetchOnNavigation();
   useOfflinePrefetch();
   useLocalNotifications();
   return null;

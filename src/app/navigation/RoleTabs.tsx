@@ -7,6 +7,7 @@ import { EventListScreen } from '@/features/events/screens/EventListScreen';
 import { KitchenScreen } from '@/features/kitchen/screens/KitchenScreen';
 import { TodayScreen } from '@/features/kitchen/screens/TodayScreen';
 import { LibraryScreen } from '@/features/library/screens/LibraryScreen';
+import { useUnreadCount } from '@/features/notifications/hooks/useUnreadCount';
 import { usePendingRequestCount } from '@/features/requests/hooks/usePendingRequestCount';
 import { RequestListScreen } from '@/features/requests/screens/RequestListScreen';
 import { MoreScreen } from '@/features/settings/screens/MoreScreen';
@@ -34,7 +35,7 @@ export function ManagementTabs() {
       <Tab.Screen name="Events" component={EventListScreen} />
       <Tab.Screen name="Kitchen" component={KitchenScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="More" component={MoreScreen} options={{ tabBarBadge: useUnreadCount() }} />
     </TabNavigator>
   );
 }
@@ -44,7 +45,7 @@ export function CrewTabs() {
     <TabNavigator>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Shifts" component={CrewShiftsScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} options={{ tabBarBadge: useUnreadCount() }} />
     </TabNavigator>
   );
 }
@@ -54,7 +55,7 @@ export function BookerTabs() {
     <TabNavigator>
       <Tab.Screen name="Events" component={BookerEventsScreen} />
       <Tab.Screen name="NewRequest" component={NewRequestScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} options={{ tabBarBadge: useUnreadCount() }} />
     </TabNavigator>
   );
 }

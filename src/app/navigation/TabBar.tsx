@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: size.touchTargetMin,
+    minWidth: '18%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Globe from 'lucide-react-native/icons/globe';
+import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
@@ -25,7 +26,7 @@ import {
 import { useDeviceServices } from '@/device/DeviceServices';
 import { LANGUAGE_NAMES, useLocale } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
-import { useServerUrl } from '@/state/hooks';
+import { useAppSelector, useServerUrl } from '@/state/hooks';
 import { size, spacing } from '@/theme';
 
 import { BrandHeader } from '../components/BrandHeader';
@@ -36,6 +37,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { openUrl } = useDeviceServices();
   const serverUrl = useServerUrl();
   const describeError = useDescribeError();
+  // Signing out clears the account. An expired or revoked session leaves it.
+  const hasSessionExpired = useAppSelector((state) => state.session.account !== null);
   const [startSignIn, { error }] = useStartSignInMutation();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
@@ -79,6 +82,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           </Text>
           <Text color="textSecondary">{t('auth.signInHint')}</Text>
         </Column>
+        {hasSessionExpired && <Notice tone="info" icon={Info} message={t('auth.sessionExpired')} />}
         <form.AppField name="email">
           {(field) => (
             <field.TextField label={t('common.email')} icon={Mail} inputMode="email" autoComplete="username" />
