@@ -23,3 +23,11 @@ it.each([
   createFormats(timeZone).toLocalTime('2027-01-14T10:00:00Z');
   expect(constructorSpy).toHaveBeenLastCalledWith('en', expect.objectContaining({ timeZone: formerId }));
 });
+
+it.each([
+  [true, /^02:30$/],
+  [false, /^2:30\sam$/],
+])('pads the hour only on a 24-hour clock (uses24HourClock: %s)', (uses24HourClock, expected) => {
+  const { formatTime } = createDateFormats({ localeTag: 'en-GB', timeZone: 'UTC', uses24HourClock, t: (key) => key });
+  expect(formatTime('02:30')).toMatch(expected);
+});

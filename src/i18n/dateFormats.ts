@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { countDaysBetween } from './calendarDates';
 import { MINUTE_MS } from './instants';
+import { toAsciiDigits } from './numberParsing';
 
 const DATE_STYLES = {
   /** Thu 14 Jan */
@@ -77,7 +78,9 @@ export function createDateFormats({ localeTag, timeZone: timeZoneId, uses24HourC
   }
 
   function formatTime(value: string): string {
-    const formatter = getFormatter(localeTag, { hour: 'numeric', minute: '2-digit', hourCycle, timeZone: 'UTC' });
+    // On a 24-hour clock, `2:30` could be read as the afternoon.
+    const hour = toAsciiDigits(formatHour('13')).includes('13') ? '2-digit' : 'numeric';
+    const formatter = getFormatter(localeTag, { hour, minute: '2-digit', hourCycle, timeZone: 'UTC' });
     return formatter.format(new Date(`1970-01-01T${toLocalTime(value)}:00Z`));
   }
 

@@ -34,6 +34,10 @@ it('formats a currency without minor units', () => {
   expect(createFormats('en-US', 'JPY').formatMoney('120988')).toBe('¥120,988');
 });
 
+it('formats a deduction with a minus sign, not a hyphen', () => {
+  expect(createFormats('en-IE').formatDeduction('218')).toBe('\u2212€218.00');
+});
+
 it('formats a zero deduction without a sign', () => {
   expect(createFormats('en-IE').formatDeduction('0.00')).toBe('€0.00');
 });

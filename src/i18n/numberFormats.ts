@@ -6,10 +6,13 @@ import { parseDecimal, toAsciiDigits } from './numberParsing';
 type Numeric = string | number;
 type Unit = 'g' | 'kg' | 'ml' | 'l' | 'each';
 
+const MINUS_SIGN = '\u2212';
+
 export function createNumberFormats({ localeTag, currency, t }: { localeTag: string; currency: string; t: TFunction }) {
   function createFormat(options: Intl.NumberFormatOptions): (value: Numeric) => string {
     let formatter: Intl.NumberFormat | undefined;
-    return (value) => (formatter ??= new Intl.NumberFormat(localeTag, options)).format(Number(value));
+    return (value) =>
+      (formatter ??= new Intl.NumberFormat(localeTag, options)).format(Number(value)).replace('-', MINUS_SIGN);
   }
 
   const formatMoney = createFormat({ style: 'currency', currency });

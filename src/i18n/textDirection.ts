@@ -50,9 +50,10 @@ export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
-/** Joins the non-empty `parts` with a middle dot. In mixed-direction text, each part keeps its own order. */
+/** Joins the non-empty `parts` on one line. In mixed-direction text, each part keeps its own order. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   const texts = parts.filter((part): part is string => Boolean(part));
-  const needsIsolation = texts.some((text) => RIGHT_TO_LEFT_CHARACTER.test(text));
-  return (needsIsolation ? texts.map(isolateLines) : texts).join(' · ');
+  const hasRightToLeftPart = texts.some((text) => RIGHT_TO_LEFT_CHARACTER.test(text));
+  // A middle dot looks like the Arabic-Indic zero.
+  return hasRightToLeftPart ? texts.map(isolateLines).join(' | ') : texts.join(' · ');
 }

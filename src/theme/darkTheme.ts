@@ -29,6 +29,7 @@ export const darkTheme: Theme = {
     divider: '#1F3D31',
     skeleton: '#1F3A30',
     scrim: 'rgba(0,0,0,0.65)',
+    headerSkeleton: 'rgba(255,255,255,0.18)',
     headerControl: 'rgba(3,20,14,0.36)',
   },
   tone: {

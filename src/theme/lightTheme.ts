@@ -27,6 +27,7 @@ export const lightTheme = {
     divider: '#E9F1F1',
     skeleton: '#E5EEEE',
     scrim: 'rgba(13,30,25,0.62)',
+    headerSkeleton: 'rgba(255,255,255,0.18)',
     headerControl: 'rgba(6,38,28,0.30)',
   },
   tone: {

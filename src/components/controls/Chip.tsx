@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    minWidth: size.chip,
     maxWidth: '100%',
     minHeight: size.chip,
     paddingHorizontal: spacing.lg,

@@ -31,7 +31,7 @@ export function IconButton({ icon, label, onPress, variant, isDisabled }: IconBu
       {isRunning ? (
         <ActivityIndicator color={contentColor} />
       ) : (
-        <Icon icon={icon} color={isDisabled ? 'border' : content} />
+        <Icon icon={icon} color={isDisabled ? 'borderControl' : content} />
       )}
     </Touchable>
   );

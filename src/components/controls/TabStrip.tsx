@@ -10,18 +10,17 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { SelectionProps } from './Chip';
 
-const FADE_WIDTH = 44;
-
-/** Shows that more tabs follow, even when the last visible one ends exactly at the edge. */
-function EndFade() {
+/** Shows that more tabs lie beyond `edge`, even when a tab ends exactly there. */
+function EdgeFade({ edge }: { edge: 'start' | 'end' }) {
   const { background } = useTheme().color;
-  const endX = useDeviceServices().direction === 'rtl' ? 0 : 1;
+  const rightEdge = useDeviceServices().direction === 'rtl' ? 'start' : 'end';
+  const opaqueX = edge === rightEdge ? 1 : 0;
   return (
     <LinearGradient
       colors={[`${background}00`, background]}
-      start={{ x: 1 - endX, y: 0 }}
-      end={{ x: endX, y: 0 }}
-      style={styles.fade}
+      start={{ x: 1 - opaqueX, y: 0 }}
+      end={{ x: opaqueX, y: 0 }}
+      style={[styles.fade, styles[edge]]}
     />
   );
 }
@@ -30,7 +29,8 @@ export function TabStrip<Value extends string>(props: SelectionProps<Value>) {
   return (
     <View>
       <ScrollingTabs {...props} />
-      <EndFade />
+      <EdgeFade edge="start" />
+      <EdgeFade edge="end" />
     </View>
   );
 }
@@ -98,7 +98,9 @@ function ScrollingTabs<Value extends string>({ options, value, onChange }: Selec
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: borderWidth.default },
-  fade: { position: 'absolute', top: 0, bottom: spacing.xs, end: 0, width: FADE_WIDTH, pointerEvents: 'none' },
+  fade: { position: 'absolute', top: 0, bottom: spacing.xs, pointerEvents: 'none' },
+  start: { start: 0, width: spacing.screenGutter },
+  end: { end: 0, width: size.touchTargetMin },
   content: { paddingStart: spacing.sm, paddingEnd: spacing.xxxl, paddingTop: spacing.xs },
   tab: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { radius, useTheme } from '@/theme';
 
 import { Text } from '../primitives/Text';
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+export function Avatar({ name, size = 40, isOnHeader }: { name: string; size?: number; isOnHeader?: boolean }) {
   const words = name.split(/[\s&–]+/).filter(Boolean);
   const initials = words.slice(0, 2).map(([firstCharacter]) => firstCharacter);
   return (
@@ -16,10 +16,14 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radius.pill,
-        backgroundColor: useTheme().color.primarySubtle,
+        backgroundColor: useTheme().color[isOnHeader ? 'headerButton' : 'primarySubtle'],
       }}
     >
-      <Text variant={size > 48 ? 'heading2' : 'buttonSmall'} color="textLink" allowFontScaling={false}>
+      <Text
+        variant={size > 48 ? 'heading2' : 'buttonSmall'}
+        color={isOnHeader ? 'textOnHeaderButton' : 'textLink'}
+        allowFontScaling={false}
+      >
         {initials.join('').toUpperCase()}
       </Text>
     </View>

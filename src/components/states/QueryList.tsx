@@ -105,7 +105,7 @@ export function QueryList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={useContentPadding()}
+      contentContainerStyle={{ ...useContentPadding(), flexGrow: 1 }}
     />
   );
 }

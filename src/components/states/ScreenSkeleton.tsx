@@ -68,7 +68,13 @@ const SHAPES = {
       <SkeletonRows tileHeight={40} />
     </>
   ),
-  form: TITLE_WIDTHS.map((key) => <FieldSkeleton key={key} />),
+  form: TITLE_WIDTHS.slice(0, 3).map((titleWidth) => (
+    <Card key={titleWidth}>
+      <Skeleton width="45%" height={20} />
+      <FieldSkeleton />
+      <FieldSkeleton />
+    </Card>
+  )),
   editor: (
     <>
       {summaryCard}

@@ -14,7 +14,7 @@ type SkeletonProps = { width?: DimensionValue; height?: number; isOnHeader?: boo
 
 export function Skeleton({ width = '100%', height = 12, isOnHeader }: SkeletonProps) {
   const { color } = useTheme();
-  const backgroundColor = isOnHeader ? color.headerControl : color.skeleton;
+  const backgroundColor = isOnHeader ? color.headerSkeleton : color.skeleton;
   return (
     <Animated.View
       style={[{ width, height, borderRadius: radius.control, backgroundColor }, !useReducedMotion() && PULSE_ANIMATION]}

@@ -57,7 +57,7 @@ it('lists a refund below its payment', async () => {
   await pressButton('Refund this payment');
   fireEvent.changeText(await screen.findByLabelText('Amount'), '48.30');
   await pressButton('Confirm refund');
-  expect(await screen.findByText('-€48.30')).toBeOnTheScreen();
+  expect(await screen.findByText('−€48.30')).toBeOnTheScreen();
 });
 
 it('previews the refund of a cancellation', async () => {

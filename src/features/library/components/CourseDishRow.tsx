@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { RecipeSummary } from '@/api';
-import { Column, IconButton, Row, SplitRow, StationTile, StatusBadge, Text, Touchable, Amount } from '@/components';
+import { Amount, Column, IconButton, Row, SplitRow, StationTile, StatusBadge, Text, Touchable } from '@/components';
 import { useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { size, spacing } from '@/theme';
@@ -54,6 +54,6 @@ export function CourseDishRow({ dish, ...rowActions }: RowActions & { dish: Reci
 }
 
 const styles = StyleSheet.create({
-  row: { marginEnd: -spacing.sm },
+  row: { marginEnd: -spacing.sm, paddingVertical: spacing.xxs },
   dish: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: size.touchTargetMin },
 });

@@ -1,8 +1,9 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeSummary } from '@/api';
-import { Card, Row, SectionHeader, useFormValue, FieldRow } from '@/components';
+import { Card, FieldRow, FormCard, Row, useFormValue } from '@/components';
 import { useAccount } from '@/state/hooks';
 import { size, spacing } from '@/theme';
 
@@ -49,15 +50,18 @@ export function PackageFields({ form, isNew, previewDishes }: PackageFieldsProps
         </form.AppField>
       </FieldRow>
       <form.AppField name="courses">{() => <CoursesField previewDishes={previewDishes} />}</form.AppField>
-      <SectionHeader title={t('library.details')} />
-      {!isNew && nameField}
-      <form.AppField name="description">
-        {(field) => <field.TextField label={t('library.description')} help={t('library.descriptionHelp')} multiline />}
-      </form.AppField>
-      <form.AppField name="photo">
-        {(field) => <field.PhotoField label={t('library.photo')} purpose="package_photo" />}
-      </form.AppField>
-      {!photo && <form.AppField name="icon">{() => <PackageIconField />}</form.AppField>}
+      <FormCard title={t('library.details')} icon={NotebookPen}>
+        {!isNew && nameField}
+        <form.AppField name="description">
+          {(field) => (
+            <field.TextField label={t('library.description')} help={t('library.descriptionHelp')} multiline />
+          )}
+        </form.AppField>
+        <form.AppField name="photo">
+          {(field) => <field.PhotoField label={t('library.photo')} purpose="package_photo" />}
+        </form.AppField>
+        {!photo && <form.AppField name="icon">{() => <PackageIconField />}</form.AppField>}
+      </FormCard>
     </>
   );
 }

@@ -1,7 +1,8 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 
 import type { Recipe, RecipeCost } from '@/api';
-import { AllergenBadge, Badge, Card, Divider, Row, SectionHeader, StatusBadge, Text, FieldRow } from '@/components';
+import { AllergenBadge, Badge, Card, Divider, FieldRow, FormCard, Row, StatusBadge, Text } from '@/components';
 
 import { type RecipeForm, useRecipeCostPreview } from '../hooks/useRecipeForm';
 import { RecipeCostCard } from './RecipeCostCard';
@@ -33,17 +34,18 @@ export function RecipeFields({ form, recipe }: { form: RecipeForm; recipe?: Reci
         <RecipePrepFields form={form} />
         {cost && cost.lines.length > 0 && <RecipeAllergens cost={cost} />}
       </Card>
-      <SectionHeader title={t('library.details')} />
-      {recipe && nameField}
-      <form.AppField name="method">
-        {(field) => <field.TextField label={t('library.method')} multiline />}
-      </form.AppField>
-      <form.AppField name="sourceUrl">
-        {(field) => <field.TextField label={t('library.sourceUrl')} inputMode="url" />}
-      </form.AppField>
-      <form.AppField name="photo">
-        {(field) => <field.PhotoField label={t('library.photo')} purpose="recipe_photo" />}
-      </form.AppField>
+      <FormCard title={t('library.details')} icon={NotebookPen}>
+        {recipe && nameField}
+        <form.AppField name="method">
+          {(field) => <field.TextField label={t('library.method')} multiline />}
+        </form.AppField>
+        <form.AppField name="sourceUrl">
+          {(field) => <field.TextField label={t('library.sourceUrl')} inputMode="url" />}
+        </form.AppField>
+        <form.AppField name="photo">
+          {(field) => <field.PhotoField label={t('library.photo')} purpose="recipe_photo" />}
+        </form.AppField>
+      </FormCard>
     </>
   );
 }

@@ -9,7 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import type { Notification } from '@/api';
-import { Badge, IconTile, ListRow, type LucideIcon, Text } from '@/components';
+import { Badge, IconTile, ListRow, type LucideIcon, Row, Text } from '@/components';
 import { useLocale } from '@/i18n';
 import type { Tone } from '@/theme';
 
@@ -31,20 +31,23 @@ const APPEARANCE_BY_KIND: Record<Notification['kind'], { icon: LucideIcon; tone:
 export function NotificationRow({ notification, onPress }: { notification: Notification; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatElapsed } = useLocale();
+  const { icon, tone } = APPEARANCE_BY_KIND[notification.kind];
   const isUnread = notification.readAt === null;
   return (
     <ListRow
       title={notification.title}
       titleColor={isUnread ? 'textPrimary' : 'textSecondary'}
       subtitle={notification.body}
-      leading={<IconTile {...APPEARANCE_BY_KIND[notification.kind]} />}
-      trailing={isUnread && <Badge tone="accent" label={t('notifications.new')} />}
+      leading={<IconTile icon={icon} tone={isUnread ? tone : 'neutral'} />}
       hasChevron={false}
       onPress={onPress}
     >
-      <Text variant="caption" color="textTertiary">
-        {formatElapsed(notification.createdAt)}
-      </Text>
+      <Row gap="sm" wrap>
+        {isUnread && <Badge tone="accent" label={t('notifications.new')} />}
+        <Text variant="caption" color="textTertiary">
+          {formatElapsed(notification.createdAt)}
+        </Text>
+      </Row>
     </ListRow>
   );
 }

@@ -1,14 +1,15 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 
-import { useGetUnreadNotificationsQuery } from '@/api';
 import { Badge, IconTile, ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation';
+
+import { useUnreadCount } from '../hooks/useUnreadCount';
 
 export function NotificationsLink() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unreadCount = useGetUnreadNotificationsQuery().data?.count ?? 0;
+  const unreadCount = useUnreadCount();
   return (
     <ListRow
       title={t('notifications.title')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   type Notification,
-  useGetUnreadNotificationsQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
   usePagedQuery,
@@ -13,12 +12,13 @@ import { Header, HeaderButton, QueryList, Screen } from '@/components';
 import { useAccount } from '@/state/hooks';
 
 import { NotificationRow } from '../components/NotificationRow';
+import { useUnreadCount } from '../hooks/useUnreadCount';
 import { openNotificationTarget } from '../targets';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const { role } = useAccount();
-  const unreadCount = useGetUnreadNotificationsQuery().data?.count ?? 0;
+  const unreadCount = useUnreadCount();
   const [markRead] = useMarkNotificationReadMutation();
   const [markAllRead] = useMarkAllNotificationsReadMutation();
 

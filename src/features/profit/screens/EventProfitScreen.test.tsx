@@ -17,7 +17,7 @@ function renderProfit(overrides) {
 
 it('describes the waterfall in text', async () => {
   await renderProfit();
-  const name = 'Revenue €6,960, Food -€1,790, Labour -€1,882, Supplies -€660, Profit €2,628';
+  const name = 'Revenue €6,960, Food −€1,790, Labour −€1,882, Supplies −€660, Profit €2,628';
   expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
 });
 

@@ -19,7 +19,7 @@ export function IdentityHeader({ name, details, logoUrl }: { name: string; detai
               style={[styles.logo, { backgroundColor: color.headerButton }]}
             />
           ) : (
-            <Avatar name={name} size={IMAGE_SIZE} />
+            <Avatar name={name} size={IMAGE_SIZE} isOnHeader />
           )}
           <Column gap="xxs" fill>
             <Text variant="heading2" color="textOnHeader" role="heading" numberOfLines={2}>

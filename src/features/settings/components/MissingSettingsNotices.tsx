@@ -5,11 +5,13 @@ import { useGetBusinessQuery } from '@/api';
 import { Button, Notice } from '@/components';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
+import { useAccount } from '@/state/hooks';
 
 /** Links to the settings that invoices and payment requests print, which sign-up does not ask for. */
 export function MissingSettingsNotices() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isOwner = useAccount().role === 'owner';
   const business = useGetBusinessQuery().data;
 
   function renderNotice(message: string, routeName: 'BusinessProfile' | 'PaymentSettings') {
@@ -27,7 +29,12 @@ export function MissingSettingsNotices() {
   return (
     <>
       {business?.addressLine1 === '' && renderNotice(t('settings.address.missing'), 'BusinessProfile')}
-      {business?.hasPaymentMethod === false && renderNotice(t('settings.payments.missing'), 'PaymentSettings')}
+      {business?.hasPaymentMethod === false &&
+        (isOwner ? (
+          renderNotice(t('settings.payments.missing'), 'PaymentSettings')
+        ) : (
+          <Notice tone="warning" icon={CircleAlert} message={t('settings.payments.askOwner')} />
+        ))}
     </>
   );
 }

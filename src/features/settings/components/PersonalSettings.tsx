@@ -1,5 +1,4 @@
 import Globe from 'lucide-react-native/icons/globe';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
@@ -9,12 +8,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, LanguageSheet, ListCard, ListRow, SectionHeader, SelectSheet } from '@/components';
-import { useDeviceServices } from '@/device/DeviceServices';
 import { LANGUAGE_NAMES, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
-import { useAccount, useAppDispatch, useAppSelector, useServerUrl } from '@/state/hooks';
+import { useAccount, useAppDispatch, useAppSelector } from '@/state/hooks';
 import { setThemeMode } from '@/state/preferencesSlice';
 
+import { ChangePasswordRow } from './ChangePasswordRow';
 import { PersonalDetailsSheet } from './PersonalDetailsSheet';
 import { SignOutButton } from './SignOutButton';
 
@@ -29,8 +28,6 @@ export function PersonalSettings() {
   const { t } = useTranslation();
   const { language } = useLocale();
   const { email } = useAccount();
-  const { openUrl } = useDeviceServices();
-  const serverUrl = useServerUrl();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const themeMode = useAppSelector((state) => state.preferences.themeMode);
@@ -63,11 +60,7 @@ export function PersonalSettings() {
           leading={<IconTile icon={Smartphone} />}
           onPress={() => navigation.navigate('Devices')}
         />
-        <ListRow
-          title={t('settings.changePassword')}
-          leading={<IconTile icon={KeyRound} />}
-          onPress={() => openUrl(`${serverUrl}/password-reset?lang=${language}`)}
-        />
+        <ChangePasswordRow />
       </ListCard>
       <SignOutButton />
       {openSheet === 'details' && <PersonalDetailsSheet onClose={closeSheet} />}

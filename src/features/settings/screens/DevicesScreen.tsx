@@ -1,10 +1,24 @@
 import Check from 'lucide-react-native/icons/check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
 import { type DeviceSession, useDeleteDeviceSessionMutation, usePagedQuery } from '@/api';
-import { Badge, Button, Header, IconTile, ListRow, QueryList, Screen, Text, useOverlays } from '@/components';
+import {
+  Badge,
+  Button,
+  Header,
+  IconTile,
+  ListCard,
+  ListRow,
+  Notice,
+  QueryList,
+  Screen,
+  useOverlays,
+} from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
+
+import { ChangePasswordRow } from '../components/ChangePasswordRow';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
@@ -26,7 +40,12 @@ export function DevicesScreen() {
       <QueryList
         query={usePagedQuery('listDeviceSessions', {})}
         variant="rows"
-        header={<Text color="textSecondary">{t('settings.devices.help')}</Text>}
+        header={<Notice tone="info" icon={ShieldCheck} message={t('settings.devices.help')} />}
+        footer={
+          <ListCard>
+            <ChangePasswordRow />
+          </ListCard>
+        }
         emptyState={{ icon: Smartphone, title: t('settings.devices.title') }}
         renderItem={(device) => (
           <ListRow
