@@ -54,11 +54,7 @@ def enqueue_document_email(
     """Queue one attempt to email the frozen `document`. A person decides whether to try again."""
     with use_document_type(document) as document_type:
         content = document_type.build_email(document)
-        content = replace(
-            content,
-            paragraphs=[note, *content.paragraphs] if note else content.paragraphs,
-            attachments=[build_attachment(document), *content.attachments],
-        )
+        content = replace(content, note=note, attachments=[build_attachment(document), *content.attachments])
         document.email = enqueue_email(
             recipients=recipients, content=content, sender=document.business.email_sender, max_attempts=1
         )

@@ -13,10 +13,11 @@ def list_event_details(event: Event) -> list[tuple[str, str]]:
 
 
 def build_invitation_email(event: Event, guest: Guest, *, is_reminder: bool) -> EmailContent:
-    subject = _("Reminder: please reply for %(event)s") if is_reminder else _("You’re invited: %(event)s")
+    template = _("Reminder: please reply for %(event)s") if is_reminder else _("You’re invited: %(event)s")
+    heading = template % {"event": event.title}
     return EmailContent(
-        subject=subject % {"event": event.title},
-        heading=event.title,
+        subject=heading,
+        heading=heading,
         paragraphs=[_("Tell us whether you can come, and about any allergies or dietary needs.")],
         details=[(_("Guest"), guest.name), *list_event_details(event)],
         link=EmailLink(_("Reply to the invitation"), guest.rsvp_url),

@@ -24,6 +24,7 @@ class EmailContent:
     subject: str
     heading: str
     paragraphs: Sequence[str] = ()
+    note: str = ""  # The sender's own words, in any language.
     code: str = ""
     details: Sequence[tuple[str, str]] = ()  # Label and value rows.
     link: EmailLink | None = None

@@ -95,11 +95,15 @@ def build_declined_content(quote_request: QuoteRequest) -> EmailContent:
         "client": quote_request.end_client,
         "date": format_service_time(quote_request),
     }
+    order_url = build_public_url("order_page", quote_request.business.order_slug)
     return EmailContent(
         subject=heading,
         heading=heading,
-        paragraphs=[apology, quote_request.decline_reason, _("Nothing has been booked or charged.")],
-        link=EmailLink(_("Send another request"), build_public_url("order_page", quote_request.business.order_slug)),
+        paragraphs=[apology],
+        note=quote_request.decline_reason,
+        # A request from the order page has no booker, so it would be missing from a booker's events.
+        link=None if quote_request.booker else EmailLink(_("Send another request"), order_url),
+        footnote=_("Nothing has been booked or charged."),
     )
 
 

@@ -30,7 +30,9 @@ def format_shift_period(shift: Shift, business: Business) -> str:
 def build_shift_email(shift: Shift, kind: Notification.Kind) -> EmailContent:
     event = shift.event
     heading = str(HEADINGS_BY_KIND[kind])
+    period = format_shift_period(shift, event.business)
     details = [
+        (_("Your shift"), period),
         (pgettext("job on a shift", "Duty"), shift.duty),
         (_("Venue"), event.venue),
         (_("Service time"), format_date_time(event.service_at, event.business)),
@@ -38,7 +40,7 @@ def build_shift_email(shift: Shift, kind: Notification.Kind) -> EmailContent:
     return EmailContent(
         subject=f"{heading} · {event.title}",
         heading=heading,
-        paragraphs=[f"{event.title} · {format_shift_period(shift, event.business)}"],
+        paragraphs=[f"{event.title} · {period}"],
         details=omit_empty_values(details),
     )
 

@@ -75,7 +75,8 @@ def build_order_email(order: PurchaseOrder) -> EmailContent:
     return EmailContent(
         subject=heading,
         heading=heading,
-        paragraphs=[introduction, order.note] if order.note else [introduction],
+        paragraphs=[introduction],
+        note=order.note,
         details=[
             (_("Deliver to"), ", ".join(filter(None, [order.location.name, *order.location.address.splitlines()])))
         ],

@@ -12,8 +12,8 @@ from tureen.mail.services import enqueue_email
 pytestmark = pytest.mark.django_db
 
 
-def enqueue_test_email(subject="Subject", paragraph="Body", **options):
-    content = EmailContent(subject=subject, heading="Heading", paragraphs=[paragraph])
+def enqueue_test_email(subject="Subject", paragraph="Body", note="", **options):
+    content = EmailContent(subject=subject, heading="Heading", paragraphs=[paragraph], note=note)
     return enqueue_email(recipients=["client@client.example"], content=content, **options)
 
 
@@ -30,8 +30,9 @@ def test_body_is_erased_after_delivery():
     assert OutgoingEmail.objects.values_list("text_body", "html_body").get() == ("", "")
 
 
-def test_markup_is_escaped_in_the_html_part(mailoutbox):
-    enqueue_test_email(paragraph="<b>Fish & chips</b>")
+@pytest.mark.parametrize("field", ["paragraph", "note"])
+def test_markup_is_escaped_in_the_html_part(mailoutbox, field):
+    enqueue_test_email(**{field: "<b>Fish & chips</b>"})
     run_queued_jobs()
     assert "&lt;b&gt;Fish &amp; chips&lt;/b&gt;" in mailoutbox[0].alternatives[0].content
 

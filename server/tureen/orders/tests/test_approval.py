@@ -134,6 +134,12 @@ def test_decline_email_links_to_the_order_page(business, decline_pending_request
     assert f"/order/{business.order_slug}" in read_emails_to("ciara@corrib.example")[-1].body
 
 
+def test_decline_email_to_a_booker_has_no_order_link(business, booker_api, create_request):
+    quote_request = create_request(booker_api)
+    decline_request(business=business, request_id=quote_request.id, reason="Fully booked.")
+    assert "/order/" not in read_emails_to(quote_request.contact_email)[-1].body
+
+
 def test_decline_marks_the_lead_lost(decline_pending_request):
     decline_pending_request()
     assert Lead.objects.get().stage == Lead.Stage.LOST

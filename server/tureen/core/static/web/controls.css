@@ -37,6 +37,11 @@ legend {
 [dir='rtl'] .field select {
   background-position: left 14px center;
 }
+/* Latin text on an Arabic page keeps its punctuation in place. */
+[dir='rtl'] .field [type='text']:not([dir]) {
+  unicode-bidi: plaintext;
+  text-align: right;
+}
 .field textarea {
   resize: vertical;
 }

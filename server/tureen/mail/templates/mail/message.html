@@ -10,9 +10,9 @@
     @media (prefers-color-scheme: dark) {
       body, .details { background: #091611 !important; }
       .card { background: #12261F !important; }
-      h1, .value { color: #F4F9F9 !important; }
+      h1, .note, .value { color: #F4F9F9 !important; }
       .muted { color: #B4C8C0 !important; }
-      .code { background: #174634 !important; }
+      .code, .note { background: #174634 !important; }
       .code, .contact a { color: #72DAAA !important; }
     }
   </style>
@@ -39,10 +39,13 @@
     </tr>
     <tr>
       <td class="card" style="padding:26px 24px 24px;border-radius:0 0 24px 24px;background:#FFFFFF">
-        <h1 style="margin:0;font-size:22px;line-height:28px">{{ content.heading }}</h1>
+        <h1 style="margin:0;font-size:22px;line-height:28px;text-wrap:balance">{{ content.heading }}</h1>
         {% for paragraph in content.paragraphs %}
           <p class="muted" style="margin:12px 0 0;color:#475D56">{{ paragraph|linebreaksbr }}</p>
         {% endfor %}
+        {% if content.note %}
+          <p class="note" dir="auto" style="margin:16px 0 0;padding:14px 16px;border-radius:16px;background:#E3F6EC">{{ content.note|linebreaksbr }}</p>
+        {% endif %}
         {% if content.code %}
           <p class="code" dir="ltr" style="margin:20px 0 0;padding:20px;border-radius:16px;background:#E3F6EC;color:#0C4A38;font-size:32px;font-weight:800;letter-spacing:8px;text-align:center">{{ content.code }}</p>
         {% endif %}
