@@ -15,6 +15,7 @@ from tureen.imports.parsing.normalization import fold_text, normalize_text
 TERMS_DIRECTORY = Path(__file__).parent / "terms"
 # The letters of the scripts that separate words: Latin, Cyrillic, Arabic and Devanagari.
 LETTER = r"[a-zß-ɏЀ-ӿء-ي\u0900-\u0963]"
+NOT_INSIDE_WORD = f"(?!(?<={LETTER}){LETTER})"
 TERM_SEPARATOR = r"[\s.()/-]"
 # Short English function words mean something else in other languages.
 UNSHARED_WORD_GROUPS = ("qualifiers", "connectors", "range_words")
@@ -30,6 +31,7 @@ class Vocabulary:
     columns: dict[str, list[str]]
 
 
+@cache
 def read_terms(language: str) -> dict[str, Any]:
     return tomllib.loads((TERMS_DIRECTORY / f"{language}.toml").read_text(encoding="utf-8"))
 
@@ -66,10 +68,9 @@ def build_terms_pattern(terms: Iterable[str]) -> str:
     """Return a pattern for folded text that matches the longest of `terms`, however its words are punctuated."""
     alternatives = [
         f"{TERM_SEPARATOR}{{0,3}}".join(map(re.escape, term.split()))
-        + (f"(?!{LETTER})" if re.match(LETTER, term[-1]) else "")
         for term in sorted((fold_text(normalize_text(term)) for term in terms), key=len, reverse=True)
     ]
-    return f"(?:(?<!{LETTER})(?:{'|'.join(alternatives)}))" if alternatives else "(?:(?!))"
+    return f"(?:(?<!{LETTER})(?:{'|'.join(alternatives)}){NOT_INSIDE_WORD})" if alternatives else "(?:(?!))"
 
 
 @cache
