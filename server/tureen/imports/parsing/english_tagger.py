@@ -3,9 +3,13 @@
 The child imports this module, so it must not import Django.
 """
 
+from concurrent.futures import ThreadPoolExecutor
 from typing import NamedTuple
 
 IDLE_TIMEOUT_SECONDS = 15 * 60
+
+# loky keeps one child for each thread that calls it, so every request thread calls it through this one.
+DISPATCH_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 
 class TaggedLine(NamedTuple):
@@ -14,6 +18,10 @@ class TaggedLine(NamedTuple):
 
 
 def tag_english_line(line: str) -> TaggedLine:
+    return DISPATCH_EXECUTOR.submit(call_child_process, line).result()
+
+
+def call_child_process(line: str) -> TaggedLine:
     from loky import get_reusable_executor  # Loaded on first use to keep idle processes small.
 
     executor = get_reusable_executor(max_workers=1, timeout=IDLE_TIMEOUT_SECONDS)
