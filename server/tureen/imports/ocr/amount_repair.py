@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from PIL import Image
 
-from tureen.imports.ocr.recognition import CONFIDENT_WORD_SCORE, Word
+from tureen.imports.ocr.tesseract import Word
 from tureen.imports.parsing.normalization import fold_text, is_wide_character
 from tureen.imports.parsing.vocabulary import get_unit_pattern
 
@@ -38,7 +38,7 @@ def repair_line(words: Sequence[Word], page: Image.Image, language: str) -> tupl
     if index == 1:
         texts[1] = re.sub(r"^\d (?=\d/)", "", texts[1])
     text = join_words(texts)
-    has_low_confidence = any(word.confidence < CONFIDENT_WORD_SCORE and re.search(r"\d", word.text) for word in words)
+    has_low_confidence = any(not word.is_confident and re.search(r"\d", word.text) for word in words)
     contradicts_unit = (PLURAL_MEASURE if token == "1" else SINGULAR_MEASURE).match(remainder)
     has_fraction = re.search(r"\d ?[/⁄] ?\d|[¼-¾⅐-⅞]", text)
     return text, bool(texts[index] != words[index].text or has_low_confidence or contradicts_unit or has_fraction)

@@ -8,8 +8,8 @@ from PIL import Image
 
 from tureen.core.text import get_text_direction
 from tureen.imports.ocr.amount_repair import join_words
-from tureen.imports.ocr.recognition import Word
 from tureen.imports.ocr.segments import RowSplitter, Segment
+from tureen.imports.ocr.tesseract import Word
 from tureen.imports.parsing.line_kinds import SENTENCE_END, STEP_NUMBER, LineKind, classify_heading, classify_line
 from tureen.imports.parsing.normalization import fold_text, measure_text
 from tureen.imports.parsing.vocabulary import get_words_pattern

@@ -13,8 +13,11 @@ FOREGROUND_THRESHOLD = 190
 BACKGROUND_RATIO = 0.88  # Pixels above this ratio of the local background become white, which removes sensor noise.
 
 
-def prepare_page(photo: Image.Image) -> Image.Image:
-    page = flatten_shadows(convert_to_greyscale(photo))
+def clean_photo(photo: Image.Image) -> Image.Image:
+    return flatten_shadows(convert_to_greyscale(photo))
+
+
+def correct_skew(page: Image.Image) -> Image.Image:
     return page.rotate(estimate_skew(page), Image.Resampling.BICUBIC, expand=True, fillcolor=WHITE)
 
 

@@ -8,7 +8,7 @@ from statistics import median
 from PIL import Image
 
 from tureen.imports.ocr.amount_repair import repair_line
-from tureen.imports.ocr.recognition import Word
+from tureen.imports.ocr.tesseract import Word
 from tureen.imports.parsing.amounts import prepare_line
 from tureen.imports.parsing.line_amount import find_line_amount, is_only_amount
 from tureen.imports.parsing.normalization import measure_text

@@ -49,6 +49,12 @@ def test_applies_the_exif_orientation():
     assert list_original_texts(parse_page(draw_page().rotate(90, expand=True), exif=exif)) == LEFT_COLUMN + RIGHT_COLUMN
 
 
+@pytest.mark.parametrize("degrees", [93, 180, 266])
+def test_reads_a_rotated_page_without_exif_data(degrees):
+    page = draw_page().rotate(degrees, Image.Resampling.BICUBIC, expand=True, fillcolor="white")
+    assert list_original_texts(parse_page(page)) == LEFT_COLUMN + RIGHT_COLUMN
+
+
 def test_every_fraction_is_marked_for_review():
     lines = parse_page(draw_page(["½ cup cream", "1¼ cups stock", "2/3 cup rice"])).lines
     assert [line.needs_review for line in lines] == [True, True, True, False, False]
