@@ -1,4 +1,4 @@
-"""Matches dietary notes against the allergens of dishes. Nothing is stored, so a result is never stale."""
+"""Matches dietary notes against the allergens of dishes. No match is stored, so none is stale."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
@@ -119,11 +119,13 @@ def select_guests_with_notes() -> models.QuerySet[Guest]:
     return Guest.objects.exclude(dietary="").exclude(rsvp=Guest.Rsvp.NO)
 
 
+GUEST_NOTE_ROWS = select_guests_with_notes().order_by("sort_key").values_list("event_id", *GuestNote._fields)
+
+
 def load_guest_notes(events: Sequence[Event]) -> defaultdict[UUID, list[GuestNote]]:
     """Return the notes by event ID."""
-    guests = select_guests_with_notes().filter(event__in=events)
     notes_by_event_id = defaultdict(list)
-    for event_id, *values in guests.order_by("sort_key").values_list("event_id", *GuestNote._fields):
+    for event_id, *values in GUEST_NOTE_ROWS.filter(event__in=[event.id for event in events]):
         notes_by_event_id[event_id].append(GuestNote(*values))
     return notes_by_event_id
 

@@ -38,9 +38,15 @@ class ServedDish:
         return self.event_dish is not None and self.event_dish.is_meal_choice
 
 
-RECIPE_FIELDS = [field.attname for field in Recipe._meta.concrete_fields]
+DEFERRED_RECIPE_FIELDS = {"created_at", "method", "source_url", "photo"}
+RECIPE_FIELDS = [field.attname for field in Recipe._meta.concrete_fields if field.name not in DEFERRED_RECIPE_FIELDS]
 DISH_ROWS = EventDish.objects.values_list(
     "event_id", *EventDishColumns._fields, *(f"recipe__{name}" for name in RECIPE_FIELDS)
+)
+MENU_ENTRY_ROWS = EventDish.objects.values_list("event_id", *MenuEntry._fields)
+RECIPE_CHARGES = EventCharge.objects.filter(recipe__isnull=False).only("event", "recipe", "quantity")
+MEAL_COUNT_ROWS = (
+    Guest.objects.filter(rsvp=Guest.Rsvp.YES).values_list("event_id", "meal_recipe_id").annotate(count=Count("*"))
 )
 
 Menu = dict[UUID, ServedDish]  # By recipe ID.
@@ -58,14 +64,13 @@ def get_served_dishes_by_event(events: Sequence[Event]) -> dict[UUID, list[Serve
 def get_portions_by_event(open_events: Sequence[Event]) -> dict[UUID, MenuPortions]:
     """Return only the portions of `get_served_dishes_by_event`, for events that are not completed."""
     entries_by_event_id: dict[UUID, list[MenuEntry]] = {event.id: [] for event in open_events}
-    dishes = EventDish.objects.filter(event__in=entries_by_event_id)
-    for event_id, *values in dishes.values_list("event_id", *MenuEntry._fields):
+    for event_id, *values in MENU_ENTRY_ROWS.filter(event__in=entries_by_event_id):
         entries_by_event_id[event_id].append(MenuEntry(*values))
     return load_portions(open_events, entries_by_event_id, select_recipe_charges(open_events))
 
 
 def select_recipe_charges(events: Sequence[Event]) -> Iterable[EventCharge]:
-    return EventCharge.objects.filter(event__in=[event.id for event in events], recipe__isnull=False)
+    return RECIPE_CHARGES.filter(event__in=[event.id for event in events])
 
 
 def load_served_dishes(events: Sequence[Event], charges: Iterable[EventCharge]) -> dict[UUID, list[ServedDish]]:
@@ -119,10 +124,7 @@ def load_portions(
 ) -> dict[UUID, MenuPortions]:
     yes_counts: Counter[UUID] = Counter()
     chosen_counts: defaultdict[UUID, dict[UUID, int]] = defaultdict(dict)
-    accepted_guests = Guest.objects.filter(event__in=entries_by_event_id, rsvp=Guest.Rsvp.YES)
-    for event_id, recipe_id, count in accepted_guests.values_list("event_id", "meal_recipe_id").annotate(
-        count=Count("*")
-    ):
+    for event_id, recipe_id, count in MEAL_COUNT_ROWS.filter(event__in=entries_by_event_id):
         yes_counts[event_id] += count
         if recipe_id:
             chosen_counts[event_id][recipe_id] = count

@@ -15,9 +15,9 @@ from tureen.library.models import Recipe, RecipeLine, StoredCosting
 LIBRARY_CHANGES = PendingChange.objects.filter(
     business_id=OuterRef("business_id"), subject__in=[PendingChange.Subject.INGREDIENT, PendingChange.Subject.RECIPE]
 )
-CURRENT_COSTING_ROWS = StoredCosting.objects.filter(~Exists(LIBRARY_CHANGES)).values_list(
-    "recipe_id", *(field.name for field in fields(RecipeCosting))
-)
+CURRENT_COSTINGS = StoredCosting.objects.filter(~Exists(LIBRARY_CHANGES))
+CURRENT_COSTING_ROWS = CURRENT_COSTINGS.values_list("recipe_id", *(field.name for field in fields(RecipeCosting)))
+CURRENT_ALLERGEN_ROWS = CURRENT_COSTINGS.values_list("recipe_id", *AllergenDeclaration._fields)
 
 
 class RecipeColumns(NamedTuple):
@@ -41,7 +41,15 @@ class IngredientColumns(NamedTuple):
 
 
 def get_recipe_allergens(recipe_ids: Iterable[UUID]) -> dict[UUID, AllergenDeclaration]:
-    """Return the allergens by recipe ID. It reads far fewer rows and columns than `get_recipe_costings`."""
+    """Return the current allergens by recipe ID."""
+    unique_ids = set(recipe_ids)
+    rows = CURRENT_ALLERGEN_ROWS.filter(recipe_id__in=unique_ids)
+    declarations = {recipe_id: AllergenDeclaration(*values) for recipe_id, *values in rows}
+    unstored_ids = unique_ids - declarations.keys()
+    return declarations | derive_recipe_allergens(unstored_ids) if unstored_ids else declarations
+
+
+def derive_recipe_allergens(recipe_ids: Iterable[UUID]) -> dict[UUID, AllergenDeclaration]:
     ingredients_by_recipe_id: dict[UUID, list[tuple[list[str], bool]]] = {recipe_id: [] for recipe_id in recipe_ids}
     lines = RecipeLine.objects.filter(recipe_id__in=ingredients_by_recipe_id).order_by().distinct()
     for recipe_id, codes, is_verified in lines.values_list(

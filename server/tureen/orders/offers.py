@@ -74,7 +74,8 @@ def build_package_offers(packages: list[Package]) -> list[PackageOffer]:
 
 
 def build_dish_offers(names_by_recipe_id: dict[UUID, str]) -> dict[UUID, DishOffer]:
+    declarations = get_recipe_allergens(names_by_recipe_id)
     return {
-        recipe_id: DishOffer(recipe_id, names_by_recipe_id[recipe_id], *declaration)
-        for recipe_id, declaration in get_recipe_allergens(names_by_recipe_id).items()
+        recipe_id: DishOffer(recipe_id, name, *declarations[recipe_id])
+        for recipe_id, name in names_by_recipe_id.items()
     }

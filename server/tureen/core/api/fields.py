@@ -44,3 +44,7 @@ class QuantityField(serializers.DecimalField):
         super().__init__(
             max_digits, decimal_places, **{"normalize_output": True, "rounding": "ROUND_HALF_UP", **kwargs}
         )
+        self.quantum = Decimal(1).scaleb(-decimal_places)
+
+    def to_representation(self, value: Decimal) -> str:
+        return f"{Decimal(value).quantize(self.quantum, self.rounding).normalize():f}"

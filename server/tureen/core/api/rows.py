@@ -26,8 +26,12 @@ CONTAINER_FIELD_TYPES = (
 
 
 def copy_field(field: AnyField) -> AnyField:
-    """A deep copy runs the constructor again, which only a field that contains other fields needs."""
-    return deepcopy(field) if isinstance(field, CONTAINER_FIELD_TYPES) else copy(field)
+    """A deep copy runs the constructor again, which is only needed for child fields that may read the context."""
+    return deepcopy(field) if isinstance(field, CONTAINER_FIELD_TYPES) and not is_text_list(field) else copy(field)
+
+
+def is_text_list(field: AnyField) -> bool:
+    return isinstance(field, serializers.ListField) and select_formatter(field.child) is str
 
 
 def build_reader(field: AnyField) -> Converter:
@@ -41,8 +45,22 @@ def format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat().replace("+00:00", "Z")
 
 
+FORMATTERS_BY_FIELD_TYPE: dict[type, Converter] = {
+    serializers.BooleanField: bool,
+    serializers.CharField: str,
+    serializers.DateTimeField: format_instant,
+    serializers.IntegerField: int,
+    serializers.UUIDField: str,
+}
+
+
 def select_formatter(field: AnyField) -> Converter:
-    return format_instant if type(field) is serializers.DateTimeField else field.to_representation
+    """Return `field.to_representation`, or a faster function with the same result."""
+    if type(field) is serializers.ChoiceField and all(isinstance(choice, str) for choice in field.choices):
+        return str
+    if is_text_list(field):
+        return lambda items: list(map(str, items))
+    return FORMATTERS_BY_FIELD_TYPE.get(type(field), field.to_representation)
 
 
 class RowSerializer(serializers.Serializer[RowT]):

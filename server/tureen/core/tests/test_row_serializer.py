@@ -1,6 +1,7 @@
 from datetime import UTC, datetime
 from decimal import Decimal
 from types import SimpleNamespace
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 import pytest
@@ -57,3 +58,23 @@ def test_instances_of_one_class_use_their_own_context():
         for currency in ("EUR", "JPY")
     ]
     assert outputs == [{"amount": text, "amounts": [text], "prices": [{"amount": text}]} for text in ("5.00", "5")]
+
+
+class PlainValuesSerializer(RowSerializer):
+    id = serializers.UUIDField()
+    count = serializers.IntegerField()
+    is_open = serializers.BooleanField()
+    unit = serializers.ChoiceField(["g", "kg"])
+    level = serializers.ChoiceField([1, 2])
+    ids = serializers.ListField(child=serializers.UUIDField())
+
+
+def test_plain_values_have_the_default_format():
+    row = SimpleNamespace(id=UUID(int=1), count=3, is_open=True, unit="kg", level=2, ids={UUID(int=2)})
+    assert PlainValuesSerializer(row).data == serializers.Serializer.to_representation(PlainValuesSerializer(), row)
+
+
+@pytest.mark.parametrize("value", [Decimal("1200.000"), Decimal("0.0005"), Decimal("-2.50"), Decimal(0), 7])
+def test_quantity_has_the_default_format(value):
+    field = QuantityField()
+    assert field.to_representation(value) == serializers.DecimalField.to_representation(field, value)

@@ -18,7 +18,12 @@ from tureen.events.models import Event
 from tureen.events.tests.factories import EventChargeFactory, EventDishFactory, EventFactory, SupplyCostFactory
 from tureen.guests.tests.factories import GuestFactory
 from tureen.library.models import Ingredient, Recipe, RecipeLine, StoredCosting
-from tureen.library.selectors import derive_recipe_costings, get_recipe_costings, load_stored_costings
+from tureen.library.selectors import (
+    derive_recipe_costings,
+    get_recipe_allergens,
+    get_recipe_costings,
+    load_stored_costings,
+)
 from tureen.library.tests.factories import RecipeFactory, RecipeLineFactory, create_costed_recipe
 from tureen.profit.estimates import get_cost_histories
 from tureen.profit.figures.storage import store_figures
@@ -182,3 +187,9 @@ def test_migration_keeps_the_report_of_an_existing_business(concurrent_db, busin
     call_command("migrate", "profit", "zero", verbosity=0)
     call_command("migrate", verbosity=0)
     assert get_report(business).total.profit == 470
+
+
+def test_new_allergen_is_read_before_it_is_stored(stored_event):
+    Ingredient.objects.update(allergens=["peanut"])
+    recipe_id = Recipe.objects.get(name="Hake").id
+    assert get_recipe_allergens([recipe_id])[recipe_id].allergens == ["peanut"]
