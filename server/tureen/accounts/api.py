@@ -18,6 +18,7 @@ from tureen.core.api.idempotency import IDEMPOTENCY_HEADER, execute_once
 from tureen.core.api.validation import get_validated_data
 
 ModelT = TypeVar("ModelT", bound=models.Model)
+RowT = TypeVar("RowT", bound=models.Model)
 
 
 class BusinessViewSet(GenericViewSet[ModelT]):
@@ -98,8 +99,12 @@ class BusinessViewSet(GenericViewSet[ModelT]):
     ) -> Response:
         return Response(serializer_class(instance, many=many, context=self.get_serializer_context()).data, status_code)
 
+    def load_page(self, queryset: models.QuerySet[RowT]) -> list[RowT]:
+        """Return the requested page of `queryset`, whose model may differ from the view's."""
+        return self.paginate_queryset(cast(Any, queryset)) or []
+
     def build_page_response(self, serializer_class: type[serializers.BaseSerializer[Any]], rows: object) -> Response:
-        """Serialize `rows`, which were built from the result of `paginate_queryset`, with the next cursor."""
+        """Serialize `rows`, which were built from the result of `load_page`, with the next cursor."""
         serializer = serializer_class(rows, many=True, context=self.get_serializer_context())
         return self.get_paginated_response(serializer.data)
 

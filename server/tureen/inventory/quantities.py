@@ -32,10 +32,10 @@ def round_quantity(quantity: Decimal) -> Decimal:
     return quantity.quantize(Decimal("0.000001"), rounding=ROUND_HALF_UP)
 
 
-def require_within_limit(value: Decimal, ingredient: Ingredient) -> None:
+def require_within_limit(value: Decimal, ingredient_name: str) -> None:
     if abs(value) > MAX_QUANTITY:
         message = _("A quantity or price of %(name)s would be more than %(limit)s.")
-        raise ValidationError(message % {"name": ingredient.name, "limit": MAX_QUANTITY})
+        raise ValidationError(message % {"name": ingredient_name, "limit": MAX_QUANTITY})
 
 
 def lock_ingredients(business: Business, quantities: Sequence[IngredientQuantity]) -> dict[UUID, Ingredient]:

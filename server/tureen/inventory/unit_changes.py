@@ -37,7 +37,7 @@ def convert_inventory_unit(*, ingredient: Ingredient) -> None:
 
 
 def scale_value(value: Decimal, factor: Decimal, ingredient: Ingredient) -> Decimal:
-    require_within_limit(value * factor, ingredient)
+    require_within_limit(value * factor, ingredient.name)
     return round_quantity(value * factor)
 
 

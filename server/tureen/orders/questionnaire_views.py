@@ -31,7 +31,7 @@ class QuestionnaireViewSet(BusinessViewSet[QuoteRequest]):
     @action(detail=False, url_path="packages", pagination_class=PackageOfferPagination, filter_backends=[])
     def list_package_offers(self, request: Request) -> Response:
         packages = offers.select_offered_packages(business=self.business, include_unpublished=self.is_management)
-        package_offers = offers.build_package_offers(self.paginate_queryset(packages) or [])
+        package_offers = offers.build_package_offers(self.load_page(packages))
         return self.build_page_response(PackageOfferSerializer, package_offers)
 
     @extend_schema(request=PrefillSourceSerializer, responses=PrefillSerializer)

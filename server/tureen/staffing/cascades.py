@@ -10,7 +10,7 @@ from tureen.events.models import Event
 from tureen.notifications.models import Notification
 from tureen.staffing.emails import notify_assignee, notify_event_cancelled, notify_overlaps
 from tureen.staffing.models import Shift
-from tureen.staffing.selectors import annotate_overlaps
+from tureen.staffing.selectors import HAS_OVERLAP
 
 
 def cancel_event_shifts(*, event: Event) -> None:
@@ -33,8 +33,8 @@ def move_event_shifts(*, event: Event, offset: timedelta) -> None:
     if user_ids := {shift.user_id for shift in shifts if shift.user_id}:
         # The lock on the users serializes this check with concurrent assignments and moves.
         list(User.objects.filter(id__in=user_ids).select_for_update(no_key=True).order_by("id").values("id"))
-        moved_shifts = annotate_overlaps(Shift.objects.filter(id__in=[shift.id for shift in shifts]))
-        if names := set(moved_shifts.filter(has_overlap=True).values_list("user__name", flat=True)):
+        overlapping_shifts = Shift.objects.filter(HAS_OVERLAP, id__in=[shift.id for shift in shifts])
+        if names := set(overlapping_shifts.values_list("user__name", flat=True)):
             notify_overlaps(event, sorted(names))
 
 

@@ -24,6 +24,15 @@ LISTED_SHIFT_FIELDS = (
     "event__service_at",
     "event__venue",
 )
+HAS_OVERLAP = Exists(
+    Shift.objects.exclude(id=OuterRef("id")).filter(
+        business=OuterRef("business"),
+        user=OuterRef("user"),
+        start__gt=OuterRef("start") - MAX_SHIFT_LENGTH,  # Bounds the index scan.
+        start__lt=OuterRef("end"),
+        end__gt=OuterRef("start"),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -57,20 +66,8 @@ def get_shift_cost(shift: Shift, currency: str) -> Decimal:
     return calculate_shift_cost(start=shift.start, end=shift.end, hourly_rate=shift.hourly_rate, currency=currency)
 
 
-def annotate_overlaps(shifts: QuerySet[Shift]) -> QuerySet[Shift]:
-    """Add `has_overlap`: whether the shift's user has another shift at the same time."""
-    overlapping_shifts = Shift.objects.filter(
-        business=OuterRef("business"),
-        user=OuterRef("user"),
-        start__gt=OuterRef("start") - MAX_SHIFT_LENGTH,  # Bounds the index scan.
-        start__lt=OuterRef("end"),
-        end__gt=OuterRef("start"),
-    )
-    return shifts.annotate(has_overlap=Exists(overlapping_shifts.exclude(id=OuterRef("id"))))
-
-
 def list_event_shifts(event: Event) -> list[Shift]:
-    return list(annotate_overlaps(event.shifts.select_related("user")).order_by(*ROSTER_ORDERING))
+    return list(event.shifts.select_related("user").annotate(has_overlap=HAS_OVERLAP).order_by(*ROSTER_ORDERING))
 
 
 def select_week_shifts(*, business: Business, start_date: date) -> QuerySet[Shift]:

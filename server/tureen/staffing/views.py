@@ -69,7 +69,7 @@ class ShiftViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, BusinessView
     @action(detail=False, url_path="roster", pagination_class=RosterPagination, filter_backends=[])
     def list_roster_shifts(self, request: Request) -> Response:
         shifts = self.select_week_shifts().select_related("event", "user").only(*selectors.LISTED_SHIFT_FIELDS)
-        page = self.paginate_queryset(selectors.annotate_overlaps(shifts))
+        page = self.load_page(shifts.annotate(has_overlap=selectors.HAS_OVERLAP))
         return self.build_page_response(serializers.RosterShiftSerializer, page)
 
     @extend_schema(parameters=[serializers.RosterQuerySerializer], responses=serializers.RosterTotalsSerializer)

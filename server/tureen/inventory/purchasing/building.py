@@ -17,12 +17,12 @@ from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine
 from tureen.inventory.purchasing.drafts import MAX_LINE_COUNT, create_empty_order, delete_order
 from tureen.inventory.purchasing.selectors import lock_orders
 from tureen.inventory.quantities import IngredientQuantity, lock_ingredients, require_within_limit
+from tureen.inventory.shortfalls.demand import DemandedIngredient
 from tureen.inventory.shortfalls.selectors import get_shortfall_report
-from tureen.library.models import Ingredient
 from tureen.library.units import Unit
 
 
-def round_up_to_packs(qty: Decimal, ingredient: Ingredient) -> Decimal:
+def round_up_to_packs(qty: Decimal, ingredient: DemandedIngredient) -> Decimal:
     """Round `qty` up to whole packs. Without a pack size, pieces are whole and other units are exact."""
     pack_size = ingredient.pack_size or (Decimal(1) if ingredient.unit == Unit.EACH else None)
     return math.ceil(qty / pack_size) * pack_size if pack_size else qty
@@ -59,18 +59,18 @@ def build_draft_orders(*, location: Location, event_ids: Sequence[UUID] | None =
         delete_order(order=order)
 
 
-def add_quantities(orders_by_supplier: dict[str, PurchaseOrder], quantities: dict[Ingredient, Decimal]) -> None:
+def add_quantities(orders_by_supplier: dict[str, PurchaseOrder], quantities: dict[DemandedIngredient, Decimal]) -> None:
     """Add each of `quantities` to its supplier's order, on the ingredient's existing line if there is one."""
     stored_lines = PurchaseOrderLine.objects.filter(order__in=orders_by_supplier.values())
     lines = {(line.order_id, line.ingredient_id): line for line in stored_lines}
     for ingredient, qty in quantities.items():
         order = orders_by_supplier[ingredient.supplier]
         new_line = PurchaseOrderLine(
-            business=order.business, order=order, ingredient=ingredient, qty=ZERO, unit_price=ingredient.unit_cost
+            business=order.business, order=order, ingredient_id=ingredient.id, qty=ZERO, unit_price=ingredient.unit_cost
         )
         line = lines.setdefault((order.id, ingredient.id), new_line)
         line.qty += qty
-        require_within_limit(line.qty, ingredient)
+        require_within_limit(line.qty, ingredient.name)
     if any(count > MAX_LINE_COUNT for count in Counter(line.order_id for line in lines.values()).values()):
         raise ValidationError(_("An order can have at most %(limit)d lines.") % {"limit": MAX_LINE_COUNT})
     PurchaseOrderLine.objects.bulk_create(

@@ -45,7 +45,7 @@ class PurchaseOrderViewSet(mixins.RetrieveModelMixin, mixins.DestroyModelMixin, 
     @extend_schema(responses=PurchaseOrderSummarySerializer)
     def list(self, request: Request) -> Response:
         orders = PurchaseOrder.objects.filter(business=self.business).select_related("email").only(*SUMMARY_FIELDS)
-        page = self.paginate_queryset(self.filter_queryset(orders)) or []
+        page = self.load_page(self.filter_queryset(orders))
         summaries = build_order_summaries(page, self.business.currency)
         return self.build_page_response(PurchaseOrderSummarySerializer, summaries)
 

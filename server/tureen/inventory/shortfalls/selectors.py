@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
-from decimal import Decimal
+from decimal import ROUND_CEILING, Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Min, Sum
-from django.db.models.functions import Coalesce
+from django.db.models import Exists, OuterRef, Q, Sum
 
 from tureen.accounts.models import Location
 from tureen.core.local_time import get_day_start, get_local_today
@@ -13,13 +13,13 @@ from tureen.core.money import ZERO
 from tureen.events.models import Event
 from tureen.inventory.models import PurchaseOrder, PurchaseOrderLine
 from tureen.inventory.shortfalls.demand import IngredientDemand, UnconvertedLine, calculate_demand
+from tureen.library.units import Unit
 
 DEFAULT_PERIOD = timedelta(days=7)
 Status = PurchaseOrder.Status
 
 
-@dataclass(frozen=True)
-class Shortfall:
+class Shortfall(NamedTuple):
     demand: IngredientDemand
     stock_qty: Decimal
     ordered_qty: Decimal
@@ -27,7 +27,8 @@ class Shortfall:
 
     @property
     def short_qty(self) -> Decimal:
-        return self.demand.required_qty - self.stock_qty - self.ordered_qty
+        qty = self.demand.required_qty - self.stock_qty - self.ordered_qty
+        return qty.to_integral_value(ROUND_CEILING) if self.demand.ingredient.unit == Unit.EACH else qty
 
 
 @dataclass(frozen=True)
@@ -50,11 +51,10 @@ def select_events(location: Location, event_ids: Sequence[UUID] | None) -> list[
     if event_ids is not None:
         return list(events.filter(id__in=event_ids, status__in=Event.OPEN_STATUSES))
     time_zone = location.business.time_zone
-    return list(
-        events.filter(status__in=[Event.Status.CONTRACTED, Event.Status.CONFIRMED])
-        .annotate(prep_start_at=Coalesce(Min("prep_tasks__start_at"), "service_at"))
-        .filter(prep_start_at__lt=get_day_start(get_local_today(time_zone) + DEFAULT_PERIOD, time_zone))
-    )
+    period_end = get_day_start(get_local_today(time_zone) + DEFAULT_PERIOD, time_zone)
+    has_prep = Exists(Event.objects.filter(id=OuterRef("id"), prep_tasks__start_at__lt=period_end))
+    booked_events = events.filter(status__in=[Event.Status.CONTRACTED, Event.Status.CONFIRMED])
+    return list(booked_events.filter(Q(service_at__lt=period_end) | has_prep))
 
 
 def get_shortfall_report(*, location: Location, event_ids: Sequence[UUID] | None = None) -> ShortfallReport:

@@ -4,7 +4,7 @@ from tests.support.queries import count_queries
 from tureen.events.tests.factories import EventDishFactory
 from tureen.guests.tests.factories import create_guests
 from tureen.inventory.tests.factories import create_demand, create_purchase_order, create_stock
-from tureen.library.tests.factories import RecipeLineFactory
+from tureen.library.tests.factories import IngredientFactory, RecipeLineFactory
 
 
 def test_shortfall_is_demand_less_stock_and_sent_orders(owner, flour, get_shortfalls):
@@ -85,3 +85,8 @@ def test_query_count_is_constant_at_40_dishes_and_5000_guests(flour, get_shortfa
     create_guests(event, 5000, rsvp="yes")
     create_demand(flour, 1)
     assert (count_queries(get_shortfalls), len(get_shortfalls())) == (initial_query_count, 118)
+
+
+def test_shortfall_of_pieces_is_a_whole_number(business, get_shortfalls):
+    create_demand(IngredientFactory(business=business, name="Onions", unit="each"), "7.125")
+    assert get_shortfalls() == {"Onions": "8"}

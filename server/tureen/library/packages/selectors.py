@@ -37,7 +37,7 @@ class PackageDetail(PackageSummary):
 
 def get_package_summaries(packages: Sequence[Package]) -> list[PackageSummary]:
     dishes = CourseDish.objects.filter(course__package__in=packages).order_by()
-    dish_counts = dict(dishes.values_list("course__package_id").annotate(count=Count("id")))
+    dish_counts = dict(dishes.values_list("course__package_id").annotate(count=Count("*")))
     return [PackageSummary(package, dish_counts.get(package.id, 0)) for package in packages]
 
 

@@ -30,7 +30,7 @@ class PackageViewSet(LibraryItemViewSet[Package]):
     search_fields = ["name", "description"]
 
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
-        page = self.paginate_queryset(self.filter_queryset(self.get_queryset()))
+        page = self.paginate_queryset(self.filter_queryset(self.get_queryset().defer("business", "description")))
         return self.get_paginated_response(self.get_serializer(get_package_summaries(page or []), many=True).data)
 
     @extend_schema(responses=PackageSerializer)

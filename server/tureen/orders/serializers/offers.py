@@ -31,7 +31,7 @@ class CourseOfferSerializer(RowSerializer[Any]):
     dishes = DishOfferSerializer(many=True)
 
 
-class OfferedPackageSerializer(BusinessModelSerializer[Package]):
+class OfferedPackageSerializer(RowSerializer[Package], BusinessModelSerializer[Package]):
     photo = MediaFileSerializer(allow_null=True)
 
     class Meta:
@@ -39,7 +39,7 @@ class OfferedPackageSerializer(BusinessModelSerializer[Package]):
         fields = ["id", "name", "description", "icon", "photo", "price_per_head", "min_guests", "published"]
 
 
-class PackageOfferSerializer(serializers.Serializer[Any]):
+class PackageOfferSerializer(RowSerializer[Any]):
     package = OfferedPackageSerializer()
     courses = CourseOfferSerializer(many=True)
 
