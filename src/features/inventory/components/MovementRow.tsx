@@ -9,6 +9,8 @@ import type { StockIngredient, StockMovement } from '@/api';
 import { IconTile, ListRow, Text } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
+import { useStockFormats } from '../hooks/useStockFormats';
+
 const APPEARANCES_BY_KIND = {
   count: { icon: ClipboardCheck, tone: 'neutral' },
   waste: { icon: Trash, tone: 'danger' },
@@ -19,7 +21,8 @@ const APPEARANCES_BY_KIND = {
 
 export function MovementRow({ movement, unit }: { movement: StockMovement; unit: StockIngredient['unit'] }) {
   const { t } = useTranslation();
-  const { formatElapsed, formatQuantity } = useLocale();
+  const { formatElapsed } = useLocale();
+  const { formatStock } = useStockFormats();
   const isIncrease = Number(movement.qty) > 0;
   const otherLocation = { name: movement.otherLocationName };
   const titlesByKind = {
@@ -36,7 +39,7 @@ export function MovementRow({ movement, unit }: { movement: StockMovement; unit:
       leading={<IconTile {...APPEARANCES_BY_KIND[movement.kind]} />}
       trailing={
         <Text variant="title" color={isIncrease ? 'success' : 'textPrimary'} isNumeric>
-          {`${isIncrease ? '+' : ''}${formatQuantity(movement.qty, unit)}`}
+          {`${isIncrease ? '+' : ''}${formatStock(movement.qty, unit)}`}
         </Text>
       }
     >

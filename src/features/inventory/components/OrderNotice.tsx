@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PurchaseOrder } from '@/api';
 import { Notice, statusAppearances } from '@/components';
 import { displayStatusAppearances } from '@/features/documents';
-import { joinDetails, useLocale } from '@/i18n';
+import { isolateLeftToRight, joinDetails, useLocale } from '@/i18n';
 
 /** Reports the receipt or the latest send. Renders nothing for a draft that nobody has tried to send. */
 export function OrderNotice({ order }: { order: PurchaseOrder }) {
@@ -17,10 +17,7 @@ export function OrderNotice({ order }: { order: PurchaseOrder }) {
   if (!changedAt) {
     return null;
   }
-  const message = joinDetails(
-    t(`status.purchaseOrder.${order.status}`),
-    formatDateTime(changedAt),
-    order.status === 'sent' && order.supplierEmail,
-  );
+  const summary = joinDetails(t(`status.purchaseOrder.${order.status}`), formatDateTime(changedAt));
+  const message = order.status === 'sent' ? `${summary}\n${isolateLeftToRight(order.supplierEmail)}` : summary;
   return <Notice {...statusAppearances[`purchaseOrder.${order.status}`]} message={message} />;
 }

@@ -7,18 +7,21 @@ import { Badge, Column, ProgressBar, Row, SplitRow, Text, Touchable } from '@/co
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
+import { selectDisplayUnit, useStockFormats } from '../hooks/useStockFormats';
+
 const BAR_HEIGHT = 6;
 
 export function ShortfallRow({ shortfall, onPress }: { shortfall: Shortfall; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useLocale();
+  const { formatNumber } = useLocale();
+  const { formatStock } = useStockFormats();
   const { name, unit, requiredQty, stockQty, orderedQty, shortQty } = shortfall;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Row gap="xs" justify="space-between" wrap>
         <Text variant="title">{name}</Text>
         <Badge
-          label={t('inventory.shortfalls.short', { quantity: formatQuantity(shortQty, unit) })}
+          label={t('inventory.shortfalls.short', { quantity: formatStock(shortQty, unit) })}
           tone="warning"
           icon={ArrowDown}
         />
@@ -34,13 +37,13 @@ export function ShortfallRow({ shortfall, onPress }: { shortfall: Shortfall; onP
         <Column gap="none" align="flex-end" style={styles.figures}>
           <Text variant="bodySmall" color="textSecondary">
             {t('inventory.shortfalls.have', {
-              stock: formatNumber(stockQty),
-              required: formatQuantity(requiredQty, unit),
+              stock: formatNumber(Number(stockQty) * selectDisplayUnit(requiredQty, unit).factor),
+              required: formatStock(requiredQty, unit),
             })}
           </Text>
           {Number(orderedQty) > 0 && (
             <Text variant="bodySmall" color="textSecondary">
-              {t('inventory.shortfalls.onOrderQuantity', { quantity: formatQuantity(orderedQty, unit) })}
+              {t('inventory.shortfalls.onOrderQuantity', { quantity: formatStock(orderedQty, unit) })}
             </Text>
           )}
         </Column>

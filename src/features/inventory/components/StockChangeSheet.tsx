@@ -8,12 +8,14 @@ import {
   useRecordStockWasteMutation,
 } from '@/api';
 import { FormSheet, useApiForm, useOverlays } from '@/components';
+import { joinDetails, useLocale } from '@/i18n';
 
 export type StockChangeKind = 'count' | 'waste' | 'transfer';
 type StockChangeSheetProps = {
   kind: StockChangeKind;
   locationId: string;
   ingredient: StockIngredient;
+  stockQty?: string;
   targetLocations?: Location[];
   onClose: () => void;
 };
@@ -22,10 +24,12 @@ export function StockChangeSheet({
   kind,
   locationId,
   ingredient,
+  stockQty,
   targetLocations = [],
   onClose,
 }: StockChangeSheetProps) {
   const { t } = useTranslation();
+  const { formatQuantity } = useLocale();
   const { showToast } = useOverlays();
   const [recordCount] = useRecordStockCountMutation();
   const [recordWaste] = useRecordStockWasteMutation();
@@ -52,6 +56,7 @@ export function StockChangeSheet({
           <field.DecimalField
             label={t(`inventory.stock.quantityLabels.${kind}`)}
             suffix={t(`units.name.${ingredient.unit}`)}
+            help={stockQty && joinDetails(t('inventory.stock.inStock'), formatQuantity(stockQty, ingredient.unit))}
             autoFocus
           />
         )}

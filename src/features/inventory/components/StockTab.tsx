@@ -28,6 +28,7 @@ import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 import { StockChangeSheet } from './StockChangeSheet';
+import { useStockFormats } from '../hooks/useStockFormats';
 
 function StockValueCard({ summary }: { summary: StockSummary }) {
   const { t } = useTranslation();
@@ -57,7 +58,8 @@ function StockValueCard({ summary }: { summary: StockSummary }) {
 
 function StockRow({ item }: { item: StockItem }) {
   const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useLocale();
+  const { formatMoney } = useLocale();
+  const { formatStock } = useStockFormats();
   const navigation = useAppNavigation();
   return (
     <ListRow
@@ -67,7 +69,7 @@ function StockRow({ item }: { item: StockItem }) {
       trailing={
         <>
           <Text variant="title" color={Number(item.qty) > 0 ? 'textPrimary' : 'textTertiary'} isNumeric>
-            {formatQuantity(item.qty, item.ingredient.unit)}
+            {formatStock(item.qty, item.ingredient.unit)}
           </Text>
           <Text variant="bodySmall" color="textSecondary" isNumeric>
             {item.value === null ? t('library.noPrice') : formatMoney(item.value)}
@@ -85,6 +87,7 @@ export function StockTab({ locationId }: { locationId: string }) {
   const { currentData: summary, refetch: refetchSummary } = useGetStockSummaryQuery({ id: locationId });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [countedIngredient, setCountedIngredient] = useState<Ingredient | null>(null);
+  const isEmpty = !search && itemsQuery.currentData?.length === 0;
   return (
     <>
       <QueryList
@@ -94,7 +97,7 @@ export function StockTab({ locationId }: { locationId: string }) {
         header={
           <>
             {summary && summary.itemCount > 0 && <StockValueCard summary={summary} />}
-            <SearchInput label={t('library.searchIngredients')} {...searchInputProps} />
+            {!isEmpty && <SearchInput label={t('library.searchIngredients')} {...searchInputProps} />}
           </>
         }
         renderItem={(item) => <StockRow item={item} />}

@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/navigation';
 
 import { MovementRow } from '../components/MovementRow';
 import { type StockChangeKind, StockChangeSheet } from '../components/StockChangeSheet';
+import { useStockFormats } from '../hooks/useStockFormats';
 
 function StockItemActions({ item }: { item: StockItem }) {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ function StockItemActions({ item }: { item: StockItem }) {
           kind={changeKind}
           locationId={item.locationId}
           ingredient={item.ingredient}
+          stockQty={item.qty}
           targetLocations={targetLocations}
           onClose={() => setChangeKind(null)}
         />
@@ -60,7 +62,8 @@ function StockItemActions({ item }: { item: StockItem }) {
 export function StockItemScreen({ route }: ScreenProps<'StockItem'>) {
   const { itemId } = route.params;
   const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useLocale();
+  const { formatMoney } = useLocale();
+  const { formatStock } = useStockFormats();
   const itemQuery = useGetStockItemQuery({ id: itemId });
   const movementsQuery = usePagedQuery('listStockMovements', { itemId });
   const title = itemQuery.currentData?.ingredient.name ?? t('inventory.sections.stock');
@@ -77,7 +80,7 @@ export function StockItemScreen({ route }: ScreenProps<'StockItem'>) {
                   <Card gap="sm">
                     <SummaryRow
                       label={t('inventory.stock.inStock')}
-                      value={formatQuantity(item.qty, item.ingredient.unit)}
+                      value={formatStock(item.qty, item.ingredient.unit)}
                       isTotal
                     />
                     <SummaryRow

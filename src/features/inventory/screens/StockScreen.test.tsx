@@ -21,6 +21,14 @@ it('does not describe a manual draft as built from shortfalls', async () => {
   expect(screen.queryByText('Built from shortfalls')).toBeNull();
 });
 
+it('shows a shortfall of under a kilogram in grams', async () => {
+  const shortfallReport = buildShortfallReport();
+  shortfallReport.items = [{ ...shortfallReport.items[0], requiredQty: '0.044', stockQty: '0.042', shortQty: '0.002' }];
+  await renderScreen(StockScreen, { fakeApi: createFakeApi({ shortfallReport }) });
+  expect(await screen.findByText('Short 2 g')).toBeOnTheScreen();
+  expect(screen.getByText('Have 42 of 44 g')).toBeOnTheScreen();
+});
+
 it('shows the quantity that each event needs', async () => {
   await renderScreen(StockScreen);
   await userEvent.press(await screen.findByText('Short 4 kg'));

@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import type { Shift } from '@/api';
-import { Badge, DateTile, Header, ListCard, ListRow, QueryList, Row, Screen, StatusBadge } from '@/components';
+import { Badge, DateTile, Header, ListCard, ListRow, QueryList, Row, Screen, StatusBadge, Text } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { useAccount } from '@/state/hooks';
@@ -21,10 +21,15 @@ function OwnShiftCard({ shift }: { shift: Shift }) {
     <ListCard>
       <ListRow
         title={joinDetails(formatShiftTimes(shift), t('common.hours', { hours: Number(shift.hours) }))}
-        subtitle={joinDetails(shift.event.title, shift.event.venue)}
+        subtitle={shift.event.title}
         leading={<DateTile value={shift.start} />}
         onPress={() => navigation.navigate('CrewEvent', { eventId: shift.event.id })}
       >
+        {Boolean(shift.event.venue) && (
+          <Text variant="bodySmall" color="textSecondary">
+            {shift.event.venue}
+          </Text>
+        )}
         <Row gap="xs" wrap style={{ paddingTop: spacing.xxs }}>
           {toLocalDate(shift.start) === getToday() && <Badge tone="accent" label={t('common.today')} />}
           {Boolean(shift.duty) && <Badge tone="success" label={shift.duty} />}
