@@ -7105,6 +7105,92 @@ components:
       - serviceAt
       - title
       - totals
+    BriefingDish:
+      type: object
+      properties:
+        recipeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        station:
+          enum:
+          - cold
+          - hot
+          - pastry
+          - bakery
+          - butchery
+          - other
+          type: string
+          description: |-
+            * `cold` - Cold
+            * `hot` - Hot
+            * `pastry` - Pastry
+            * `bakery` - Bakery
+            * `butchery` - Butchery
+            * `other` - Other
+          x-spec-enum-id: 7c503863dc55db67
+        portions:
+          type: integer
+        chosenCount:
+          type: integer
+        undecidedCount:
+          type: integer
+        allergens:
+          type: array
+          items:
+            enum:
+            - milk
+            - egg
+            - fish
+            - shellfish
+            - tree_nut
+            - peanut
+            - wheat
+            - soy
+            - sesame
+            - gluten
+            - celery
+            - mustard
+            - lupin
+            - mollusc
+            - sulphite
+            type: string
+            description: |-
+              * `milk` - milk
+              * `egg` - egg
+              * `fish` - fish
+              * `shellfish` - shellfish
+              * `tree_nut` - tree_nut
+              * `peanut` - peanut
+              * `wheat` - wheat
+              * `soy` - soy
+              * `sesame` - sesame
+              * `gluten` - gluten
+              * `celery` - celery
+              * `mustard` - mustard
+              * `lupin` - lupin
+              * `mollusc` - mollusc
+              * `sulphite` - sulphite
+            x-spec-enum-id: 7a9a8204930810fd
+        allergensVerified:
+          type: boolean
+        courseName:
+          type: string
+        matchCount:
+          type: integer
+          description: Notes that mention an allergen of this dish.
+      required:
+      - allergens
+      - allergensVerified
+      - chosenCount
+      - courseName
+      - matchCount
+      - name
+      - portions
+      - recipeId
+      - station
+      - undecidedCount
     Business:
       type: object
       description: Formats decimals, scopes related IDs and creates rows in the caller's
@@ -8833,7 +8919,7 @@ components:
         dishes:
           type: array
           items:
-            $ref: '#/components/schemas/KitchenDish'
+            $ref: '#/components/schemas/BriefingDish'
         runSheetItems:
           type: array
           items:
@@ -10285,8 +10371,6 @@ components:
           format: uuid
         name:
           type: string
-        courseName:
-          type: string
         station:
           enum:
           - cold
@@ -10353,7 +10437,6 @@ components:
       - allergens
       - allergensVerified
       - chosenCount
-      - courseName
       - name
       - portions
       - recipeId
@@ -15081,8 +15164,10 @@ components:
         taskId:
           type: string
           format: uuid
-        event:
-          $ref: '#/components/schemas/EventReference'
+        eventId:
+          type: string
+          format: uuid
+          description: Its briefing has the dietary alerts.
         dish:
           $ref: '#/components/schemas/KitchenDish'
         lines:
@@ -15091,25 +15176,11 @@ components:
             $ref: '#/components/schemas/ScaledLine'
         method:
           type: string
-        alerts:
-          type: array
-          items:
-            $ref: '#/components/schemas/DietaryAlert'
-          description: The first 20 of `matchCount`.
-        matchCount:
-          type: integer
-          description: Notes that mention an allergen of this dish.
-        noteCount:
-          type: integer
-          description: All dietary notes of the event.
       required:
-      - alerts
       - dish
-      - event
+      - eventId
       - lines
-      - matchCount
       - method
-      - noteCount
       - taskId
     ServedDish:
       type: object

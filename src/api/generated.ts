@@ -4397,10 +4397,9 @@ export type EventReference = {
   serviceAt: string;
   venue: string;
 };
-export type KitchenDish = {
+export type BriefingDish = {
   recipeId: string;
   name: string;
-  courseName: string;
   /** * `cold` - Cold
    * `hot` - Hot
    * `pastry` - Pastry
@@ -4429,6 +4428,9 @@ export type KitchenDish = {
     | "sulphite"
   )[];
   allergensVerified: boolean;
+  courseName: string;
+  /** Notes that mention an allergen of this dish. */
+  matchCount: number;
 };
 export type RunSheetItem = {
   id: string;
@@ -4490,7 +4492,7 @@ export type EventBriefing = {
   packageName: string;
   locationName: string;
   dietaryNotes: string;
-  dishes: KitchenDish[];
+  dishes: BriefingDish[];
   runSheetItems: RunSheetItem[];
   /** The first 30 of `noteCount`. */
   alerts: DietaryAlert[];
@@ -5461,6 +5463,38 @@ export type RefundRequest = {
 export type PrepSheetEmailRequest = {
   userIds: string[];
 };
+export type KitchenDish = {
+  recipeId: string;
+  name: string;
+  /** * `cold` - Cold
+   * `hot` - Hot
+   * `pastry` - Pastry
+   * `bakery` - Bakery
+   * `butchery` - Butchery
+   * `other` - Other */
+  station: "cold" | "hot" | "pastry" | "bakery" | "butchery" | "other";
+  portions: number;
+  chosenCount: number;
+  undecidedCount: number;
+  allergens: (
+    | "milk"
+    | "egg"
+    | "fish"
+    | "shellfish"
+    | "tree_nut"
+    | "peanut"
+    | "wheat"
+    | "soy"
+    | "sesame"
+    | "gluten"
+    | "celery"
+    | "mustard"
+    | "lupin"
+    | "mollusc"
+    | "sulphite"
+  )[];
+  allergensVerified: boolean;
+};
 export type PrepTask = {
   id: string;
   event: EventReference;
@@ -5524,16 +5558,11 @@ export type ScaledLine = {
 };
 export type ScaledRecipe = {
   taskId: string;
-  event: EventReference;
+  /** Its briefing has the dietary alerts. */
+  eventId: string;
   dish: KitchenDish;
   lines: ScaledLine[];
   method: string;
-  /** The first 20 of `matchCount`. */
-  alerts: DietaryAlert[];
-  /** Notes that mention an allergen of this dish. */
-  matchCount: number;
-  /** All dietary notes of the event. */
-  noteCount: number;
 };
 export type CostedLine = {
   ingredient: Ingredient;

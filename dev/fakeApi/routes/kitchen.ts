@@ -22,7 +22,6 @@ export function buildKitchenDish(overrides: Partial<KitchenDish> = {}): KitchenD
   return {
     recipeId: createId(),
     name: 'Barley salad',
-    courseName: 'Lunch',
     station: 'cold',
     portions: 30,
     chosenCount: 0,
@@ -79,17 +78,16 @@ function readBriefing(state: FakeState, eventId: string): EventBriefing {
     packageName: 'Working Lunch',
     locationName: 'Main kitchen',
     dietaryNotes: state.kitchenAlerts.find(({ guestId }) => !guestId)?.note ?? '',
-    dishes: tasks.map(({ dish }) => dish),
+    dishes: tasks.map(({ dish }) => ({ courseName: 'Lunch', matchCount: 0, ...dish })),
     runSheetItems: state.runSheetItems,
     matchedAllergens: state.kitchenAlerts.flatMap(({ allergens }) => allergens),
   };
 }
 
-function readScaledRecipe(state: FakeState, { id, event, dish }: PrepTask): ScaledRecipe {
+function readScaledRecipe({ id, event, dish }: PrepTask): ScaledRecipe {
   return {
-    ...readAlerts(state),
     taskId: id,
-    event,
+    eventId: event.id,
     dish,
     lines: [{ name: 'Pearl barley', qty: '1.8', unit: 'kg', allergens: ['gluten'], allergensVerified: true }],
     method: '1. Simmer the barley.\n2. Dress it while warm.',
@@ -114,11 +112,8 @@ export const kitchenRoutes: FakeRoutes = {
     Object.assign(findRow(state.prepTasks, id), body),
   'GET /prep-tasks/library-recipes': ({ state, query }): PaginatedRecipeList => buildPage(state.recipes, query),
   'GET /prep-tasks/recipes': ({ state, query }): PaginatedScaledRecipeList =>
-    buildPage(
-      state.prepTasks.map((task) => readScaledRecipe(state, task)),
-      query,
-    ),
-  'GET /prep-tasks/:id/recipe': ({ state, id }): ScaledRecipe => readScaledRecipe(state, findRow(state.prepTasks, id)),
+    buildPage(state.prepTasks.map(readScaledRecipe), query),
+  'GET /prep-tasks/:id/recipe': ({ state, id }): ScaledRecipe => readScaledRecipe(findRow(state.prepTasks, id)),
   'POST /prep-sheet/email': () => null,
   'GET /events/briefings': ({ state, query }): PaginatedEventBriefingList =>
     buildPage(

@@ -20,7 +20,7 @@ from tureen.pdf.rendering import render_pdf
 
 
 class BriefingPagination(CursorPagination):
-    page_size = 5
+    page_size = 3
 
 
 class EventBriefingViewSet(BusinessViewSet[Event]):
@@ -35,8 +35,8 @@ class EventBriefingViewSet(BusinessViewSet[Event]):
     @action(detail=False, url_path="briefings")
     def list_event_briefings(self, request: Request) -> Response:
         """The events that are served, prepared for or worked by the caller in the next seven days."""
-        events = self.paginate_queryset(select_week_events(self.user).select_related("location"))
-        return self.build_page_response(EventBriefingSerializer, build_briefings(events or []))
+        events = self.load_page(select_week_events(self.user))
+        return self.build_page_response(EventBriefingSerializer, build_briefings(events))
 
     @extend_schema(responses=EventBriefingSerializer)
     @action(detail=True, url_path="briefing")

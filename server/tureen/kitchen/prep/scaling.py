@@ -11,4 +11,12 @@ def scale_quantity(qty: Decimal, unit: str, *, portions: int, yield_portions: in
     quantity = qty * factor * portions / yield_portions
     if scaled_unit in LARGE_UNITS and quantity >= 1000:
         quantity, scaled_unit = quantity / 1000, LARGE_UNITS[scaled_unit]
-    return quantity.quantize(Decimal(1) if quantity >= 100 else Decimal("0.01"), ROUND_HALF_UP), scaled_unit
+    return quantity.quantize(select_precision(quantity, scaled_unit), ROUND_HALF_UP), scaled_unit
+
+
+def select_precision(quantity: Decimal, unit: str) -> Decimal:
+    """Keep three significant digits of kilograms and litres and two of other units, with at most two decimals."""
+    whole_threshold = 100 if unit in LARGE_UNITS.values() else 10
+    if quantity >= whole_threshold:
+        return Decimal(1)
+    return Decimal("0.1") if quantity * 10 >= whole_threshold else Decimal("0.01")

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from tureen.core.api.fields import QuantityField
 from tureen.core.api.rows import RowSerializer
-from tureen.guests.alert_serializers import AllergenListField, DietaryAlertSerializer
+from tureen.guests.alert_serializers import AllergenListField
 from tureen.library.models import Station
 from tureen.library.units import Unit
 from tureen.staffing.serializers import EventReferenceSerializer
@@ -16,7 +16,6 @@ MAX_PORTIONS = 10**9
 class KitchenDishSerializer(RowSerializer[Any]):
     recipe_id = serializers.UUIDField(source="recipe.id")
     name = serializers.CharField(source="recipe.name")
-    course_name = serializers.CharField()
     station = serializers.ChoiceField(Station.choices, source="recipe.station")
     portions = serializers.IntegerField(source="portions.projected")
     chosen_count = serializers.IntegerField(source="portions.chosen_count")
@@ -60,10 +59,7 @@ class ScaledLineSerializer(RowSerializer[Any]):
 
 class ScaledRecipeSerializer(RowSerializer[Any]):
     task_id = serializers.UUIDField(source="planned.task.id")
-    event = EventReferenceSerializer(source="planned.task.event")
+    event_id = serializers.UUIDField(source="planned.task.event_id", help_text="Its briefing has the dietary alerts.")
     dish = KitchenDishSerializer(source="planned.dish")
     lines = ScaledLineSerializer(many=True)
     method = serializers.CharField(source="planned.dish.recipe.method")
-    alerts = DietaryAlertSerializer(many=True, help_text="The first 20 of `matchCount`.")
-    match_count = serializers.IntegerField(help_text="Notes that mention an allergen of this dish.")
-    note_count = serializers.IntegerField(help_text="All dietary notes of the event.")

@@ -12,23 +12,34 @@ from tureen.guests.note_groups import group_alerts
 from tureen.kitchen.briefings.documents import copy_event_panel
 from tureen.kitchen.briefings.selectors import EventBriefing, build_briefings
 from tureen.kitchen.prep.recipes import ScaledRecipe, build_scaled_recipes
-from tureen.kitchen.prep.selectors import list_planned_tasks
+from tureen.kitchen.prep.selectors import list_plan_tasks
 from tureen.library.models import Station
 from tureen.media.logos import build_logo_uri
 from tureen.pdf.rendering import render_pdf
 
 
 @dataclass(frozen=True)
+class SheetRecipe(ScaledRecipe):
+    has_dietary_alert: bool
+
+
+@dataclass(frozen=True)
 class PrepSheet:
     business: Business
-    recipes: list[ScaledRecipe]
+    recipes: list[SheetRecipe]
     briefings: list[EventBriefing]
 
 
 def build_prep_sheet(business: Business) -> PrepSheet:
-    planned_tasks = list_planned_tasks(business=business)
-    events = sorted({planned.task.event for planned in planned_tasks}, key=lambda event: event.service_at)
-    return PrepSheet(business, build_scaled_recipes(planned_tasks), build_briefings(events))
+    tasks = list_plan_tasks(business=business)
+    events = sorted({task.event for task in tasks}, key=lambda event: event.service_at)
+    briefings = build_briefings(events)
+    matched_codes = {briefing.event.id: set(briefing.matched_allergens) for briefing in briefings}
+    recipes = []
+    for recipe in build_scaled_recipes(tasks, business):
+        has_dietary_alert = not matched_codes[recipe.planned.task.event_id].isdisjoint(recipe.planned.dish.allergens)
+        recipes.append(SheetRecipe(recipe.planned, recipe.lines, has_dietary_alert))
+    return PrepSheet(business, recipes, briefings)
 
 
 def render_prep_sheet(sheet: PrepSheet) -> bytes:

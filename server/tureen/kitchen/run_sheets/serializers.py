@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
 from tureen.accounts.api import BusinessModelSerializer, BusinessRelatedField
+from tureen.core.api.rows import RowSerializer
 from tureen.events.models import Event
 from tureen.kitchen.models import RunSheetItem
 
 
-class RunSheetItemSerializer(BusinessModelSerializer[RunSheetItem]):
+class RunSheetItemSerializer(RowSerializer[RunSheetItem], BusinessModelSerializer[RunSheetItem]):
     start_at = serializers.DateTimeField(read_only=True)
 
     class Meta:

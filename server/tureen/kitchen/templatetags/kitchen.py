@@ -7,7 +7,7 @@ from django.utils.translation import pgettext
 from tureen.core.formats import Region, format_number, format_weekday_date, get_local_date
 from tureen.events.models import Event
 from tureen.events.status import UNCONFIRMED_STATUSES
-from tureen.kitchen.prep.recipes import ScaledRecipe
+from tureen.kitchen.prep_sheets.content import SheetRecipe
 from tureen.library.units import Unit
 
 register = template.Library()
@@ -19,13 +19,13 @@ def get_unit_label(unit: str) -> str:
 
 
 @register.filter(name="task_badges")
-def list_task_badges(recipe: ScaledRecipe, region: Region) -> list[tuple[str, str]]:
+def list_task_badges(recipe: SheetRecipe, region: Region) -> list[tuple[str, str]]:
     """Return the CSS class and the label of each badge."""
     task, missing_portions = recipe.planned.task, recipe.planned.missing_portions
     badges = []
     if task.overnight:
         badges.append(("overnight", _("Overnight")))
-    if recipe.match_count:
+    if recipe.has_dietary_alert:
         badges.append(("risk", _("Dietary alert")))
     if task.event.status in UNCONFIRMED_STATUSES:
         badges.append(("", _("Not confirmed")))

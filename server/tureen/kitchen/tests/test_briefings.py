@@ -44,6 +44,20 @@ def test_client_note_is_listed_before_many_urgent_notes(business, crew_api):
     assert (briefing["alerts"][0]["note"], len(briefing["alerts"]), briefing["noteCount"]) == ("no kiwi", 30, 32)
 
 
+def test_each_dish_counts_its_notes_beyond_the_listed_ones(event, crew_api):
+    for allergen in ("milk", "peanut", "celery"):
+        create_prep_task(event, name=allergen, allergens=[allergen])
+    GuestFactory.create_batch(31, event=event, dietary="no dairy")
+    GuestFactory(event=event, dietary="no dairy, peanut allergy")
+    match_counts = {dish["name"]: dish["matchCount"] for dish in get_briefing(crew_api, event)["dishes"]}
+    assert match_counts == {"milk": 32, "peanut": 1, "celery": 0}
+
+
+def test_prep_sheet_flags_only_the_task_that_a_note_concerns(satay_lunch, crew_api):
+    create_prep_task(satay_lunch, allergens=["milk"])
+    assert get_pdf_text(crew_api, "prep-sheet/pdf", satay_lunch).count("Dietary alert ") == 1
+
+
 @pytest.mark.parametrize("path", ["events/{id}/beo/pdf", "events/{id}/run-sheet/pdf", "prep-sheet/pdf"])
 class TestCrewPdf:
     def test_shows_the_matched_note(self, satay_lunch, crew_api, path):
@@ -99,6 +113,12 @@ def test_later_event_is_listed_once_its_prep_is_in_the_week(business, event, cre
     event.save()
     create_prep_task(event, lead_hours=lead_hours)
     assert len(crew_api.get("/api/v1/events/briefings").json()["results"]) == expected_count
+
+
+def test_past_event_is_listed_for_a_user_who_still_has_a_shift_there(business, event, crew, crew_api):
+    ShiftFactory(event=event, user=crew)
+    Event.objects.update(service_at=event.service_at - timedelta(days=5))
+    assert len(crew_api.get("/api/v1/events/briefings").json()["results"]) == 1
 
 
 @pytest.mark.parametrize("url", ["/api/v1/events/briefings", "/api/v1/prep-tasks/recipes"])

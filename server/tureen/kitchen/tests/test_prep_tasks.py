@@ -36,6 +36,19 @@ def test_overnight_task_is_listed_from_the_day_before_its_start(event, crew_api)
     assert list_all_rows(crew_api, URL)[0]["firstListedDate"] == "2027-01-12"
 
 
+def test_completed_event_leaves_no_task_to_do(event, crew_api):
+    create_prep_task(event)
+    Event.objects.update(status=Event.Status.COMPLETED)
+    event.completed_dishes.create(business=event.business, recipe=event.dishes.get().recipe, portions=20, position=0)
+    assert list_all_rows(crew_api, URL) == []
+
+
+def test_task_with_the_longest_lead_time_is_listed_on_the_service_day(business, crew_api):
+    event = EventFactory(business=business, service_at=datetime(2027, 1, 12, tzinfo=UTC))
+    create_prep_task(event, lead_hours=30 * 24, active_minutes=24 * 60)
+    assert len(list_all_rows(crew_api, URL)) == 1
+
+
 def test_overdue_task_stays_listed(event, crew_api):
     task = create_prep_task(event, lead_hours=72)
     assert list_all_rows(crew_api, URL)[0]["id"] == str(task.id)

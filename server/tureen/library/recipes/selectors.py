@@ -11,6 +11,13 @@ from tureen.library.food_cost import FoodCost, calculate_food_cost
 from tureen.library.models import Ingredient, Recipe, RecipeLine
 from tureen.library.selectors import get_recipe_costings
 
+INGREDIENT_FIELDS = [
+    field.name for field in Ingredient._meta.concrete_fields if field.name not in ("business", "created_at")
+]
+LINE_ROWS = RecipeLine.objects.values_list(
+    "recipe_id", "qty", "unit", *(f"ingredient__{name}" for name in INGREDIENT_FIELDS)
+)
+
 
 class IncompleteReason(models.TextChoices):
     NO_PRICE = "no_price"
@@ -65,11 +72,10 @@ def get_recipe_lines(recipe: Recipe) -> list[IngredientLine]:
 
 
 def build_recipe_details(recipes: Sequence[Recipe]) -> list[RecipeDetail]:
-    rows = RecipeLine.objects.filter(recipe__in=recipes).values_list("recipe_id", "ingredient_id", "qty", "unit")
-    ingredients = Ingredient.objects.in_bulk({ingredient_id for _, ingredient_id, _, _ in rows})
     lines_by_recipe_id: defaultdict[UUID, list[IngredientLine]] = defaultdict(list)
-    for recipe_id, ingredient_id, qty, unit in rows:
-        lines_by_recipe_id[recipe_id].append(IngredientLine(qty, unit, ingredients[ingredient_id]))
+    for recipe_id, qty, unit, *values in LINE_ROWS.filter(recipe__in=recipes):
+        ingredient = Ingredient.from_db(LINE_ROWS.db, INGREDIENT_FIELDS, values)
+        lines_by_recipe_id[recipe_id].append(IngredientLine(qty, unit, ingredient))
     return [build_recipe_detail(recipe, lines_by_recipe_id[recipe.id]) for recipe in recipes]
 
 

@@ -24,6 +24,7 @@ function DayTab({ day, isSelected, onPress }: { day: PlanDay; isSelected: boolea
       aria-label={joinDetails(
         formatDate(day.date, 'long'),
         day.isLoaded && t('kitchen.taskCount', { count: day.dueCount }),
+        day.hasAdvanceNotice && joinDetails(t('status.flag.overnight'), t('kitchen.startsNextDay')),
       )}
       onPress={onPress}
       style={[styles.day, { backgroundColor: isSelected ? headerButton : headerControl }]}

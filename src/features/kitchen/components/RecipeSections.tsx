@@ -1,7 +1,20 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import type { ScaledRecipe } from '@/api';
-import { Badge, Button, Card, ListCard, ListRow, Row, SectionHeader, Text, useFormatAllergens } from '@/components';
+import type { EventBriefing, ScaledRecipe } from '@/api';
+import {
+  type Allergen,
+  Badge,
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Notice,
+  Row,
+  SectionHeader,
+  Text,
+  useFormatAllergens,
+} from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
@@ -11,24 +24,39 @@ import { DishAllergens } from './DishAllergens';
 
 type SectionProps = { recipe: ScaledRecipe };
 
-export function AllergenSection({ recipe: { alerts, dish, event, noteCount } }: SectionProps) {
+/** A briefing lists only the most urgent notes of a large event, so the dish's own count is shown when it is higher. */
+export function AllergenSection({ recipe: { dish }, briefing }: SectionProps & { briefing: EventBriefing }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const formatAllergens = useFormatAllergens();
+  const isInDish = (allergen: Allergen) => dish.allergens.includes(allergen);
+  const alerts = briefing.alerts
+    .map((alert) => ({ ...alert, allergens: alert.allergens.filter(isInDish), dishNames: [] }))
+    .filter((alert) => alert.allergens.length > 0);
+  const matchedAllergens = briefing.matchedAllergens.filter(isInDish);
+  const matchCount = briefing.dishes.find(({ recipeId }) => recipeId === dish.recipeId)?.matchCount ?? 0;
   return (
     <>
       <SectionHeader
         title={t('kitchen.allergens')}
         action={
-          noteCount > alerts.length && (
+          briefing.noteCount > alerts.length && (
             <Button
               variant="plain"
-              label={t('kitchen.allNotes', { notes: noteCount })}
-              onPress={() => navigation.navigate('CrewEvent', { eventId: event.id })}
+              label={t('kitchen.allNotes', { notes: briefing.noteCount })}
+              onPress={() => navigation.navigate('CrewEvent', { eventId: briefing.event.id })}
             />
           )
         }
       />
-      <DishAllergens dish={dish} matchedAllergens={alerts.flatMap((alert) => alert.allergens)} />
+      <DishAllergens dish={dish} matchedAllergens={matchedAllergens} />
+      {matchCount > alerts.length && (
+        <Notice
+          tone="danger"
+          icon={TriangleAlert}
+          message={t('kitchen.allergyAlerts', { count: matchCount, allergens: formatAllergens(matchedAllergens) })}
+        />
+      )}
       <DietaryAlertCard alerts={alerts} />
     </>
   );

@@ -6,8 +6,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { PrepTaskScreen } from './PrepTaskScreen';
 
-function renderTask(overrides) {
-  const fakeApi = createFakeApi({ prepTasks: [buildPrepTask({ id: 'task', ...overrides })] });
+function renderTask(overrides, state = {}) {
+  const fakeApi = createFakeApi({ prepTasks: [buildPrepTask({ id: 'task', ...overrides })], ...state });
   return renderScreen(PrepTaskScreen, { params: { taskId: 'task' }, fakeApi });
 }
 
@@ -20,6 +20,21 @@ it('does not describe an unverified dish as having no allergens', async () => {
   await renderTask({ dish: buildKitchenDish({ allergensVerified: false }) });
   expect(await screen.findByText('Not verified')).toBeOnTheScreen();
   expect(screen.queryByText('No allergens listed')).not.toBeOnTheScreen();
+});
+
+it('lists only the guests whose note mentions an allergen of the dish', async () => {
+  const kitchenAlerts = [
+    { guestId: 'aoife', guestName: 'Aoife', allergens: ['milk', 'peanut'] },
+    { guestId: 'tom', guestName: 'Tom', allergens: ['peanut'] },
+  ].map((alert) => ({ ...alert, note: 'Allergic', severity: 'menu', dishNames: ['Satay'], mealName: '' }));
+  await renderTask({ dish: buildKitchenDish({ allergens: ['milk'] }) }, { kitchenAlerts });
+  expect(await screen.findByText('Aoife')).toBeOnTheScreen();
+  expect(screen.queryByText(/Tom|Peanuts/)).toBeNull();
+});
+
+it('counts the notes for the dish that the briefing does not list', async () => {
+  await renderTask({ dish: buildKitchenDish({ matchCount: 12 }) });
+  expect(await screen.findByText(/^12 allergy alerts/)).toBeOnTheScreen();
 });
 
 it('records all portions when the extra ones are marked as done', async () => {
