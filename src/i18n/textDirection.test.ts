@@ -1,4 +1,10 @@
-import { detectDirection, isolateOpposingText, joinDetails, markDirection } from './textDirection';
+import {
+  detectDirection,
+  getFirstLetterDirection,
+  isolateOpposingText,
+  joinDetails,
+  markDirection,
+} from './textDirection';
 
 describe('detectDirection', () => {
   it.each([
@@ -20,6 +26,10 @@ describe('detectDirection', () => {
   it('ignores isolated runs', () => {
     expect(detectDirection(joinDetails('Halden Labs', '٨٠ ضيفًا', 'Winter Table'), 'rtl')).toBe('rtl');
   });
+});
+
+it('keeps a typed account number from left to right', () => {
+  expect(getFirstLetterDirection('93 11 52')).toBe('ltr');
 });
 
 describe('markDirection', () => {

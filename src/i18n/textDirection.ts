@@ -34,10 +34,14 @@ export function detectDirection(text: string, fallback: Direction): Direction {
   return directions[0] && directions[0] === directions.at(-1) ? directions[0] : fallback;
 }
 
+/** Unlike `detectDirection`, it is stable while `text` is being typed. Text without letters is left to right. */
+export function getFirstLetterDirection(text: string): Direction {
+  return listDirections(text)[0] ?? 'ltr';
+}
+
 /** Prefixes a direction mark if a renderer that goes by the first letter would not lay `text` out in `direction`. */
 export function markDirection(text: string, direction: Direction): string {
-  const [firstDirection = 'ltr'] = listDirections(text);
-  return firstDirection === direction ? text : DIRECTION_MARKS[direction] + text;
+  return getFirstLetterDirection(text) === direction ? text : DIRECTION_MARKS[direction] + text;
 }
 
 /** Isolates `text` if it has letters that run against `direction`, the direction of the sentence around it. */

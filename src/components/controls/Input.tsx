@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServices';
-import { detectDirection } from '@/i18n';
+import { getFirstLetterDirection } from '@/i18n';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
 import { useMaxFontScale } from '../primitives/fontScale';
@@ -53,7 +53,7 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   // A line height shifts single-line text off centre on iOS.
   const { lineHeight, ...textStyle } = useTextStyle('bodyLarge');
-  const writingDirection = detectDirection(props.value || props.placeholder || '', props.inputMode ? 'ltr' : direction);
+  const writingDirection = getFirstLetterDirection(props.value || props.placeholder || '');
   return (
     <View style={[useControlBoxStyle({ isFocused, hasError }), Boolean(accessory) && styles.withAccessory, boxStyle]}>
       {icon && <Icon icon={icon} />}
