@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { borderWidth, type ColorName, radius, size, spacing, type Theme, useColor, useTheme } from '@/theme';
+import { borderWidth, radius, size, spacing, useColor, useTheme } from '@/theme';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
@@ -8,25 +8,7 @@ import { Gradient } from '../primitives/Gradient';
 import { Icon, type LucideIcon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-
-export type ButtonVariant =
-  'primary' | 'secondary' | 'neutral' | 'surface' | 'outline' | 'danger' | 'plain' | 'header' | 'headerSubtle';
-type Appearance = { content: ColorName; backgroundColor?: string; borderColor?: string; boxShadow?: string };
-
-export function getButtonAppearance({ color, shadow, tone }: Theme, variant: ButtonVariant): Appearance {
-  const appearances: Record<ButtonVariant, Appearance> = {
-    primary: { content: 'textOnPrimary', backgroundColor: color.primary, boxShadow: shadow.buttonPrimary },
-    secondary: { content: 'textLink', backgroundColor: color.primarySubtle },
-    neutral: { content: 'neutral', backgroundColor: tone.neutral.background },
-    surface: { content: 'textPrimary', backgroundColor: color.surfaceRaised, boxShadow: shadow.card },
-    outline: { content: 'textPrimary', backgroundColor: color.surface, borderColor: color.border },
-    danger: { content: 'danger', backgroundColor: color.surface, borderColor: color.border },
-    plain: { content: 'textLink' },
-    header: { content: 'textOnHeaderButton', backgroundColor: color.headerButton },
-    headerSubtle: { content: 'textOnHeader', backgroundColor: color.headerControl },
-  };
-  return appearances[variant];
-}
+import { type ButtonVariant, getButtonAppearance } from './buttonAppearance';
 
 export type ButtonProps = {
   label: string;

@@ -3,17 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '@/i18n';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
-import { ScrollingRow } from '../layout/ScrollingRow';
-import { Icon, type LucideIcon } from '../primitives/Icon';
+import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-
-export type Option<Value> = { value: Value; label: string; description?: string; icon?: LucideIcon; count?: number };
-export type SelectionProps<Value> = {
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
+import type { Option } from './selection';
 
 type ChipProps = Pick<Option<unknown>, 'label' | 'icon' | 'count'> & {
   isSelected: boolean;
@@ -40,22 +33,6 @@ export function Chip({ label, icon, count, isSelected, onPress, role = 'radio' }
         </Text>
       )}
     </Touchable>
-  );
-}
-
-/** A single-choice filter. */
-export function ChipRow<Value>({ options, value, onChange }: SelectionProps<Value>) {
-  return (
-    <ScrollingRow role="radiogroup" gap="sm">
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          {...option}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </ScrollingRow>
   );
 }
 

@@ -5,7 +5,7 @@ import { radius, size, useColor, useTheme } from '@/theme';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { Icon, type LucideIcon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
-import { type ButtonVariant, getButtonAppearance } from './Button';
+import { type ButtonVariant, getButtonAppearance } from './buttonAppearance';
 
 type IconButtonProps = {
   icon: LucideIcon;

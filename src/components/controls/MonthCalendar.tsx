@@ -14,7 +14,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { IconButton } from './IconButton';
 
-export type DayMarker = { label: string; symbol: ReactNode };
+type DayMarker = { label: string; symbol: ReactNode };
 type DaySelection = { selectedDate: string; onSelectDate: (date: string) => void; markers?: Record<string, DayMarker> };
 /** `month` is any date in the month that is shown. */
 type MonthCalendarProps = DaySelection & { month: string; onChangeMonth: (monthStart: string) => void };

@@ -4,7 +4,7 @@ import { radius, size, spacing, useTheme } from '@/theme';
 
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import type { SelectionProps } from './Chip';
+import type { SelectionProps } from './selection';
 
 /** Switches between the sections of a screen, inside its gradient `Header`. */
 export function SegmentedControl<Value>({ options, value, onChange }: SelectionProps<Value>) {

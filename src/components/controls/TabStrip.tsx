@@ -8,7 +8,7 @@ import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import type { SelectionProps } from './Chip';
+import type { SelectionProps } from './selection';
 
 /** Shows that more tabs lie beyond `edge`, even when a tab ends exactly there. */
 function EdgeFade({ edge }: { edge: 'start' | 'end' }) {

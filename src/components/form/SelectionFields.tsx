@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { Chip, type Option } from '../controls/Chip';
+import { Chip } from '../controls/Chip';
 import { PickerButton } from '../controls/PickerButton';
-import { Switch } from '../controls/Switch';
+import type { Option } from '../controls/selection';
 import { SelectSheet } from '../overlays/SelectSheet';
-import { Column, Row } from '../primitives/Stack';
-import { Text } from '../primitives/Text';
+import { Row } from '../primitives/Stack';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useField } from './formContext';
 
@@ -53,22 +52,5 @@ export function ChipField<Value>({ options, ...frameProps }: OptionFieldProps<Va
         ))}
       </Row>
     </FieldFrame>
-  );
-}
-
-export function SwitchField({ label, help, fill }: FieldProps) {
-  const { value, setValue, error } = useField<boolean>();
-  return (
-    <Row fill={fill}>
-      <Column gap="xxs" fill>
-        <Text variant="title">{label}</Text>
-        {Boolean(error ?? help) && (
-          <Text variant="bodySmall" color={error ? 'danger' : 'textSecondary'}>
-            {error ?? help}
-          </Text>
-        )}
-      </Column>
-      <Switch label={label} value={value} onChange={setValue} />
-    </Row>
   );
 }

@@ -12,7 +12,8 @@ import { fieldContext, formContext } from './formContext';
 import { DecimalField, IntegerField, MoneyField } from './NumberFields';
 import { waitForUploads } from './pendingUploads';
 import { PhotoField } from './PhotoField';
-import { ChipField, SelectField, SwitchField } from './SelectionFields';
+import { ChipField, SelectField } from './SelectionFields';
+import { SwitchField } from './SwitchField';
 import { TextField } from './TextField';
 import { TimeField } from './TimeField';
 

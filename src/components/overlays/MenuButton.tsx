@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonVariant } from '../controls/Button';
+import type { ButtonVariant } from '../controls/buttonAppearance';
 import { IconButton } from '../controls/IconButton';
 import { ActionSheet, type ActionSheetProps } from './ActionSheet';
 

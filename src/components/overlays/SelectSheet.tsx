@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { spacing } from '@/theme';
 
-import type { Option, SelectionProps } from '../controls/Chip';
 import { OptionRow } from '../controls/OptionRow';
 import { SearchInput } from '../controls/SearchInput';
+import type { Option, SelectionProps } from '../controls/selection';
 import { IconTile } from '../display/IconTile';
 import { Column } from '../primitives/Stack';
 import { Sheet } from './Sheet';

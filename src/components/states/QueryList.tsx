@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { hasErrorCode, type QueryState } from '@/api';
-import { radius, spacing, useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
-import { Divider } from '../display/Card';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useContentPadding, useRefreshControl } from '../layout/ScrollBody';
+import { useContentPadding } from '../layout/useContentPadding';
+import { useRefreshControl } from '../layout/useRefreshControl';
 import { Column } from '../primitives/Stack';
+import { CardSegment } from './CardSegment';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { RefreshErrorNotice } from './ErrorState';
 import { getVisibleData, QueryPlaceholder } from './QueryView';
@@ -29,23 +30,6 @@ export type QueryListProps<Item> = {
   header?: ReactNode;
   footer?: ReactNode;
 };
-
-export function CardSegment({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }) {
-  const { color, cardBorderWidth } = useTheme();
-  const surface = {
-    backgroundColor: color.surface,
-    borderColor: color.border,
-    borderWidth: cardBorderWidth,
-    borderTopWidth: isFirst ? cardBorderWidth : 0,
-    borderBottomWidth: isLast ? cardBorderWidth : 0,
-  };
-  return (
-    <View style={[styles.segment, surface, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-      {!isFirst && <Divider />}
-      {children}
-    </View>
-  );
-}
 
 function renderEmptyState(state: EmptyStateProps | ReactElement): ReactElement {
   return 'title' in state ? <EmptyState {...state} /> : state;
@@ -113,7 +97,4 @@ export function QueryList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   gapBelow: { paddingBottom: spacing.cardGap },
   gapAbove: { paddingTop: spacing.cardGap },
-  segment: { paddingHorizontal: spacing.cardPadding },
-  firstSegment: { paddingTop: spacing.xs, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
-  lastSegment: { paddingBottom: spacing.xs, borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
 });

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import type { QueryState } from '@/api';
 import { spacing } from '@/theme';
 
-import { CardSegment, QueryList, type QueryListProps } from './QueryList';
+import { CardSegment } from './CardSegment';
+import { QueryList, type QueryListProps } from './QueryList';
 
 export type ListSection = {
   id: string;

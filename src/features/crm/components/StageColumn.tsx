@@ -8,7 +8,7 @@ import { Button, Column, Icon, Row, Skeleton, statusAppearances, Text, useRefres
 import { joinDetails, useLocale } from '@/i18n';
 import { borderWidth, radius, size, spacing, useTheme } from '@/theme';
 
-import { DraggableLeadCard, type LeadActions } from './LeadCard';
+import { DraggableLeadCard, type LeadActions } from './DraggableLeadCard';
 
 type StageColumnProps = {
   total: StageTotal;

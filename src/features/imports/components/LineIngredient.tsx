@@ -28,9 +28,7 @@ export function LineIngredient({ line, label, onChange }: LineIngredientProps) {
     <>
       <Touchable aria-label={label} onPress={() => setOpenSheet('actions')} style={styles.button}>
         <Row gap="xs">
-          <Text variant="title" style={styles.name}>
-            {label}
-          </Text>
+          <Text variant="title">{label}</Text>
           <Icon icon={ChevronDown} size="badge" />
         </Row>
         <Text variant="caption" color={line.match ? 'success' : 'info'}>
@@ -67,5 +65,4 @@ export function LineIngredient({ line, label, onChange }: LineIngredientProps) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, flexBasis: '45%', justifyContent: 'center', minHeight: size.touchTargetMin },
-  name: { flexShrink: 1 },
 });

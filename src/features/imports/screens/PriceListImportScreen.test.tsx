@@ -52,7 +52,16 @@ it('saves with the settings that were reviewed', async () => {
   await screen.findByText('1 price saved');
   const { query } = fakeApi.getCalls(APPLY_ROUTE)[0];
   expect(query).toMatchObject({ decimalSeparator: ',', nameColumn: '0', packPriceColumn: '1' });
-  expect(query).not.toHaveProperty('unitColumn');
+});
+
+it('leaves an unmapped column out of the query', async () => {
+  const fakeApi = await renderReview();
+  await pressButton(/Import settings/);
+  await pressButton('Done');
+  await waitFor(() => expect(screen.queryByText('Decimal separator', { hidden: true })).toBeNull());
+  await pressButton('Save 1 price');
+  await screen.findByText('1 price saved');
+  expect(fakeApi.getCalls(APPLY_ROUTE)[0].query).not.toHaveProperty('unitColumn');
 });
 
 it('keeps the review after a failed save', async () => {

@@ -6,8 +6,9 @@ import { allergenIcons, ALLERGENS, Button, Chip, QueryList, SearchInput, useSear
 import { useAppNavigation } from '@/navigation';
 
 import { useListFilters } from '../hooks/useListFilters';
+import { FilterGroup } from './FilterGroup';
 import { IngredientRow } from './IngredientRow';
-import { FilterGroup, ListToolbar } from './ListToolbar';
+import { ListToolbar } from './ListToolbar';
 
 export function IngredientList({ suppliers }: { suppliers: string[] }) {
   const { t } = useTranslation();

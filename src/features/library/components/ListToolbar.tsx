@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, FieldFrame, IconButton, Row, Sheet } from '@/components';
+import { Button, Column, IconButton, Row, Sheet } from '@/components';
 
 type ListToolbarProps = {
   searchInput: ReactNode;
@@ -40,15 +40,5 @@ export function ListToolbar({ searchInput, importAction, isFiltered, onClearFilt
         </Sheet>
       )}
     </>
-  );
-}
-
-export function FilterGroup({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <FieldFrame label={label}>
-      <Row gap="sm" wrap role="group" aria-label={label}>
-        {children}
-      </Row>
-    </FieldFrame>
   );
 }

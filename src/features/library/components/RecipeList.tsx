@@ -6,7 +6,8 @@ import { Button, Chip, QueryList, SearchInput, stationIcons, STATIONS, useSearch
 import { useAppNavigation } from '@/navigation';
 
 import { useListFilters } from '../hooks/useListFilters';
-import { FilterGroup, ListToolbar } from './ListToolbar';
+import { FilterGroup } from './FilterGroup';
+import { ListToolbar } from './ListToolbar';
 import { RecipeRow } from './RecipeRow';
 
 export function RecipeList() {
