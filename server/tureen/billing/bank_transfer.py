@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 from decimal import Decimal
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from typing import Any
 
 from django.utils.translation import gettext as _
+from segno import QRCode
 from segno.helpers import make_epc_qr
 from stdnum import bic, iban
 
@@ -26,7 +27,7 @@ class BankTransfer:
     def account_name(self) -> str:
         return self.seller.bank_account_name or self.seller.name
 
-    @property
+    @cached_property
     def has_iban(self) -> bool:
         return iban.is_valid(self.seller.bank_account_number)
 
@@ -41,13 +42,16 @@ class BankTransfer:
         rows = [(_("Account name"), self.account_name), *account_rows, (_("Reference"), self.reference)]
         return omit_empty_values(rows)
 
-    def render_qr_code(self, scale: int = 8) -> str:
+    def render_qr_code(self) -> str:
         """Return the EPC QR code as a data URI, or an empty string if this is not a SEPA transfer."""
+        qr_code = self.build_qr_code()
+        return qr_code.png_data_uri(scale=8, border=2, dark=QR_CODE_COLOR) if qr_code else ""
+
+    def build_qr_code(self) -> QRCode | None:
         if self.seller.currency != "EUR" or not self.has_iban:
-            return ""
+            return None
         try:
-            return render_epc_qr_code(
-                scale,
+            return build_epc_qr_code(
                 name=self.account_name[:MAX_EPC_NAME_LENGTH],
                 iban=iban.compact(self.seller.bank_account_number),
                 amount=self.amount,
@@ -55,12 +59,12 @@ class BankTransfer:
                 bic=bic.compact(self.seller.bank_code) if bic.is_valid(self.seller.bank_code) else None,
             )
         except ValueError:  # The amount or the encoded text exceeds the format's limits.
-            return ""
+            return None
 
 
 @lru_cache(maxsize=64)  # Each page of a preview renders the invoice's HTML.
-def render_epc_qr_code(scale: int, **fields: Any) -> str:
-    return make_epc_qr(**fields).png_data_uri(scale=scale, border=2, dark=QR_CODE_COLOR)
+def build_epc_qr_code(**fields: Any) -> QRCode:
+    return make_epc_qr(**fields)
 
 
 def get_bank_transfer(seller: Seller, *, amount: Decimal, reference: str) -> BankTransfer | None:

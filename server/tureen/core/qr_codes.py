@@ -6,6 +6,6 @@ QR_CODE_COLOR = "#0D1E19"
 
 
 @lru_cache(maxsize=256)
-def render_qr_code(text: str, scale: int = 16) -> str:
-    """Return a PNG data URI of the QR code for `text`, with `scale` pixels per module."""
-    return segno.make_qr(text, error="m").png_data_uri(scale=scale, border=2, dark=QR_CODE_COLOR)
+def render_qr_code(text: str) -> str:
+    """Return a PNG data URI of the QR code for `text`."""
+    return segno.make_qr(text, error="m").png_data_uri(scale=16, border=2, dark=QR_CODE_COLOR)

@@ -1,5 +1,6 @@
 """Dietary notes as PDFs print them: grouped by allergens, so that the dishes to avoid are listed once."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 
@@ -8,7 +9,7 @@ from tureen.guests.alerts import DietaryAlert, Severity
 
 @dataclass(frozen=True)
 class PrintedNote:
-    guest_name: str | None  # None for the client's note.
+    guest_names: list[str]  # Empty for the client's note.
     text: str
     meal_name: str
     is_in_own_meal: bool
@@ -23,9 +24,21 @@ class NoteGroup:
 
 def group_alerts(alerts: Iterable[DietaryAlert]) -> list[NoteGroup]:
     """Return the groups in the order of their first alerts."""
-    groups: dict[tuple[str, ...], NoteGroup] = {}
+    alerts_by_allergens = defaultdict(list)
     for alert in alerts:
-        group = groups.setdefault(tuple(alert.allergens), NoteGroup(alert.allergens, alert.dish_names, []))
-        guest_name = alert.guest_name if alert.guest_id else None
-        group.notes.append(PrintedNote(guest_name, alert.note, alert.meal_name, alert.severity == Severity.OWN_MEAL))
-    return list(groups.values())
+        alerts_by_allergens[tuple(alert.allergens)].append(alert)
+    return [
+        NoteGroup(group[0].allergens, group[0].dish_names, merge_equal_notes(group))
+        for group in alerts_by_allergens.values()
+    ]
+
+
+def merge_equal_notes(alerts: list[DietaryAlert]) -> list[PrintedNote]:
+    """Guests with the same note and the same meal share one entry."""
+    notes: dict[tuple[bool, str, str, Severity], PrintedNote] = {}
+    for alert in alerts:
+        key = (alert.guest_id is None, alert.note, alert.meal_name, alert.severity)
+        note = notes.setdefault(key, PrintedNote([], alert.note, alert.meal_name, alert.severity == Severity.OWN_MEAL))
+        if alert.guest_id:
+            note.guest_names.append(alert.guest_name)
+    return list(notes.values())

@@ -3,6 +3,7 @@
 import atexit
 import gc
 import io
+import re
 import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -15,6 +16,7 @@ from tureen.pdf.parts import split_html
 
 STYLESHEET_PATHS = sorted(Path(__file__).parent.glob("stylesheets/*.css"))  # base.css is first.
 PAGE_IMAGE_SCALE = 2  # 144 dots per inch.
+BLOCK_TAG = re.compile(r"(</?(?:body|section|div|p|h1|h2|table|thead|tbody|tr|th|td)\b[^>]*>)")
 
 # A part continues the page numbers, but does not know their total.
 PART_STYLE = "<style>@page :first { counter-reset: page %d } html { --page-number: counter(page) }</style>"
@@ -38,6 +40,13 @@ def load_stylesheet() -> tuple[Any, Any]:
 atexit.register(load_stylesheet.cache_clear)
 
 
+@cache
+def create_url_fetcher() -> Any:
+    from weasyprint.urls import URLFetcher
+
+    return URLFetcher(allowed_protocols={"data"})
+
+
 @contextmanager
 def pause_garbage_collection() -> Iterator[None]:
     """WeasyPrint's boxes live until the PDF is written, so one collection at the end frees them with the least work."""
@@ -48,13 +57,16 @@ def pause_garbage_collection() -> Iterator[None]:
         gc.enable()
 
 
-def render_pdf(html: str, **options: Any) -> bytes:
-    """Render `html`, which extends `pdf/base.html` and can load only `data:` URLs.
+def strip_indentation(html: str) -> str:
+    """Remove the whitespace around block tags. WeasyPrint would build boxes for it, and reshape text to trim it."""
+    return "".join(piece.strip(" \n") for piece in BLOCK_TAG.split(re.sub(r"\n +", "\n", html)))
 
-    `options` go to `write_pdf`. A PDF/A document must have no split points of its own.
-    """
+
+def render_pdf(html: str, **options: Any) -> bytes:
+    """Render `html`, which extends `pdf/base.html` and can load only `data:` URLs. `options` go to `write_pdf`."""
+    html = strip_indentation(html)
     parts = split_html(html)
-    if len(parts) == 1:
+    if len(parts) == 1 or "pdf_variant" in options:  # Joined parts would not conform to the variant.
         return render_part(html, options)
     pdfs, first_page_number = [], 1
     for part in parts:
@@ -65,12 +77,11 @@ def render_pdf(html: str, **options: Any) -> bytes:
 
 def render_part(html: str, options: dict[str, Any]) -> bytes:
     from weasyprint import HTML
-    from weasyprint.urls import URLFetcher
 
     with RENDER_LOCK:
         stylesheet, font_config = load_stylesheet()
         with pause_garbage_collection():
-            document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
+            document = HTML(string=html, url_fetcher=create_url_fetcher())
             return bytes(document.write_pdf(stylesheets=[stylesheet], font_config=font_config, **options))
 
 

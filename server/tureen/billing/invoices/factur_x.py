@@ -6,7 +6,6 @@ from xml.etree import ElementTree
 
 from tureen.billing.invoices.e_invoice import generate_invoice_xml, replace_non_xml_characters
 from tureen.billing.models import Invoice
-from tureen.core.files import encode_data_uri
 from tureen.pdf.rendering import render_pdf
 
 RDF_NAMESPACE = "{http://www.w3.org/1999/02/22-rdf-syntax-ns#}"
@@ -15,8 +14,8 @@ RDF_NAMESPACE = "{http://www.w3.org/1999/02/22-rdf-syntax-ns#}"
 def render_factur_x_pdf(html: str, invoice: Invoice) -> bytes:
     from weasyprint import Attachment
 
-    xml_uri = encode_data_uri(generate_invoice_xml(invoice, "factur-x"), "text/xml")
-    attachment = Attachment(url=xml_uri, name="factur-x.xml", description="Factur-X", relationship="Alternative")
+    xml = generate_invoice_xml(invoice, "factur-x")
+    attachment = Attachment(string=xml, name="factur-x.xml", description="Factur-X", relationship="Alternative")
     return render_pdf(
         replace_non_xml_characters(html),  # Its title and author are copied into the XMP metadata.
         pdf_variant="pdf/a-3b",

@@ -4,6 +4,7 @@ import base64
 from collections.abc import Callable
 from functools import partial
 
+import segno
 from django.template.loader import render_to_string
 from django.utils import translation
 from django.utils.translation import gettext as _
@@ -16,10 +17,9 @@ from tureen.billing.invoices.price_table import build_price_table, get_seller_st
 from tureen.billing.invoices.titles import get_invoice_title
 from tureen.billing.models import Invoice
 from tureen.core.money import ZERO, round_money
-from tureen.core.qr_codes import render_qr_code
 from tureen.media.logos import build_logo_uri
+from tureen.pdf.qr_codes import encode_printed_qr_code
 
-QR_CODE_SCALE = 4
 LABELS = {
     "seller": pgettext_lazy("the seller on an invoice", "From"),
     "buyer": gettext_lazy("Bill to"),
@@ -45,6 +45,7 @@ def render_invoice_html(invoice: Invoice) -> str:
     reference = invoice.number or _("Draft")
     amount_to_pay = ZERO if invoice.is_credit_note else invoice.payable_amount
     bank_transfer = get_bank_transfer(seller, amount=amount_to_pay, reference=reference)
+    payment_qr_code = bank_transfer.build_qr_code() if bank_transfer else None
     labels = {name: translate_label(partial(str, label), rules) for name, label in LABELS.items()}
     date_names = ["issue_date", "supply_date"] if invoice.is_credit_note else ["issue_date", "supply_date", "due_date"]
     context = {
@@ -62,10 +63,8 @@ def render_invoice_html(invoice: Invoice) -> str:
         "place_of_supply": invoice.buyer.place_of_supply or get_seller_state(seller),
         "credited_invoice_text": describe_invoice(invoice.credited_invoice) if invoice.credited_invoice else "",
         "bank_transfer": bank_transfer,
-        "payment_qr_code": bank_transfer.render_qr_code(QR_CODE_SCALE) if bank_transfer else "",
-        "zatca_qr_code": render_qr_code(encode_zatca_fields(invoice), QR_CODE_SCALE)
-        if rules.has_zatca_qr_code and invoice.is_issued
-        else "",
+        "payment_qr_code": encode_printed_qr_code(payment_qr_code) if payment_qr_code else "",
+        "zatca_qr_code": render_zatca_qr_code(invoice) if rules.has_zatca_qr_code and invoice.is_issued else "",
     }
     return render_to_string("billing/invoice.html", context)
 
@@ -81,6 +80,10 @@ def translate_label(get_text: Callable[[], str], rules: CountryRules) -> str:
         return text
     # A line may break only between the two languages.
     return " / ".join(part.replace(" ", "\N{NO-BREAK SPACE}") for part in (text, required_text))
+
+
+def render_zatca_qr_code(invoice: Invoice) -> str:
+    return encode_printed_qr_code(segno.make_qr(encode_zatca_fields(invoice), error="m"))
 
 
 def encode_zatca_fields(invoice: Invoice) -> str:

@@ -15,6 +15,7 @@ from tureen.billing.tests.factories import (
     create_issued_credit_note,
     create_issued_invoice,
     create_two_rate_event,
+    record_transfer,
 )
 from tureen.documents.content import get_pdf
 from tureen.events.tests.factories import EventChargeFactory
@@ -113,6 +114,12 @@ def test_arabic_invoice_keeps_latin_values_in_order(business, event):
 def test_markup_in_a_label_stays_text(event):
     EventChargeFactory(event=event, label="<b>Wine</b>")
     assert "<b>Wine</b>" in get_text(create_issued_invoice(event))
+
+
+def test_invoice_prints_more_payments_than_fit_on_a_page(event):
+    for _ in range(40):
+        record_transfer(event, 11)
+    assert get_text(create_draft_invoice(event)).count("€11.00") == 40
 
 
 def test_long_invoice_repeats_the_table_header(event):

@@ -105,6 +105,13 @@ def test_pdf_prints_matches_and_other_notes_as_text(event, owner_api):
     assert "Ann · no salmon · In their own meal: Hake Other notes to read Ben · <b>no kiwi</b>" in text
 
 
+def test_pdf_merges_guests_only_if_their_note_and_meal_are_equal(event):
+    beef = add_dish(event, "Beef", [], is_meal_choice=True)
+    for name, meal in [("Ann", None), ("Ben", beef), ("Cara", None)]:
+        GuestFactory(event=event, name=name, dietary="no kiwi", rsvp="yes", meal_recipe=meal)
+    assert "Ann, Cara · no kiwi Ben · no kiwi · Meal: Beef" in extract_pdf_text(render_matrix_pdf(event))
+
+
 @pytest.mark.parametrize("language", ["en", "ar"])
 def test_pdf_prints_a_mark_above_the_guest_count_of_its_allergen(event, language):
     add_dish(event, "Hake", ["fish"])

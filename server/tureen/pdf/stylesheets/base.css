@@ -14,9 +14,10 @@
   }
 }
 
+/* The control characters keep the page number left to right. */
 @page rtl {
   @bottom-left {
-    content: string(footer-reference) '\2066' var(--page-number) '\2069';
+    content: string(footer-reference) '\2066\200e' var(--page-number) '\2069';
     width: 38%;
   }
   @bottom-right {
@@ -110,8 +111,10 @@ strong,
 }
 
 /*
- * Floats need half the boxes of a layout table. Their container is an inline block, which WeasyPrint never splits: in a
- * block, it can drop the floats that pass the end of the page. Widths total under 100%, or rounding wraps the last float.
+ * Floats need half the boxes of a layout table.
+ * - Their container is an inline block, which is never split. In a block, WeasyPrint can drop floats at a page's end.
+ * - Each container has its own <section>, or WeasyPrint would first lay it out on the line of the previous one.
+ * - Widths total under 100%, or rounding would wrap the last float.
  */
 .columns {
   display: inline-block;
@@ -238,6 +241,9 @@ strong,
   background: none;
 }
 
+.rows {
+  border-collapse: collapse;
+}
 .rows th {
   padding: 6pt 3pt;
   border-bottom: 0.75pt solid #0d1e19;

@@ -26,6 +26,7 @@
   font-size: 9pt;
 }
 .totals {
+  float: inline-end;
   width: 56%;
 }
 .total-label {
@@ -48,6 +49,9 @@
 .grand-total {
   border-top: 0.75pt solid #0d1e19;
   font-weight: 700;
+}
+.grand-total:nth-child(-n + 2) {
+  border-top: 0;
 }
 .total-label.grand-total {
   width: 39.99%;
@@ -130,6 +134,9 @@
 }
 
 /* The signature record. */
+html.appended-page {
+  --page-number: '';
+}
 .drawing {
   max-width: 260pt;
   max-height: 90pt;

@@ -49,14 +49,16 @@
 {% endblock %}
 
 {% block closing %}{% if bank_transfer %}
-  <div class="columns panel outlined bank">
-    <div class="column bank-details">
-      <p class="panel-title">{% translate "Pay by bank transfer" %}</p>
-      {% for label, value in bank_transfer.details %}<p class="term bank-label">{{ label }}</p><p class="column bank-value">{{ value|pdf_text }}</p>{% endfor %}
+  <section>
+    <div class="columns panel outlined bank">
+      <div class="column bank-details">
+        <p class="panel-title">{% translate "Pay by bank transfer" %}</p>
+        {% for label, value in bank_transfer.details %}<p class="term bank-label">{{ label }}</p><p class="column bank-value">{{ value|pdf_text }}</p>{% endfor %}
+      </div>
+      {% if payment_qr_code %}
+        <div class="column qr-caption">{% translate "Scan to pay" %}<p class="caption">{% translate "Use your banking app" %}</p></div>
+        <img class="column qr-code" src="{{ payment_qr_code }}" alt="">
+      {% endif %}
     </div>
-    {% if payment_qr_code %}
-      <div class="column qr-caption">{% translate "Scan to pay" %}<p class="caption">{% translate "Use your banking app" %}</p></div>
-      <img class="column qr-code" src="{{ payment_qr_code }}" alt="">
-    {% endif %}
-  </div>
+  </section>
 {% endif %}{% endblock %}

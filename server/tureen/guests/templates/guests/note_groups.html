@@ -9,9 +9,16 @@
       </tr>
     </thead>
     <tr>
-      <td class="note-list">{% for note in notes %}<p class="note">{% if note.guest_name is None %}<strong>{% translate "Client’s note" %}</strong>{% else %}{{ note.guest_name|pdf_text }}{% endif %} · {{ note.text|pdf_text }}{% if note.is_in_own_meal %}
-        · <strong class="own-meal">{% blocktranslate with meal=note.meal_name|pdf_text %}In their own meal: {{ meal }}{% endblocktranslate %}</strong>{% elif note.meal_name %}
-        · {% blocktranslate with meal=note.meal_name|pdf_text %}Meal: {{ meal }}{% endblocktranslate %}{% endif %}</p>{% endfor %}</td>
+      <td class="note-list">
+        {% for note in notes %}
+          <p class="note">
+            {% for name in note.guest_names %}{{ name|pdf_text }}{% if not forloop.last %}, {% endif %}{% empty %}<strong>{% translate "Client’s note" %}</strong>{% endfor %}
+            · {{ note.text|pdf_text }}
+            {% if note.is_in_own_meal %}· <strong class="own-meal">{% blocktranslate with meal=note.meal_name|pdf_text %}In their own meal: {{ meal }}{% endblocktranslate %}</strong>
+            {% elif note.meal_name %}· {% blocktranslate with meal=note.meal_name|pdf_text %}Meal: {{ meal }}{% endblocktranslate %}{% endif %}
+          </p>
+        {% endfor %}
+      </td>
     </tr>
   </table>
   {% split_point %}

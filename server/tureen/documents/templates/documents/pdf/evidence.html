@@ -1,4 +1,6 @@
 {% extends "pdf/base.html" %}{% load i18n pdf tureen %}
+{% block page_class %}appended-page{% endblock %}
+{% block footer_reference %}{{ reference }}{% endblock %}
 {% block content %}
   <h2>{% translate "Signature record" %}</h2>
   <p class="muted">{% blocktranslate with name=signature.signer_name|pdf_text event=event.title|pdf_text %}{{ name }} signed the contract for {{ event }}.{% endblocktranslate %}</p>

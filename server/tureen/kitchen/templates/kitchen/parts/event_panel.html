@@ -1,5 +1,5 @@
 {% load i18n pdf tureen %}
-<div class="event-heading">
+<section class="event-heading">
   <div class="columns panel">
     <div class="column subject">
       <p class="panel-title">
@@ -14,4 +14,4 @@
       <p>{% translate "Guests" %}</p>
     </div>
   </div>
-</div>
+</section>
