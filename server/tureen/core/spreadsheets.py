@@ -60,7 +60,11 @@ class TableSchema:
 
 class TableRow(NamedTuple):
     number: int  # As a spreadsheet shows it, counting from 1.
-    cells: list[str]
+    tab_separated_cells: str  # A string for each cell would take ten times the size of a wide file.
+
+    @property
+    def cells(self) -> list[str]:
+        return self.tab_separated_cells.split("\t")
 
 
 @dataclass(frozen=True)
@@ -153,7 +157,7 @@ def collect_rows(records: Iterable[Sequence[object]]) -> list[TableRow]:
         while cells and not cells[-1]:
             cells.pop()
         if cells:
-            rows.append(TableRow(number, cells))
+            rows.append(TableRow(number, "\t".join(cells)))  # `format_cell` leaves no tab in a cell.
         if len(rows) > MAX_ROWS + HEADER_SEARCH_ROW_COUNT or len(cells) > MAX_COLUMNS:
             raise SpreadsheetTooLargeError(f"row {number=} exceeds {MAX_ROWS=} or {MAX_COLUMNS=}")
     return rows

@@ -25,6 +25,7 @@ def read_values(content):
         "sep=;\nDinner, final list;;\n;;\n;Name;Note\n;Zoë;nuts, eggs\n;;\n;Name;Note\n;Ben\n\n",
         ' Name , Note \n Zoë\u00a0, "nuts,  eggs"\nBen',
         '```csv\nName,Note\nZoë,"nuts, eggs"\nBen\n```',
+        'Name,Note\nZoë,"nuts,\teggs"\nBen',
         "| Name | Note |\n| --- | :-- |\n| Zoë | nuts, eggs |\n| Ben | |",
     ],
 )
