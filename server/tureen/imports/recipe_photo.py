@@ -1,3 +1,4 @@
+import threading
 from dataclasses import replace
 
 from tureen.imports.drafts import RecipeDraft, ReviewReason
@@ -8,9 +9,13 @@ from tureen.media.images.decoding import decode_image
 
 MAX_PAGE_SIDE = 2600
 
+# A page's images take 50 MB and Tesseract's Latin model 270 MB, so a process reads one photo at a time.
+RECOGNITION_LOCK = threading.Lock()
+
 
 def parse_recipe_photo(image_bytes: bytes, language: str) -> RecipeDraft:
-    page = recognize_page(decode_image(image_bytes, max_side=MAX_PAGE_SIDE), language)
+    with RECOGNITION_LOCK:
+        page = recognize_page(decode_image(image_bytes, max_side=MAX_PAGE_SIDE), language)
     printed_lines = arrange_lines(page.rows, page.image, language)
     draft = parse_recipe_text("\n".join(line.text for line in printed_lines), language)
     uncertain_texts = {line.text for line in printed_lines if line.is_uncertain or not page.is_legible}

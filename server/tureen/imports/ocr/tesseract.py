@@ -3,7 +3,6 @@
 import os
 import re
 import subprocess
-import threading
 from dataclasses import dataclass
 from itertools import groupby
 from tempfile import NamedTemporaryFile
@@ -20,9 +19,6 @@ LATIN_MODEL = "Latin"
 MODELS_BY_LANGUAGE = {"ar": "ara", "hi": "hin", "ja": "jpn", "ko": "kor", "ru": "rus", "zh-Hans": "chi_sim"}
 CONFIDENT_WORD_SCORE = 75
 TIMEOUT_SECONDS = 25
-
-# Tesseract takes 270 MB to load the Latin model, so one child runs at a time.
-TESSERACT_LOCK = threading.Lock()
 
 
 class RecognitionTimeoutError(DomainError):
@@ -73,7 +69,7 @@ def detect_rotation(page: Image.Image) -> int:
 
 def run_tesseract(page: Image.Image, models: str, segmentation_mode: int, *config_names: str) -> str:
     environment = os.environ | {"OMP_THREAD_LIMIT": "1"}  # Its threads spin, which starves other requests of CPU time.
-    with TESSERACT_LOCK, NamedTemporaryFile(suffix=".pgm") as page_file:
+    with NamedTemporaryFile(suffix=".pgm") as page_file:
         page.save(page_file.name)
         command = ["tesseract", page_file.name, "stdout", "-l", models, "--psm", str(segmentation_mode), *config_names]
         try:
