@@ -63,16 +63,19 @@ def test_encrypted_field_is_not_exported():
     assert [field.name for field in list_exported_fields(Connection)] == ["id"]
 
 
-def test_only_credential_and_infrastructure_models_are_omitted(business):
+def test_only_credential_cache_and_infrastructure_models_are_omitted(business):
     exported_models = {queryset.model for queryset in list_business_querysets(business)}
     project_models = {model for model in apps.get_models() if model.__module__.startswith("tureen.")}
     assert {model.__name__ for model in project_models - exported_models} == {
         "AccountLink",
+        "CompletedJob",
         "DeviceSession",
         "DraftPdf",
+        "EventFigures",
         "IdempotencyRecord",
         "LoginChallenge",
         "OutgoingEmail",
+        "PendingChange",
         "RateLimitCounter",
-        "CompletedJob",
+        "StoredCosting",
     }
