@@ -39,7 +39,7 @@
     </tr>
     <tr>
       <td class="card" style="padding:26px 24px 24px;border-radius:0 0 24px 24px;background:#FFFFFF">
-        <h1 style="margin:0;font-size:22px;line-height:28px;text-wrap:balance">{{ content.heading }}</h1>
+        <h1 style="margin:0;font-size:20px;line-height:26px">{{ content.heading }}</h1>
         {% for paragraph in content.paragraphs %}
           <p class="muted" style="margin:12px 0 0;color:#475D56">{{ paragraph|linebreaksbr }}</p>
         {% endfor %}
