@@ -1,10 +1,16 @@
-"""Dietary notes as PDFs print them: grouped by allergens, so that the dishes to avoid are listed once."""
+"""Dietary notes as PDFs print them: grouped by allergens, so that the dishes to avoid are listed once.
+
+The content version of a BEO or run sheet hashes these classes, so a change of their fields needs a migration.
+"""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from tureen.guests.alerts import DietaryAlert, Severity
+from tureen.pdf.parts import split_into_batches
+
+MAX_ALERTS_PER_GROUP = 200  # A long PDF can be split only between groups.
 
 
 @dataclass(frozen=True)
@@ -28,12 +34,13 @@ def group_alerts(alerts: Iterable[DietaryAlert]) -> list[NoteGroup]:
     for alert in alerts:
         alerts_by_allergens[tuple(alert.allergens)].append(alert)
     return [
-        NoteGroup(group[0].allergens, group[0].dish_names, merge_equal_notes(group))
+        NoteGroup(batch[0].allergens, batch[0].dish_names, merge_equal_notes(batch))
         for group in alerts_by_allergens.values()
+        for batch in split_into_batches(group, MAX_ALERTS_PER_GROUP)
     ]
 
 
-def merge_equal_notes(alerts: list[DietaryAlert]) -> list[PrintedNote]:
+def merge_equal_notes(alerts: Sequence[DietaryAlert]) -> list[PrintedNote]:
     """Guests with the same note and the same meal share one entry."""
     notes: dict[tuple[bool, str, str, Severity], PrintedNote] = {}
     for alert in alerts:

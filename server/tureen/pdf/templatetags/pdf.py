@@ -1,5 +1,4 @@
 import unicodedata
-from collections.abc import Sequence
 
 from django import template
 from django.utils.html import conditional_escape
@@ -9,11 +8,12 @@ from django.utils.translation import get_language_bidi
 from tureen.core.formats import get_country_name
 from tureen.core.models import AddressModel
 from tureen.core.text import DIRECTION_BY_BIDI_CLASS, collapse_whitespace, isolate_text
-from tureen.pdf.parts import SPLIT_POINT
+from tureen.pdf.parts import SPLIT_POINT, split_into_batches
 
 BIDI_CONTROL_CLASSES = {"LRE", "LRO", "RLE", "RLO", "PDF", "LRI", "RLI", "FSI", "PDI"}
 
 register = template.Library()
+register.filter("batches", split_into_batches)
 
 
 @register.filter(name="pdf_text")
@@ -40,8 +40,3 @@ def list_address_lines(address: AddressModel) -> list[str]:
 def render_split_point() -> SafeString:
     """Let a long document be split here. It must be a direct child of `<body>`."""
     return mark_safe(SPLIT_POINT)
-
-
-@register.filter(name="batches")
-def split_into_batches(items: Sequence[object], batch_size: int) -> list[Sequence[object]]:
-    return [items[start : start + batch_size] for start in range(0, len(items), batch_size)]

@@ -1,6 +1,6 @@
 {% load allergen_labels i18n pdf %}
 {# Context: `note_groups`, a list of NoteGroup. #}
-{% for group in note_groups %}{% for notes in group.notes|batches:100 %}
+{% for group in note_groups %}
   <table class="note-group{% if group.allergens %} matched{% endif %}">
     {# A table's header repeats on every page. #}
     <thead>
@@ -10,7 +10,7 @@
     </thead>
     <tr>
       <td class="note-list">
-        {% for note in notes %}
+        {% for note in group.notes %}
           <p class="note">
             {% for name in note.guest_names %}{{ name|pdf_text }}{% if not forloop.last %}, {% endif %}{% empty %}<strong>{% translate "Client’s note" %}</strong>{% endfor %}
             · {{ note.text|pdf_text }}
@@ -22,7 +22,7 @@
     </tr>
   </table>
   {% split_point %}
-{% endfor %}{% empty %}
+{% empty %}
   <p class="muted">{% translate "No dietary notes have been recorded." %}</p>
   {% split_point %}
 {% endfor %}
