@@ -150,10 +150,13 @@ it('lists an upcoming event three days after the last sync', async () => {
   expect(await screen.findByText('Halden Labs awards dinner')).toBeOnTheScreen();
 });
 
-it('does not prefetch an unchanged event’s tabs again within the hour', async () => {
-  const context = await startOnline('owner');
-  await act(() => context.store.dispatch(prefetchWeek('owner', '2027-01-12')));
-  await waitFor(() => expect(context.fakeApi.getCalls('GET /events/:id')).toHaveLength(2));
-  await waitUntilSynced(context);
-  expect(context.fakeApi.getCalls('GET /events/:id/pricing')).toHaveLength(1);
-});
+it.each(['GET /events/:id/pricing', 'GET /prep-tasks/library-recipes'])(
+  'does not repeat %s within the hour',
+  async (route) => {
+    const context = await startOnline('owner');
+    await act(() => context.store.dispatch(prefetchWeek('owner', '2027-01-12')));
+    await waitFor(() => expect(context.fakeApi.getCalls('GET /events/:id')).toHaveLength(2));
+    await waitUntilSynced(context);
+    expect(context.fakeApi.getCalls(route)).toHaveLength(1);
+  },
+);

@@ -40,7 +40,7 @@ class ScaledRecipePagination(CursorPagination):
 
 
 class CostedRecipePagination(CursorPagination):
-    page_size = 10
+    page_size = 8
 
 
 class PrepTaskViewSet(BusinessViewSet[PrepTask]):

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DietaryAlert } from '@/api';
 import { Icon, ListCard, ListRow, Text, useFormatAllergens } from '@/components';
-import { joinDetails, useLocale } from '@/i18n';
+import { useLocale } from '@/i18n';
 
 export const isMatch = (alert: DietaryAlert): boolean => alert.severity !== 'review';
 
@@ -15,12 +15,22 @@ function AlertRow({ alert }: { alert: DietaryAlert }) {
   return (
     <ListRow
       title={alert.guestId ? alert.guestName : t('kitchen.clientNote')}
-      subtitle={joinDetails(alert.note, alert.mealName && t('kitchen.choseMeal', { meal: alert.mealName }))}
+      subtitle={alert.note}
       leading={isMatch(alert) ? <Icon icon={TriangleAlert} color="danger" /> : <Icon icon={MessageSquareText} />}
     >
+      {Boolean(alert.mealName) && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('kitchen.choseMeal', { meal: alert.mealName })}
+        </Text>
+      )}
       {isMatch(alert) && (
         <Text variant="label" color="danger">
-          {joinDetails(formatAllergens(alert.allergens), formatList(alert.dishNames))}
+          {formatAllergens(alert.allergens)}
+        </Text>
+      )}
+      {alert.dishNames.length > 0 && (
+        <Text variant="bodySmall" color="danger">
+          {formatList(alert.dishNames)}
         </Text>
       )}
     </ListRow>
