@@ -27,8 +27,8 @@ import { IngredientPickerSheet } from '@/features/library';
 import { joinDetails, useLocale } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
-import { StockChangeSheet } from './StockChangeSheet';
 import { useStockFormats } from '../hooks/useStockFormats';
+import { StockChangeSheet } from './StockChangeSheet';
 
 function StockValueCard({ summary }: { summary: StockSummary }) {
   const { t } = useTranslation();
