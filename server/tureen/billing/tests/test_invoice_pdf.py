@@ -134,3 +134,9 @@ def test_long_invoice_repeats_the_table_header(event):
 def test_only_a_sepa_transfer_has_a_qr_code(business, overrides, has_qr_code):
     seller = Seller.copy_from(business, **BANK_DETAILS | overrides)
     assert bool(BankTransfer(seller, Decimal("915.600"), "INV-2027-0001").render_qr_code()) is has_qr_code
+
+
+def test_payment_qr_code_has_one_field_per_line(business):
+    seller = Seller.copy_from(business, **BANK_DETAILS | {"bank_account_name": "Café\nRye"})
+    payload = BankTransfer(seller, Decimal("915.600"), "INV-2027-0001").encode_epc_fields().decode()
+    assert payload == "BCD\n002\n1\nSCT\nAIBKIE2D\nCafé Rye\nIE29AIBK93115212345678\nEUR915.60\n\n\nINV-2027-0001"
