@@ -64,3 +64,12 @@ it('counts the unread notifications on the Profile tab', async () => {
   await renderApp({ role: 'crew', fakeApi: createFakeApi({ notifications: [buildNotification()] }) });
   expect(await screen.findByRole('tab', { name: 'Profile · 1' })).toBeOnTheScreen();
 });
+
+it('keeps the Library section on returning to its tab', async () => {
+  await renderApp();
+  await userEvent.press(await screen.findByRole('tab', { name: 'Library' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Recipes' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'More' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Library' }));
+  expect(await screen.findByRole('tab', { name: 'Recipes' })).toBeSelected();
+});

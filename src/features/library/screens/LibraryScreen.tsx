@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { TFunction } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type LibrarySummary, useGetLibrarySummaryQuery } from '@/api';
@@ -44,7 +45,11 @@ export function LibraryScreen({ navigation, route }: LibraryScreenProps) {
   const { t } = useTranslation();
   const stackNavigation = useAppNavigation();
   const { data: summary } = useGetLibrarySummaryQuery();
-  const section = route.params?.section ?? 'packages';
+  // A press on the tab clears the route's params, so the last section is also kept in state.
+  const [section, setSection] = useState<Section>('packages');
+  if (route.params?.section && route.params.section !== section) {
+    setSection(route.params.section);
+  }
   const { labelKey, routeName } = CREATE_ACTIONS[section];
   return (
     <Screen
