@@ -24,9 +24,11 @@ async function openClient(app, session) {
 }
 
 captureScreen('crm/client', { states: DETAIL_STATES, open: openClient });
-captureScreen('crm/client-form', {
-  async open(app, session) {
-    await openClient(app, session);
-    await app.press(new RegExp(app.t('crm.billingDetails')));
-  },
-});
+
+const openClientRow = (labelKey) => async (app, session) => {
+  await openClient(app, session);
+  await app.press(new RegExp(app.t(labelKey)));
+};
+
+captureScreen('crm/client-form', { open: openClientRow('crm.documentLanguage') });
+captureScreen('crm/client-billing', { open: openClientRow('crm.billingDetails') });

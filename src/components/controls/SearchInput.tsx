@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { radius, size } from '@/theme';
 
+import { useIsLargeText } from '../primitives/fontScale';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -16,7 +17,7 @@ export function SearchInput(props: SearchInputProps) {
       {...props}
       role="searchbox"
       icon={Search}
-      placeholder={props.label}
+      placeholder={useIsLargeText() ? t('common.search') : props.label}
       returnKeyType="search"
       autoCorrect={false}
       autoCapitalize="none"

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { Chip } from '../controls/Chip';
+import { WrappingChipRow } from '../controls/ChipRow';
 import { PickerButton } from '../controls/PickerButton';
 import type { Option } from '../controls/selection';
 import { SelectSheet } from '../overlays/SelectSheet';
-import { Row } from '../primitives/Stack';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useField } from './formContext';
 
@@ -41,16 +40,7 @@ export function ChipField<Value>({ options, ...frameProps }: OptionFieldProps<Va
   const { value, setValue, error } = useField<Value>();
   return (
     <FieldFrame {...frameProps} error={error}>
-      <Row gap="sm" wrap role="radiogroup" aria-label={frameProps.label}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            {...option}
-            isSelected={option.value === value}
-            onPress={() => setValue(option.value)}
-          />
-        ))}
-      </Row>
+      <WrappingChipRow label={frameProps.label} options={options} value={value} onChange={setValue} />
     </FieldFrame>
   );
 }

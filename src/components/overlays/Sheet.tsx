@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
+import { Divider } from '../display/Card';
 import { ErrorScroller } from '../form/ErrorScroller';
 import { FontScaleLimit } from '../primitives/fontScale';
 import { Column, Row } from '../primitives/Stack';
@@ -114,7 +115,10 @@ function SheetModal({
                 <IconButton icon={X} variant="neutral" label={t('common.close')} onPress={() => void closeSheet()} />
               </Row>
               {hasList ? (
-                <View style={styles.fill}>{children}</View>
+                <View style={styles.fill}>
+                  {children}
+                  {Boolean(footer) && <Divider />}
+                </View>
               ) : (
                 <SheetScrollView scrollRef={scrollRef} isTopmost={sheetIds[sheetIds.length - 1] === sheetId}>
                   {Boolean(message) && (

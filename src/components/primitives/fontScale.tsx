@@ -8,7 +8,7 @@ const MAX_FONT_SIZE = 36;
 /** The window width, divided by the font scale, below which two columns of text no longer fit. */
 const MIN_SIDE_BY_SIDE_WIDTH = 280;
 
-const MAX_FONT_SCALES = {
+export const MAX_FONT_SCALES = {
   /** Actions and messages reach the 200% that WCAG asks for. */
   actionBar: 2,
   /** Navigation leaves most of the screen to the content. */

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { type Lead, useDeleteLeadMutation } from '@/api';
-import { ActionSheet, ChipRow, useDestructiveConfirmations, useOverlays } from '@/components';
+import { ActionSheet, useDestructiveConfirmations, useOverlays, WrappingChipRow } from '@/components';
 import { buildEmailUrl, buildPhoneUrl } from '@/device/contactUrls';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { isolateLeftToRight, joinDetails, useLocale } from '@/i18n';
@@ -62,7 +62,7 @@ export function LeadActionSheet({ lead, onEdit, onMove, onClose }: LeadActionShe
         { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: removeLead },
       ]}
     >
-      <ChipRow options={stageOptions} value={lead.stage} onChange={onMove} />
+      <WrappingChipRow label={t('crm.stage')} options={stageOptions} value={lead.stage} onChange={onMove} />
     </ActionSheet>
   );
 }

@@ -12,7 +12,7 @@ export function PackageIconField() {
   const { value, setValue } = useField<PackageIcon>();
   return (
     <FieldFrame label={t('library.icon')}>
-      <Row gap="xs" wrap role="radiogroup" aria-label={t('library.icon')}>
+      <Row gap="none" wrap role="radiogroup" aria-label={t('library.icon')}>
         {PACKAGE_ICONS.map((icon) => (
           <Touchable
             key={icon}
@@ -20,7 +20,7 @@ export function PackageIconField() {
             aria-label={t(`library.icons.${icon}`)}
             aria-checked={icon === value}
             onPress={() => setValue(icon)}
-            style={[styles.option, { borderColor: icon === value ? color.borderFocus : color.background }]}
+            style={[styles.option, { borderColor: icon === value ? color.borderFocus : color.surface }]}
           >
             <PackageTile icon={icon} size={size.touchTargetMin} />
           </Touchable>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Column, Row, stationIcons, STATIONS, Switch, Text, useFormValue } from '@/components';
+import { Column, Row, stationIcons, STATIONS, Switch, Text, useFormValue, WrappingChipRow } from '@/components';
 import { iconSize, useTheme } from '@/theme';
 
 import type { RecipeForm } from '../hooks/useRecipeForm';
@@ -46,16 +46,12 @@ export function RecipePrepFields({ form }: { form: RecipeForm }) {
           {(field) => (
             <CompactField label={label} valueText={formatValue(field.state.value || 0)}>
               <field.IntegerField label={label} help={help} />
-              <Row gap="sm" wrap role="radiogroup">
-                {presets.map((value) => (
-                  <Chip
-                    key={value}
-                    label={formatValue(value)}
-                    isSelected={value === field.state.value}
-                    onPress={() => field.handleChange(value)}
-                  />
-                ))}
-              </Row>
+              <WrappingChipRow<number>
+                label={t('library.prepPlan')}
+                options={presets.map((value) => ({ value, label: formatValue(value) }))}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
             </CompactField>
           )}
         </form.AppField>
