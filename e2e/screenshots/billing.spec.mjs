@@ -8,6 +8,11 @@ const openInvoice = (search) => async (app, session) => {
   await app.navigate('InvoiceDetail', { invoiceId: invoices[0].id });
 };
 
+// The header also has a "More actions" button, so this waits for the action bar.
+const openUnpaidPayments = openEventTab('Marlowe', 'payments', (app) =>
+  app.getByRole('button', app.t('billing.actions.record_payment')).waitFor(),
+);
+
 captureScreen('billing/invoices', { states: LIST_STATES, open: (app) => app.navigate('Invoices') });
 captureScreen('billing/tax-summary', { states: LIST_STATES, open: (app) => app.navigate('TaxSummary') });
 captureScreen('billing/docs', { open: openEventTab('Halden', 'docs') });
@@ -20,10 +25,10 @@ captureScreen('billing/reminder-dialog', { open: openAndPress(openInvoice('North
 captureScreen('billing/payments', { states: DETAIL_STATES, open: openEventTab('Halden', 'payments') });
 captureScreen('billing/payments-unsigned', { open: openEventTab('Pembrook', 'payments') });
 captureScreen('billing/payment-actions', {
-  open: openAndPress(openEventTab('Marlowe', 'payments'), 'common.moreActions'),
+  open: openAndPress(openUnpaidPayments, 'common.moreActions'),
 });
 captureScreen('billing/request-dialog', {
-  open: openAndPress(openEventTab('Marlowe', 'payments'), 'common.moreActions', 'billing.actions.request_balance'),
+  open: openAndPress(openUnpaidPayments, 'common.moreActions', 'billing.actions.request_balance'),
 });
 captureScreen('billing/payment-sheet', {
   open: openAndPress(openEventTab('Halden', 'payments'), 'billing.methods.card'),

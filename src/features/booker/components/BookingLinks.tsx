@@ -30,7 +30,7 @@ export function BookingLinks({ booking }: { booking: BookingDetail }) {
       {clientPageUrl && (
         <ActionRow
           label={t('booker.shareClientPage')}
-          description={t('booker.shareClientPageHint')}
+          description={t('documents.link.description')}
           icon={Share}
           onPress={() => shareText(clientPageUrl)}
         />

@@ -5,7 +5,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 
 import { type BookingDetail, useGetBookingQuery } from '@/api';
-import { Card, Header, Notice, QueryView, Screen } from '@/components';
+import { Card, Header, Notice, QueryView, Row, Screen, useIsNarrowWindow } from '@/components';
 import { EventDocumentList } from '@/features/documents';
 import { NoteCard, OrderDetails, OrderSkeleton } from '@/features/requests';
 import { joinDetails } from '@/i18n';
@@ -48,12 +48,16 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
   const { t } = useTranslation();
   const bookingQuery = useGetBookingQuery({ id: route.params.requestId });
   const booking = bookingQuery.currentData;
+  const isNarrowWindow = useIsNarrowWindow();
+  const badge = booking && <BookingStatusBadge booking={booking} />;
   const header = (
     <Header
       title={booking?.title ?? t('tabs.Events')}
       subtitle={booking && joinDetails(booking.number, booking.title !== booking.endClient && booking.endClient)}
-      actions={booking && <BookingStatusBadge booking={booking} />}
-    />
+      actions={!isNarrowWindow && badge}
+    >
+      {isNarrowWindow && badge && <Row>{badge}</Row>}
+    </Header>
   );
   return (
     <Screen header={header} footer={booking?.event && <BookingBar booking={booking} />}>
