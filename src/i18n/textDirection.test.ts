@@ -47,6 +47,10 @@ describe('isolateOpposingText', () => {
     expect(isolateOpposingText('No nuts.\nThanks!', 'rtl')).toBe('\u2068No nuts.\u2069\n\u2068Thanks!\u2069');
   });
 
+  it('keeps an Arabic sentence that starts with a Latin word right to left', () => {
+    expect(isolateOpposingText('Xero مشغول.', 'rtl')).toBe('\u2068\u200FXero مشغول.\u2069');
+  });
+
   it('leaves text that has the direction of the sentence', () => {
     expect(isolateOpposingText('Fish & <chips>', 'ltr')).toBe('Fish & <chips>');
   });

@@ -46,7 +46,10 @@ export function markDirection(text: string, direction: Direction): string {
 
 /** Isolates `text` if it has letters that run against `direction`, the direction of the sentence around it. */
 export function isolateOpposingText(text: string, direction: Direction): string {
-  return listDirections(text).every((other) => other === direction) ? text : isolateLines(text);
+  if (listDirections(text).every((other) => other === direction)) {
+    return text;
+  }
+  return isolateLines(markDirection(text, detectDirection(text, direction)));
 }
 
 /** Keeps the digit groups of a phone or account number in order inside right-to-left text. */
