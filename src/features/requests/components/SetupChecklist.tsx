@@ -1,7 +1,12 @@
+import Carrot from 'lucide-react-native/icons/carrot';
+import Check from 'lucide-react-native/icons/check';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Share from 'lucide-react-native/icons/share';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 
 import type { SetupProgress } from '@/api';
-import { Button, Card, CheckMark, ListCard, ListRow, ProgressBar, Text } from '@/components';
+import { Button, Card, IconTile, ListCard, ListRow, ProgressBar, Text } from '@/components';
 import { useAppNavigation } from '@/navigation';
 
 /** The steps from an empty library to a link that clients can order from. */
@@ -9,10 +14,11 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const steps = [
-    { name: 'ingredient', isDone: progress.hasIngredient, onPress: () => navigate('IngredientEditor') },
-    { name: 'recipe', isDone: progress.hasRecipe, onPress: () => navigate('RecipeEditor') },
+    { name: 'ingredient', icon: Carrot, isDone: progress.hasIngredient, onPress: () => navigate('IngredientEditor') },
+    { name: 'recipe', icon: CookingPot, isDone: progress.hasRecipe, onPress: () => navigate('RecipeEditor') },
     {
       name: 'package',
+      icon: Utensils,
       isDone: progress.hasPublishedPackage,
       onPress: () =>
         navigate('PackageEditor', { packageId: progress.draftPackageId ?? undefined, shouldPublish: true }),
@@ -32,12 +38,18 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }) {
         </Text>
       </Card>
       <ListCard>
-        {steps.map(({ name, isDone, onPress }) => (
+        {steps.map(({ name, icon, isDone, onPress }) => (
           <ListRow
             key={name}
             title={t(`requests.setup.${name}.title`)}
             subtitle={isDone ? t('common.done') : t(`requests.setup.${name}.hint`)}
-            leading={<CheckMark isChecked={isDone} />}
+            leading={
+              isDone ? (
+                <IconTile icon={Check} />
+              ) : (
+                <IconTile icon={icon} tone={name === nextStep?.name ? 'warning' : 'neutral'} />
+              )
+            }
             onPress={onPress}
           />
         ))}
@@ -45,7 +57,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }) {
           title={t('requests.setup.link.title')}
           titleColor="textSecondary"
           subtitle={t('requests.setup.link.hint')}
-          leading={<CheckMark isChecked={false} />}
+          leading={<IconTile icon={Share} tone="neutral" />}
         />
       </ListCard>
       {nextStep && <Button label={t(`requests.setup.${nextStep.name}.title`)} onPress={nextStep.onPress} />}
