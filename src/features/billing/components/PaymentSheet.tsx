@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Payment } from '@/api';
-import { Button, Divider, Sheet, SummaryRow } from '@/components';
+import { Button, Divider, Row, Sheet, SummaryRow } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { HeadlineAmount } from './HeadlineAmount';
@@ -14,12 +14,15 @@ export function PaymentSheet({ payment, onClose }: { payment: Payment; onClose: 
   const { formatDate } = useLocale();
   const [isRefunding, setIsRefunding] = useState(false);
   const { amount, date, kind, method, providerRef, status } = payment;
-  const refundButton = status === 'paid' && (
-    <Button variant="danger" label={t('billing.refund.title')} onPress={() => setIsRefunding(true)} />
-  );
   return (
-    <Sheet title={t(`billing.paymentKinds.${kind}`)} footer={refundButton} onClose={onClose}>
-      <HeadlineAmount label={t('common.amount')} amount={amount} />
+    <Sheet title={t(`billing.paymentKinds.${kind}`)} onClose={onClose}>
+      <Row justify="space-between" wrap>
+        <HeadlineAmount label={t('common.amount')} amount={amount} />
+        {/* In the footer, a double tap would also press the refund sheet's submit button. */}
+        {status === 'paid' && (
+          <Button variant="danger" isSmall label={t('billing.refund.title')} onPress={() => setIsRefunding(true)} />
+        )}
+      </Row>
       <Divider />
       {method !== '' && <SummaryRow label={t('billing.payment.method')} value={t(`billing.methods.${method}`)} />}
       <SummaryRow label={t('common.date')} value={formatDate(date, 'medium')} />
