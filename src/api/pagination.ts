@@ -17,12 +17,19 @@ type PagedQueryOptions = { skip?: boolean; pollingInterval?: number; refetchOnMo
 export type PagedQueryState<Row> = QueryState<Row[]> & { refetchRows: () => Promise<Row[]> };
 type PageResult<Row> = { data: Page<Row>; error?: undefined } | { data?: undefined; error: ApiError };
 
+/** The server keeps a first page small so that it draws quickly. Larger following pages save round trips. */
+const FOLLOWING_PAGE_SIZE = 100;
+
 /** Returns a thunk that requests the page at `cursor`, or the first page for null. */
 export function fetchPage<Name extends PagedEndpointName>(endpointName: Name, filters: object, cursor: string | null) {
   return async (dispatch: BaseQueryApi['dispatch']): Promise<PageResult<RowOf<Name>>> => {
     // Any query endpoint gives `initiate` its type.
     const endpoint = generatedApi.endpoints[endpointName as 'getAccount'];
-    const pageArgs = { ...filters, cursor: cursor ?? undefined } as never;
+    const pageArgs = {
+      ...(cursor && { pageSize: FOLLOWING_PAGE_SIZE }),
+      ...filters,
+      cursor: cursor ?? undefined,
+    } as never;
     const { data, error } = await dispatch(endpoint.initiate(pageArgs, { subscribe: false, forceRefetch: true }));
     return error ? { error: error as ApiError } : { data: data as unknown as Page<RowOf<Name>> };
   };

@@ -74,6 +74,14 @@ it('shows today from the first page and counts a later day only when all its tas
   expect(await screen.findByRole('tab', { name: /Friday.*60 tasks/ })).toBeOnTheScreen();
 });
 
+it('requests larger pages after the first one', async () => {
+  const fakeApi = createFakeApi({ prepTasks: Array.from({ length: 60 }, () => buildPrepTask()) });
+  await renderScreen(KitchenScreen, { fakeApi });
+  await screen.findByText('Today · 0 of 60 tasks done');
+  const pageCalls = fakeApi.calls.filter(({ route }) => route === 'GET /prep-tasks');
+  expect(pageCalls.map(({ query }) => query.pageSize)).toEqual([undefined, '100']);
+});
+
 it('mounts only the first rows of a long station', async () => {
   await renderKitchen(Array.from({ length: 200 }, () => buildPrepTask()));
   expect((await screen.findAllByText('Barley salad')).length).toBeLessThan(50);
