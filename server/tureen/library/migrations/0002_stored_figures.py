@@ -17,6 +17,7 @@ class Migration(migrations.Migration):
             name="StoredCosting",
             fields=[
                 ("recipe_id", models.UUIDField(primary_key=True, serialize=False)),
+                ("business_id", models.UUIDField()),
                 (
                     "known_cost_per_portion",
                     models.DecimalField(decimal_places=60, help_text="Unrounded.", max_digits=100),

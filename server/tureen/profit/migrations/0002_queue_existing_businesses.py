@@ -19,7 +19,7 @@ class Migration(migrations.Migration):
         ("events", "0002_stored_figures"),
         ("guests", "0002_stored_figures"),
         ("library", "0002_stored_figures"),
-        ("profit", "0001_stored_figures"),
+        ("profit", "0001_initial"),
         ("staffing", "0002_stored_figures"),
     ]
 
