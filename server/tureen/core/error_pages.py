@@ -20,7 +20,8 @@ def render_error(request: HttpRequest, *, status: int, code: str, title: str, me
 def render_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
     if isinstance(exception, RequestDataTooBig):
         return render_error(request, status=413, code="body_too_large", title=str(BODY_TOO_LARGE_MESSAGE))
-    return render_error(request, status=400, code="bad_request", title=_("Something went wrong"))
+    message = _("Go back, reload the page and try again.")
+    return render_error(request, status=400, code="bad_request", title=_("Something went wrong"), message=message)
 
 
 def render_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:

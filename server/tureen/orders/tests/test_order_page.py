@@ -10,6 +10,7 @@ from tests.support.queries import count_queries
 from tureen.crm.models import Client
 from tureen.crm.tests.factories import ClientFactory
 from tureen.events.models import Event
+from tureen.events.tests.factories import EventFactory
 from tureen.library.models import Ingredient, Package
 from tureen.library.tests.factories import CourseDishFactory, CourseFactory, PackageFactory
 from tureen.orders.models import QuoteRequest
@@ -98,6 +99,13 @@ def test_confirmation_of_a_declined_request_offers_another_request(client, post_
     confirmation_path = post_form().request["PATH_INFO"]
     QuoteRequest.objects.update(status="declined", decline_reason="Fully booked.")
     assertContains(client.get(confirmation_path), "Send another request")
+
+
+@pytest.mark.parametrize(("event_status", "expected"), [("draft", "will follow"), ("quoted", "first asked for")])
+def test_confirmation_promises_a_proposal_only_for_a_draft_event(client, business, post_form, event_status, expected):
+    confirmation_path = post_form().request["PATH_INFO"]
+    QuoteRequest.objects.update(status="approved", event=EventFactory(business=business, status=event_status))
+    assertContains(client.get(confirmation_path), expected)
 
 
 def test_submission_stores_the_chosen_and_included_dishes(post_form):

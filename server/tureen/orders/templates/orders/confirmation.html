@@ -10,7 +10,11 @@
     {% elif quote_request.status == "approved" %}
       <span class="outcome-icon success">{% icon "check" 28 %}</span>
       <h1>{% blocktranslate with number=quote_request.number|isolate %}Your request {{ number }} was approved{% endblocktranslate %}</h1>
-      <p class="muted">{% blocktranslate with client=quote_request.end_client|isolate %}A proposal for {{ client }} will follow.{% endblocktranslate %}</p>
+      {% if quote_request.event.status == "draft" %}
+        <p class="muted">{% blocktranslate with client=quote_request.end_client|isolate %}A proposal for {{ client }} will follow.{% endblocktranslate %}</p>
+      {% else %}
+        <p class="muted">{% translate "This is what you first asked for. Contact us for the current details." %}</p>
+      {% endif %}
     {% else %}
       <span class="outcome-icon neutral">{% icon "calendar-x" 28 %}</span>
       <h1>{% blocktranslate with number=quote_request.number|isolate %}Your request {{ number }} was declined{% endblocktranslate %}</h1>
