@@ -1,7 +1,7 @@
-import { useTheme } from '@/theme';
 import { Component, type ReactNode } from 'react';
 
-import { ErrorState, Screen, ScrollBody, Column } from '@/components';
+import { Column, ErrorState, ScrollBody } from '@/components';
+import { useTheme } from '@/theme';
 
 type CrashState = { error: unknown };
 

@@ -1,7 +1,7 @@
-import { IsNavigatorClosingContext } from '@/components';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { IsNavigatorClosingContext } from '@/components';
 import { useDeviceServices } from '@/device/DeviceServices';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/screens/VerifyCodeScreen';
@@ -25,18 +25,18 @@ export function RootNavigator() {
   };
   return (
     <NavigationContainer key={account?.role} ref={navigationRef} theme={navigationTheme} direction={direction}>
-<IsNavigatorClosingContext value={isOutdated}>
-      {account ? (
-        <AccountContext value={account}>
-          <RoleNavigator />
-        </AccountContext>
-      ) : (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
-        </Stack.Navigator>
-      )}
-</IsNavigatorClosingContext>
+      <IsNavigatorClosingContext value={isOutdated}>
+        {account ? (
+          <AccountContext value={account}>
+            <RoleNavigator />
+          </AccountContext>
+        ) : (
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+          </Stack.Navigator>
+        )}
+      </IsNavigatorClosingContext>
     </NavigationContainer>
   );
 }

@@ -21,10 +21,14 @@ export function FieldFrame({
   children,
 }: FieldProps & { error?: string; children: ReactNode }) {
   const fillStyle = useIsLargeText() ? ({ width: '100%', flexShrink: 1 } as const) : { flex: 1 };
-  const labelText = (<Text variant="label" color="textSecondary" aria-hidden>{label}</Text>);
+  const labelText = (
+    <Text variant="label" color="textSecondary" aria-hidden>
+      {label}
+    </Text>
+  );
   return (
     <View style={[{ gap: 6 }, fill && fillStyle]}>
-{fill ? <AlignedLabel>{labelText}</AlignedLabel> : labelText}
+      {fill ? <AlignedLabel>{labelText}</AlignedLabel> : labelText}
       {children}
       {error ? (
         <ErrorMessage message={error} />

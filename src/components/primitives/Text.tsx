@@ -1,7 +1,13 @@
-import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle, I18nManager } from 'react-native';
+import {
+  I18nManager,
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServices';
-import { SYSTEM_FONT_LANGUAGES, useLocale, detectDirection, markDirection } from '@/i18n';
+import { detectDirection, markDirection, SYSTEM_FONT_LANGUAGES, useLocale } from '@/i18n';
 import { type ColorName, type TextVariant, typeScale, useColor } from '@/theme';
 
 import { useMaxFontScale } from './fontScale';
@@ -56,7 +62,8 @@ export function Text({
         style,
       ]}
     >
-{/* Android ignores `writingDirection`. */}
-{isString && Platform.OS === 'android' ? markDirection(children, writingDirection) : children}</NativeText>
+      {/* Android ignores `writingDirection`. */}
+      {isString && Platform.OS === 'android' ? markDirection(children, writingDirection) : children}
+    </NativeText>
   );
 }

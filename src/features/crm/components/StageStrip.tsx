@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { StageTotal } from '@/api';
-import { Text, Touchable, ScrollingRow } from '@/components';
+import { ScrollingRow, Text, Touchable } from '@/components';
 import { useLocale } from '@/i18n';
 import { radius, size, spacing, useTheme } from '@/theme';
 
@@ -20,32 +20,34 @@ export function StageStrip({ totals, firstIndex, visibleCount, onSelect }: Stage
   const { formatNumber } = useLocale();
   const lastIndex = firstIndex + visibleCount - 1;
   return (
-    <View style={styles.strip}><ScrollingRow role="tablist" gap="none">
-      {totals.map(({ stage, count }, index) => {
-        const isVisible = index >= firstIndex && index <= lastIndex;
-        return (
-          <Touchable
-            key={stage}
-            role="tab"
-            aria-selected={isVisible}
-            onPress={() => onSelect(index)}
-            style={[
-              styles.tab,
-              isVisible && { backgroundColor: color.selected },
-              index === firstIndex && styles.first,
-              index === lastIndex && styles.last,
-            ]}
-          >
-            <Text variant="heading3" color={isVisible ? 'textOnSelected' : 'textPrimary'}>
-              {formatNumber(count)}
-            </Text>
-            <Text variant="caption" color={isVisible ? 'textOnSelected' : 'textSecondary'}>
-              {t(`status.lead.${stage}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollingRow></View>
+    <View style={styles.strip}>
+      <ScrollingRow role="tablist" gap="none">
+        {totals.map(({ stage, count }, index) => {
+          const isVisible = index >= firstIndex && index <= lastIndex;
+          return (
+            <Touchable
+              key={stage}
+              role="tab"
+              aria-selected={isVisible}
+              onPress={() => onSelect(index)}
+              style={[
+                styles.tab,
+                isVisible && { backgroundColor: color.selected },
+                index === firstIndex && styles.first,
+                index === lastIndex && styles.last,
+              ]}
+            >
+              <Text variant="heading3" color={isVisible ? 'textOnSelected' : 'textPrimary'}>
+                {formatNumber(count)}
+              </Text>
+              <Text variant="caption" color={isVisible ? 'textOnSelected' : 'textSecondary'}>
+                {t(`status.lead.${stage}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollingRow>
+    </View>
   );
 }
 

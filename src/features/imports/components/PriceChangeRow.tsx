@@ -3,7 +3,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
 import type { PriceListRow } from '@/api';
-import { Badge, Column, ListRow, Row, Text, Amount } from '@/components';
+import { Amount, Badge, Column, ListRow, Row, Text } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 
 export function PriceChangeRow({ row: { name, rowNumber, before, after, error } }: { row: PriceListRow }) {

@@ -78,7 +78,7 @@ it('requests larger pages after the first one', async () => {
   const fakeApi = createFakeApi({ prepTasks: Array.from({ length: 60 }, () => buildPrepTask()) });
   await renderScreen(KitchenScreen, { fakeApi });
   await screen.findByText('Today · 0 of 60 tasks done');
-  const pageCalls = fakeApi.calls.filter(({ route }) => route === 'GET /prep-tasks');
+  const pageCalls = fakeApi.getCalls('GET /prep-tasks');
   expect(pageCalls.map(({ query }) => query.pageSize)).toEqual([undefined, '100']);
 });
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Ingredient } from '@/api';
-import { AllergenBadge, Badge, Column, ListRow, Row, SplitRow, StatusBadge, Amount } from '@/components';
+import { AllergenBadge, Amount, Badge, Column, ListRow, Row, SplitRow, StatusBadge } from '@/components';
 import { useLocale } from '@/i18n';
-
 
 export function IngredientRow({ ingredient, onPress }: { ingredient: Ingredient; onPress: () => void }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PackageSummary } from '@/api';
-import { Badge, Column, SplitRow, StatusBadge, Text, Touchable, Amount } from '@/components';
+import { Amount, Badge, Column, SplitRow, StatusBadge, Text, Touchable } from '@/components';
 import { joinDetails, useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormValue, FieldRow } from '@/components';
+import { FieldRow, useFormValue } from '@/components';
 
 import type { IngredientForm } from '../hooks/useIngredientForm';
 import { UNITS } from '../units';

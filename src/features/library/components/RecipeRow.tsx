@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeSummary } from '@/api';
-import { Badge, ListRow, Row, StationTile, StatusBadge, Amount } from '@/components';
+import { Amount, Badge, ListRow, Row, StationTile, StatusBadge } from '@/components';
 import { useLocale } from '@/i18n';
 
 import { foodCostAppearances } from '../foodCost';
@@ -18,7 +18,9 @@ export function RecipeRow({ recipe, onPress }: { recipe: RecipeSummary; onPress:
       subtitle={describeAllergens(recipe)}
       leading={<StationTile station={recipe.station} />}
       trailing={
-        isCostComplete && <Amount variant="button" amount={formatMoney(recipe.costPerPortion)} caption={t('library.perPortion')} />
+        isCostComplete && (
+          <Amount variant="button" amount={formatMoney(recipe.costPerPortion)} caption={t('library.perPortion')} />
+        )
       }
       hasChevron={false}
       onPress={onPress}

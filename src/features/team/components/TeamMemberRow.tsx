@@ -3,7 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMember } from '@/api';
-import { Avatar, Badge, ListRow, Row, Text, Amount } from '@/components';
+import { Amount, Avatar, Badge, ListRow, Row, Text } from '@/components';
 import { useLocale } from '@/i18n';
 
 const APPEARANCE_BY_STATUS = {
@@ -21,11 +21,7 @@ export function TeamMemberRow({ member, onPress }: { member: TeamMember; onPress
       titleColor={status === 'deactivated' ? 'textSecondary' : undefined}
       subtitle={(role === 'booker' && company) || t(`team.roles.${role}`)}
       leading={<Avatar name={name} />}
-      trailing={
-        hourlyRate !== null && (
-          <Amount amount={formatMoney(hourlyRate)} caption={t('team.perHour')} />
-        )
-      }
+      trailing={hourlyRate !== null && <Amount amount={formatMoney(hourlyRate)} caption={t('team.perHour')} />}
       hasChevron={false}
       onPress={onPress}
     >

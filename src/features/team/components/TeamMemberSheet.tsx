@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type TeamMember, useInviteTeamMemberMutation, useUpdateTeamMemberMutation } from '@/api';
-import { FormSheet, pickChanges, useApiForm, useFormValue, useOverlays, FieldRow } from '@/components';
+import { FieldRow, FormSheet, pickChanges, useApiForm, useFormValue, useOverlays } from '@/components';
 import { LANGUAGE_OPTIONS, useLocale } from '@/i18n';
 import { useAccount } from '@/state/hooks';
 
