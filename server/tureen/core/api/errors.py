@@ -12,6 +12,11 @@ from rest_framework.response import Response
 
 from tureen.core.errors import BODY_TOO_LARGE_MESSAGE, DomainError
 
+EMPTY_VALUE_MESSAGES = (
+    serializers.CharField.default_error_messages["blank"],
+    serializers.Field.default_error_messages["null"],
+)
+
 
 class FieldErrorSerializer(serializers.Serializer[Any]):
     field = serializers.CharField(help_text="Path of the input, such as `lines[0].qty`. Empty for the whole body.")
@@ -24,6 +29,11 @@ class ErrorBodySerializer(serializers.Serializer[Any]):
     field_errors = FieldErrorSerializer(many=True)
 
 
+def reword_empty_value_message(message: str) -> str:
+    """Replace DRF's "may not be blank" and "may not be null"."""
+    return _("Fill in this field.") if message in EMPTY_VALUE_MESSAGES else message
+
+
 def flatten_field_errors(detail: Any, path: str = "") -> Iterator[dict[str, str]]:
     if isinstance(detail, dict):
         for key, value in detail.items():
@@ -33,7 +43,7 @@ def flatten_field_errors(detail: Any, path: str = "") -> Iterator[dict[str, str]
         for index, value in enumerate(detail):
             yield from flatten_field_errors(value, path if isinstance(value, str) else f"{path}[{index}]")
     else:
-        yield {"field": path.removeprefix("."), "message": str(detail)}
+        yield {"field": path.removeprefix("."), "message": reword_empty_value_message(str(detail))}
 
 
 def build_error_response(

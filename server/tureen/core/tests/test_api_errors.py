@@ -28,6 +28,11 @@ def test_invalid_input_names_each_field(anonymous_api):
     assert [error["field"] for error in field_errors] == ["email", "password"]
 
 
+def test_blank_and_null_fields_get_a_plain_message(anonymous_api):
+    field_errors = post_body(anonymous_api, '{"email": "", "password": null}').json()["fieldErrors"]
+    assert [error["message"] for error in field_errors] == ["Fill in this field."] * 2
+
+
 def test_nested_error_has_a_path_with_the_list_index():
     field_errors = list(flatten_field_errors({"lines": [{}, {"qty": ["Too small."]}]}))
     assert field_errors == [{"field": "lines[1].qty", "message": "Too small."}]
