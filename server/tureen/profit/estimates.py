@@ -10,6 +10,7 @@ from django.db.models import Q
 from tureen.accounts.models import Business
 from tureen.core.money import round_money
 from tureen.events.models import Event
+from tureen.profit.figures.changes import find_changed_event_ids
 from tureen.profit.figures.selectors import load_current_figures
 
 
@@ -30,7 +31,8 @@ class CostHistory:
 
 def get_cost_histories(*, business: Business, package_ids: Collection[UUID]) -> dict[UUID, CostHistory]:
     """Return the history by package ID. A package has none until a completed event records labour or supplies."""
-    figures = load_current_figures(business, Q(package_id__in=package_ids, status=Event.Status.COMPLETED))
+    condition = Q(package_id__in=package_ids, status=Event.Status.COMPLETED)  # No recipe change outdates these.
+    figures = load_current_figures(business, condition, outdated_ids=find_changed_event_ids(business))
     return {
         package_id: CostHistory(totals.headcount, totals.labour, totals.supplies)
         for package_id, totals in figures.sum_by("package_id").items()

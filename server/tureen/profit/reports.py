@@ -11,6 +11,7 @@ from tureen.accounts.models import Business
 from tureen.core.local_time import get_day_start
 from tureen.events.models import Event
 from tureen.library.models import Package
+from tureen.profit.figures.changes import find_outdated_event_ids
 from tureen.profit.figures.selectors import EventTotals, load_current_figures
 
 
@@ -44,7 +45,7 @@ def get_profit_report(*, business: Business, start_date: date, is_completed_only
     )
     if is_completed_only:
         condition &= Q(status=Event.Status.COMPLETED)
-    figures = load_current_figures(business, condition)
+    figures = load_current_figures(business, condition, outdated_ids=find_outdated_event_ids(business))
     totals_by_month = figures.sum_by("month")
     return ProfitReport(
         total=sum(totals_by_month.values(), EventTotals()),

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from functools import cache
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Count, Func, Q, QuerySet, Sum, UUIDField
 
@@ -13,7 +14,6 @@ from tureen.core.money import ZERO
 from tureen.events.models import Event
 from tureen.library.models import Recipe
 from tureen.profit.calculation import ProfitFigures
-from tureen.profit.figures.changes import find_outdated_ids
 from tureen.profit.figures.derivation import derive_event_figures
 from tureen.profit.models import EventFigures
 
@@ -60,10 +60,9 @@ class CurrentFigures:
         return sorted(set(Recipe.objects.filter(id__in=recipe_ids).values_list("name", flat=True)))
 
 
-def load_current_figures(business: Business, condition: Q) -> CurrentFigures:
+def load_current_figures(business: Business, condition: Q, *, outdated_ids: set[UUID]) -> CurrentFigures:
     """Return the figures of the events that match `condition`, which names fields of both Event and EventFigures."""
     condition &= Q(business_id=business.id)
-    outdated_ids = find_outdated_ids(business).event_ids
     if not outdated_ids:
         return CurrentFigures(condition, derived=[])
     outdated_events = Event.objects.filter(condition, id__in=outdated_ids)

@@ -8,7 +8,7 @@ from tureen.core.models import PendingChange
 from tureen.events.models import Event
 from tureen.library.models import Recipe, StoredCosting
 from tureen.library.selectors import derive_recipe_costings
-from tureen.profit.figures.changes import find_outdated_ids
+from tureen.profit.figures.changes import find_outdated_event_ids, find_outdated_recipe_ids
 from tureen.profit.figures.derivation import derive_event_figures
 from tureen.profit.models import EventFigures
 
@@ -25,10 +25,10 @@ def store_figures(business: Business) -> None:
     locked_ids = list(changes.select_for_update().order_by("id").values_list("id", flat=True))
     if not locked_ids:
         return
-    outdated_ids = find_outdated_ids(business)
+    recipe_ids, event_ids = find_outdated_recipe_ids(business), find_outdated_event_ids(business)
     changes.filter(id__in=locked_ids).delete()
-    replace_recipe_costings(business, outdated_ids.recipe_ids)
-    replace_event_figures(business, outdated_ids.event_ids)
+    replace_recipe_costings(business, recipe_ids)
+    replace_event_figures(business, event_ids)
 
 
 def replace_recipe_costings(business: Business, recipe_ids: set[UUID]) -> None:
