@@ -21,7 +21,8 @@ def encode_upload(content: bytes, purpose: str) -> tuple[bytes, str]:
         return content, PDF_CONTENT_TYPE
     output = io.BytesIO()
     if purpose == MediaFile.Purpose.LOGO:
-        decode_image(content, max_side=MAX_LOGO_SIDE).convert("RGBA").save(output, "PNG")
+        # Emails show the logo, and some mail clients lack WebP. A palette makes the PNG several times smaller.
+        decode_image(content, max_side=MAX_LOGO_SIDE).convert("RGBA").quantize().save(output, "PNG", optimize=True)
         return output.getvalue(), "image/png"
     decode_image(content, max_side=MAX_PHOTO_SIDE).convert("RGBA").save(output, "WEBP", quality=80)
     return output.getvalue(), "image/webp"

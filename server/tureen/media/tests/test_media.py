@@ -40,6 +40,12 @@ def test_exif_location_is_removed(owner_api, purpose):
     assert dict(open_stored_image().getexif()) == {}
 
 
+def test_logo_is_stored_as_a_palette_png(owner_api):
+    post_upload(owner_api, encode_image("JPEG"), "logo")
+    image = open_stored_image()
+    assert (image.format, image.mode) == ("PNG", "P")
+
+
 def test_file_at_the_size_limit_is_accepted(owner_api):
     assert post_upload(owner_api, b"%PDF-".ljust(MAX_UPLOAD_BYTES), "attachment").status_code == 201
 
