@@ -59,5 +59,5 @@ def get_upcoming_totals(*, business: Business) -> UpcomingTotals:
     return UpcomingTotals(
         event_count=packages["count"],
         revenue=packages["net"] + charges["net"] - credited_net,
-        has_any_event=Event.objects.filter(business=business).exists(),
+        has_any_event=packages["count"] > 0 or Event.objects.filter(business=business).exists(),
     )
