@@ -25,6 +25,7 @@ def store_figures(business: Business) -> None:
     locked_ids = list(changes.select_for_update().order_by("id").values_list("id", flat=True))
     if not locked_ids:
         return
+    business.refresh_from_db()  # A locked change may be to its currency or time zone.
     recipe_ids, event_ids = find_outdated_recipe_ids(business), find_outdated_event_ids(business)
     changes.filter(id__in=locked_ids).delete()
     replace_recipe_costings(business, recipe_ids)

@@ -107,6 +107,12 @@ def test_time_zone_change_moves_an_event_to_another_month(business, stored_event
     assert [row.figures.event_count for row in get_report(business).months[2:4]] == [0, 1]
 
 
+def test_storing_uses_a_time_zone_that_changed_after_the_business_was_loaded(business, stored_event):
+    Business.objects.update(time_zone="Asia/Tokyo")
+    store_figures(business)
+    assert EventFigures.objects.get().month == date(2027, 4, 1)
+
+
 def test_stored_report_names_an_uncosted_dish(business, stored_event):
     create_costed_dish(stored_event, None, name="Posset")
     store_figures(business)
