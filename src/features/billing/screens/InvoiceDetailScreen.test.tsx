@@ -50,9 +50,11 @@ it('saves the tax number from the prompt of a blocked send', async () => {
 it('disables the send while an edited draft reloads', async () => {
   const { fakeApi } = await renderInvoice();
   await pressButton(/Bill to/);
-  fakeApi.failNextCall('GET /documents/:id', 'noResponse');
+  const releaseResponse = fakeApi.holdNextResponse('GET /documents/:id');
   await pressButton('Save');
   expect(await screen.findByRole('button', { name: 'Send invoice', disabled: true })).toBeOnTheScreen();
+  releaseResponse();
+  expect(await screen.findByRole('button', { name: 'Send invoice', disabled: false })).toBeOnTheScreen();
 });
 
 it('shows the error of a failed email', async () => {
